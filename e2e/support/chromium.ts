@@ -1,0 +1,19 @@
+import { chromium } from 'playwright-core';
+import { findProgram } from '@testing/requirements';
+
+export const PHONE = { width: 390, height: 844 };
+export const TABLET = { width: 1180, height: 820 };
+export const DESKTOP = { width: 1440, height: 900 };
+
+/** CHROMIUM_PATH, else a Chromium on the PATH, else the one that Playwright installed. */
+export const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome'),
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    // No name but loopback's resolves, so a test can't reach the network by accident.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  ],
+};
+
+export const launchChromium = () => chromium.launch(launchOptions);

@@ -1,0 +1,3 @@
+export const cardCalls = {};
+
+export const cardEvents = {};

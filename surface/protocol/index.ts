@@ -1,0 +1,4 @@
+export * from './cards';
+export * from './channel';
+export * from './importing';
+export * from './reading';

@@ -1,0 +1,151 @@
+import * as v from 'valibot';
+import { AppearanceSchema } from '@/domain/appearance';
+import { BookFormatSchema } from '@/domain/book';
+import { RefusedSchema } from './importing';
+
+/** An EPUB CFI, or for a PDF the page with any rectangles on it. Only the surface looks inside one. */
+const Locator = v.string();
+
+/** In CSS pixels from the top left corner of the surface. */
+const RectSchema = v.object({ x: v.number(), y: v.number(), width: v.number(), height: v.number() });
+export type Rect = v.InferOutput<typeof RectSchema>;
+
+/** What is on screen. Pages count from 1. */
+export const PlaceSchema = v.object({
+  /** Opening the book here shows this screen's first words again. */
+  locator: Locator,
+  page: v.number(),
+  lastPage: v.number(),
+  /** Null in a book without contents, and before its first entry. */
+  chapter: v.nullable(v.object({ id: v.number(), title: v.string() })),
+  /** The chapter's last page, or the book's where there is no chapter. */
+  chapterEndPage: v.number(),
+  /** Screens after this one in the chapter. */
+  screensLeft: v.number(),
+  /** The last whole sentences on screen. Empty for a picture or a scan. */
+  lastLines: v.string(),
+  /** The ids of the bookmarks on this screen. */
+  bookmarks: v.array(v.string()),
+  /** Whether nothing follows this screen. */
+  atEnd: v.boolean(),
+});
+export type Place = v.InferOutput<typeof PlaceSchema>;
+
+/** The contents are a flat list in reading order. An entry's id is its index. */
+const ContentsEntrySchema = v.object({
+  id: v.number(),
+  title: v.string(),
+  depth: v.number(),
+  /** Null for a heading that leads nowhere. */
+  page: v.nullable(v.number()),
+});
+export type ContentsEntry = v.InferOutput<typeof ContentsEntrySchema>;
+
+const TargetSchema = v.union([
+  /** With `flash`, the located words are marked for a moment. */
+  v.object({ locator: Locator, flash: v.optional(v.boolean()) }),
+  v.object({ page: v.number() }),
+  v.object({ chapter: v.number() }),
+]);
+export type Target = v.InferOutput<typeof TargetSchema>;
+
+/** Some of a book's words, with a little of the text around them. */
+const PassageSchema = v.object({
+  locator: Locator,
+  text: v.string(),
+  before: v.string(),
+  after: v.string(),
+  page: v.number(),
+  chapter: v.string(),
+});
+export type Passage = v.InferOutput<typeof PassageSchema>;
+
+const MarksSchema = v.object({
+  highlights: v.array(
+    v.object({ id: v.string(), locator: Locator, color: v.string(), hasNote: v.boolean() }),
+  ),
+  bookmarks: v.array(v.object({ id: v.string(), locator: Locator })),
+});
+export type Marks = v.InferOutput<typeof MarksSchema>;
+
+const PresentationSchema = v.object({
+  appearance: AppearanceSchema,
+  /** The edges that the app covers with the chapter title, the footer and the device's safe areas. */
+  insets: v.object({ top: v.number(), right: v.number(), bottom: v.number(), left: v.number() }),
+  reducedMotion: v.boolean(),
+});
+export type Presentation = v.InferOutput<typeof PresentationSchema>;
+
+const OpeningSchema = v.object({
+  bookId: v.string(),
+  format: BookFormatSchema,
+  url: v.string(),
+  /** Names the page for screen readers. */
+  title: v.string(),
+  password: v.optional(v.string()),
+  sectionLengths: v.array(v.number()),
+  at: TargetSchema,
+  presentation: PresentationSchema,
+  marks: MarksSchema,
+});
+export type Opening = v.InferOutput<typeof OpeningSchema>;
+
+const StepSchema = v.picklist(['forward', 'backward']);
+export type Step = v.InferOutput<typeof StepSchema>;
+
+const SentenceSchema = v.object({ locator: Locator, text: v.string(), language: v.nullable(v.string()) });
+export type Sentence = v.InferOutput<typeof SentenceSchema>;
+
+const nothing = v.null();
+
+export const readingCalls = {
+  /** Answers once the first screen is laid out. */
+  open: {
+    input: OpeningSchema,
+    output: v.union([RefusedSchema, v.object({ place: PlaceSchema, direction: v.picklist(['ltr', 'rtl']) })]),
+  },
+  close: { input: nothing, output: nothing },
+  contents: { input: nothing, output: v.array(ContentsEntrySchema) },
+  /** Answers with the new place, and sends no `moved`. */
+  goTo: { input: TargetSchema, output: PlaceSchema },
+  /** Acts as a tap at the edge does: it sends `moved`, or `reachedEnd`. */
+  turn: { input: StepSchema, output: nothing },
+  /** Keeps the same words on screen, and sends `moved` with the cause `layout`. */
+  present: { input: PresentationSchema, output: nothing },
+  /** Replaces all marks, and sends `moved` with the cause `layout` if the screen's bookmarks change. */
+  mark: { input: MarksSchema, output: nothing },
+  /** Finds the first `limit` hits, and counts them all. */
+  search: {
+    input: v.object({ query: v.string(), limit: v.number() }),
+    output: v.object({ hits: v.array(PassageSchema), total: v.number() }),
+  },
+  clearSelection: { input: nothing, output: nothing },
+  /** For reading aloud: the next few sentences after one, or from the top of the screen. Empty at the end. */
+  sentences: { input: v.object({ after: v.nullable(Locator) }), output: v.array(SentenceSchema) },
+  /** Marks the sentence being spoken, turning forward to it if need be. Null clears the mark. */
+  follow: { input: v.nullable(Locator), output: nothing },
+  /** Gives the page the keyboard's focus. */
+  focus: { input: nothing, output: nothing },
+};
+
+export const readingEvents = {
+  /**
+   * `forward` and `backward` are the reader's own movement: turning, scrolling, listening or a screen reader.
+   * `link` is a jump inside the book. `layout` is no movement at all, and keeps the locator as it was.
+   */
+  moved: v.object({ place: PlaceSchema, cause: v.picklist(['forward', 'backward', 'link', 'layout']) }),
+  /** The reader tried to go on from the last screen. */
+  reachedEnd: nothing,
+  centreTapped: nothing,
+  /** A key that the surface has no use for, pressed while it has the focus. `command` is Ctrl or ⌘. */
+  keyPressed: v.object({ key: v.string(), command: v.boolean() }),
+  /** Null when the selection is gone. */
+  selected: v.nullable(v.object({ passage: PassageSchema, rect: RectSchema })),
+  highlightTapped: v.object({ id: v.string(), rect: RectSchema }),
+  /** A footnote as plain paragraphs, and where it stands. */
+  noteOpened: v.object({ paragraphs: v.array(v.string()), locator: Locator }),
+  /** An http, https or mailto link. */
+  outsideLinkTapped: v.object({ url: v.string() }),
+  /** A picture is shown enlarged, or no longer. The app hides its title and footer meanwhile. */
+  pictureShown: v.boolean(),
+};

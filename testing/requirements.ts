@@ -1,0 +1,31 @@
+/**
+ * What some suites need from outside the checkout. Without it they are skipped and say so;
+ * with REQUIRE_ALL_SUITES set, as in CI, its absence is a failure.
+ */
+import { existsSync } from 'node:fs';
+import { delimiter, join, resolve } from 'node:path';
+
+function required(what, found) {
+  if (found) return found;
+  if (process.env.REQUIRE_ALL_SUITES) throw new Error(`${what} is required and was not found.`);
+  process.stderr.write(`Skipped: the suites that need ${what}.\n`);
+  return null;
+}
+
+/** A path inside the folder of real books and catalogue (SAMPLES_DIR), or null. Use with `describe.skipIf`. */
+export function samplePath(...parts) {
+  const path = resolve(process.env.SAMPLES_DIR ?? '../shared', ...parts);
+  return required(`the samples in ${path}`, existsSync(path) && path);
+}
+
+export function findProgram(...names) {
+  const folders = [...process.env.PATH.split(delimiter), '/usr/sbin'];
+  return names
+    .flatMap((name) => folders.map((folder) => join(folder, name)))
+    .find((path) => existsSync(path));
+}
+
+/** The path of an outside program, or null. Use with `describe.skipIf`. */
+export function programPath(...names) {
+  return required(`the program ${names[0]}`, findProgram(...names));
+}
