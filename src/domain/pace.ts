@@ -1,0 +1,38 @@
+import { addDays, daysBetween, type Day } from './calendar';
+import { MINUTE_MS, SECOND_MS } from './duration';
+import type { Slice } from './slices';
+
+export const DEFAULT_PAGE_MS = 90 * SECOND_MS;
+export const SPEED_SESSIONS = 10;
+const MIN_SPEED_SESSIONS = 3;
+export const PACE_DAYS = 14;
+
+/** The median time for a page over the latest sessions, none of them empty. */
+export function msPerPage(sessions: { pacedPages: number; pacedMs: number }[]): number {
+  if (sessions.length < MIN_SPEED_SESSIONS) return DEFAULT_PAGE_MS;
+  const speeds = sessions.map((session) => session.pacedMs / session.pacedPages).sort((a, b) => a - b);
+  const middle = (speeds.length - 1) / 2;
+  return ((speeds[Math.floor(middle)] ?? 0) + (speeds[Math.ceil(middle)] ?? 0)) / 2;
+}
+
+/** The page on screen is still to be read. */
+export const pagesLeft = (page: number, endPage: number): number => Math.max(0, endPage - page + 1);
+
+export const minutesFor = (pages: number, pageMs: number): number => Math.ceil((pages * pageMs) / MINUTE_MS);
+
+/** From 0 on the first page to 1 on the last page of the main text. */
+export function progress(page: number, mainEndPage: number): number {
+  return mainEndPage > 1 ? Math.min(1, (page - 1) / (mainEndPage - 1)) : 0;
+}
+
+/** A book's pages a day, over the days since it was started, at most the last 14. Null with no pages. */
+export function pagesPerDay(slices: Slice[], started: Day, today: Day): number | null {
+  const days = Math.min(PACE_DAYS, Math.max(1, daysBetween(started, today) + 1));
+  const first = addDays(today, 1 - days);
+  const pages = slices.reduce((sum, slice) => sum + (slice.day >= first ? slice.pages : 0), 0);
+  return pages > 0 ? pages / days : null;
+}
+
+export function finishDay(pages: number, pace: number | null, today: Day): Day | null {
+  return pace === null ? null : addDays(today, Math.ceil(pages / pace));
+}

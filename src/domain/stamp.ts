@@ -1,0 +1,25 @@
+/**
+ * Hybrid logical clock stamps: `milliseconds-counter-device`, in fixed-width hex so that they sort as text.
+ * A new stamp is later than every stamp that the device has seen, whatever its wall clock says.
+ */
+export type Stamp = string;
+
+const TIME_DIGITS = 12;
+const COUNTER_DIGITS = 4;
+const MAX_COUNTER = 16 ** COUNTER_DIGITS - 1;
+const MAX_TIME = 16 ** TIME_DIGITS - 1;
+
+function format(time: number, counter: number, deviceId: string): Stamp {
+  const hex = (value: number, digits: number) => value.toString(16).padStart(digits, '0');
+  return `${hex(time, TIME_DIGITS)}-${hex(counter, COUNTER_DIGITS)}-${deviceId}`;
+}
+
+/** The stamp of a value that nobody chose, such as a title read from a file. Every edit beats it. */
+export const defaultStamp = (deviceId: string): Stamp => format(0, 0, deviceId);
+
+export function nextStamp(latest: Stamp, now: number, deviceId: string): Stamp {
+  const [time = 0, counter = 0] = latest.split('-', 2).map((part) => parseInt(part, 16));
+  const wallTime = Math.min(Math.floor(now), MAX_TIME);
+  if (wallTime > time) return format(wallTime, 0, deviceId);
+  return counter < MAX_COUNTER ? format(time, counter + 1, deviceId) : format(time + 1, 0, deviceId);
+}
