@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+import { MAX_LABEL_NAME_CHARS } from '@/domain/limits';
+import type { Entity } from '../entity';
+
+export const highlightEntities = {
+  highlight: {
+    fields: {
+      bookId: v.string(),
+      locator: v.string(),
+      page: v.number(),
+      chapter: v.string(),
+      text: v.string(),
+      before: v.string(),
+      after: v.string(),
+      labelId: v.string(),
+      note: v.string(),
+      /** The stamps of the notes that this one replaced, so that sync can tell an edit from a conflict. */
+      noteReplaces: v.array(v.string()),
+      createdAt: v.number(),
+    },
+  },
+  /** The six labels have fixed ids, and a record only once they are named. */
+  label: { fields: { name: v.pipe(v.string(), v.maxLength(MAX_LABEL_NAME_CHARS)) } },
+} satisfies Record<string, Entity>;

@@ -1,0 +1,72 @@
+import { defaultStamp, nextStamp } from '@/domain/stamp';
+import type { SqlConnection } from '@/platform/database/types';
+import { createKysely } from './kysely';
+import { getMeta, setMeta } from './meta';
+import { migrate } from './migrate';
+import type { Db, TableName } from './schema';
+import { Writer, type Clock } from './writer';
+
+const CLOCK_KEY = 'clock';
+
+export interface Change {
+  tables: ReadonlySet<TableName>;
+  /** Whether there is something new for sync to send. */
+  hasUnsent: boolean;
+}
+
+export interface Store {
+  readonly deviceId: string;
+  /** For reading. Inside `write`, read through the writer: this one waits for the transaction to end. */
+  readonly db: Db;
+  /** Runs one transaction. It is on disk when the promise resolves. */
+  write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
+  subscribe(listener: (change: Change) => void): () => void;
+  /** Lets the writes under way finish first. */
+  close(): Promise<void>;
+}
+
+export async function openStore(
+  connection: SqlConnection,
+  deviceId: string,
+  now: () => number = () => Date.now(),
+): Promise<Store> {
+  const db = createKysely(connection);
+  const listeners = new Set<(change: Change) => void>();
+  let latest = defaultStamp(deviceId);
+  try {
+    await migrate(db);
+    latest = (await getMeta(db, CLOCK_KEY)) ?? latest;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const clock: Clock = {
+    defaultStamp: defaultStamp(deviceId),
+    next: () => (latest = nextStamp(latest, now(), deviceId)),
+    witness(stamp) {
+      if (stamp > latest) latest = stamp;
+    },
+  };
+
+  return {
+    deviceId,
+    db,
+    async write(work) {
+      const { result, writer } = await db.transaction().execute(async (transaction) => {
+        const writer = new Writer(transaction, clock);
+        const result = await work(writer);
+        if (writer.touched.size > 0) await setMeta(transaction, CLOCK_KEY, latest);
+        return { result, writer };
+      });
+      const change = { tables: writer.touched, hasUnsent: writer.hasUnsent };
+      if (change.tables.size > 0) listeners.forEach((listener) => listener(change));
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => db.connection().execute(() => connection.close()),
+  };
+}

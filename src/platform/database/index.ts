@@ -1,0 +1,2 @@
+export { openDatabase } from './open';
+export * from './types';

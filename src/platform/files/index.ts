@@ -1,0 +1,4 @@
+export { onFileChange } from './changes';
+export { files } from './files';
+export { isStorageFull } from './storage-full';
+export type { Files } from './types';

@@ -1,0 +1,2 @@
+export { launchedByLink } from './launch';
+export { LINK_PREFIX } from './prefix';

@@ -1,0 +1,3 @@
+export async function launchedByLink(): Promise<boolean> {
+  return location.pathname !== '/';
+}

@@ -1,0 +1,1 @@
+export { watchOnline } from './watch-online';

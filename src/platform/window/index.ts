@@ -1,0 +1,1 @@
+export { dressWindow, revealWindow } from './window';

@@ -1,0 +1,27 @@
+import { openStore } from '@/data/store';
+import { nodeConnection } from './sqlite';
+
+/** The real store on Node's SQLite. */
+export const openTestStore = ({ deviceId = 'device', now = undefined, path = undefined } = {}) =>
+  openStore(nodeConnection(path), deviceId, now);
+
+export const bookFields = (overrides = {}) => ({
+  format: 'epub',
+  title: 'A Test Book',
+  author: '',
+  titleDirection: null,
+  authorDirection: null,
+  language: 'en',
+  coverColor: null,
+  fileBytes: 1000,
+  totalPages: 100,
+  mainEndPage: 100,
+  sectionLengths: [150_000],
+  gutenbergId: null,
+  status: 'none',
+  addedAt: 0,
+  openedAt: null,
+  startedAt: null,
+  finishedAt: null,
+  ...overrides,
+});
