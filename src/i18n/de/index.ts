@@ -1,0 +1,34 @@
+import type { Strings } from '../en';
+import { analytics } from './analytics';
+import { cards } from './cards';
+import { classics } from './classics';
+import { common } from './common';
+import { focus } from './focus';
+import { highlights } from './highlights';
+import { library } from './library';
+import { onboarding } from './onboarding';
+import { reader } from './reader';
+import { reminders } from './reminders';
+import { settings } from './settings';
+import { shell } from './shell';
+import { stats } from './stats';
+import { subscription } from './subscription';
+import { sync } from './sync';
+
+export const de: Strings = {
+  common,
+  shell,
+  library,
+  reader,
+  highlights,
+  focus,
+  reminders,
+  onboarding,
+  stats,
+  classics,
+  cards,
+  subscription,
+  analytics,
+  sync,
+  settings,
+};

@@ -1,0 +1,38 @@
+export const shell = {
+  library: 'Library',
+  highlights: 'Highlights',
+  stats: 'Stats',
+  classics: 'Classics',
+  settings: 'Settings',
+  sections: 'Sections',
+  crash: {
+    title: 'Something went wrong',
+    body: 'Your books, places and notes are safe.',
+    action: 'Back to the Library',
+  },
+  otherTab: {
+    title: 'Open in another tab',
+    body: 'Your library can be open in one tab at a time, so that nothing gets lost between them.',
+    action: 'Use here',
+  },
+  insecure: {
+    title: 'Books can’t be stored at this address',
+    body: 'Browsers only give storage to secure addresses. Open the app over https, or at 127.0.0.1 on the computer that serves it.',
+    action: 'Try again',
+  },
+  noStorage: {
+    title: 'This window has no storage',
+    body: 'Your books stay on this device, and this browser window allows no storage. Leave private browsing, or allow site data for this address.',
+    action: 'Try again',
+  },
+  newerVersion: {
+    title: 'Your library needs a newer version',
+    body: 'It was last opened by a newer version of the app and has been left untouched. Update the app to open it.',
+    action: 'Try again',
+  },
+  storageFull: {
+    title: 'The storage is full',
+    body: 'Your library is safe, but it can’t open until there is some free space on this device.',
+    action: 'Try again',
+  },
+};

@@ -1,0 +1,54 @@
+import { format } from 'date-fns/format';
+import { de } from 'date-fns/locale/de';
+import { enUS } from 'date-fns/locale/en-US';
+import { ka } from 'date-fns/locale/ka';
+import { getCalendars } from 'expo-localization';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dateOn, type Day } from '@/domain/calendar';
+import type { Strings } from './en';
+import type { Language } from './languages';
+
+export interface Format {
+  number(value: number): string;
+  /** From a share between 0 and 1. It says 100% only for the whole. */
+  percent(share: number): string;
+  /** "1 h 20 min". */
+  duration(minutes: number): string;
+  date(day: Day, style?: keyof Strings['common']['dates']): string;
+  /** A time of day on the device's 12- or 24-hour clock. */
+  time(hour: number, minute?: number): string;
+  /** The day on which the device's week starts, from 0 for Sunday. */
+  weekStart: number;
+}
+
+function createFormat(language: Language, t: TFunction): Format {
+  // Some browsers have no Georgian dates, so the names come from date-fns.
+  const locale = () => (language === 'de' ? de : language === 'ka' ? ka : enUS);
+  const [calendar] = getCalendars();
+  const number = (value: number) => value.toLocaleString(language, { maximumFractionDigits: 1 });
+
+  return {
+    number,
+    percent: (share) => (Math.floor(share * 100 + 1e-9) / 100).toLocaleString(language, { style: 'percent' }),
+    duration(total) {
+      const hours = Math.floor(Math.round(total) / 60);
+      const minutes = Math.round(total) % 60;
+      if (hours === 0) return t('common.minutes', { minutes });
+      return t(minutes === 0 ? 'common.hours' : 'common.hoursMinutes', { hours: number(hours), minutes });
+    },
+    date: (day, style = 'day') => format(dateOn(day), t(`common.dates.${style}`), { locale: locale() }),
+    time(hour, minute) {
+      const twelveHours = language === 'en' && !calendar?.uses24hourClock;
+      const pattern = twelveHours ? (minute === undefined ? 'h a' : 'h:mm a') : 'HH:mm';
+      return format(new Date(2001, 0, 1, hour, minute ?? 0), pattern);
+    },
+    weekStart: calendar?.firstWeekday ? calendar.firstWeekday - 1 : Number(language !== 'en'),
+  };
+}
+
+export function useFormat(): Format {
+  const { t, i18n } = useTranslation();
+  return useMemo(() => createFormat(i18n.language as Language, t), [i18n.language, t]);
+}

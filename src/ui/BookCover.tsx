@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { coverPath } from '@/domain/book-files';
+import { Text } from './Text';
+import { radius, shadow } from './tokens';
+import { useFileUrl } from './use-file-url';
+
+/** A cover's height is its width times this. */
+export const COVER_RATIO = 1.5;
+
+/** Bookcloth colours for books without a cover. */
+const CLOTHS = [
+  '#7a2e22',
+  '#24493f',
+  '#27405e',
+  '#5a3552',
+  '#75501c',
+  '#3d4a27',
+  '#1f4d57',
+  '#4a3b30',
+] as const;
+const FOIL = '#f6ead0';
+
+export interface Covered {
+  title: string;
+  author: string;
+  /** A book of the library has these two. Without a colour it has no picture. */
+  id?: string;
+  coverColor?: string | null;
+}
+
+/** The cover's dominant colour, or the cloth that stands in for it. */
+export function coverColorOf({ title, coverColor }: Covered): string {
+  const sum = [...title].reduce((total, letter) => total + (letter.codePointAt(0) ?? 0), 0);
+  return coverColor ?? CLOTHS[sum % CLOTHS.length] ?? CLOTHS[0];
+}
+
+/** Decoration only: whatever holds it names the book. */
+export function BookCover({ book, width }: { book: Covered; width: number }): ReactNode {
+  const pictured = Boolean(book.id && book.coverColor);
+  const url = useFileUrl(pictured && book.id ? coverPath(book.id) : null);
+  return (
+    <View
+      aria-hidden
+      style={[styles.cover, { width, height: width * COVER_RATIO, backgroundColor: coverColorOf(book) }]}
+    >
+      {url && <Image source={{ uri: url }} alt="" resizeMode="cover" style={StyleSheet.absoluteFill} />}
+      {!pictured && <Lettering book={book} width={width} />}
+      <View style={[styles.hinge, { left: width * 0.03 }]} />
+    </View>
+  );
+}
+
+function Lettering({ book, width }: { book: Covered; width: number }): ReactNode {
+  const longestWord = Math.max(...book.title.split(/\s+/).map((word) => word.length));
+  const titleSize = width / Math.min(13, Math.max(book.title.length > 36 ? 10 : 8, longestWord * 0.85));
+  const sized = (fontSize: number) => ({
+    color: FOIL,
+    fontSize,
+    lineHeight: fontSize * 1.25,
+    maxWidth: '100%' as const,
+  });
+  return (
+    <View
+      style={[
+        styles.frame,
+        { margin: width * 0.07, marginLeft: width * 0.09, padding: width * 0.04, gap: width * 0.07 },
+      ]}
+    >
+      <Text variant="heading" centred allowFontScaling={false} numberOfLines={5} style={sized(titleSize)}>
+        {book.title}
+      </Text>
+      <View style={[styles.rule, { width: width * 0.16 }]} />
+      <Text variant="aside" centred allowFontScaling={false} numberOfLines={2} style={sized(width / 12.5)}>
+        {book.author}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { borderRadius: radius.cover, overflow: 'hidden', boxShadow: shadow.cover },
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: `${FOIL}55`,
+  },
+  rule: { height: 1, backgroundColor: `${FOIL}99` },
+  hinge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 2,
+    borderLeftWidth: 1,
+    borderLeftColor: 'rgba(0, 0, 0, 0.18)',
+    backgroundColor: 'rgba(255, 255, 255, 0.14)',
+  },
+});

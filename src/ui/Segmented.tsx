@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import { makeStyles } from './theme';
+import { radius, space, TARGET } from './tokens';
+import { Touchable } from './Touchable';
+
+interface SegmentedProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** One of a few choices, side by side. They wrap where the words are long. */
+export function Segmented<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            feedback="fade"
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && styles.chosen]}
+          >
+            <Text variant="label" tone={chosen ? 'ink' : 'quiet'} centred>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((palette) => ({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: palette.sunken,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+    borderRadius: radius.control,
+    borderWidth: 3,
+    borderColor: palette.sunken,
+  },
+  chosen: { backgroundColor: palette.dark ? palette.paper : palette.raised },
+}));

@@ -1,0 +1,142 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/i18n';
+import { IconButton } from './Button';
+import { useReducedMotion } from './reduced-motion';
+import { Text } from './Text';
+import { makeStyles, useWide } from './theme';
+import { MOTION_MS, radius, shadow, space } from './tokens';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+  /** Turn it off for a sheet that brings a list of its own; the sheet then takes its full height. */
+  scrolls?: boolean;
+  /** Leaves what is behind undimmed and, on a wide screen, stands aside, so that changes can be watched. */
+  seeThrough?: boolean;
+  testID?: string;
+}
+
+/**
+ * A sheet from the bottom on phones, a dialog on wide screens. It is open while it is rendered.
+ * iOS shows only one at a time unless the second is rendered inside the first.
+ */
+export function Sheet({
+  title,
+  onClose,
+  children,
+  footer,
+  scrolls = true,
+  seeThrough,
+  testID,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const rise = useRise();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, !seeThrough && styles.scrim]}>
+        <View
+          style={[
+            styles.fill,
+            { paddingTop: insets.top + space.xl },
+            wide ? styles.middle : styles.bottom,
+            wide && seeThrough && styles.aside,
+          ]}
+        >
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onClose}
+          />
+          <Animated.View
+            testID={testID}
+            style={[
+              styles.panel,
+              wide ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }],
+              !wide && seeThrough && styles.low,
+              !scrolls && styles.fill,
+              { transform: [{ translateY: rise }] },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text variant="heading" level={2} numberOfLines={2} style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton glyph={X} tone="quiet" label={t('common.close')} onPress={onClose} />
+            </View>
+            {scrolls ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+function useRise(): Animated.Value {
+  const reducedMotion = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(reducedMotion ? 0 : space.xl));
+  useEffect(() => {
+    const rise = Animated.timing(offset, { toValue: 0, duration: MOTION_MS, useNativeDriver: false });
+    rise.start();
+    return () => rise.stop();
+  }, [offset]);
+  return offset;
+}
+
+/** The padding at the sides of a sheet, for one that brings its own list. */
+export const SHEET_GUTTER = space.l + space.xs;
+
+const useStyles = makeStyles((palette) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: palette.scrim },
+  bottom: { justifyContent: 'flex-end', alignItems: 'center' },
+  middle: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
+  aside: { justifyContent: 'flex-start', alignItems: 'flex-end' },
+  panel: { flexShrink: 1, width: '100%', backgroundColor: palette.paper, boxShadow: shadow.floating },
+  sheet: { maxWidth: 640, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  low: { maxHeight: '62%' },
+  dialog: {
+    maxWidth: 460,
+    maxHeight: 780,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: palette.line,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.s,
+    paddingTop: space.m,
+    paddingLeft: SHEET_GUTTER,
+  },
+  content: {
+    gap: space.l,
+    paddingHorizontal: SHEET_GUTTER,
+    paddingTop: space.xs,
+    paddingBottom: SHEET_GUTTER,
+  },
+  footer: { gap: space.s, paddingHorizontal: SHEET_GUTTER, paddingBottom: SHEET_GUTTER },
+}));

@@ -1,0 +1,20 @@
+import { Toaster as WebToaster } from 'burnt/web';
+import type { CSSProperties, ReactNode } from 'react';
+import { fontStyle } from './fonts';
+import { usePalette } from './theme';
+import { TEXT_STYLES } from './tokens';
+
+export function Toaster(): ReactNode {
+  const palette = usePalette();
+  const style = {
+    ...(fontStyle('sans', '') as CSSProperties),
+    fontSize: TEXT_STYLES.small.fontSize,
+    gap: 14,
+    background: palette.raised,
+    color: palette.ink,
+    borderColor: palette.line,
+  };
+  return (
+    <WebToaster position="top-center" theme={palette.dark ? 'dark' : 'light'} toastOptions={{ style }} />
+  );
+}

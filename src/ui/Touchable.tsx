@@ -1,0 +1,42 @@
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { webInput } from './web-input';
+import { usePalette } from './theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<ComponentRef<typeof View>>;
+  onPress?(): void;
+  /** A long press, a right-click or the menu key. */
+  onMenu?(): void;
+  /** How it shows hover and press: by a darker ground, or by fading where it has a colour of its own. */
+  feedback?: 'ground' | 'fade';
+}
+
+/** The base of everything that can be pressed. It is a button unless given another role. */
+export function Touchable({
+  style,
+  onPress,
+  onMenu,
+  feedback = 'ground',
+  role = 'button',
+  ...props
+}: TouchableProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Pressable
+      role={role}
+      onPress={onPress && (() => onPress())}
+      onLongPress={onMenu && (() => onMenu())}
+      {...webInput({ role, onPress: props.disabled ? undefined : onPress, onMenu })}
+      {...props}
+      style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
+        style,
+        (pressed || hovered) && feedback === 'ground' && { backgroundColor: palette.sunken },
+        (pressed || hovered) && { opacity: pressed ? 0.7 : feedback === 'fade' ? 0.92 : 1 },
+        props.disabled && { opacity: 0.45 },
+      ]}
+    />
+  );
+}
