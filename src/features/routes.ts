@@ -1,1 +1,38 @@
-export {};
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = { Library: undefined; Highlights: undefined; Stats: undefined };
+
+/** Parameters are text, since they live in the URL. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** `look` is a locator to visit without moving the position. */
+  Reader: { bookId: string; look?: string };
+  Book: { bookId: string };
+  /** All books, or a built-in list. */
+  Books: { list: string };
+  Shelves: undefined;
+  Shelf: { shelfId: string };
+  Labels: undefined;
+  Classics: undefined;
+  Classic: { id: string };
+  /** The quote of a highlight, or else the one that `openCardEditor` left as a draft. */
+  Card: { highlightId?: string } | undefined;
+  Paywall: undefined;
+  Onboarding: undefined;
+  Settings: undefined;
+  ReadingSettings: undefined;
+  SyncSettings: undefined;
+};
+
+export type Routes = StackRoutes & TabRoutes;
+
+/** Navigates from anywhere, inside a screen or not. */
+export const navigation = createNavigationContainerRef<StackRoutes>();
+
+export function openTab(screen: keyof TabRoutes): void {
+  navigation.navigate('Tabs', { screen }, { pop: true });
+}
+
+export function openBook(bookId: string, look?: string): void {
+  navigation.navigate('Reader', { bookId, look }, { pop: true });
+}

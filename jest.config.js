@@ -1,0 +1,34 @@
+/** Screens and phone adapters, once as iOS and once as Android. `*.ios.test.tsx` runs only as the first. */
+const project = (platform, other) => {
+  const { passWithNoTests: _pass, watchPlugins: _plugins, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  return {
+    ...preset,
+    displayName: platform,
+    // Stand-ins for native libraries are in testing/__mocks__, and apply by their name.
+    roots: ['<rootDir>/src', '<rootDir>/testing'],
+    testMatch: ['**/*.test.tsx'],
+    testPathIgnorePatterns: [`\\.${other}\\.test\\.tsx$`],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    // Most packages here ship only ES modules. These are large and need no transform.
+    transformIgnorePatterns: [
+      '/node_modules/(@babel|react|react-reconciler|date-fns|valibot|i18next|pdf-lib)/',
+    ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@protocol$': '<rootDir>/surface/protocol/index.ts',
+      '^@testing/(.*)$': '<rootDir>/testing/$1',
+    },
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'],
+  };
+};
+
+module.exports = { projects: [project('ios', 'android'), project('android', 'ios')], testTimeout: 120_000 };

@@ -1,0 +1,81 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="theme-color" content="#f7f2e8" />
+    <title>Reading Focus Timer</title>
+    <script>
+      if (isSecureContext)
+        globalThis.earlyDatabaseWorker = new Worker('/sqlite/worker.js', { type: 'module' });
+    </script>
+    <link rel="stylesheet" href="/fonts/fonts.css" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        --paper: #f7f2e8;
+        background: var(--paper);
+        -webkit-font-smoothing: antialiased;
+        -webkit-tap-highlight-color: transparent;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          --paper: #151310;
+        }
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+      }
+      * {
+        scrollbar-width: thin;
+        scrollbar-color: #8884 transparent;
+      }
+      :focus-visible {
+        outline: 2px solid var(--accent);
+        outline-offset: 2px;
+      }
+      [tabindex='-1']:focus-visible,
+      iframe:focus-visible {
+        outline: none;
+      }
+      input[type='range'] {
+        appearance: none;
+        width: 100%;
+        margin: 0;
+        background: var(--track) center / 100% 4px no-repeat;
+        cursor: pointer;
+      }
+      input[type='range']:disabled {
+        opacity: 0.45;
+      }
+      input[type='range']::-webkit-slider-thumb {
+        appearance: none;
+        width: 22px;
+        height: 22px;
+        border-radius: 50%;
+        background: var(--thumb);
+        box-shadow: 0 1px 3px #0005;
+      }
+      input[type='range']::-moz-range-thumb {
+        width: 22px;
+        height: 22px;
+        border: 0;
+        border-radius: 50%;
+        background: var(--thumb);
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Reading Focus Timer needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,25 @@
+/** Builds the web app into dist/web and its server into dist/server.mjs. */
+import { cp } from 'node:fs/promises';
+import { expo } from '../expo';
+import { unlessUnchanged } from './fingerprint';
+import { buildPublic } from './public';
+import { buildServer } from './server';
+
+const APP_INPUTS = [
+  'index.ts',
+  '*.config.*',
+  'package-lock.json',
+  '.env*',
+  'src/**',
+  'assets/**',
+  'modules/**',
+  'surface/protocol/**',
+  'public/index.html',
+];
+
+process.env.EXPO_OFFLINE = '1';
+await Promise.all([buildPublic(), buildServer()]);
+await unlessUnchanged('dist/web/.fingerprint', APP_INPUTS, () =>
+  expo('export', '--platform', 'web', '--output-dir', 'dist/web'),
+);
+await cp('public', 'dist/web', { recursive: true, filter: (path) => !/^public.index\.html$/.test(path) });

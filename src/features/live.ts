@@ -1,0 +1,97 @@
+/** How screens read and write the store. */
+import { NavigationContext } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type QueryClient } from '@tanstack/react-query';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
+import type { Query } from '@/data/query';
+import type { TableName } from '@/data/schema';
+import type { Store } from '@/data/store';
+import type { Writer } from '@/data/writer';
+import { i18n } from '@/i18n';
+import { isStorageFull } from '@/platform/files';
+import { toast } from '@/ui';
+
+export const StoreContext = createContext<Store | null>(null);
+
+export function useStore(): Store {
+  const store = use(StoreContext);
+  if (!store) throw new Error('There is no store here');
+  return store;
+}
+
+/** Marks live queries stale as their tables change. Returns the way to stop. */
+export function followStore(store: Store, client: QueryClient): () => void {
+  return store.subscribe((change) => {
+    void client.invalidateQueries({
+      predicate: ({ meta }) =>
+        (meta?.tables as TableName[] | undefined)?.some((table) => change.tables.has(table)) ?? false,
+    });
+  });
+}
+
+/** True outside any screen too. */
+function useInView(): boolean {
+  const screen = use(NavigationContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const stops = [screen?.addListener('focus', listener), screen?.addListener('blur', listener)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [screen],
+  );
+  return useSyncExternalStore(subscribe, () => screen?.isFocused() ?? true);
+}
+
+function useStoreQuery<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  args: Args,
+  keep: boolean,
+): Result | undefined {
+  const { db } = useStore();
+  return useQuery<Result>({
+    queryKey: ['live', query.id, ...args],
+    queryFn: () => query(db, ...args),
+    meta: { tables: query.tables },
+    // A covered screen catches up when it is shown again, so it never slows a page turn.
+    subscribed: useInView(),
+    placeholderData: keep ? keepPreviousData : undefined,
+    staleTime: Infinity,
+    networkMode: 'always',
+    retry: false,
+    throwOnError: true,
+  }).data;
+}
+
+/** A query's result, kept current. Undefined until it has first loaded. */
+export function useLive<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useStoreQuery(query, args, false);
+}
+
+/** As `useLive`, but the last result stays while one for new arguments loads: for searching and paging. */
+export function useLiveSteady<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): Result | undefined {
+  return useStoreQuery(query, args, true);
+}
+
+export function reportFailedSave(error: unknown): void {
+  console.error(error);
+  const message = i18n.t(isStorageFull(error) ? 'common.storageFull' : 'common.notSavedHelp');
+  toast(i18n.t('common.notSaved'), { message, problem: true });
+}
+
+/** Writes in one transaction and tells the reader if that fails. Resolves to whether it was saved. */
+export function useSave(): (work: (writer: Writer) => Promise<unknown>) => Promise<boolean> {
+  const store = useStore();
+  return useCallback(
+    (work) =>
+      store.write(work).then(
+        () => true,
+        (error: unknown) => (reportFailedSave(error), false),
+      ),
+    [store],
+  );
+}

@@ -1,0 +1,14 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { launchApp } from '@testing/phone/app';
+import { device } from '@testing/phone/device';
+
+it('follows the language of the device until another is chosen', async () => {
+  device.languages = ['fr', 'de'];
+  const app = await launchApp({ url: 'readingfocus://settings' });
+  await screen.findByRole('heading', { name: 'Einstellungen' });
+  await fireEvent.press(screen.getByRole('radio', { name: 'ქართული' }));
+  await app.kill();
+
+  await launchApp({ url: 'readingfocus://settings' });
+  expect(await screen.findByRole('heading', { name: 'პარამეტრები' })).toBeOnTheScreen();
+});

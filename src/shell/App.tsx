@@ -1,0 +1,61 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useLocales } from 'expo-localization';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { StoreContext } from '@/features/live';
+import { languageSetting, schemeSetting } from '@/features/settings';
+import { deviceLanguage, i18n } from '@/i18n';
+import { useDeviceSetting } from '@/platform/device-settings';
+import { dressWindow, revealWindow } from '@/platform/window';
+import { PALETTES, ThemeScope, type Scheme } from '@/ui';
+import { Toaster } from '@/ui/Toaster';
+import { Navigator } from './Navigator';
+import { CrashBoundary, Trouble } from './Trouble';
+import { useLaunch } from './use-launch';
+
+function useScheme(): Scheme {
+  const chosen = useDeviceSetting(schemeSetting);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return chosen === 'system' ? system : chosen;
+}
+
+function useLanguage(): string {
+  const chosen = useDeviceSetting(languageSetting);
+  const locales = useLocales();
+  const language = chosen === 'system' ? deviceLanguage(locales) : chosen;
+  useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+  return language;
+}
+
+export function App(): ReactNode {
+  const scheme = useScheme();
+  const language = useLanguage();
+  const { state, retry } = useLaunch();
+  const palette = PALETTES[scheme];
+
+  useLayoutEffect(() => dressWindow({ ...palette, language }), [palette, language]);
+  useEffect(() => {
+    if (state) revealWindow();
+  }, [state]);
+
+  return (
+    <SafeAreaProvider>
+      <ThemeScope scheme={scheme}>
+        <View style={{ flex: 1, backgroundColor: palette.paper }}>
+          {typeof state === 'string' && <Trouble cause={state} onAction={retry} />}
+          {state && typeof state === 'object' && (
+            <StoreContext value={state.store}>
+              <QueryClientProvider client={state.queries}>
+                <CrashBoundary>
+                  {(recovered) => <Navigator launchRoute={recovered ? { name: 'Tabs' } : state.route} />}
+                </CrashBoundary>
+              </QueryClientProvider>
+            </StoreContext>
+          )}
+          <Toaster />
+        </View>
+      </ThemeScope>
+    </SafeAreaProvider>
+  );
+}

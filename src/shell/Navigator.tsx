@@ -1,0 +1,92 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LaunchRoute } from '@/features/feature';
+import { navigation } from '@/features/routes';
+import { usePalette, useReducedMotion, useWide } from '@/ui';
+import { Layers } from './Layers';
+import { isImmersive, linking, STACK_SCREENS, TAB_SCREENS } from './screens';
+import { Sidebar } from './Sidebar';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      backBehavior="history"
+    >
+      {TAB_SCREENS.map(([name, screen]) => (
+        <Tab.Screen key={name} name={name} getComponent={screen.component as () => ComponentType} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function sectionOf(state: NavigationState | undefined): string {
+  const [tabs, over] = state?.routes ?? [];
+  if (over?.name === 'Classics' || over?.name === 'Settings') return over.name;
+  return tabs?.state?.routes[tabs.state.index ?? 0]?.name ?? 'Library';
+}
+
+export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }): ReactNode {
+  const palette = usePalette();
+  const wide = useWide();
+  const still = useReducedMotion() || wide;
+  const [state, setState] = useState<NavigationState>();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: palette.dark,
+      colors: { ...DefaultTheme.colors, background: palette.paper },
+    }),
+    [palette],
+  );
+  const stack = useMemo(
+    () => (
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {STACK_SCREENS.map(([name, screen]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={screen.component as () => ComponentType}
+            options={screen.immersive ? { gestureEnabled: false, animation: 'none' } : {}}
+          />
+        ))}
+      </Stack.Navigator>
+    ),
+    [still],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      initialState={
+        launchRoute
+          ? { routes: launchRoute.name === 'Tabs' ? [launchRoute] : [{ name: 'Tabs' }, launchRoute] }
+          : undefined
+      }
+      onReady={() => setState(navigation.getRootState())}
+      onStateChange={setState}
+    >
+      <View style={styles.window}>
+        {wide && state && !isImmersive(state.routes[state.index]?.name) && (
+          <Sidebar section={sectionOf(state)} />
+        )}
+        <View style={styles.fill}>{stack}</View>
+        {state && <Layers />}
+      </View>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ window: { flex: 1, flexDirection: 'row' }, fill: { flex: 1 } });

@@ -1,0 +1,3 @@
+import { device } from '../phone/device';
+
+export const toast = (options) => void device.toasts.push(options);

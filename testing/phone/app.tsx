@@ -1,0 +1,42 @@
+import { act, render } from '@testing-library/react-native';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { AppState, Linking } from 'react-native';
+import { openStore } from '@/data/store';
+import { navigation } from '@/features/routes';
+import { App } from '@/shell/App';
+
+const listeners = { change: new Set(), url: new Set() };
+
+function listen(event, listener) {
+  listeners[event]?.add(listener);
+  return { remove: () => listeners[event]?.delete(listener) };
+}
+
+/** Starts the whole app on the stand-in phone, by its icon or by a URL. `kill` leaves only what is stored. */
+export async function launchApp({ url = null } = {}) {
+  AppState.currentState = 'active';
+  jest.spyOn(AppState, 'addEventListener').mockImplementation(listen);
+  jest.spyOn(Linking, 'addEventListener').mockImplementation(listen);
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
+  const view = await render(<App />);
+  return { kill: () => view.unmount() };
+}
+
+export const setAppState = (state) =>
+  act(async () => {
+    AppState.currentState = state;
+    [...listeners.change].forEach((listener) => listener(state));
+  });
+
+export const openUrl = (url) => act(async () => [...listeners.url].forEach((listener) => listener({ url })));
+
+export const currentRoute = () => (navigation.isReady() ? navigation.getCurrentRoute() : undefined);
+
+/** The phone's database: to fill before a launch, or to look into. A running app doesn't hear of writes to it. */
+export async function openPhoneStore() {
+  const database = await openDatabaseAsync('library.db');
+  return openStore(
+    { execute: (sql, parameters = []) => database.getAllAsync(sql, parameters), close: async () => {} },
+    'test',
+  );
+}

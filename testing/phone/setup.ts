@@ -1,0 +1,21 @@
+import { configure } from '@testing-library/react-native';
+import { resetDevice } from './device';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// React Query's own timer for unused results would keep Jest from ending.
+jest.mock('@tanstack/react-query', () => {
+  const actual = jest.requireActual('@tanstack/react-query');
+  class QueryClient extends actual.QueryClient {
+    constructor() {
+      super({ defaultOptions: { queries: { gcTime: Infinity }, mutations: { gcTime: Infinity } } });
+    }
+  }
+  return { ...actual, QueryClient };
+});
+
+configure({ asyncUtilTimeout: 30_000 });
+beforeEach(resetDevice);
