@@ -24,12 +24,16 @@ export const getStreak = query(['session'], async (db, today: Day): Promise<Stre
   return { days: currentStreak(latest, today), lastReadingDay: latest?.last ?? null };
 });
 
-export const getLongestStreak = query(['session'], async (db): Promise<number> => {
-  // Within a run, a day's number less its rank stays the same.
-  const { rows } = await sql<{ days: number }>`
+/** The current streak, and the longest that there has been. */
+export const getStreaks = query(
+  ['session'],
+  async (db, today: Day): Promise<Streak & { longest: number }> => {
+    // Within a run, a day's number less its rank stays the same.
+    const { rows } = await sql<{ days: number }>`
     SELECT count(*) AS days FROM (
       SELECT julianday(day) - row_number() OVER (ORDER BY day) AS run
       FROM (SELECT DISTINCT day FROM hourTotal WHERE pages > 0)
     ) GROUP BY run ORDER BY days DESC LIMIT 1`.execute(db);
-  return rows[0]?.days ?? 0;
-});
+    return { ...(await getStreak(db, today)), longest: rows[0]?.days ?? 0 };
+  },
+);

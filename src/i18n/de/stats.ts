@@ -1,3 +1,51 @@
 import type { Strings } from '../en';
 
-export const stats: Strings['stats'] = {};
+export const stats: Strings['stats'] = {
+  period: 'Zeitraum',
+  units: { week: 'Woche', month: 'Monat', year: 'Jahr' },
+  earlier: 'Früher',
+  later: 'Später',
+  asList: '{{title}} als Liste',
+  totals: { pages: 'Seiten', readingDays: 'Lesetage', readingMs: 'Lesezeit', focusMs: 'Fokuszeit' },
+  before: { week: '{{value}} in der Vorwoche', month: '{{value}} im Vormonat', year: '{{value}} im Vorjahr' },
+  streak: {
+    inARow_one: 'Tag in Folge',
+    inARow_other: 'Tage in Folge',
+    longest: 'Längste Serie: {{days}}',
+    keep: 'Lies heute eine Seite, damit die Serie hält.',
+    start: 'Mit einer Seite beginnt heute deine Serie.',
+  },
+  goal: {
+    title: 'Tagesziel',
+    today: 'Heute {{time}}',
+    none: 'Kein Tagesziel',
+    toGo: 'Noch {{left}} bis zu deinem Ziel von {{goal}}',
+    reached: 'Du hast dein Ziel von {{goal}} erreicht',
+    set: 'Tagesziel festlegen',
+    change: 'Tagesziel ändern',
+    remove: 'Ziel entfernen',
+    note: 'Für deine Serie genügt eine Seite am Tag, unabhängig vom Ziel.',
+  },
+  pages: {
+    perDay: 'Seiten pro Tag',
+    perMonth: 'Seiten pro Monat',
+    average: 'Im Schnitt {{pages}} am Tag',
+    asLine: 'Als Linie zeigen',
+    asBars: 'Als Balken zeigen',
+  },
+  calendar: { title: 'Kalender', days_one: '{{count}} Lesetag', days_other: '{{count}} Lesetage' },
+  hours: {
+    title: 'Tageszeit',
+    morning: 'Du liest am meisten morgens',
+    afternoon: 'Du liest am meisten nachmittags',
+    evening: 'Du liest am meisten abends',
+    night: 'Du liest am meisten nachts',
+    none: 'In diesem Zeitraum nichts gelesen',
+  },
+  finished: { title: 'Beendete Bücher', none: 'Keine in diesem Zeitraum' },
+  empty: {
+    title: 'Hier erscheint, was du liest',
+    body: 'Es zählen nur Seiten, die du wirklich liest. Durchblättern oder ein offen liegendes Buch bringt keine dazu.',
+    action: 'Ein Buch wählen',
+  },
+};

@@ -1,0 +1,99 @@
+import type { Day } from '@/domain/calendar';
+import { periodOf, type CalendarPeriod, type Period } from '@/domain/period';
+import type { DayTotals } from '@/domain/totals';
+import { query } from '../query';
+import type { Db } from '../schema';
+
+const DAY_HOURS = 24;
+
+const hoursIn = (db: Db, { first, last }: Period) =>
+  db.selectFrom('hourTotal').where('day', '>=', first).where('day', '<=', last);
+
+/** The days of a period on which anything happened. */
+export const getDayTotals = query(['session', 'focusSession'], (db, period: Period): Promise<DayTotals[]> =>
+  hoursIn(db, period)
+    .select((eb) => [
+      'day',
+      eb.fn.sum<number>('pages').as('pages'),
+      eb.fn.sum<number>('readingMs').as('readingMs'),
+      eb.fn.sum<number>('focusMs').as('focusMs'),
+    ])
+    .groupBy('day')
+    .execute(),
+);
+
+/** The reading time of a period in each hour of the day. */
+async function getHourTotals(db: Db, period: Period): Promise<number[]> {
+  const rows = await hoursIn(db, period)
+    .select((eb) => ['hour', eb.fn.sum<number>('readingMs').as('ms')])
+    .groupBy('hour')
+    .execute();
+  return Array.from({ length: DAY_HOURS }, (_, hour) => rows.find((row) => row.hour === hour)?.ms ?? 0);
+}
+
+export interface FinishedBook {
+  finishId: string;
+  day: Day;
+  id: string;
+  title: string;
+  author: string;
+  coverColor: string | null;
+  deleted: number;
+}
+
+/** A book that was deleted since is still a book that was read. */
+function getFinishedBooks(db: Db, { first, last }: Period): Promise<FinishedBook[]> {
+  return db
+    .selectFrom('finish')
+    .innerJoin('book', 'book.id', 'finish.bookId')
+    .select(['finish.id as finishId', 'day', 'book.id', 'title', 'author', 'coverColor', 'book.deleted'])
+    .where('finish.deleted', '=', 0)
+    .where('day', '>=', first)
+    .where('day', '<=', last)
+    .orderBy('finish.finishedAt', 'desc')
+    .execute();
+}
+
+export interface Report {
+  period: CalendarPeriod;
+  before: Period;
+  /** Of both periods, and of the whole months that they touch. */
+  days: DayTotals[];
+  hours: number[];
+  finished: FinishedBook[];
+  /** The first day with any reading or Focus. */
+  firstDay: Day | null;
+}
+
+/** All that Stats shows of a period. */
+export const getReport = query(
+  ['session', 'focusSession', 'finish', 'book'],
+  async (db, period: CalendarPeriod, weekStart: number): Promise<Report> => {
+    const before = periodOf(period.unit, period.first, weekStart, -1);
+    const span = {
+      first: periodOf('month', before.first, weekStart).first,
+      last: periodOf('month', period.last, weekStart).last,
+    };
+    const [days, hours, finished, first, firstFinish] = await Promise.all([
+      getDayTotals(db, span),
+      getHourTotals(db, period),
+      getFinishedBooks(db, period),
+      db.selectFrom('hourTotal').select('day').orderBy('day').limit(1).executeTakeFirst(),
+      db
+        .selectFrom('finish')
+        .select('day')
+        .where('deleted', '=', 0)
+        .orderBy('day')
+        .limit(1)
+        .executeTakeFirst(),
+    ]);
+    return {
+      period,
+      before,
+      days,
+      hours,
+      finished,
+      firstDay: [first?.day, firstFinish?.day].sort()[0] ?? null,
+    };
+  },
+);
