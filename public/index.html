@@ -10,6 +10,9 @@
         globalThis.earlyDatabaseWorker = new Worker('/sqlite/worker.js', { type: 'module' });
     </script>
     <link rel="stylesheet" href="/fonts/fonts.css" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/icon.svg" />
+    <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
     <style>
       html,
       body,

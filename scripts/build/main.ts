@@ -4,6 +4,7 @@ import { expo } from '../expo';
 import { unlessUnchanged } from './fingerprint';
 import { buildPublic } from './public';
 import { buildServer } from './server';
+import { buildServiceWorker } from './service-worker';
 
 const APP_INPUTS = [
   'index.ts',
@@ -23,3 +24,8 @@ await unlessUnchanged('dist/web/.fingerprint', APP_INPUTS, () =>
   expo('export', '--platform', 'web', '--output-dir', 'dist/web'),
 );
 await cp('public', 'dist/web', { recursive: true, filter: (path) => !/^public.index\.html$/.test(path) });
+await unlessUnchanged(
+  'dist/web/.offline-fingerprint',
+  ['dist/web/*/**', 'dist/web/*.{html,webmanifest}'],
+  buildServiceWorker,
+);

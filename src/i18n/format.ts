@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { dateOn, type Day } from '@/domain/calendar';
 import type { Strings } from './en';
 import type { Language } from './languages';
+import { deviceWeekStart } from './week-start';
 
 export interface Format {
   number(value: number): string;
@@ -44,7 +45,7 @@ function createFormat(language: Language, t: TFunction): Format {
       const pattern = twelveHours ? (minute === undefined ? 'h a' : 'h:mm a') : 'HH:mm';
       return format(new Date(2001, 0, 1, hour, minute ?? 0), pattern);
     },
-    weekStart: calendar?.firstWeekday ? calendar.firstWeekday - 1 : Number(language !== 'en'),
+    weekStart: deviceWeekStart(),
   };
 }
 

@@ -10,6 +10,7 @@ import { Layers } from './Layers';
 import { isImmersive, linking, STACK_SCREENS, TAB_SCREENS } from './screens';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
+import { UpdateOffer } from './UpdateOffer';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -39,6 +40,7 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
   const wide = useWide();
   const still = useReducedMotion() || wide;
   const [state, setState] = useState<NavigationState>();
+  const immersive = isImmersive(state?.routes[state.index]?.name);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -79,11 +81,10 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
       onStateChange={setState}
     >
       <View style={styles.window}>
-        {wide && state && !isImmersive(state.routes[state.index]?.name) && (
-          <Sidebar section={sectionOf(state)} />
-        )}
+        {wide && state && !immersive && <Sidebar section={sectionOf(state)} />}
         <View style={styles.fill}>{stack}</View>
         {state && <Layers />}
+        <UpdateOffer hidden={immersive} />
       </View>
     </NavigationContainer>
   );

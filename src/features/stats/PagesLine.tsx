@@ -34,7 +34,7 @@ export default function PagesLine({ days }: { days: { day: Day; pages: number }[
             onCurrentIndexChange={setIndex}
           >
             <LineChart width={width} height={CHART_HEIGHT + RESERVED_HEIGHT} yGutter={space.s}>
-              <LineChart.Path color={palette.accent} width={2} showInactivePath={false}>
+              <LineChart.Path color={palette.accent} width={2}>
                 <LineChart.Gradient />
               </LineChart.Path>
               <LineChart.CursorCrosshair color={palette.accent}>

@@ -7,6 +7,11 @@ export const shell: Strings['shell'] = {
   classics: 'Klassiker',
   settings: 'Einstellungen',
   sections: 'Bereiche',
+  update: {
+    title: 'Eine neue Version ist bereit',
+    body: 'Deine Bücher und Notizen bleiben, wie sie sind.',
+    action: 'Jetzt neu starten',
+  },
   crash: {
     title: 'Etwas ist schiefgegangen',
     body: 'Deine Bücher, Lesestellen und Notizen sind sicher.',

@@ -5,6 +5,11 @@ export const shell = {
   classics: 'Classics',
   settings: 'Settings',
   sections: 'Sections',
+  update: {
+    title: 'A new version is ready',
+    body: 'Your books and notes stay as they are.',
+    action: 'Restart now',
+  },
   crash: {
     title: 'Something went wrong',
     body: 'Your books, places and notes are safe.',

@@ -1,0 +1,19 @@
+import { Workbox } from 'workbox-window';
+import type { WatchForUpdate } from './updates';
+
+/** Copying the app for offline use waits until the first screens have had the network to themselves. */
+const INSTALL_DELAY_MS = 3000;
+
+export const watchForUpdate: WatchForUpdate = (offer) => {
+  if (__DEV__ || !('serviceWorker' in navigator)) return () => {};
+  const worker = new Workbox('/sw.js');
+  worker.addEventListener('waiting', () =>
+    offer(() => {
+      worker.addEventListener('controlling', () => location.reload());
+      worker.messageSkipWaiting();
+    }),
+  );
+  // A browser that refuses service workers still runs the app, though only while the server does.
+  const timer = setTimeout(() => worker.register().catch(console.warn), INSTALL_DELAY_MS);
+  return () => clearTimeout(timer);
+};
