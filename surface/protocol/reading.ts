@@ -99,6 +99,8 @@ export type Sentence = v.InferOutput<typeof SentenceSchema>;
 const nothing = v.null();
 
 export const readingCalls = {
+  /** Readies frames and fonts, so that the first book opens at once. */
+  prepare: { input: PresentationSchema, output: nothing },
   /** Answers once the first screen is laid out. */
   open: {
     input: OpeningSchema,

@@ -8,24 +8,11 @@ import type {
   Place,
   Presentation,
   Rect,
-  Refusal,
   Sentence,
   Step,
   Target,
 } from '@protocol';
 import type { BookFacts } from '@/domain/book';
-
-/** Thrown where a file can't be opened for a cause that the reader should be told. */
-export class RefusedError extends Error {
-  override name = 'RefusedError';
-
-  constructor(
-    readonly refusal: Refusal,
-    options?: ErrorOptions,
-  ) {
-    super(refusal, options);
-  }
-}
 
 /** What a view may ask of the stage that it stands on. */
 export interface ViewHost {
@@ -33,24 +20,39 @@ export interface ViewHost {
   element: HTMLElement;
   /** For what only the view can see: `moved` by scrolling, links or screen reader, notes and outside links. */
   emit: Emit;
-  /** Makes taps, swipes, keys and selections in a book's frame reach the stage, until the signal aborts. */
-  listenTo(frame: HTMLIFrameElement, signal: AbortSignal): void;
+  /** Makes taps, swipes, keys and selections in a book's frame reach the stage. */
+  listenTo(frame: HTMLIFrameElement): void;
   enlargePicture(url: string, description: string): void;
+  /** Follows a link inside the book, in turn with everything else that moves it. */
+  jump(move: () => Promise<void>): Promise<void>;
 }
 
-/** Two live, opaque screens that each fill the surface. The stage moves and clips them, then ends the turn. */
+export const isOutsideLink = (url: string): boolean => /^(https?|mailto):/i.test(url);
+
+/** Two live, opaque screens that each fill the surface. The stage moves and clips them. */
 export interface Turn {
-  from: HTMLElement;
-  to: HTMLElement;
+  /** Readies both for an animation. A turn without one never calls it. */
+  screens(): Promise<{ from: HTMLElement; to: HTMLElement }>;
   commit(): Place;
-  cancel(): void;
+}
+
+export interface Point {
+  x: number;
+  y: number;
 }
 
 /** A point in surface coordinates, and the element under it in whichever document holds it. */
-export interface Tap {
-  x: number;
-  y: number;
+export interface Tap extends Point {
   target: Element;
+  /** Whether the point is where a tap otherwise turns the page. */
+  atEdge: boolean;
+}
+
+export interface Selected {
+  passage: Passage;
+  rect: Rect;
+  /** Whether it has been drawn out to the screen's last word. */
+  reachesEnd: boolean;
 }
 
 export interface BookView {
@@ -60,34 +62,40 @@ export interface BookView {
   readonly pans: boolean;
   place(): Place;
   contents(): Promise<ContentsEntry[]>;
-  goTo(target: Target): Promise<Place>;
-  /** Shows the next screen at once. Null at either end of the book. A selection is carried along. */
-  turn(step: Step): Promise<Place | null>;
-  /** Readies the next screen for an animated turn. Null at either end of the book. */
+  goTo(target: Target): Promise<void>;
+  /** Null at either end of the book. */
   beginTurn(step: Step): Promise<Turn | null>;
+  /** While it pans: whether a drag or the wheel has no further to go, and should turn instead. */
+  atLimit(step: Step): boolean;
+  /** Whether a selection stays alive through a turn forward. */
+  carriesSelection(): boolean;
   /** Lays out again, also after the surface changed size, keeping the same words on screen. */
-  present(presentation: Presentation): Promise<Place>;
+  present(presentation: Presentation): Promise<void>;
   mark(marks: Marks): void;
   /** Acts on a link, highlight, picture or control under a tap. False when there is none. */
   tap(tap: Tap): boolean;
-  selection(): { passage: Passage; rect: Rect } | null;
+  zoom?(factor: number, centre: Point): void;
+  selection(): Selected | null;
   clearSelection(): void;
   search(query: string, limit: number): Promise<{ hits: Passage[]; total: number }>;
   sentences(after: string | null): Promise<Sentence[]>;
-  /** Marks the spoken sentence. Returns the new place if it had to move there. */
-  follow(locator: string | null): Promise<Place | null>;
+  /** Marks the spoken sentence. True if it had to move there. */
+  follow(locator: string | null): Promise<boolean>;
   focus(): void;
   close(): void;
 }
 
-/** What a format finds in a file. The import job adds the rest. An empty title means that there is none. */
-export interface Findings extends Omit<BookFacts, 'format' | 'coverColor' | 'fileBytes'> {
+/** A file that is open for import. */
+export interface Inspected {
+  /** An empty title means that there is none. */
+  facts(): Promise<Omit<BookFacts, 'format' | 'coverColor' | 'fileBytes'>>;
   /** A picture in any format that the browser draws. */
-  cover: Blob | null;
+  cover(): Promise<Blob | null>;
+  close(): void;
 }
 
 export interface Format {
-  inspect(file: Blob, password?: string): Promise<Findings>;
+  inspect(file: Blob, password?: string): Promise<Inspected>;
   /** `file` is read only when called, so that an indexed book opens without it. */
   open(file: () => Promise<Blob>, opening: Opening, host: ViewHost): Promise<BookView>;
 }

@@ -1,0 +1,65 @@
+import { context, type BuildOptions } from 'esbuild';
+import { existsSync, globSync } from 'node:fs';
+import { cp, mkdir } from 'node:fs/promises';
+import { basename, dirname } from 'node:path';
+import { unlessUnchanged } from './fingerprint';
+import { fontFiles } from '../../surface/reading/font-files';
+
+const FOLDER = 'public/surface';
+const PDFJS = 'node_modules/pdfjs-dist';
+
+const SCRIPTS: BuildOptions[] = [
+  {
+    entryPoints: {
+      main: 'surface/main.ts',
+      worker: 'surface/worker/main.ts',
+      'pdf-worker': `${PDFJS}/legacy/build/pdf.worker.mjs`,
+    },
+  },
+  ...globSync('surface/*/lazy.ts').map((path) => {
+    const name = basename(dirname(path));
+    return { entryPoints: { [name]: path }, globalName: `${name}Script` };
+  }),
+];
+
+async function copyAssets(): Promise<void> {
+  for (const folder of ['cmaps', 'standard_fonts', 'wasm']) {
+    // A PDF's own scripts never run, so their engine stays out.
+    await cp(`${PDFJS}/${folder}`, `${FOLDER}/pdf/${folder}`, {
+      recursive: true,
+      filter: (path) => !/quickjs|nowasm/i.test(path),
+    });
+  }
+  for (const { id, file } of fontFiles()) {
+    const source = `node_modules/@fontsource/${id}/files/${file}`;
+    if (!existsSync(source)) throw new Error(`There is no font file ${source}`);
+    await cp(source, `${FOLDER}/fonts/${file}`);
+  }
+}
+
+export async function buildSurface({ watch = false } = {}): Promise<void> {
+  await mkdir(FOLDER, { recursive: true });
+  await cp('surface/index.html', `${FOLDER}/index.html`);
+  await unlessUnchanged(
+    `${FOLDER}/.fingerprint`,
+    ['package-lock.json', 'surface/reading/font-files.ts'],
+    copyAssets,
+  );
+  await Promise.all(
+    SCRIPTS.map(async (script) => {
+      const builder = await context({
+        ...script,
+        outdir: FOLDER,
+        bundle: true,
+        minify: true,
+        format: 'iife',
+        target: ['safari16.4', 'chrome110'],
+        define: { 'import.meta.url': 'location.href' },
+        loader: { '.css': 'text' },
+        logLevel: 'error',
+      });
+      await builder.rebuild();
+      await (watch ? builder.watch() : builder.dispose());
+    }),
+  );
+}

@@ -1,0 +1,64 @@
+import type { Presentation } from '@protocol';
+import { fitPages, pageArea, type Size } from '../reading/area';
+import type { Frame } from './frame';
+import type { Leaf } from './leaf';
+import type { Outline } from './outline';
+import type { Publication } from './publication';
+import { FIXED_CSS } from './reader-css';
+
+const FALLBACK_SIZE: Size = { width: 600, height: 900 };
+
+/** For each fixed section, the sections that share its screen: https://www.w3.org/TR/epub-rs-33/#page-spread */
+export function pairPages({ spine, direction, spreads }: Outline, twoPages: boolean): number[][] {
+  const [firstSide, secondSide] = direction === 'rtl' ? ['right', 'left'] : ['left', 'right'];
+  const groups = spine.map((_, section) => [section]);
+  for (let section = 0; twoPages && spreads && section < spine.length; section++) {
+    const [item, next] = [spine[section], spine[section + 1]];
+    // A book's first page stands alone unless it says otherwise.
+    const opens = item?.fixed && (item.side ?? (section === 0 ? secondSide : firstSide)) === firstSide;
+    if (opens && next?.fixed && (next.side ?? secondSide) === secondSide)
+      groups[section] = groups[++section] = [section - 1, section];
+  }
+  return groups;
+}
+
+export async function layOutFixed(
+  frames: [Frame, ...Frame[]],
+  book: Publication,
+  sections: number[],
+  presentation: Presentation,
+): Promise<Leaf> {
+  const sizes = await Promise.all(
+    frames.map(async (frame, index) => {
+      const section = sections[index] ?? 0;
+      await frame.fill(book, { section, part: 0 }, await book.css(section), FIXED_CSS, async () => {});
+      const picture = frame.document.querySelector('img');
+      const pictured = picture?.naturalWidth
+        ? { width: picture.naturalWidth, height: picture.naturalHeight }
+        : FALLBACK_SIZE;
+      return (await book.section(section)).viewport ?? pictured;
+    }),
+  );
+  const fromLeft = <Item>(items: Item[]) => (book.outline.direction === 'rtl' ? [...items].reverse() : items);
+  fromLeft(fitPages(fromLeft(sizes), pageArea(presentation))).forEach((box, index) => {
+    const size = sizes[index] ?? FALLBACK_SIZE;
+    frames[index]?.setBox({ ...box, ...size }, box.width / size.width);
+  });
+  await Promise.all(frames.map((frame) => frame.ownFontsLoaded()));
+
+  return {
+    frames,
+    scrolls: false,
+    position: 0,
+    lastPosition: 0,
+    screenCount: 1,
+    after: () => null,
+    show() {},
+    settle: () => null,
+    span: () => ({ start: 0, end: frames.at(-1)?.map.text.length ?? 0 }),
+    firstSpot: () => frames[0].document.body,
+    positionOf: () => 0,
+    shows: () => true,
+    screensUntil: () => 0,
+  };
+}

@@ -1,0 +1,152 @@
+import type { Rect } from '@protocol';
+import type { Point } from '../reading/book-view';
+import { MarkLayer } from '../reading/mark-layer';
+import { TextMap } from '../reading/text-map';
+import { Paths } from './cfi';
+import { BOOK_URL } from './css-links';
+import { mapText } from './map-text';
+import { EPUB, parseXhtml } from './parse';
+import type { Publication } from './publication';
+import { FILE } from './sanitise';
+
+/** WebKit fires no listeners in a frame without `allow-scripts`, so it is the policy that keeps scripts from running. */
+const SANDBOX = 'allow-same-origin allow-scripts';
+const POLICY =
+  "default-src 'none'; style-src 'unsafe-inline'; img-src blob: data:; font-src blob: data:; media-src blob: data:; form-action 'none'; base-uri 'none'";
+const BLANK = `<!doctype html><meta http-equiv="Content-Security-Policy" content="${POLICY}"><style></style><style></style>`;
+
+/** A part of a section. */
+export interface Unit {
+  section: number;
+  part: number;
+}
+
+/** An iframe that shows one part after another without ever navigating. */
+export class Frame {
+  unit: Unit = { section: 0, part: 0 };
+  /** Where the part's text begins in its section. */
+  start = 0;
+  map = new TextMap();
+  paths: Paths;
+  readonly marks: MarkLayer;
+  readonly document: Document;
+  readonly window: Window;
+  private urls: string[] = [];
+  private cssSource = '';
+  private cssUrls: string[] = [];
+
+  private constructor(readonly element: HTMLIFrameElement) {
+    this.document = element.contentDocument as Document;
+    this.window = element.contentWindow as Window;
+    this.paths = new Paths(this.document.body);
+    this.marks = new MarkLayer(this.document);
+    this.document.documentElement.append(this.marks.element);
+  }
+
+  static async create(parent: HTMLElement): Promise<Frame> {
+    const element = Object.assign(document.createElement('iframe'), { srcdoc: BLANK });
+    element.setAttribute('sandbox', SANDBOX);
+    await new Promise((onload) => parent.append(Object.assign(element, { onload })));
+    return new Frame(element);
+  }
+
+  /** Puts a part in, with its pictures loaded, without laying it out. */
+  async fill(
+    book: Publication,
+    unit: Unit,
+    bookCss: string,
+    readerCss: string,
+    prepare: (text: string) => Promise<void>,
+  ): Promise<void> {
+    const [section, markup] = await Promise.all([
+      book.section(unit.section),
+      book.markup(unit.section, unit.part),
+    ]);
+    const body = this.document.adoptNode(parseXhtml(markup).documentElement);
+    const { origin, start } = section.parts[unit.part] ?? { origin: [], start: 0 };
+    const map = mapText(body);
+    const stale = this.urls;
+    this.urls = [];
+    await Promise.all([this.attachFiles(book, body), this.setBookCss(book, bookCss), prepare(map.text)]);
+
+    const root = this.document.documentElement;
+    for (const name of root.getAttributeNames()) root.removeAttribute(name);
+    for (const [name, value] of section.rootAttributes) root.setAttribute(name, value);
+    this.setSheet(1, readerCss);
+    this.document.body.replaceWith(body);
+    stale.forEach((url) => URL.revokeObjectURL(url));
+    Object.assign(this, { unit, start, map, paths: new Paths(body, origin) });
+  }
+
+  /** Waits for the fonts that the book brings, which load only once a layout has asked for them. */
+  async ownFontsLoaded(): Promise<void> {
+    if (this.cssUrls.length === 0) return;
+    this.document.body.getBoundingClientRect();
+    await this.document.fonts.ready;
+  }
+
+  setBox({ x, y, width, height }: Rect, scale = 1): void {
+    this.element.style.cssText = `left: ${x}px; top: ${y}px; width: ${width}px; height: ${height}px; ${scale === 1 ? '' : `transform: scale(${scale})`}`;
+  }
+
+  /** From what is in view to the whole document, in which marks are drawn. */
+  inDocument({ x, y, width, height }: Rect): Rect {
+    return { x: x + this.window.scrollX, y: y + this.window.scrollY, width, height };
+  }
+
+  onSurface({ x, y, width, height }: Rect): Rect {
+    const { box, scale } = this.placement();
+    return { x: box.x + x * scale, y: box.y + y * scale, width: width * scale, height: height * scale };
+  }
+
+  fromSurface({ x, y }: Point): Point {
+    const { box, scale } = this.placement();
+    return this.inDocument({ x: (x - box.x) / scale, y: (y - box.y) / scale, width: 0, height: 0 });
+  }
+
+  private placement(): { box: DOMRect; scale: number } {
+    const box = this.element.getBoundingClientRect();
+    return { box, scale: box.width / this.element.offsetWidth };
+  }
+
+  private setSheet(index: number, css: string): void {
+    const sheet = this.document.head.querySelectorAll('style')[index];
+    if (sheet && sheet.textContent !== css) sheet.textContent = css;
+  }
+
+  private async urlOf(book: Publication, path: string, owner: string[]): Promise<string> {
+    const blob = await book.blob(path);
+    const url = blob ? URL.createObjectURL(blob) : 'data:,';
+    owner.push(url);
+    return url;
+  }
+
+  private async setBookCss(book: Publication, css: string): Promise<void> {
+    if (this.cssSource === book.id + css) return;
+    this.cssUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
+    const paths = [...new Set(Array.from(css.matchAll(BOOK_URL), ([, path = '']) => path))];
+    const urls = await Promise.all(
+      paths.map((path) => this.urlOf(book, decodeURIComponent(path), this.cssUrls)),
+    );
+    this.setSheet(
+      0,
+      `@namespace epub "${EPUB}";\n${css.replace(BOOK_URL, (_, path: string) => `url("${urls[paths.indexOf(path)]}")`)}`,
+    );
+    this.cssSource = book.id + css;
+  }
+
+  private async attachFiles(book: Publication, body: Element): Promise<void> {
+    const showing = [...body.querySelectorAll(`[${FILE}]`)].map(async (element) => {
+      const url = await this.urlOf(book, element.getAttribute(FILE) ?? '', this.urls);
+      const isImage = element.localName === 'img';
+      // Its size has to be known before the text flows around it.
+      const loaded =
+        isImage &&
+        new Promise((done) => ['load', 'error'].forEach((name) => element.addEventListener(name, done)));
+      element.setAttribute('ownerSVGElement' in element ? 'href' : 'src', url);
+      await loaded;
+    });
+    await Promise.all(showing);
+    body.querySelectorAll<HTMLMediaElement>('audio, video').forEach((media) => media.load());
+  }
+}

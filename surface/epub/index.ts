@@ -1,0 +1,58 @@
+import { releaseProxy } from 'comlink';
+import type { Presentation } from '@protocol';
+import { pause } from '../load';
+import type { Format, ViewHost } from '../reading/book-view';
+import { loadTypeface } from '../reading/typefaces';
+import { worker } from '../worker';
+import { Contents } from './contents';
+import { Publication } from './publication';
+import { ScreenPool } from './screens';
+import { EpubView } from './view';
+
+/** Indexing waits until the first page and its neighbours are up. */
+const INDEXING_DELAY_MS = 1200;
+
+let pool: ScreenPool | undefined;
+/** The book opened last stays at hand, since it is nearly always the next to be opened. */
+let latest: { book: Publication; contents: Contents } | undefined;
+let openings = 0;
+
+export async function prepareEpub(host: ViewHost, { appearance: { family } }: Presentation): Promise<void> {
+  void worker();
+  for (const creating of (pool ??= new ScreenPool(host)).frames()) {
+    const frame = await creating;
+    if (family !== 'publisher') await loadTypeface(frame.document, family, '');
+  }
+}
+
+export const epub: Format = {
+  async inspect(file) {
+    const container = await (await worker()).openEpub(file);
+    return {
+      cover: () => container.cover(),
+      facts: () => container.facts(),
+      close: () => container[releaseProxy](),
+    };
+  },
+
+  async open(file, opening, host) {
+    if (latest?.book.id !== opening.bookId) {
+      latest?.book.close();
+      latest = undefined;
+      const book = await Publication.open(opening.bookId, file, opening.sectionLengths);
+      latest = { book, contents: await Contents.of(book) };
+    }
+    const { book, contents } = latest;
+    book.file = file;
+    const view = new EpubView(book, contents, (pool ??= new ScreenPool(host)), opening, host);
+    await view.goTo(opening.at).catch((error: unknown) => {
+      view.close();
+      throw error;
+    });
+    const number = ++openings;
+    pause(INDEXING_DELAY_MS)
+      .then(() => book.indexAll(() => number === openings))
+      .catch(console.error);
+    return view;
+  },
+};

@@ -1,0 +1,27 @@
+import type { Link } from './paths';
+
+export interface SpineItem {
+  path: string;
+  kind: 'document' | 'image';
+  /** Its step in a CFI. */
+  step: number;
+  linear: boolean;
+  fixed: boolean;
+  side: 'left' | 'right' | 'center' | null;
+}
+
+export interface NavEntry {
+  title: string;
+  depth: number;
+  link: Link | null;
+}
+
+/** What the package and the contents say about reading a book. */
+export interface Outline {
+  spine: SpineItem[];
+  contents: NavEntry[];
+  direction: 'ltr' | 'rtl' | null;
+  language: string | null;
+  /** Whether fixed pages may stand side by side. */
+  spreads: boolean;
+}

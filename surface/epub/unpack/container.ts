@@ -1,0 +1,138 @@
+import type { ParentNode } from 'domhandler';
+import type { BookFacts } from '@/domain/book';
+import { firstPages } from '@/domain/pages';
+import { RefusedError } from '../../refusal';
+import type { Outline } from '../outline';
+import { resolveLink, type Link } from '../paths';
+import { readEncryption } from './encryption';
+import { findMainEnd, measure, type Measure } from './measure';
+import { readBackMatter, readNav, readNcx } from './navigation';
+import { IMAGE_NAME, Package } from './package';
+import { attribute, decodeText, named, parseXml, textOf } from './xml';
+import { openZip, type Zip } from './zip';
+
+const COVER_NAME = /(^|\/)[^/]*cover[^/]*$/i;
+
+export interface Container {
+  outline(): Outline;
+  /** Reads every section, so it also proves that the text is whole. */
+  facts(): Promise<Omit<BookFacts, 'format' | 'coverColor' | 'fileBytes'>>;
+  cover(): Promise<Blob | null>;
+  /** Null when the book has no such file, or it is damaged. */
+  text(path: string): Promise<string | null>;
+  blob(path: string): Promise<Blob | null>;
+}
+
+const shortest = (paths: string[]) => paths.sort((a, b) => a.length - b.length)[0];
+
+/** The book may lie in a folder of the zip, and may have lost its container file. */
+async function findPackage(zip: Zip): Promise<{ root: string; path: string }> {
+  const container = shortest(zip.paths.filter((path) => /(^|\/)META-INF\/container\.xml$/i.test(path)));
+  const root = container?.replace(/META-INF\/container\.xml$/i, '') ?? '';
+  const rootfiles = container ? named(parseXml(decodeText(await zip.read(container))), 'rootfile') : [];
+  const declared = rootfiles.map((rootfile) =>
+    zip.find(root + attribute(rootfile, 'full-path').replace(/^\//, '')),
+  );
+  const path =
+    declared.find((found) => found && !/\.pdf$/i.test(found)) ??
+    shortest(zip.paths.filter((name) => /\.opf$/i.test(name)));
+  if (!path) throw new RefusedError(container ? 'damaged' : 'unsupported');
+  return { root, path };
+}
+
+export async function openContainer(file: Blob): Promise<Container> {
+  const zip = await openZip(file);
+  const { root, path: packagePath } = await findPackage(zip);
+  const find = (path: string) => zip.find(path) ?? zip.find(root + path);
+  const text = async (path: string) => decodeText(await zip.read(path));
+  const optionalXml = async (path: string | null | undefined): Promise<ParentNode | undefined> =>
+    path ? text(path).then(parseXml, () => undefined) : undefined;
+
+  const book = new Package(parseXml(await text(packagePath)), packagePath, zip);
+  const deobfuscate = readEncryption(
+    await optionalXml(find('META-INF/encryption.xml')),
+    find,
+    book.identifiers(),
+  );
+  const displayOptions = named(
+    await optionalXml(find('META-INF/com.apple.ibooks.display-options.xml')),
+    'option',
+  );
+  const layout = book.layout(
+    displayOptions.some(
+      (option) => attribute(option, 'name') === 'fixed-layout' && textOf(option) === 'true',
+    ),
+  );
+  if (layout.spine.length === 0) throw new RefusedError('damaged');
+
+  const navPath = book.manifest.find((item) => item.properties.includes('nav'))?.path ?? '';
+  const ncxPath =
+    book.manifest.find((item) => item.type.includes('dtbncx') || item.path?.endsWith('.ncx'))?.path ?? '';
+  const nav = await optionalXml(navPath);
+  let contents = nav ? readNav(nav, navPath) : [];
+  const ncx = contents.length === 0 && (await optionalXml(ncxPath));
+  if (ncx) contents = readNcx(ncx, ncxPath);
+  const exact = (link: Link): Link => ({ ...link, path: find(link.path) ?? link.path });
+
+  const types = new Map(book.manifest.map((item) => [item.path, item.type]));
+  const fallbacks = book.imageFallbacks();
+  async function blob(wanted: string): Promise<Blob | null> {
+    const path = fallbacks.get(find(wanted))?.path ?? find(wanted);
+    const bytes = path && (await zip.read(path).catch(() => null));
+    if (!bytes) return null;
+    await deobfuscate(path, bytes);
+    // Browsers tell every other kind of picture by its bytes.
+    return new Blob([bytes], { type: /\.svg$/i.test(path) ? 'image/svg+xml' : types.get(path) });
+  }
+
+  /** An SVG that is drawn as a picture loads nothing, so what it shows of the book's files has to be inside it. */
+  async function selfContained(path: string): Promise<Blob | null> {
+    if (!/\.svg$/i.test(path)) return blob(path);
+    let markup = await text(path).catch(() => '');
+    for (const [reference, href = ''] of markup.matchAll(/href="([^"#]+\.(?:jpe?g|png|gif|webp))"/gi)) {
+      const picture = await blob(resolveLink(href, path)?.path ?? '');
+      if (picture)
+        markup = markup.replace(reference, `href="${new FileReaderSync().readAsDataURL(picture)}"`);
+    }
+    return new Blob([markup.replace(/^<\?xml.*?\?>/, '')], { type: 'image/svg+xml' });
+  }
+
+  return {
+    outline: () => ({
+      ...layout,
+      contents: contents.map((entry) => ({ ...entry, link: entry.link && exact(entry.link) })),
+    }),
+    async facts() {
+      const backMatter = [
+        ...(nav ? readBackMatter(nav, navPath) : []),
+        ...readBackMatter(book.document, packagePath),
+      ].map(exact);
+      const ids = backMatter.map((link) => link.fragment);
+      const measures: Measure[] = [];
+      for (const item of layout.spine) {
+        const bytes = await zip.read(item.path);
+        measures.push(measure(item.fixed ? '' : decodeText(bytes), ids));
+      }
+      const sectionLengths = measures.map(({ length }) => length);
+      return {
+        ...book.describe(),
+        language: layout.language,
+        sectionLengths,
+        totalPages: (firstPages(sectionLengths).at(-1) ?? 1) - 1,
+        mainEndPage: findMainEnd(layout.spine, measures, backMatter),
+      };
+    },
+    async cover() {
+      const path =
+        book.declaredCover()?.path ??
+        shortest(zip.paths.filter((name) => IMAGE_NAME.test(name) && COVER_NAME.test(name)));
+      return path ? selfContained(path) : null;
+    },
+    text: async (path) => text(find(path) ?? path).catch(() => null),
+    blob: (path) => selfContained(find(path) ?? path),
+  };
+}
+
+declare class FileReaderSync {
+  readAsDataURL(blob: Blob): string;
+}

@@ -1,0 +1,149 @@
+import type { Step } from '@protocol';
+import { fitPages, pageArea, showsTwoPages } from '../reading/area';
+import { Pane, type Layout, type LayoutHost } from './layout';
+import type { Page } from './page';
+
+/** Neighbours are painted once the turn itself has been. */
+const REST_MS = 40;
+
+interface Spread {
+  first: number;
+  pane: Pane;
+  pages: Page[];
+}
+
+export class Paged implements Layout {
+  private readonly spreads = new Map<number, Promise<Spread>>();
+  private readonly ready = new Set<Spread>();
+  private readonly perScreen: number;
+  private current: Spread | undefined;
+  private resting = 0;
+
+  constructor(private readonly host: LayoutHost) {
+    this.perScreen = showsTwoPages(host.presentation) ? 2 : 1;
+  }
+
+  get pans(): boolean {
+    return this.pane().pans;
+  }
+
+  shown(): Page[] {
+    return this.current?.pages ?? [];
+  }
+
+  loaded(): Page[] {
+    return [...this.ready].flatMap((spread) => spread.pages).sort((a, b) => a.number - b.number);
+  }
+
+  pane(): Pane {
+    return (this.current as Spread).pane;
+  }
+
+  async goTo(page: number): Promise<void> {
+    this.arrive(await this.spread(this.firstOf(page)));
+  }
+
+  async beginTurn(step: Step): ReturnType<Layout['beginTurn']> {
+    const first = this.neighbour(step);
+    if (first === null) return null;
+    const to = await this.spread(first);
+    return {
+      screens: async () => ({ from: this.pane().screen, to: to.pane.screen }),
+      commit: () => this.arrive(to),
+    };
+  }
+
+  destroy(): void {
+    clearTimeout(this.resting);
+    for (const first of this.spreads.keys()) this.drop(first);
+  }
+
+  /** As in a bound book, the first page stands alone and even pages lie on the left. */
+  private firstOf(page: number): number {
+    return Math.max(1, page - (page % this.perScreen));
+  }
+
+  private numbersFrom(first: number): number[] {
+    return [first, first + 1].filter((page) => page <= this.host.pageCount && this.firstOf(page) === first);
+  }
+
+  private neighbour(step: Step): number | null {
+    const first = this.current?.first ?? 1;
+    const page = step === 'forward' ? first + this.numbersFrom(first).length : first - 1;
+    return page >= 1 && page <= this.host.pageCount ? this.firstOf(page) : null;
+  }
+
+  private arrive(spread: Spread): void {
+    const before = this.current?.pane;
+    const hadFocus = before?.screen.contains(document.activeElement);
+    before?.screen.classList.remove('current');
+    if (before) before.screen.ariaHidden = 'true';
+    const { pane } = (this.current = spread);
+    pane.screen.classList.add('current');
+    pane.screen.ariaHidden = null;
+    if (before && before.zoom !== pane.zoom) pane.zoomBy(before.zoom / pane.zoom, { x: 0, y: 0 });
+    if (before && pane.pans) pane.window.scrollTo(before.window.scrollLeft, 0);
+    if (hadFocus) pane.window.focus({ preventScroll: true });
+
+    clearTimeout(this.resting);
+    for (const first of this.spreads.keys())
+      if (Math.abs(first - spread.first) > 2 * this.perScreen) this.drop(first);
+    this.resting = window.setTimeout(() => this.paintNeighbours(spread).catch(console.error), REST_MS);
+  }
+
+  private async paintNeighbours(of: Spread): Promise<void> {
+    for (const step of ['forward', 'backward'] as const) {
+      const first = this.neighbour(step);
+      if (first !== null && this.current === of && this.spreads.has(of.first)) await this.spread(first);
+    }
+  }
+
+  private drop(first: number): void {
+    const remove = (spread: Spread) => {
+      this.ready.delete(spread);
+      spread.pages.forEach((page) => page.destroy());
+      spread.pane.screen.remove();
+    };
+    this.spreads.get(first)?.then(remove, () => {});
+    this.spreads.delete(first);
+  }
+
+  private spread(first: number): Promise<Spread> {
+    const spread = this.spreads.get(first) ?? this.build(first);
+    this.spreads.set(first, spread);
+    return spread;
+  }
+
+  private async build(first: number): Promise<Spread> {
+    const { host } = this;
+    const pages = await Promise.all(this.numbersFrom(first).map((number) => host.loadPage(number)));
+    const arrange = ({ zoom, sheet }: Pane) => {
+      const { width, height } = pageArea(host.presentation);
+      const boxes = fitPages(
+        pages.map((page) => page.size),
+        { x: 0, y: 0, width: width * zoom, height: height * zoom },
+      );
+      // Zoomed in, the sheet has no more room around the pages than the window needs.
+      const spare = {
+        x: Math.min(boxes[0]?.x ?? 0, (width * (zoom - 1)) / 2),
+        y: Math.min(boxes[0]?.y ?? 0, (height * (zoom - 1)) / 2),
+      };
+      sheet.style.cssText = `width: ${width * zoom - 2 * spare.x}px; height: ${height * zoom - 2 * spare.y}px`;
+      boxes.forEach((box, index) => pages[index]?.setBox({ ...box, x: box.x - spare.x, y: box.y - spare.y }));
+      pages.forEach(host.dress);
+      return pages;
+    };
+    const pane = new Pane(host, arrange);
+    pane.screen.ariaHidden = 'true';
+    // A selection runs in the order of the document.
+    const later = [...this.ready].filter((other) => other.first > first).sort((a, b) => a.first - b.first)[0];
+    later?.pane.screen.before(pane.screen);
+    pane.sheet.append(...pages.map((page) => page.element));
+    arrange(pane);
+    await Promise.all(pages.flatMap((page) => [page.paint(), page.addText().catch(console.error)]));
+    pages.forEach(host.dress);
+    const spread = { first, pane, pages };
+    this.ready.add(spread);
+    return spread;
+  }
+}

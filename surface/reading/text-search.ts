@@ -1,0 +1,58 @@
+import { fold } from '@/domain/fold';
+import { countUpTo, type Span } from './text-map';
+
+/** Text in the form that a search compares, and the way back from its offsets. */
+export interface Searchable {
+  text: string;
+  folded: string;
+  /** From each of these offsets in `folded` on, `text` is ahead by the matching shift. */
+  points: number[];
+  shifts: number[];
+}
+
+/** White space, a word hyphenated at a line's end, and whatever is not plain ASCII. */
+const IRREGULAR = /\s{2,}|(?<=\p{Ll})-\n(?=\p{Ll})|[^ -~]/gu;
+const foldings = new Map<string, string>();
+
+function foldPiece(piece: string): string {
+  if (piece === '-\n') return '';
+  if (piece.trim() === '' && piece !== '\ufeff') return ' ';
+  const folded = foldings.get(piece) ?? fold(piece);
+  foldings.set(piece, folded);
+  return folded;
+}
+
+export function searchable(text: string): Searchable {
+  const points: number[] = [];
+  const shifts: number[] = [];
+  let shift = 0;
+  const folded = text.replace(IRREGULAR, (piece, offset: number) => {
+    const replacement = foldPiece(piece);
+    if (replacement.length !== piece.length) {
+      points.push(offset - shift + replacement.length);
+      shifts.push((shift += piece.length - replacement.length));
+    }
+    return replacement;
+  });
+  return { text, folded: folded.toLowerCase(), points, shifts };
+}
+
+/** Counts the hits in each text, and finds the first `limit` of them all. */
+export function search(
+  texts: Searchable[],
+  query: string,
+  limit: number,
+): { hits: (Span & { index: number })[]; total: number } {
+  const needle = searchable(query.normalize().trim()).folded;
+  const hits: (Span & { index: number })[] = [];
+  let total = 0;
+  if (needle === '') return { hits, total };
+
+  texts.forEach(({ folded, points, shifts }, index) => {
+    const original = (offset: number) => offset + (shifts[countUpTo(points, offset) - 1] ?? 0);
+    for (let at = folded.indexOf(needle); at >= 0; at = folded.indexOf(needle, at + needle.length)) {
+      if (total++ < limit) hits.push({ index, start: original(at), end: original(at + needle.length) });
+    }
+  });
+  return { hits, total };
+}

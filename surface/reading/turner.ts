@@ -1,0 +1,74 @@
+import type { Emit, Presentation, Step } from '@protocol';
+import type { BookView, Turn } from './book-view';
+import { Motion } from './motion';
+
+export interface Open {
+  view: BookView;
+  presentation: Presentation;
+}
+
+/** A turn that a finger holds. */
+export interface HeldTurn {
+  follow(distance: number, up: number): void;
+  release(complete: boolean): void;
+}
+
+/** Does one thing at a time to the open book, so that quick turns are neither dropped nor mixed up. */
+export class Turner {
+  open: Open | null = null;
+  private queue: Promise<unknown> = Promise.resolve();
+  private motion: Motion | null = null;
+
+  constructor(private readonly emit: Emit) {}
+
+  enqueue<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+    const result = this.queue.then(() => {
+      this.motion?.end();
+      return work();
+    });
+    this.queue = result.catch(console.error);
+    return result;
+  }
+
+  turn(step: Step, { keepSelection = false } = {}): Promise<void> {
+    return this.enqueue(async () => {
+      if (!keepSelection) this.open?.view.clearSelection();
+      const turn = await this.open?.view.beginTurn(step);
+      const motion = turn && !keepSelection ? await this.animate(turn, step) : null;
+      this.complete(turn, step);
+      motion?.settle(1);
+    });
+  }
+
+  hold(step: Step): HeldTurn {
+    let motion: Motion | null = null;
+    let release: (complete: boolean) => void = () => {};
+    const released = new Promise<boolean>((resolve) => (release = resolve));
+    void this.enqueue(async () => {
+      const turn = await this.open?.view.beginTurn(step);
+      motion = turn ? await this.animate(turn, step) : null;
+      const complete = await released;
+      if (complete) this.complete(turn, step);
+      motion?.settle(Number(complete));
+    });
+    return { follow: (distance, up) => motion?.follow(distance, up), release };
+  }
+
+  /** The app hears of a turn as soon as it is certain, and not only after its animation. */
+  private complete(turn: Turn | null | undefined, step: Step): void {
+    if (turn) this.emit('moved', { place: turn.commit(), cause: step });
+    else if (turn === null && step === 'forward') this.emit('reachedEnd', null);
+  }
+
+  private async animate(turn: Turn, step: Step): Promise<Motion | null> {
+    if (!this.open) return null;
+    const { appearance, reducedMotion } = this.open.presentation;
+    if (appearance.turn === 'none' || appearance.flow === 'scroll' || reducedMotion) return null;
+    return (this.motion = new Motion(
+      appearance.turn,
+      await turn.screens(),
+      step,
+      this.open.view.direction === 'rtl' ? -1 : 1,
+    ));
+  }
+}
