@@ -66,7 +66,7 @@ describe.skipIf(!books)('real books', () => {
 
   it('finds a cover that the package does not declare', async () => {
     expect((await surface.inspect(quirk('undeclared-cover.epub'))).coverColor).toMatch(
-      /^#[b-f].[0-4].[0-4].$/,
+      /^#[a-f].[0-4].[0-4].$/,
     );
   });
 

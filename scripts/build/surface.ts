@@ -1,8 +1,8 @@
 import { context, type BuildOptions } from 'esbuild';
 import { existsSync, globSync } from 'node:fs';
-import { cp, mkdir } from 'node:fs/promises';
+import { cp, mkdir, writeFile } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
-import { unlessUnchanged } from './fingerprint';
+import { fingerprintOf, unlessUnchanged } from './fingerprint';
 import { fontFiles } from '../../surface/reading/font-files';
 
 const FOLDER = 'public/surface';
@@ -62,4 +62,6 @@ export async function buildSurface({ watch = false } = {}): Promise<void> {
       await (watch ? builder.watch() : builder.dispose());
     }),
   );
+  // An iPhone copies the surface again whenever this changes.
+  await writeFile(`${FOLDER}/version.txt`, fingerprintOf([`${FOLDER}/*.{js,html}`]));
 }

@@ -12,6 +12,8 @@ export interface Change {
   tables: ReadonlySet<TableName>;
   /** Whether there is something new for sync to send. */
   hasUnsent: boolean;
+  /** Whether it brought records from another device. */
+  remote: boolean;
 }
 
 export interface Store {
@@ -59,7 +61,7 @@ export async function openStore(
         if (writer.touched.size > 0) await setMeta(transaction, CLOCK_KEY, latest);
         return { result, writer };
       });
-      const change = { tables: writer.touched, hasUnsent: writer.hasUnsent };
+      const change = { tables: writer.touched, hasUnsent: writer.hasUnsent, remote: writer.remote };
       if (change.tables.size > 0) listeners.forEach((listener) => listener(change));
       return result;
     },

@@ -28,6 +28,7 @@ export class Writer {
   readonly touched = new Set<TableName>();
   /** Whether this transaction made a change that sync has to send. */
   hasUnsent = false;
+  remote = false;
 
   constructor(
     /** For reading within the transaction, and for writing tables that don't sync (then call `touch`). */
@@ -89,6 +90,7 @@ export class Writer {
 
   /** Stores a record that was merged with another device's, keeping its stamps. */
   async adopt(entity: EntityName, record: StampedRecord, { unsent }: { unsent: boolean }): Promise<void> {
+    this.remote = true;
     Object.values(record.stamps).forEach((stamp) => this.clock.witness(stamp));
     await this.save(entity, record, unsent ? this.clock.next() : null);
   }

@@ -4,8 +4,8 @@ import { FEATURES } from './features';
 const LAYERS_DELAY_MS = 100;
 
 /** Mounts the features' layers once the first screen is up, so that they don't delay it. */
-export const Layers = memo(function Layers(): ReactNode {
-  const [due, setDue] = useState(false);
+export const Layers = memo(function Layers({ atOnce }: { atOnce: boolean }): ReactNode {
+  const [due, setDue] = useState(atOnce);
   useEffect(() => {
     const timer = setTimeout(() => setDue(true), LAYERS_DELAY_MS);
     return () => clearTimeout(timer);

@@ -82,8 +82,10 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
     >
       <View style={styles.window}>
         {wide && state && !immersive && <Sidebar section={sectionOf(state)} />}
-        <View style={styles.fill}>{stack}</View>
-        {state && <Layers />}
+        <View style={styles.fill} aria-hidden={state?.routes[state.index]?.name === 'Reader'}>
+          {stack}
+        </View>
+        {state && <Layers atOnce={immersive} />}
         <UpdateOffer hidden={immersive} />
       </View>
     </NavigationContainer>

@@ -1,10 +1,9 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from '@/features/live';
 import { useTranslation } from '@/i18n';
 import { watchForUpdate } from '@/platform/updates';
-import { Banner, Button, space } from '@/ui';
+import { Banner, Button, Floating } from '@/ui';
 
 /** Offers a new version of the web app. Left alone, it applies once the app has been closed. */
 export function UpdateOffer({ hidden }: { hidden: boolean }): ReactNode {
@@ -15,7 +14,7 @@ export function UpdateOffer({ hidden }: { hidden: boolean }): ReactNode {
   if (!update || hidden) return null;
 
   return (
-    <View style={styles.corner}>
+    <Floating>
       <Banner
         floating
         glyph={RefreshCw}
@@ -29,16 +28,6 @@ export function UpdateOffer({ hidden }: { hidden: boolean }): ReactNode {
           onPress={() => store.write(async () => {}).then(update.restart)}
         />
       </Banner>
-    </View>
+    </Floating>
   );
 }
-
-const styles = StyleSheet.create({
-  corner: {
-    position: 'absolute',
-    left: space.l,
-    right: space.l,
-    bottom: 2 * space.xxl,
-    pointerEvents: 'box-none',
-  },
-});

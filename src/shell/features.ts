@@ -7,7 +7,7 @@ import type { Feature, ScreenDefinition } from '@/features/feature';
 import { finishing } from '@/features/finishing';
 import { focus } from '@/features/focus';
 import { highlights } from '@/features/highlights';
-import { incoming } from '@/features/incoming';
+import { importing } from '@/features/importing';
 import { library } from '@/features/library';
 import { onboarding } from '@/features/onboarding';
 import { reader } from '@/features/reader';
@@ -27,7 +27,7 @@ export const FEATURES: Feature[] = [
   finishing,
   highlights,
   classics,
-  incoming,
+  importing,
   focus,
   reminders,
   stats,

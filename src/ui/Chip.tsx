@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { specimenStyle } from './fonts';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
@@ -11,9 +12,11 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   on?: boolean;
   /** A small icon or a dot of colour. */
   leading?: ReactNode;
+  /** Sets the label in a reading typeface, where the app's own screens have it. */
+  typeface?: string;
 }
 
-export function Chip({ label, on, leading, ...props }: ChipProps): ReactNode {
+export function Chip({ label, on, leading, typeface, ...props }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -24,7 +27,12 @@ export function Chip({ label, on, leading, ...props }: ChipProps): ReactNode {
     >
       <View style={[styles.chip, on && styles.on]}>
         {leading}
-        <Text variant="label" tone={on ? 'accent' : 'ink'} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          tone={on ? 'accent' : 'ink'}
+          numberOfLines={1}
+          style={[styles.label, typeface !== undefined && specimenStyle(typeface)]}
+        >
           {label}
         </Text>
       </View>

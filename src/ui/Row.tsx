@@ -65,7 +65,7 @@ export function Row({
   );
 }
 
-type ToggleProps = Omit<RowProps, 'onPress' | 'trailing' | 'value'> & {
+type ToggleProps = Omit<RowProps, 'onPress' | 'trailing'> & {
   on: boolean;
   onChange(on: boolean): void;
 };

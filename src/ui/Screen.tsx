@@ -7,7 +7,7 @@ import { useTranslation } from '@/i18n';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { makeStyles, useWide } from './theme';
-import { CONTENT_WIDTH, space, TARGET } from './tokens';
+import { CONTENT_WIDTH, GUTTER, space, TARGET } from './tokens';
 
 type ContentWidth = keyof typeof CONTENT_WIDTH;
 
@@ -25,7 +25,7 @@ interface ScreenProps {
 
 /** Centres content between the screen's gutters. */
 export function useContentStyle(width: ContentWidth = 'column'): ViewStyle & { paddingHorizontal: number } {
-  const gutter = useWide() ? space.xxl : space.l + space.xs;
+  const gutter = useWide() ? space.xxl : GUTTER;
   return {
     width: '100%',
     maxWidth: CONTENT_WIDTH[width] + 2 * gutter,

@@ -7,7 +7,7 @@ import { IconButton } from './Button';
 import { useReducedMotion } from './reduced-motion';
 import { Text } from './Text';
 import { makeStyles, useWide } from './theme';
-import { MOTION_MS, radius, shadow, space } from './tokens';
+import { GUTTER, MOTION_MS, radius, shadow, space } from './tokens';
 
 interface SheetProps {
   title: string;
@@ -19,6 +19,8 @@ interface SheetProps {
   scrolls?: boolean;
   /** Leaves what is behind undimmed and, on a wide screen, stands aside, so that changes can be watched. */
   seeThrough?: boolean;
+  /** Drawn over the whole window. */
+  overlay?: ReactNode;
   testID?: string;
 }
 
@@ -33,6 +35,7 @@ export function Sheet({
   footer,
   scrolls = true,
   seeThrough,
+  overlay,
   testID,
 }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -89,6 +92,7 @@ export function Sheet({
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
+          {overlay}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -105,9 +109,6 @@ function useRise(): Animated.Value {
   }, [offset]);
   return offset;
 }
-
-/** The padding at the sides of a sheet, for one that brings its own list. */
-export const SHEET_GUTTER = space.l + space.xs;
 
 const useStyles = makeStyles((palette) => ({
   fill: { flex: 1 },
@@ -130,13 +131,13 @@ const useStyles = makeStyles((palette) => ({
     alignItems: 'center',
     padding: space.s,
     paddingTop: space.m,
-    paddingLeft: SHEET_GUTTER,
+    paddingLeft: GUTTER,
   },
   content: {
     gap: space.l,
-    paddingHorizontal: SHEET_GUTTER,
+    paddingHorizontal: GUTTER,
     paddingTop: space.xs,
-    paddingBottom: SHEET_GUTTER,
+    paddingBottom: GUTTER,
   },
-  footer: { gap: space.s, paddingHorizontal: SHEET_GUTTER, paddingBottom: SHEET_GUTTER },
+  footer: { gap: space.s, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 }));

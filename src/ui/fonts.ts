@@ -27,3 +27,6 @@ export function fontStyle(face: Face, text: string): TextStyle {
   if (!GEORGIAN.test(text)) return { fontFamily: `app-${face}` };
   return { fontFamily: face.endsWith('Bold') ? 'app-georgianBold' : 'app-georgian' };
 }
+
+/** On phones only the surface has the reading typefaces, and the page behind the sheet shows them. */
+export const specimenStyle = (_typeface: string): TextStyle => ({});

@@ -16,3 +16,8 @@ const FACES: Record<Face, TextStyle> = {
 export async function loadFonts(): Promise<void> {}
 
 export const fontStyle = (face: Face, _text: string): TextStyle => FACES[face];
+
+export const specimenStyle = (typeface: string): TextStyle => ({
+  fontFamily: `"${typeface}", ${SERIF}`,
+  fontWeight: '400',
+});

@@ -73,6 +73,8 @@ export const shadow = {
 
 /** The least height and width of anything that can be tapped. */
 export const TARGET = 44;
+/** The margin at the sides of a screen or sheet on a phone. */
+export const GUTTER = 20;
 export const MOTION_MS = 200;
 /** From this window width on there is a sidebar, and sheets become dialogs. */
 export const WIDE_WINDOW = 820;

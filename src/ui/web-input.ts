@@ -6,3 +6,6 @@ export interface Pressing {
 
 /** Phones have no right-click, and handle keys themselves. */
 export const webInput = (_pressing: Pressing): object => ({});
+
+/** Phones have no tab order to take a view out of. */
+export const HIDDEN: object = {};

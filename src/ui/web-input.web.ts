@@ -21,3 +21,6 @@ export function webInput({ role, onPress, onMenu }: Pressing): object {
     }),
   };
 }
+
+/** A style that takes a view out of the tab order while it keeps its size. */
+export const HIDDEN: object = { visibility: 'hidden' };

@@ -37,7 +37,6 @@ export const epub: Format = {
 
   async open(file, opening, host) {
     if (latest?.book.id !== opening.bookId) {
-      latest?.book.close();
       latest = undefined;
       const book = await Publication.open(opening.bookId, file, opening.sectionLengths);
       latest = { book, contents: await Contents.of(book) };

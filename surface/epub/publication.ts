@@ -1,4 +1,4 @@
-import { releaseProxy, type Remote } from 'comlink';
+import type { Remote } from 'comlink';
 import { firstPages } from '@/domain/pages';
 import { once, pause } from '../load';
 import { countUpTo } from '../reading/text-map';
@@ -146,10 +146,6 @@ export class Publication {
       await this.text(number);
       await pause(INDEXING_PAUSE_MS);
     }
-  }
-
-  close(): void {
-    this.opened?.[releaseProxy]();
   }
 
   private async build(number: number): Promise<ReturnType<typeof buildSection>> {

@@ -2,6 +2,13 @@ import * as v from 'valibot';
 import { MAX_LABEL_NAME_CHARS } from '@/domain/limits';
 import type { Entity } from '../entity';
 
+declare module '../schema' {
+  interface LocalTables {
+    highlightSearch: { rowid: number; folded: string };
+    highlightQueue: { highlight: number };
+  }
+}
+
 export const highlightEntities = {
   highlight: {
     fields: {

@@ -1,3 +1,4 @@
+import type { BookFacts } from '@/domain/book';
 import { decode } from '../codec';
 import { query } from '../query';
 import type { Db, Stored } from '../schema';
@@ -32,4 +33,37 @@ export async function markOpened(writer: Writer, id: string, now: number): Promi
   if (!book) return;
   const starts = book.status === 'none' || book.status === 'want';
   await writer.update('book', id, { openedAt: now, ...(starts && { status: 'reading', startedAt: now }) });
+}
+
+/** Adds a book, or brings back one that was deleted. A correction made on any device beats what its file says. */
+export async function addBook(
+  writer: Writer,
+  { id, authors, ...facts }: BookFacts & { id: string },
+  now: number,
+): Promise<void> {
+  if (await writer.get('book', id)) return;
+  const unread = { status: 'none', addedAt: now, openedAt: null, startedAt: null, finishedAt: null } as const;
+  await writer.seed('book', id, { ...facts, ...unread, author: authors.join(', '), gutenbergId: null });
+}
+
+/** Its reading sessions and the record of having finished it stay, for Stats. */
+export async function deleteBook(writer: Writer, id: string): Promise<void> {
+  for (const entity of ['highlight', 'bookmark', 'shelfBook'] as const) {
+    const rows = await writer.db
+      .selectFrom(entity)
+      .select('id')
+      .where('bookId', '=', id)
+      .where('deleted', '=', 0)
+      .execute();
+    for (const row of rows) await writer.remove(entity, row.id);
+  }
+  await writer.remove('position', id);
+  await writer.update('book', id, { openedAt: null });
+  await writer.remove('book', id);
+}
+
+export async function liveBookIds(db: Db): Promise<Set<string>> {
+  return new Set(
+    (await db.selectFrom('book').select('id').where('deleted', '=', 0).execute()).map(({ id }) => id),
+  );
 }

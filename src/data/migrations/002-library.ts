@@ -9,6 +9,9 @@ export const library: string[] = [
      openedAt INTEGER, startedAt INTEGER, finishedAt INTEGER, sectionLengths TEXT NOT NULL`,
   ),
   'CREATE INDEX bookOpened ON book (openedAt) WHERE deleted = 0',
+  'CREATE INDEX bookWanted ON book (status, addedAt) WHERE deleted = 0',
+  'CREATE INDEX bookFinished ON book (status, finishedAt) WHERE deleted = 0',
+  'CREATE INDEX bookAdded ON book (addedAt) WHERE deleted = 0',
   'CREATE INDEX bookGutenberg ON book (gutenbergId) WHERE gutenbergId IS NOT NULL',
   ...recordTable(
     'finish',

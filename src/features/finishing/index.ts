@@ -1,3 +1,6 @@
 import type { Feature } from '../feature';
+import { CelebrationLayer } from './Celebration';
 
-export const finishing: Feature = {};
+export { celebrate } from './state';
+
+export const finishing: Feature = { layer: () => CelebrationLayer };

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
 
 export const subscription: Feature = {};
+export const Upsell = (): null => null;

@@ -10,6 +10,7 @@ export const common: Strings['common'] = {
   save: 'Speichern',
   retry: 'Erneut versuchen',
   loading: 'Wird geladen',
+  more: 'Mehr zeigen',
   clear: 'Leeren',
   notSaved: 'Das konnte nicht gespeichert werden',
   notSavedHelp: 'Bitte versuche es noch einmal.',

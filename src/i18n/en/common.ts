@@ -8,6 +8,7 @@ export const common = {
   save: 'Save',
   retry: 'Retry',
   loading: 'Loading',
+  more: 'Show more',
   clear: 'Clear',
   notSaved: 'That could not be saved',
   notSavedHelp: 'Please try again.',

@@ -10,6 +10,7 @@ export const common: Strings['common'] = {
   save: 'შენახვა',
   retry: 'ხელახლა ცდა',
   loading: 'იტვირთება',
+  more: 'მეტის ჩვენება',
   clear: 'გასუფთავება',
   notSaved: 'შენახვა ვერ მოხერხდა',
   notSavedHelp: 'გთხოვთ, სცადოთ ხელახლა.',

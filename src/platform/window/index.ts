@@ -1,1 +1,1 @@
-export { dressWindow, revealWindow } from './window';
+export { dressStatusBar, dressWindow, revealWindow } from './window';

@@ -1,6 +1,7 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { setStatusBarStyle } from 'expo-status-bar';
+
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { StatusBar } from 'react-native';
 
 export interface WindowDress {
   dark: boolean;
@@ -9,13 +10,22 @@ export interface WindowDress {
   language: string;
 }
 
+let windowIsDark = false;
+const barStyle = (dark: boolean) => (dark ? 'light-content' : 'dark-content');
+
 void preventAutoHideAsync();
 
 /** Makes what lies around the app's own views match them. */
 export function dressWindow({ dark, paper }: WindowDress): void {
-  setStatusBarStyle(dark ? 'light' : 'dark');
+  StatusBar.setBarStyle(barStyle((windowIsDark = dark)));
   void setBackgroundColorAsync(paper);
 }
 
 /** Takes the splash screen away. */
 export const revealWindow = (): void => hide();
+
+/** For a screen with colours of its own. Returns the way to undo it. */
+export function dressStatusBar(dark: boolean): () => void {
+  StatusBar.setBarStyle(barStyle(dark));
+  return () => StatusBar.setBarStyle(barStyle(windowIsDark));
+}

@@ -11,3 +11,6 @@ export function dressWindow({ dark, paper, accent, language }: WindowDress): voi
 
 /** A page has no splash screen. */
 export function revealWindow(): void {}
+
+/** A page has no status bar. */
+export const dressStatusBar = (_dark: boolean) => (): void => {};

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import type { Book } from '@/data/library/books';
+import { getFinishes } from '@/data/library/status';
+import { getPosition } from '@/data/reading/positions';
+import { getBookTotals, getPace } from '@/data/stats/sessions';
+import { MINUTE_MS } from '@/domain/duration';
+import { finishDay, pagesLeft, progress } from '@/domain/pace';
+import { useFormat, useTranslation } from '@/i18n';
+import { Row, Section } from '@/ui';
+import { useLive } from '../live';
+import { useMinutesLeft, useToday } from '../stats';
+
+export function BookFigures({ book }: { book: Book }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const page = useLive(getPosition, book.id)?.page ?? 1;
+  const pace = useLive(getPace, book.id, today) ?? null;
+  const totals = useLive(getBookTotals, book.id);
+  const finishes = useLive(getFinishes, book.id);
+  const minutesLeft = useMinutesLeft(book, page) ?? 0;
+  const finished = book.status === 'finished';
+  const finish = finishDay(pagesLeft(page, book.mainEndPage), pace, today);
+
+  return (
+    <Section title={t('library.detail.reading')}>
+      <Row
+        label={t('library.progress')}
+        detail={t('library.detail.page', { page, total: book.totalPages })}
+        value={format.percent(finished ? 1 : progress(page, book.mainEndPage))}
+      />
+      <Row label={t('library.detail.timeSpent')} value={format.duration((totals?.ms ?? 0) / MINUTE_MS)} />
+      {!finished && <Row label={t('library.detail.timeLeft')} value={format.duration(minutesLeft)} />}
+      {!finished && (
+        <Row
+          label={t('library.detail.pace')}
+          value={
+            pace ? t('library.detail.perDay', { pages: format.number(pace) }) : t('library.detail.noPace')
+          }
+        />
+      )}
+      {!finished && finish && (
+        <Row label={t('library.detail.finish')} value={format.date(finish, 'dayYear')} />
+      )}
+      {finishes?.map(({ id, day }) => (
+        <Row key={id} label={t('library.lists.finished')} value={format.date(day, 'dayYear')} />
+      ))}
+    </Section>
+  );
+}

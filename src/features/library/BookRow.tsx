@@ -1,0 +1,67 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ListedBook } from '@/data/library/lists';
+import { useTranslation } from '@/i18n';
+import { Icon, radius, space, TARGET, Text, Touchable, GUTTER, useWide } from '@/ui';
+import { BookTile } from './BookTile';
+
+interface BookRowProps {
+  title: string;
+  /** Shown in place of books. */
+  hint: string;
+  books: ListedBook[];
+  onOpen(): void;
+  onMenu(bookId: string): void;
+}
+
+export function BookRow({ title, hint, books, onOpen, onMenu }: BookRowProps): ReactNode {
+  const { t } = useTranslation();
+  const wide = useWide();
+  const gutter = wide ? space.m : GUTTER;
+  return (
+    <View role="region" aria-label={title}>
+      <Touchable
+        feedback="fade"
+        aria-label={`${title}: ${t('library.seeAll')}`}
+        onPress={onOpen}
+        style={styles.header}
+      >
+        <Text variant="title" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <Icon glyph={ChevronRight} size={20} tone="quiet" />
+      </Touchable>
+      {books.length === 0 ? (
+        <Text variant="small" tone="quiet">
+          {hint}
+        </Text>
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={{ marginHorizontal: -gutter, marginBottom: -space.m }}
+          contentContainerStyle={[styles.books, { paddingHorizontal: gutter }]}
+        >
+          {books.map((book) => (
+            <BookTile key={book.id} book={book} width={wide ? 122 : 100} onMenu={onMenu} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: space.xs,
+    borderRadius: radius.control,
+  },
+  title: { flexShrink: 1 },
+  books: { gap: space.l + 2, paddingTop: space.xs, paddingBottom: space.m },
+});

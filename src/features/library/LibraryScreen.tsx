@@ -1,0 +1,109 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from '@/i18n';
+import { Button, EmptyState, IconButton, Screen, useWide } from '@/ui';
+import { openSample, pickAndImport } from '../importing';
+import { reportFailedSave, useLiveSteady, useStore } from '../live';
+import { navigation } from '../routes';
+import { Upsell } from '../subscription';
+import { BookMenu } from './BookMenu';
+import { BookRow } from './BookRow';
+import { CurrentBook } from './CurrentBook';
+import { getHome } from './queries';
+
+const BOOKS_PER_ROW = 8;
+/** The rows below these are drawn once the first screenful is up. */
+const FIRST_ROWS = 2;
+
+const browse = () => navigation.navigate('Classics');
+
+export function LibraryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const wide = useWide();
+  const home = useLiveSteady(getHome, BOOKS_PER_ROW);
+  const [menuFor, setMenuFor] = useState<string | null>(null);
+  const [whole, setWhole] = useState(false);
+  const loaded = home !== undefined;
+  useEffect(() => {
+    const timer = setTimeout(() => setWhole(loaded), 50);
+    return () => clearTimeout(timer);
+  }, [loaded]);
+
+  const isEmpty = home?.lists.every(({ books }) => books.length === 0);
+  const pick = {
+    testID: 'import-file',
+    label: t('library.importFile'),
+    onPress: () => void pickAndImport(store),
+  };
+  const lists = (home?.lists ?? []).map(({ list, books }) => ({
+    key: list,
+    title: t(`library.lists.${list}`),
+    hint: t(`library.hints.${list}`),
+    books,
+    onOpen: () => navigation.navigate('Books', { list }),
+  }));
+  const shelves = (home?.shelves ?? []).map(({ id, name, books }) => ({
+    key: id,
+    title: name,
+    hint: t('library.hints.want'),
+    books,
+    onOpen: () => navigation.navigate('Shelf', { shelfId: id }),
+  }));
+  // All books come last, unless they are all that there is to show.
+  const [all, named] = [lists.slice(-1), lists.slice(0, -1)];
+  const rows = home?.current ? [...named, ...shelves, ...all] : [...all, ...named, ...shelves];
+
+  return (
+    <Screen
+      tab
+      title={t('shell.library')}
+      width="page"
+      actions={
+        <>
+          {isEmpty === false && <IconButton glyph={Plus} {...pick} />}
+          {isEmpty === false && <IconButton glyph={Landmark} label={t('library.browse')} onPress={browse} />}
+          {!wide && (
+            <IconButton
+              glyph={Settings}
+              label={t('shell.settings')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          )}
+        </>
+      }
+    >
+      {isEmpty && (
+        <EmptyState glyph={BookOpen} title={t('library.empty.title')} message={t('library.empty.body')}>
+          <Button kind="primary" glyph={Plus} {...pick} />
+          <Button glyph={Landmark} label={t('library.browse')} onPress={browse} />
+          <Button
+            kind="plain"
+            label={t('library.sample')}
+            onPress={() => openSample(store).catch(reportFailedSave)}
+          />
+        </EmptyState>
+      )}
+      {isEmpty === false && (
+        <>
+          {home?.current && <CurrentBook {...home.current} onMenu={setMenuFor} />}
+          {rows.slice(0, whole ? undefined : FIRST_ROWS).map(({ key, ...row }) => (
+            <BookRow key={key} {...row} onMenu={setMenuFor} />
+          ))}
+          {whole && (
+            <Button
+              label={t('library.shelves.title')}
+              onPress={() => navigation.navigate('Shelves')}
+              style={{ alignSelf: 'flex-start' }}
+            />
+          )}
+          {whole && <Upsell />}
+        </>
+      )}
+      {menuFor && <BookMenu bookIds={[menuFor]} onClose={() => setMenuFor(null)} />}
+    </Screen>
+  );
+}

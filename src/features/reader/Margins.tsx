@@ -1,0 +1,105 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore as useStateOf } from 'zustand';
+import type { Book } from '@/data/library/books';
+import { pageColours, type Theme } from '@/domain/appearance';
+import { useFormat, useTranslation } from '@/i18n';
+import { bookSurface } from '@/platform/surface';
+import { GUTTER, Icon, space, TARGET, Text, Touchable } from '@/ui';
+import { FocusCountdown } from '../focus';
+import { useMinutesLeft } from '../stats';
+import type { Reading } from './reading';
+import { FOOTER_HEIGHT, HEADER_HEIGHT } from './use-presentation';
+
+const MAX_TEXT_SCALE = 1.3;
+
+interface MarginsProps {
+  book: Book;
+  reading: Reading;
+  theme: Theme;
+  onControls(): void;
+}
+
+/** For a screen reader or the Tab key, which can't tap the page's edge. It lies unseen over a corner of the footer. */
+const TurnButton = memo(function TurnButton({ step }: { step: 'forward' | 'backward' }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      feedback="fade"
+      aria-label={t(step === 'forward' ? 'reader.next' : 'reader.previous')}
+      onPress={() => bookSurface.call('turn', step)}
+      style={[styles.turn, step === 'forward' ? styles.right : styles.left]}
+    />
+  );
+});
+
+/** The chapter above the page, and the page number and time left below it. */
+export function Margins({ book, reading, theme, onControls }: MarginsProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const insets = useSafeAreaInsets();
+  const place = useStateOf(reading.state, (state) => state.place);
+  const minutes = useMinutesLeft(book, place?.page ?? 1);
+  if (!place) return null;
+
+  const { page, lastPage, screensLeft } = place;
+  const quiet = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE } as const;
+  const colour = { color: pageColours(theme).quiet };
+  const sides = { left: insets.left + GUTTER, right: insets.right + GUTTER };
+  return (
+    <>
+      <View style={[styles.header, sides, { top: insets.top }]}>
+        <View style={styles.corner}>
+          {place.bookmarks.length > 0 && <Icon glyph={Bookmark} size={18} tone="accent" filled />}
+        </View>
+        <Touchable
+          feedback="fade"
+          aria-label={t('reader.controls')}
+          onPress={onControls}
+          style={styles.title}
+        >
+          <Text {...quiet} testID="reader-chapter" centred style={colour}>
+            {place.chapter?.title ?? book.title}
+          </Text>
+        </Touchable>
+        <View style={[styles.corner, styles.end]}>
+          <FocusCountdown />
+        </View>
+      </View>
+      <View style={[styles.footer, sides, { bottom: insets.bottom }]}>
+        <Text {...quiet} style={[styles.side, colour]}>
+          {minutes ? t('common.timeLeft', { time: format.duration(minutes) }) : ''}
+        </Text>
+        <Text {...quiet} testID="reader-page" aria-live="polite" style={colour}>
+          {`${page === lastPage ? page : `${page}–${lastPage}`} / ${book.totalPages}`}
+        </Text>
+        <Text {...quiet} testID="reader-screens" style={[styles.side, styles.ending, colour]}>
+          {screensLeft > 0 ? t('reader.screensLeft', { count: screensLeft }) : t('reader.chapterEnds')}
+        </Text>
+        <TurnButton step="backward" />
+        <TurnButton step="forward" />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', height: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  corner: { minWidth: 64 },
+  end: { alignItems: 'flex-end' },
+  title: { flex: 1, height: TARGET, justifyContent: 'center' },
+  footer: {
+    position: 'absolute',
+    height: FOOTER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+  },
+  side: { flex: 1 },
+  ending: { textAlign: 'right' },
+  turn: { position: 'absolute', width: '25%', height: TARGET },
+  left: { left: 0 },
+  right: { right: 0 },
+});

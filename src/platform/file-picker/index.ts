@@ -1,0 +1,2 @@
+export { pickFiles } from './pick';
+export type { OutsideFile } from './types';

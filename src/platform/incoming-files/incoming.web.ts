@@ -1,0 +1,32 @@
+import { outsideFile } from '../file-picker/outside-file.web';
+import type { WatchIncomingFiles } from './types';
+
+declare global {
+  /** An installed app gets the files that were opened in the file manager from here. */
+  var launchQueue:
+    { setConsumer(consume: (launch: { files: FileSystemFileHandle[] }) => void): void } | undefined;
+}
+
+export const watchIncomingFiles: WatchIncomingFiles = ({ receive, hover }) => {
+  const watching = new AbortController();
+  const on = (name: 'dragover' | 'dragleave' | 'drop', act: (event: DragEvent) => void) =>
+    addEventListener(
+      name,
+      (event) => {
+        if (!event.dataTransfer?.types.includes('Files')) return;
+        event.preventDefault();
+        act(event);
+      },
+      { signal: watching.signal },
+    );
+  on('dragover', () => hover(true));
+  on('dragleave', (event) => event.relatedTarget === null && hover(false));
+  on('drop', (event) => {
+    hover(false);
+    void receive(Array.from(event.dataTransfer?.files ?? [], outsideFile));
+  });
+  globalThis.launchQueue?.setConsumer(async ({ files }) =>
+    receive(await Promise.all(files.map(async (file) => outsideFile(await file.getFile())))),
+  );
+  return () => watching.abort();
+};

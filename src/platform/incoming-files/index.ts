@@ -1,0 +1,1 @@
+export { watchIncomingFiles } from './incoming';

@@ -1,0 +1,1 @@
+export { HAS_KEYBOARD, watchKeys } from './keys';

@@ -1,0 +1,52 @@
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { surfacePage, type SurfacePage } from './page';
+import type { SurfaceViewProps } from './surface';
+
+export const SurfaceView = memo(function SurfaceView({ surface, label }: SurfaceViewProps): ReactNode {
+  const view = useRef<WebView>(null);
+  const [page, setPage] = useState<SurfacePage>();
+  const [life, setLife] = useState(0);
+  useEffect(() => void surfacePage().then(setPage), []);
+  useEffect(() => surface.connect((message) => view.current?.postMessage(message)), [surface]);
+  if (!page) return null;
+
+  // A WebView whose process the system has ended can't be used again.
+  const restart = () => {
+    surface.reset();
+    setLife(life + 1);
+  };
+  return (
+    <WebView
+      key={life}
+      ref={view}
+      accessibilityLabel={label}
+      source={{ uri: page.uri }}
+      onMessage={(event) => surface.receive(event.nativeEvent.data)}
+      onContentProcessDidTerminate={restart}
+      onRenderProcessGone={restart}
+      // Whatever is not on this list would be handed to the system's browser, so the check below decides instead.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={({ url }) =>
+        /^about:(blank|srcdoc)$|^file:.*\/surface\/index\.html$/.test(url)
+      }
+      allowFileAccess
+      allowFileAccessFromFileURLs
+      allowingReadAccessToURL={page.readable}
+      menuItems={[]}
+      allowsLinkPreview={false}
+      allowsInlineMediaPlayback
+      setSupportMultipleWindows={false}
+      setBuiltInZoomControls={false}
+      textZoom={100}
+      bounces={false}
+      overScrollMode="never"
+      automaticallyAdjustContentInsets={false}
+      contentInsetAdjustmentBehavior="never"
+      style={styles.view}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ view: { flex: 1, backgroundColor: 'transparent' } });

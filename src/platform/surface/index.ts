@@ -1,0 +1,3 @@
+export { withSurfaceAccess } from './access';
+export { bookSurface, createSurface, type Surface } from './surface';
+export { SurfaceView } from './SurfaceView';

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from './tokens';
+
+/** Clear of the tab bar, and of the reader's footer. */
+const BOTTOM = 68;
+
+/** Holds banners over the bottom of whatever screen is open. */
+export function Floating({ children, lift = 0 }: { children: ReactNode; lift?: number }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return <View style={[styles.stack, { bottom: BOTTOM + lift + insets.bottom }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  stack: { position: 'absolute', left: space.l, right: space.l, gap: space.s, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,69 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContentStyle } from './Screen';
+import { useWide } from './theme';
+import { CONTENT_WIDTH, space } from './tokens';
+
+const GAP = 18;
+const MIN_WIDTH = { phone: 96, wide: 132 };
+
+interface GridProps<Item> {
+  items: Item[];
+  keyOf(item: Item): string;
+  render(item: Item, width: number): ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement | null;
+  empty?: ReactElement | null;
+  onEndReached?(): void;
+}
+
+/** Covers in as many columns as fit, for a `Screen` that does not scroll by itself. Only those near the view are drawn. */
+export function Grid<Item>({
+  items,
+  keyOf,
+  render,
+  header,
+  footer,
+  empty,
+  onEndReached,
+}: GridProps<Item>): ReactNode {
+  const content = useContentStyle('page');
+  const least = MIN_WIDTH[useWide() ? 'wide' : 'phone'];
+  const insets = useSafeAreaInsets();
+  const [available, setAvailable] = useState(0);
+  const inner = Math.min(CONTENT_WIDTH.page, available - 2 * content.paddingHorizontal);
+  const columns = Math.max(2, Math.floor((inner + GAP) / (least + GAP)));
+  const width = Math.max(least / 2, Math.floor((inner + GAP) / columns - GAP));
+  const rows = Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
+    items.slice(row * columns, (row + 1) * columns),
+  );
+
+  return (
+    <FlatList
+      data={rows}
+      initialNumToRender={4}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onLayout={(event) => event.nativeEvent.layout.width > 0 && setAvailable(event.nativeEvent.layout.width)}
+      onEndReached={onEndReached}
+      contentContainerStyle={[content, styles.content, { paddingBottom: space.xxl + insets.bottom }]}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map((item) => (
+            <View key={keyOf(item)}>{render(item, width)}</View>
+          ))}
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: space.s },
+  row: { flexDirection: 'row', gap: GAP, paddingTop: space.l + space.xs },
+});
