@@ -50,8 +50,8 @@ export function Grid<Item>({
       onEndReached={onEndReached}
       contentContainerStyle={[content, styles.content, { paddingBottom: space.xxl + insets.bottom }]}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      ListEmptyComponent={empty}
+      ListFooterComponent={footer ?? undefined}
+      ListEmptyComponent={empty ?? undefined}
       renderItem={({ item: row }) => (
         <View style={styles.row}>
           {row.map((item) => (

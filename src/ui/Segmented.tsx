@@ -10,7 +10,7 @@ interface SegmentedProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** One of a few choices, side by side. They wrap where the words are long. */

@@ -5,7 +5,7 @@ import { surfacePage, type SurfacePage } from './page';
 import type { SurfaceViewProps } from './surface';
 
 export const SurfaceView = memo(function SurfaceView({ surface, label }: SurfaceViewProps): ReactNode {
-  const view = useRef<WebView>(null);
+  const view = useRef<WebView<object>>(null);
   const [page, setPage] = useState<SurfacePage>();
   const [life, setLife] = useState(0);
   useEffect(() => void surfacePage().then(setPage), []);
@@ -18,7 +18,7 @@ export const SurfaceView = memo(function SurfaceView({ surface, label }: Surface
     setLife(life + 1);
   };
   return (
-    <WebView
+    <WebView<object>
       key={life}
       ref={view}
       accessibilityLabel={label}
