@@ -1,7 +1,16 @@
-/** Bundles the built surface (public/surface) with the phone apps, at every native build. */
+/** Bundles the built surface and the catalogue with the phone apps. A release build fails without the catalogue. */
 const { withAppBuildGradle, withXcodeProject } = require('expo/config-plugins');
 
-const PHASE = 'Bundle the reading surface';
+const PHASE = 'Bundle the reading surface and the catalogue';
+const NO_CATALOG = 'A release needs catalog.json. Run npm run catalog first.';
+
+const XCODE_SCRIPT = [
+  'set -e',
+  'BUNDLE="$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH"',
+  'rsync -a --delete "$SRCROOT/../public/surface/" "$BUNDLE/surface/"',
+  'if [ -f "$SRCROOT/../catalog.json" ]; then cp "$SRCROOT/../catalog.json" "$BUNDLE/"',
+  `elif [ "$CONFIGURATION" = Release ]; then echo "error: ${NO_CATALOG}"; exit 1; fi`,
+].join('; ');
 
 const withSurfaceOnIos = (config) =>
   withXcodeProject(config, (mod) => {
@@ -10,8 +19,7 @@ const withSurfaceOnIos = (config) =>
     if (!project.buildPhaseObject('PBXShellScriptBuildPhase', PHASE, uuid)) {
       project.addBuildPhase([], 'PBXShellScriptBuildPhase', PHASE, uuid, {
         shellPath: '/bin/sh',
-        shellScript:
-          'rsync -a --delete "$SRCROOT/../public/surface/" "$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH/surface/"',
+        shellScript: XCODE_SCRIPT,
       });
     }
     return mod;
@@ -20,8 +28,14 @@ const withSurfaceOnIos = (config) =>
 const GRADLE = `
 // ${PHASE}
 def bundleSurface = tasks.register("bundleSurface", Sync) {
-    from "$rootDir/../public/surface"
-    into "$projectDir/src/main/assets/surface"
+    from("$rootDir/../public/surface") { into "surface" }
+    from "$rootDir/../catalog.json"
+    into "$projectDir/src/bundled/assets"
+}
+android.sourceSets.main.assets.srcDir "$projectDir/src/bundled/assets"
+tasks.matching { it.name == "preReleaseBuild" }.configureEach {
+    def catalog = file("$rootDir/../catalog.json")
+    doFirst { if (!catalog.exists()) throw new GradleException("${NO_CATALOG}") }
 }
 tasks.named("preBuild") { dependsOn bundleSurface }
 `;

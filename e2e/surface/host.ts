@@ -1,11 +1,10 @@
 /** A page that stands where the app would, and drives the built surface by its messages. */
-import { serve } from '@hono/node-server';
-import { serveStatic } from '@hono/node-server/serve-static';
 import { buildSync } from 'esbuild';
-import { Hono } from 'hono';
+import express from 'express';
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { DEFAULT_APPEARANCE } from '@/domain/appearance';
+import { listen } from '@testing/listen';
 
 const SCRIPT = `
   import { createAppEnd } from '@protocol';
@@ -27,28 +26,22 @@ export async function serveHost() {
     write: false,
   }).outputFiles;
   const books = [];
-  const app = new Hono()
-    .get('/', (c) =>
-      c.html(
+  const app = express()
+    .get('/', (_, response) =>
+      response.send(
         `<body style="margin: 0"><iframe style="position: fixed; width: 100%; height: 100%; border: 0"></iframe><script>${script.text}</script>`,
       ),
     )
-    .get('/books/:index', (c) => c.body(books[c.req.param('index')]))
-    .use(serveStatic({ root: 'public' }));
-  const { server, port } = await new Promise((resolve) => {
-    const started = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0 }, (info) =>
-      resolve({ server: started, port: info.port }),
-    );
-  });
+    .get('/books/:index', (request, response) => response.end(books[request.params.index]))
+    .use(express.static('public'));
   return {
-    url: `http://127.0.0.1:${port}`,
+    ...(await listen(app)),
     /** Serves a path or `{ name, bytes }`, and gives what `inspect` asks for. */
     offer(file) {
       const { name, bytes } =
         typeof file === 'string' ? { name: basename(file), bytes: readFileSync(file) } : file;
       return { url: `/books/${books.push(bytes) - 1}`, fileName: name };
     },
-    stop: () => void server.close().closeAllConnections(),
   };
 }
 

@@ -1,0 +1,127 @@
+import { useEffect } from 'react';
+import * as v from 'valibot';
+import { create } from 'zustand';
+import { setWanted } from '@/data/library/status';
+import type { Store } from '@/data/store';
+import { backoffMs } from '@/domain/backoff';
+import { SECOND_MS } from '@/domain/duration';
+import { i18n } from '@/i18n';
+import { createDownload, RefusedDownloadError, SERVER_URL, type Download } from '@/platform/classics';
+import { deviceSetting } from '@/platform/device-settings';
+import type { OutsideFile } from '@/platform/file-picker';
+import { watchOnline } from '@/platform/network';
+import { toast } from '@/ui';
+import { importBook } from '../importing';
+import { useStore } from '../live';
+import { refusalText } from '../refusal-text';
+
+const MAX_BACKOFF_MS = 30 * SECOND_MS;
+/** A file that arrives damaged is fetched once more before the reader is told. */
+const COPIES = 2;
+
+const OrderSchema = v.object({ id: v.number(), title: v.string(), wanted: v.boolean() });
+type Order = v.InferOutput<typeof OrderSchema>;
+
+/** The system forgets its downloads when the app is quit, so the app keeps a list of its own. */
+const pending = deviceSetting('classics.pending', v.array(OrderSchema), []);
+
+export type DownloadState =
+  { share: number; waiting: boolean; cancel(): void } | { failure: string; order: Order };
+
+export const useDownloads = create<Record<number, DownloadState | undefined>>(() => ({}));
+
+/** Waits out the backoff, or less if the network comes back or the download is cancelled. */
+function waitToRetry(failures: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve) => {
+    let wasOffline = false;
+    const go = () => {
+      clearTimeout(timer);
+      stopWatching();
+      signal.removeEventListener('abort', go);
+      resolve();
+    };
+    const timer = setTimeout(go, backoffMs(failures, MAX_BACKOFF_MS));
+    const stopWatching = watchOnline((online) => (online && wasOffline ? go() : (wasOffline = !online)));
+    signal.addEventListener('abort', go);
+  });
+}
+
+/** Null once it is cancelled. */
+async function fetchWhole(
+  download: Download,
+  signal: AbortSignal,
+  report: (share: number, waiting: boolean) => void,
+): Promise<OutsideFile | null> {
+  let [failures, reached] = [0, 0];
+  while (!signal.aborted) {
+    try {
+      return await download.attempt((share) => {
+        failures = 0;
+        report((reached = share), false);
+      }, signal);
+    } catch (error) {
+      if (error instanceof RefusedDownloadError) throw error;
+      if (signal.aborted) break;
+      report(reached, true);
+      await waitToRetry(++failures, signal);
+    }
+  }
+  return null;
+}
+
+/** Resolves to the reason that it failed, or null. */
+async function fulfil(
+  store: Store,
+  { id, title, wanted }: Order,
+  signal: AbortSignal,
+  report: (share: number, waiting: boolean) => void,
+): Promise<string | null> {
+  const download = createDownload(`${id}.epub`, `${SERVER_URL}/classics/${id}.epub`);
+  for (let copy = 1; ; copy++) {
+    try {
+      const file = await fetchWhole(download, signal, report);
+      if (!file) return null;
+      const result = await importBook(store, file, {
+        async alongside(writer, bookId) {
+          await writer.update('book', bookId, { gutenbergId: id });
+          if (wanted) await setWanted(writer, bookId, true);
+        },
+      });
+      file.release?.();
+      if ('bookId' in result) return (toast(i18n.t('classics.added', { title })), null);
+      if (copy === COPIES || result.failure === 'storageFull')
+        return refusalText(result.failure === 'unsupported' ? 'damaged' : result.failure);
+    } catch (error) {
+      return i18n.t(
+        error instanceof RefusedDownloadError && error.status === 404
+          ? 'classics.reasons.unknown'
+          : 'classics.reasons.mirror',
+      );
+    } finally {
+      await download.discard();
+    }
+  }
+}
+
+/** Downloads a classic into the library, and leaves the current book as it is. */
+export async function startDownload(store: Store, order: Order): Promise<void> {
+  const { id } = order;
+  if ('cancel' in (useDownloads.getState()[id] ?? {})) return;
+  const others = () => pending.get().filter((other) => other.id !== id);
+  const cancelling = new AbortController();
+  const report = (share: number, waiting: boolean) =>
+    useDownloads.setState({ [id]: { share, waiting, cancel: () => cancelling.abort() } });
+  pending.set([...others(), order]);
+  report(0, false);
+
+  const failure = await fulfil(store, order, cancelling.signal, report);
+  pending.set(others());
+  useDownloads.setState({ [id]: failure === null ? undefined : { failure, order } });
+}
+
+/** Takes up the downloads that the last run of the app left unfinished. */
+export function PendingDownloads(): null {
+  const store = useStore();
+  useEffect(() => pending.get().forEach((order) => void startDownload(store, order)), [store]);
+  return null;
+}

@@ -1,0 +1,3 @@
+export { readCatalogText, SERVER_URL } from './catalog';
+export { createDownload } from './download';
+export { RefusedDownloadError, type Download } from './types';
