@@ -47,6 +47,7 @@
         outline-offset: 2px;
       }
       [tabindex='-1']:focus-visible,
+      :is(input:not([type='range']), textarea):focus-visible,
       iframe:focus-visible {
         outline: none;
       }

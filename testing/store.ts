@@ -23,5 +23,6 @@ export const bookFields = (overrides = {}) => ({
   openedAt: null,
   startedAt: null,
   finishedAt: null,
+  deletedWith: [],
   ...overrides,
 });

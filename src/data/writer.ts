@@ -95,6 +95,12 @@ export class Writer {
     await this.save(entity, record, unsent ? this.clock.next() : null);
   }
 
+  /** Undoes a deletion. */
+  async revive(entity: EntityName, id: string): Promise<void> {
+    const known = await this.stamped(entity, id);
+    if (known) await this.change(entity, id, known, { deleted: false });
+  }
+
   private async change(
     entity: EntityName,
     id: string,

@@ -10,3 +10,8 @@ export const bookPath = (book: { id: string; format: BookFormat }): string =>
   `${BOOKS_FOLDER}/${book.id}.${book.format}`;
 
 export const coverPath = (bookId: string): string => `${COVERS_FOLDER}/${bookId}.jpg`;
+
+export const filesOf = (book: { id: string; format: BookFormat; coverColor: string | null }): string[] => [
+  ...(book.coverColor ? [coverPath(book.id)] : []),
+  bookPath(book),
+];

@@ -17,6 +17,10 @@ function format(time: number, counter: number, deviceId: string): Stamp {
 /** The stamp of a value that nobody chose, such as a title read from a file. Every edit beats it. */
 export const defaultStamp = (deviceId: string): Stamp => format(0, 0, deviceId);
 
+export const STAMP_PATTERN = /^[\da-f]{12}-[\da-f]{4}-[\w-]+$/;
+
+export const deviceOf = (stamp: Stamp): string => stamp.slice(TIME_DIGITS + COUNTER_DIGITS + 2);
+
 export function nextStamp(latest: Stamp, now: number, deviceId: string): Stamp {
   const [time = 0, counter = 0] = latest.split('-', 2).map((part) => parseInt(part, 16));
   const wallTime = Math.min(Math.floor(now), MAX_TIME);

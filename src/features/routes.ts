@@ -21,7 +21,6 @@ export type StackRoutes = {
   Onboarding: undefined;
   Settings: undefined;
   ReadingSettings: undefined;
-  SyncSettings: undefined;
 };
 
 export type Routes = StackRoutes & TabRoutes;

@@ -1,6 +1,5 @@
 import { analytics } from '@/features/analytics';
 import { appearance } from '@/features/appearance';
-import { backup } from '@/features/backup';
 import { cards } from '@/features/cards';
 import { classics } from '@/features/classics';
 import type { Feature, ScreenDefinition } from '@/features/feature';
@@ -32,7 +31,6 @@ export const FEATURES: Feature[] = [
   reminders,
   stats,
   sync,
-  backup,
   cards,
   subscription,
   settings,

@@ -31,7 +31,7 @@ export interface Covered {
 
 /** The cover's dominant colour, or the cloth that stands in for it. */
 export function coverColorOf({ title, coverColor }: Covered): string {
-  const sum = [...title].reduce((total, letter) => total + (letter.codePointAt(0) ?? 0), 0);
+  const sum = [...title].reduce((total, letter) => (31 * total + (letter.codePointAt(0) ?? 0)) % 9973, 0);
   return coverColor ?? CLOTHS[sum % CLOTHS.length] ?? CLOTHS[0];
 }
 

@@ -109,6 +109,9 @@ export async function layOutFlow(
     'column-fill': 'auto',
   });
   if (scrolls && vertical) setAll(root, { 'padding-inline': across.gap / 2 });
+  // A cover or a plate stands in the middle of its page.
+  if (!scrolls && !frame.map.text.trim())
+    setAll(frame.document.body, { 'min-block-size': '100%', display: 'grid', 'align-content': 'center' });
   await frame.ownFontsLoaded();
 
   // Columns follow each other along the line; a scroll runs across the lines.

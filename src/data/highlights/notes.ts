@@ -1,3 +1,4 @@
+import { notesSeen } from '@/domain/merge';
 import type { Writer } from '../writer';
 
 /**
@@ -14,7 +15,7 @@ export async function setNote(writer: Writer, id: string, typed: string, base: s
   if (note !== stored)
     await writer.update('highlight', id, {
       note,
-      noteReplaces: [...(known.fields.noteReplaces as string[]), known.stamps.note],
+      noteReplaces: notesSeen(known),
     });
   return typed;
 }

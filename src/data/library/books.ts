@@ -43,7 +43,13 @@ export async function addBook(
 ): Promise<void> {
   if (await writer.get('book', id)) return;
   const unread = { status: 'none', addedAt: now, openedAt: null, startedAt: null, finishedAt: null } as const;
-  await writer.seed('book', id, { ...facts, ...unread, author: authors.join(', '), gutenbergId: null });
+  await writer.seed('book', id, {
+    ...facts,
+    ...unread,
+    author: authors.join(', '),
+    gutenbergId: null,
+    deletedWith: [],
+  });
 }
 
 /** Its reading sessions and the record of having finished it stay, for Stats. */
@@ -58,7 +64,8 @@ export async function deleteBook(writer: Writer, id: string): Promise<void> {
     for (const row of rows) await writer.remove(entity, row.id);
   }
   await writer.remove('position', id);
-  await writer.update('book', id, { openedAt: null });
+  const known = await writer.db.selectFrom('highlight').select('id').where('bookId', '=', id).execute();
+  await writer.update('book', id, { openedAt: null, deletedWith: known.map((row) => row.id) });
   await writer.remove('book', id);
 }
 
@@ -66,4 +73,16 @@ export async function liveBookIds(db: Db): Promise<Set<string>> {
   return new Set(
     (await db.selectFrom('book').select('id').where('deleted', '=', 0).execute()).map(({ id }) => id),
   );
+}
+
+/** What sync and backups need to know of every book, the ones opened last first. */
+export function listBookFiles(
+  db: Db,
+): Promise<Pick<Book, 'id' | 'format' | 'coverColor' | 'status' | 'openedAt'>[]> {
+  return db
+    .selectFrom('book')
+    .select(['id', 'format', 'coverColor', 'status', 'openedAt'])
+    .where('deleted', '=', 0)
+    .orderBy('openedAt', 'desc')
+    .execute();
 }

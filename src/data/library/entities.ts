@@ -20,6 +20,8 @@ export const libraryEntities = {
       /** When this reading of it began. */
       startedAt: v.nullable(time),
       finishedAt: v.nullable(time),
+      /** The highlights that were known when it was last deleted. Any other brings the book back. */
+      deletedWith: v.array(v.string()),
     },
   },
   /** One for each time that a book was finished, so that a reread keeps the earlier dates. */

@@ -53,9 +53,10 @@ export function LibraryScreen(): ReactNode {
     books,
     onOpen: () => navigation.navigate('Shelf', { shelfId: id }),
   }));
-  // All books come last, unless they are all that there is to show.
-  const [all, named] = [lists.slice(-1), lists.slice(0, -1)];
-  const rows = home?.current ? [...named, ...shelves, ...all] : [...all, ...named, ...shelves];
+  // All books follow the lists and shelves, and rows with nothing in them come last.
+  const rows = [...lists.slice(0, -1), ...shelves, ...lists.slice(-1)].sort(
+    (a, b) => Number(a.books.length === 0) - Number(b.books.length === 0),
+  );
 
   return (
     <Screen

@@ -1,4 +1,5 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,7 +41,7 @@ export function Margins({ book, reading, theme, onControls }: MarginsProps): Rea
   const { t } = useTranslation();
   const format = useFormat();
   const insets = useSafeAreaInsets();
-  const place = useStateOf(reading.state, (state) => state.place);
+  const { place, back } = useStateOf(reading.state);
   const minutes = useMinutesLeft(book, place?.page ?? 1);
   if (!place) return null;
 
@@ -70,7 +71,7 @@ export function Margins({ book, reading, theme, onControls }: MarginsProps): Rea
       </View>
       <View style={[styles.footer, sides, { bottom: insets.bottom }]}>
         <Text {...quiet} style={[styles.side, colour]}>
-          {minutes ? t('common.timeLeft', { time: format.duration(minutes) }) : ''}
+          {minutes && !back ? t('common.timeLeft', { time: format.duration(minutes) }) : ''}
         </Text>
         <Text {...quiet} testID="reader-page" aria-live="polite" style={colour}>
           {`${page === lastPage ? page : `${page}–${lastPage}`} / ${book.totalPages}`}
@@ -80,6 +81,14 @@ export function Margins({ book, reading, theme, onControls }: MarginsProps): Rea
         </Text>
         <TurnButton step="backward" />
         <TurnButton step="forward" />
+        {back && (
+          <Touchable feedback="fade" onPress={() => reading.goBack()} style={styles.back}>
+            <Icon glyph={Undo2} size={15} tone="accent" />
+            <Text {...quiet} tone="accent" style={styles.backLabel}>
+              {t('reader.backTo', { page: back.page })}
+            </Text>
+          </Touchable>
+        )}
       </View>
     </>
   );
@@ -100,6 +109,16 @@ const styles = StyleSheet.create({
   side: { flex: 1 },
   ending: { textAlign: 'right' },
   turn: { position: 'absolute', width: '25%', height: TARGET },
+  back: {
+    position: 'absolute',
+    left: 0,
+    maxWidth: '39%',
+    height: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  backLabel: { flexShrink: 1 },
   left: { left: 0 },
   right: { right: 0 },
 });

@@ -1,15 +1,12 @@
 import BookCheck from 'lucide-react-native/icons/book-check';
 import History from 'lucide-react-native/icons/history';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useStore as useStateOf } from 'zustand';
 import type { Book } from '@/data/library/books';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, Floating, IconButton, Text } from '@/ui';
+import { Banner, Button, Floating, Text } from '@/ui';
 import { FocusSummary } from '../focus';
-import { Pill } from './Pill';
 import type { Reading } from './reading';
 import { TOOLBAR_HEIGHT } from './Toolbar';
 
@@ -24,7 +21,7 @@ interface NoticesProps {
 /** What floats over the foot of the page without taking it away. */
 export function Notices({ book, reading, lifted, children }: NoticesProps): ReactNode {
   const { t } = useTranslation();
-  const { place, back, elsewhere, recap, offersFinish } = useStateOf(reading.state);
+  const { place, elsewhere, recap, offersFinish } = useStateOf(reading.state);
   const { setState } = reading.state;
   return (
     <Floating lift={lifted ? TOOLBAR_HEIGHT - 20 : -20}>
@@ -63,22 +60,6 @@ export function Notices({ book, reading, lifted, children }: NoticesProps): Reac
         </Banner>
       )}
       {place && <FocusSummary book={book} place={place} />}
-      {back && (
-        <Pill>
-          <Button
-            kind="plain"
-            glyph={Undo2}
-            label={t('reader.backTo', { page: back.page })}
-            onPress={() => reading.goBack()}
-          />
-          <IconButton
-            glyph={X}
-            tone="quiet"
-            label={t('reader.stayHere')}
-            onPress={() => reading.forgetReturn()}
-          />
-        </Pill>
-      )}
       {children}
     </Floating>
   );

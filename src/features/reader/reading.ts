@@ -173,11 +173,6 @@ export class Reading {
     if (back) await this.arrive(await this.host.surface.call('goTo', { locator: back.locator }), 'return');
   }
 
-  async forgetReturn(): Promise<void> {
-    this.state.setState({ back: null });
-    await this.write((writer) => setMeta(writer.db, this.returnKey, null));
-  }
-
   async finish(): Promise<void> {
     this.earned = false;
     this.state.setState({ offersFinish: false });

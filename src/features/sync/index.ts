@@ -1,4 +1,7 @@
 import type { Feature } from '../feature';
+import { SyncLayer } from './SyncLayer';
+import { SyncSettings } from './SyncSettings';
 
-export const sync: Feature = {};
 export { useBookFile } from './use-book-file';
+
+export const sync: Feature = { layer: () => SyncLayer, settings: () => SyncSettings };

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { Book } from '@/data/library/books';
 import { bookPath } from '@/domain/book-files';
 import { files } from '@/platform/files';
+import { useSync } from './state';
 
 type BookFile =
   | { state: 'looking' }
@@ -9,15 +10,29 @@ type BookFile =
   | { state: 'fetching'; share: number }
   | { state: 'missing'; retry(): void };
 
-export function useBookFile(book: Book): BookFile {
-  const path = bookPath(book);
+/** A book's file, fetched from the reader's cloud if it is not on this device. */
+export function useBookFile({ id, format, fileBytes }: Book): BookFile {
+  const runner = useSync((state) => state.runner);
   const [file, setFile] = useState<BookFile>({ state: 'looking' });
+
   useEffect(() => {
-    const look = (): void =>
-      void files
-        .url(path)
-        .then((url) => setFile(url ? { state: 'here', url } : { state: 'missing', retry: look }));
-    look();
-  }, [path]);
+    let wanted = true;
+    const show = (next: BookFile) => wanted && setFile(next);
+    async function look(): Promise<void> {
+      const path = bookPath({ id, format });
+      let url = await files.url(path);
+      if (!url && runner) {
+        show({ state: 'fetching', share: 0 });
+        await runner.files
+          .fetch({ id, format }, (bytes) => show({ state: 'fetching', share: bytes / fileBytes }))
+          .catch(console.warn);
+        url = await files.url(path);
+      }
+      if (url) show({ state: 'here', url });
+      else if (runner !== undefined) show({ state: 'missing', retry: () => void look() });
+    }
+    void look();
+    return () => void (wanted = false);
+  }, [id, format, fileBytes, runner]);
   return file;
 }

@@ -11,7 +11,6 @@ export const reader: Strings['reader'] = {
   page: 'Seite {{page}}',
   position: 'Stelle im Buch',
   backTo: 'Zurück zu Seite {{page}}',
-  stayHere: 'Hier bleiben',
   contents: {
     title: 'Inhalt',
     bookmarks: 'Lesezeichen',

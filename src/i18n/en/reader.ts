@@ -9,7 +9,6 @@ export const reader = {
   page: 'Page {{page}}',
   position: 'Place in the book',
   backTo: 'Back to page {{page}}',
-  stayHere: 'Stay here',
   contents: {
     title: 'Contents',
     bookmarks: 'Bookmarks',

@@ -1,1 +1,57 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  help: 'Your books, places and notes reach your other devices through your own cloud. Choose the same one on each.',
+  kinds: {
+    icloud: 'iCloud',
+    webdav: 'WebDAV',
+    folder: 'A synced folder',
+  },
+  suits: {
+    icloud: 'Best if all your devices are iPhones, iPads and Macs with this app.',
+    webdav: 'For Nextcloud or a server of your own. It works on Android too.',
+    folder: 'Joins a computer’s iCloud Drive or Nextcloud folder with your phone.',
+  },
+  status: {
+    off: 'Off',
+    syncing: 'Syncing…',
+    current: 'Up to date',
+    paused: 'Sync paused',
+  },
+  reasons: {
+    offline: 'You are offline. Your changes are safe and will be sent later.',
+    unreachable:
+      'The server can’t be reached. A browser also needs it to allow this site (CORS), which Nextcloud and Apache don’t by default; a synced folder works with those.',
+    credentials: 'The server refused the user name or password.',
+    quota: 'The storage is full. Sync goes on once there is room.',
+    permission: 'The browser needs your permission to use the folder again.',
+    account: 'Sign in to iCloud in the system’s settings.',
+    accountChanged: 'Another iCloud account is signed in. Choose iCloud again to send this library there.',
+    removed: 'This app’s data was removed from iCloud. Choose iCloud again to send it anew.',
+    busy: 'The server is busy. Sync will try again by itself.',
+    newerFormat: 'Another device has a newer version of the app. Update this one.',
+    server: 'The server gave an unexpected answer. Check that the address is that of a WebDAV folder.',
+  },
+  statusLabel: 'Status',
+  now: 'Sync now',
+  stop: 'Turn sync off',
+  form: {
+    address: 'Server address',
+    user: 'User name',
+    password: 'Password',
+    connect: 'Connect',
+    invalid: 'Enter the address of a WebDAV folder.',
+    insecure: 'Use https. Plain http would expose your password outside your local network.',
+  },
+  backup: {
+    title: 'Backup',
+    help: 'One zip with your books, notes, shelves and stats. Restoring adds to what is here, and keeps whichever change is later.',
+    export: 'Export a backup',
+    restore: 'Restore from a backup',
+    working: 'Working…',
+    restored: 'The backup was restored',
+    damagedBooks: 'Books whose file in it was damaged: {{count}}',
+    failed: 'The backup could not be restored',
+    notABackup: 'This file is not a backup of this app, or it is damaged.',
+    newer: 'It was made by a newer version. Update the app first.',
+  },
+};

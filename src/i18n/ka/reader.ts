@@ -10,8 +10,7 @@ export const reader: Strings['reader'] = {
   chapterEnds: 'თავის ბოლო',
   page: 'გვერდი {{page}}',
   position: 'ადგილი წიგნში',
-  backTo: 'დაბრუნება: გვერდი {{page}}',
-  stayHere: 'აქ დარჩენა',
+  backTo: 'უკან: გვ. {{page}}',
   contents: {
     title: 'სარჩევი',
     bookmarks: 'სანიშნეები',

@@ -1,2 +1,3 @@
 export { pickFiles } from './pick';
 export type { OutsideFile } from './types';
+export { readableOf } from './readable';

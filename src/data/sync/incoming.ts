@@ -1,0 +1,98 @@
+import { sql } from 'kysely';
+import * as v from 'valibot';
+import { mergeFields, noteConflict } from '@/domain/merge';
+import { keyOf, type StampedRecord } from '@/domain/record';
+import { toStampedRecord } from '../codec';
+import { entities, type EntityName, type Row } from '../schema';
+import type { Store } from '../store';
+import type { Writer } from '../writer';
+import { ENTITY_NAMES, RESEND } from './tables';
+
+/** Few enough that a page turn never waits long behind one transaction. */
+const BATCH_RECORDS = 100;
+/** A book's id becomes the name of its file. */
+const BOOK_ID = /^[\w-]+$/;
+
+const SCHEMAS = new Map<string, v.GenericSchema>(
+  ENTITY_NAMES.map((name) => [name, v.looseObject({ ...entities[name].fields, deleted: v.boolean() })]),
+);
+
+function isReadable({ entity, id, fields, stamps }: StampedRecord): boolean {
+  const schema = SCHEMAS.get(entity);
+  return (
+    schema !== undefined &&
+    v.is(schema, fields) &&
+    Object.keys(fields).every((field) => field in stamps) &&
+    (entity !== 'book' || BOOK_ID.test(id))
+  );
+}
+
+async function keepForeign({ db }: Writer, record: StampedRecord, send: boolean): Promise<void> {
+  const id = keyOf(record);
+  const known = await db.selectFrom('foreignRecord').selectAll().where('id', '=', id).executeTakeFirst();
+  const json = JSON.stringify(known ? mergeFields(JSON.parse(known.json), record) : record);
+  await db
+    .replaceInto('foreignRecord')
+    .values({ id, json, unsent: send ? RESEND : (known?.unsent ?? null) })
+    .execute();
+}
+
+async function mergeEntity(
+  writer: Writer,
+  entity: EntityName,
+  records: StampedRecord[],
+  send: boolean,
+): Promise<void> {
+  const { rows } = await sql<
+    Row<EntityName>
+  >`SELECT * FROM ${sql.table(entity)} WHERE id IN (${sql.join(records.map(({ id }) => id))})`.execute(
+    writer.db,
+  );
+  const known = new Map(
+    rows.map((row) => [row.id, { record: toStampedRecord(entity, row), unsent: row.unsent !== null }]),
+  );
+  for (const incoming of records) {
+    const local = known.get(incoming.id);
+    const merged = local ? mergeFields(local.record, incoming) : incoming;
+    const conflict = local && entity === 'highlight' && noteConflict(local.record, incoming);
+    const unsent = send || Boolean(local?.unsent || conflict);
+    if (merged !== local?.record) await writer.adopt(entity, merged, { unsent });
+    if (conflict) await writer.update('highlight', incoming.id, conflict);
+    known.set(incoming.id, {
+      record: (conflict && (await writer.stamped(entity, incoming.id))) || merged,
+      unsent,
+    });
+  }
+}
+
+/** A highlight that was made unaware of its book's deletion brings the book back. */
+async function reviveBooks(writer: Writer, records: StampedRecord[]): Promise<void> {
+  const ids = records.flatMap(({ entity, id, fields }) =>
+    entity === 'book' ? id : entity === 'highlight' ? String(fields.bookId) : [],
+  );
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM book WHERE id IN (${sql.join(ids)}) AND deleted = 1 AND EXISTS (
+      SELECT 1 FROM highlight WHERE bookId = book.id AND highlight.deleted = 0 AND highlight.id NOT IN (SELECT value FROM json_each(deletedWith))
+    )`.execute(writer.db);
+  for (const { id } of rows) await writer.revive('book', id);
+}
+
+/** Merges records from elsewhere into the store. With `send`, as for a backup, they also go on to the other devices. */
+export async function mergeRecords(
+  store: Store,
+  records: StampedRecord[],
+  { send = false } = {},
+): Promise<void> {
+  for (let start = 0; start < records.length; start += BATCH_RECORDS) {
+    const batch = records.slice(start, start + BATCH_RECORDS);
+    const readable = batch.filter(isReadable);
+    await store.write(async (writer) => {
+      for (const record of batch) if (!readable.includes(record)) await keepForeign(writer, record, send);
+      for (const entity of ENTITY_NAMES) {
+        const own = readable.filter((record) => record.entity === entity);
+        if (own.length > 0) await mergeEntity(writer, entity, own, send);
+      }
+      await reviveBooks(writer, readable);
+    });
+  }
+}

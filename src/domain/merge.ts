@@ -1,0 +1,39 @@
+/** Merging gives the same result in any order, however often it is repeated. */
+import type { StampedRecord } from './record';
+import { deviceOf, type Stamp } from './stamp';
+
+/** The later stamp wins, field by field. Gives `local` itself when the other brings nothing new. */
+export function mergeFields(local: StampedRecord, other: StampedRecord): StampedRecord {
+  const later = Object.entries(other.stamps).filter(([field, stamp]) => stamp > (local.stamps[field] ?? ''));
+  if (later.length === 0) return local;
+  return {
+    ...local,
+    fields: { ...local.fields, ...Object.fromEntries(later.map(([field]) => [field, other.fields[field]])) },
+    stamps: { ...local.stamps, ...Object.fromEntries(later) },
+  };
+}
+
+/** The notes that these versions of a highlight are or have replaced: the latest stamp of each device stands for all of its own. */
+export function notesSeen(...versions: StampedRecord[]): Stamp[] {
+  const stamps = versions.flatMap(({ fields, stamps: { note } }) => [
+    ...(fields.noteReplaces as Stamp[]),
+    ...(note ? [note] : []),
+  ]);
+  return [...new Map(stamps.sort().map((stamp) => [deviceOf(stamp), stamp])).values()];
+}
+
+/** Where two devices changed a note unaware of each other: the edit that keeps both texts. */
+export function noteConflict(
+  a: StampedRecord,
+  b: StampedRecord,
+): { note: string; noteReplaces: Stamp[] } | null {
+  const [loser, winner] = (a.stamps.note ?? '') < (b.stamps.note ?? '') ? [a, b] : [b, a];
+  const lost = loser.stamps.note ?? '';
+  if (notesSeen(winner).some((stamp) => deviceOf(stamp) === deviceOf(lost) && stamp >= lost)) return null;
+  const paragraphs = (record: StampedRecord) => String(record.fields.note).split('\n\n').filter(Boolean);
+  const kept = paragraphs(winner);
+  const missing = paragraphs(loser).filter((paragraph) => !kept.includes(paragraph));
+  return missing.length > 0
+    ? { note: [...kept, ...missing].join('\n\n'), noteReplaces: notesSeen(a, b) }
+    : null;
+}

@@ -1,0 +1,88 @@
+import Check from 'lucide-react-native/icons/check';
+import Cloud from 'lucide-react-native/icons/cloud';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FolderSync from 'lucide-react-native/icons/folder-sync';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Server from 'lucide-react-native/icons/server';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from '@/i18n';
+import { iCloud, syncedFolders } from '@/platform/remote';
+import { Icon, Row, Section, Text } from '@/ui';
+import { reportFailedSave, useLive, useStore } from '../live';
+import { BackupSettings } from './BackupSettings';
+import { getProvider, setProvider } from './provider';
+import { useSync } from './state';
+import { WebDavSheet } from './WebDavSheet';
+
+export function SyncSettings(): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const provider = useLive(getProvider);
+  const { status, runner } = useSync();
+  const [connecting, setConnecting] = useState(false);
+  if (!provider) return null;
+
+  async function chooseFolder(): Promise<void> {
+    const place = await syncedFolders.choose();
+    if (place) await setProvider(store, { kind: 'folder', place });
+  }
+  async function syncNow(): Promise<void> {
+    if (provider?.kind === 'folder') await syncedFolders.allow();
+    runner?.now();
+  }
+  const choices = [
+    {
+      kind: 'icloud',
+      glyph: Cloud,
+      available: iCloud !== null,
+      choose: () => setProvider(store, { kind: 'icloud' }),
+    },
+    { kind: 'webdav', glyph: Server, available: true, choose: async () => setConnecting(true) },
+    { kind: 'folder', glyph: FolderSync, available: syncedFolders.available, choose: chooseFolder },
+  ] as const;
+
+  return (
+    <>
+      <Section title={t('sync.title')} note={t('sync.help')}>
+        <Row
+          label={t('sync.statusLabel')}
+          detail={status.state === 'paused' ? t(`sync.reasons.${status.reason}`) : undefined}
+          trailing={
+            <Text
+              variant="label"
+              tone={status.state === 'paused' ? 'danger' : 'quiet'}
+              testID="sync-status"
+              aria-live="polite"
+            >
+              {t(`sync.status.${status.state}`)}
+            </Text>
+          }
+        />
+        {choices.map(
+          ({ kind, glyph, available, choose }) =>
+            available && (
+              <Row
+                key={kind}
+                glyph={glyph}
+                label={t(`sync.kinds.${kind}`)}
+                aria-label={t(`sync.kinds.${kind}`)}
+                detail={(kind === provider.kind && provider.place) || t(`sync.suits.${kind}`)}
+                trailing={kind === provider.kind && <Icon glyph={Check} size={20} tone="accent" />}
+                onPress={() => choose().catch(reportFailedSave)}
+              />
+            ),
+        )}
+        {runner && <Row glyph={RefreshCw} label={t('sync.now')} onPress={syncNow} />}
+        {runner && (
+          <Row
+            glyph={CloudOff}
+            label={t('sync.stop')}
+            onPress={() => setProvider(store, { kind: 'off' }).catch(reportFailedSave)}
+          />
+        )}
+      </Section>
+      <BackupSettings />
+      {connecting && <WebDavSheet provider={provider} onClose={() => setConnecting(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import { create } from 'zustand';
+import type { SyncRunner, SyncStatus } from '@/sync/runner';
+
+/** The runner is null while sync is off, and undefined until that is known. */
+export const useSync = create<{ runner?: SyncRunner | null; status: SyncStatus | { state: 'off' } }>(() => ({
+  status: { state: 'off' },
+}));

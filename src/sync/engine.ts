@@ -1,0 +1,49 @@
+/**
+ * One round of sync. It guarantees that a record stays unsent until the remote has it, that nothing from the remote is
+ * forgotten before it is stored, and that nothing the remote lacks is ever taken for a deletion.
+ */
+import { getMeta, setMeta } from '@/data/meta';
+import type { Store } from '@/data/store';
+import { mergeRecords } from '@/data/sync/incoming';
+import { notesIn } from '@/data/sync/notes';
+import { getUnsent, markSent, resendEverything } from '@/data/sync/outgoing';
+import { SyncPausedError } from '@/platform/remote/types';
+import type { CreateTransport, Transport } from './transport';
+
+const REMOTE_KEY = 'syncRemote';
+/** CloudKit takes no more in one request. */
+const PUSH_RECORDS = 400;
+const MAX_CONFLICT_ROUNDS = 5;
+
+export const connect = (store: Store, create: CreateTransport): Transport =>
+  create({ deviceId: store.deviceId, notes: notesIn(store.db) });
+
+/** The next round takes whatever remote it finds for a new one. This is the reader's consent to send everything there. */
+export const forgetRemote = (store: Store): Promise<void> =>
+  store.write(({ db }) => setMeta(db, REMOTE_KEY, null));
+
+export async function syncRecords(store: Store, transport: Transport): Promise<void> {
+  const [remote, known] = await Promise.all([transport.identify(), getMeta(store.db, REMOTE_KEY)]);
+  if (known !== null && known !== remote) throw new SyncPausedError('accountChanged');
+  const startOver = () =>
+    store.write(({ db }) => resendEverything(db).then(() => setMeta(db, REMOTE_KEY, remote)));
+  const pull = () => transport.pull((records) => mergeRecords(store, records));
+  if (known === null) await startOver();
+  if ((await pull()).lost) await startOver().then(pull);
+
+  for (let conflictRounds = 0; conflictRounds < MAX_CONFLICT_ROUNDS;) {
+    const batch = await getUnsent(store.db, PUSH_RECORDS);
+    if (batch.length === 0) return;
+    const refused = await transport.push(batch.map(({ record }) => record));
+    await store.write(({ db }) =>
+      markSent(
+        db,
+        batch.filter(({ record }) => !refused.includes(record)),
+      ),
+    );
+    if (refused.length > 0) await pull().then(() => conflictRounds++);
+    // What was changed meanwhile waits for the next round, so that a reader who keeps turning can't hold this one open.
+    else if (batch.length < PUSH_RECORDS) return;
+  }
+  throw new SyncPausedError('busy');
+}
