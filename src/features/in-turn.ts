@@ -1,0 +1,18 @@
+/**
+ * Makes a trigger for work that must not overlap itself. Triggers during a run lead to one more run,
+ * and none starts once the signal is aborted.
+ */
+export function inTurn(work: () => Promise<void>, signal: AbortSignal): () => void {
+  let last = Promise.resolve();
+  let waiting = false;
+  return () => {
+    if (waiting) return;
+    waiting = true;
+    last = last
+      .then(() => {
+        waiting = false;
+        return signal.aborted ? undefined : work();
+      })
+      .catch(console.error);
+  };
+}

@@ -1,0 +1,2 @@
+export { blocking } from './blocking';
+export type { Block, Picked } from './types';

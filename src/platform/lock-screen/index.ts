@@ -1,0 +1,2 @@
+export { lockScreen } from './lock-screen';
+export type { FocusDisplay } from './types';

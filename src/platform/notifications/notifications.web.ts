@@ -1,0 +1,59 @@
+import { HOUR_MS, MINUTE_MS } from '@/domain/duration';
+import type { Notice, NoticeKind, Notifications } from './types';
+
+/** One that fell due while the computer slept is dropped after this long. */
+const MAX_LATE_MS = HOUR_MS;
+/** Timers stand still during sleep, so none is set for longer. */
+const MAX_WAIT_MS = MINUTE_MS;
+
+const pending = new Map<NoticeKind, Notice[]>();
+const tapListeners = new Set<(bookId: string) => void>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+const permission = (): NotificationPermission => globalThis.Notification?.permission ?? 'denied';
+
+function show(kind: NoticeKind, { key, title, body, bookId }: Notice): void {
+  if (permission() !== 'granted') return;
+  const options = { body, tag: `${kind}:${key}`, icon: '/icons/icon-192.png' };
+  try {
+    const shown = new Notification(title, options);
+    shown.onclick = () => {
+      window.focus();
+      shown.close();
+      if (bookId) tapListeners.forEach((open) => open(bookId));
+    };
+  } catch {
+    // Phones' browsers let only a service worker show one.
+    void navigator.serviceWorker?.ready.then((worker) => worker.showNotification(title, options));
+  }
+}
+
+function deliverDue(): void {
+  const now = Date.now();
+  for (const [kind, notices] of pending) {
+    notices.filter(({ at }) => at <= now && at > now - MAX_LATE_MS).forEach((notice) => show(kind, notice));
+    pending.set(kind, notices.filter(({ at }) => at > now));
+  }
+  clearTimeout(timer);
+  const waits = [...pending.values()].flat().map(({ at }) => at - now);
+  if (waits.length > 0) timer = setTimeout(deliverDue, Math.min(MAX_WAIT_MS, ...waits));
+}
+
+export const notifications: Notifications = {
+  comeWhileClosed: false,
+  access: async () => (({ granted: 'granted', denied: 'denied', default: 'unasked' }) as const)[permission()],
+  async ask() {
+    if (permission() === 'default') await Notification.requestPermission();
+  },
+  openSettings: null,
+  async replace(kind, _channelName, notices) {
+    // The end of a Focus withdraws its alert at the very moment that it is due.
+    deliverDue();
+    pending.set(kind, notices);
+    deliverDue();
+  },
+  onTap(open) {
+    tapListeners.add(open);
+    return () => void tapListeners.delete(open);
+  },
+};

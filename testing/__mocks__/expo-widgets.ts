@@ -1,0 +1,53 @@
+import { system } from '../phone/system';
+
+const MAX_ACTIVITY_BYTES = 4096;
+const VIEWS = ['HStack', 'VStack', 'Text', 'Image', 'Spacer', 'ProgressView'];
+const MODIFIERS = `activityBackgroundTint containerBackground font foregroundStyle frame labelsHidden lineLimit
+  monospacedDigit multilineTextAlignment padding tint widgetURL`.split(/\s+/);
+
+/** Runs a layout as the extension does: from its source, with nothing in scope but SwiftUI. */
+function draw(source, props, environment) {
+  const jsx = (type, viewProps) => ({ type, ...viewProps });
+  const scope = {
+    ...Object.fromEntries(VIEWS.map((name) => [name, name])),
+    ...Object.fromEntries(MODIFIERS.map((name) => [name, (value) => ({ [name]: value })])),
+    _jsx: jsx,
+    _jsxs: jsx,
+    _jsxDEV: jsx,
+  };
+  if (typeof source !== 'string') throw new Error('A layout needs the "widget" directive');
+  return new Function(...Object.keys(scope), `return (${source})`)(...Object.values(scope))(props, environment);
+}
+
+function carried(props) {
+  // The props travel as a JSON string inside the activity's own JSON.
+  if (Buffer.byteLength(JSON.stringify({ props: JSON.stringify(props) })) > MAX_ACTIVITY_BYTES) {
+    throw new Error('A Live Activity holds at most 4 KB');
+  }
+  return JSON.parse(JSON.stringify(props));
+}
+
+export const createLiveActivity = (_name, layout) => ({
+  getInstances: () => [...system.activities],
+  start(props, url, staleDate) {
+    if (!system.activitiesEnabled) throw new Error('Live Activities are not enabled');
+    const activity = {
+      url,
+      staleDate,
+      props: carried(props),
+      draw: () => draw(layout, activity.props, { isStale: Date.now() >= activity.staleDate }),
+      update: async (next, stale) => void Object.assign(activity, { props: carried(next), staleDate: stale }),
+      async end(policy) {
+        if (policy === 'immediate') system.activities = system.activities.filter((other) => other !== activity);
+      },
+    };
+    system.activities.push(activity);
+    return activity;
+  },
+});
+
+export const createWidget = (_name, layout) => ({
+  updateTimeline(entries) {
+    system.widgetTimeline = entries.map(({ date, props }) => ({ date, draw: () => draw(layout, props, {}) }));
+  },
+});
