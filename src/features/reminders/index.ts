@@ -1,3 +1,7 @@
 import type { Feature } from '../feature';
+import { ReminderSettings } from './ReminderRows';
+import { RemindersLayer } from './RemindersLayer';
 
-export const reminders: Feature = {};
+export { ReminderRows } from './ReminderRows';
+
+export const reminders: Feature = { layer: () => RemindersLayer, settings: () => ReminderSettings };

@@ -79,7 +79,12 @@ async function enforce(block: Block | null): Promise<void> {
   for (const callbackName of ['intervalWillEndWarning', 'intervalDidEnd'] as const) {
     ScreenTime.configureActions({ activityName, callbackName, actions: [{ type: 'resetBlocks' }] });
   }
-  await ScreenTime.startMonitoring(activityName, scheduleUntil(block.endsAt, Date.now()), []);
+  try {
+    await ScreenTime.startMonitoring(activityName, scheduleUntil(block.endsAt, Date.now()), []);
+  } catch (error) {
+    ScreenTime.cleanUpAfterActivity(activityName);
+    throw error;
+  }
   // The app may have been suspended meanwhile, until after the monitor's callbacks.
   if (Date.now() < block.endsAt) ScreenTime.blockSelection(SELECTION);
 }
