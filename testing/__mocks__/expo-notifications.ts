@@ -13,12 +13,17 @@ export const getPermissionsAsync = async () => ({
 });
 
 export async function requestPermissionsAsync() {
-  if (system.notificationAccess === 'undetermined') system.notificationAccess = system.allows ? 'granted' : 'denied';
+  if (system.notificationAccess === 'undetermined')
+    system.notificationAccess = system.allows ? 'granted' : 'denied';
   return getPermissionsAsync();
 }
 
-export const getExactAlarmPermissionsAsync = async () => ({ granted: Platform.OS === 'ios' || system.exactAlarms });
-export const requestExactAlarmPermissionsAsync = async () => ({ granted: (system.exactAlarms = system.allows) });
+export const getExactAlarmPermissionsAsync = async () => ({
+  granted: Platform.OS === 'ios' || system.exactAlarms,
+});
+export const requestExactAlarmPermissionsAsync = async () => ({
+  granted: (system.exactAlarms = system.allows),
+});
 export const setNotificationChannelAsync = async () => null;
 
 /** iOS turns a date into an interval, and Android keeps it on the clock. */

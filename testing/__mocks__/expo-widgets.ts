@@ -2,7 +2,8 @@ import { system } from '../phone/system';
 
 const MAX_ACTIVITY_BYTES = 4096;
 const VIEWS = ['HStack', 'VStack', 'Text', 'Image', 'Spacer', 'ProgressView'];
-const MODIFIERS = `activityBackgroundTint containerBackground font foregroundStyle frame labelsHidden lineLimit
+const MODIFIERS =
+  `activityBackgroundTint containerBackground font foregroundStyle frame labelsHidden lineLimit
   monospacedDigit multilineTextAlignment padding tint widgetURL`.split(/\s+/);
 
 /** Runs a layout as the extension does: from its source, with nothing in scope but SwiftUI. */
@@ -16,7 +17,10 @@ function draw(source, props, environment) {
     _jsxDEV: jsx,
   };
   if (typeof source !== 'string') throw new Error('A layout needs the "widget" directive');
-  return new Function(...Object.keys(scope), `return (${source})`)(...Object.values(scope))(props, environment);
+  return new Function(...Object.keys(scope), `return (${source})`)(...Object.values(scope))(
+    props,
+    environment,
+  );
 }
 
 function carried(props) {
@@ -38,7 +42,8 @@ export const createLiveActivity = (_name, layout) => ({
       draw: () => draw(layout, activity.props, { isStale: Date.now() >= activity.staleDate }),
       update: async (next, stale) => void Object.assign(activity, { props: carried(next), staleDate: stale }),
       async end(policy) {
-        if (policy === 'immediate') system.activities = system.activities.filter((other) => other !== activity);
+        if (policy === 'immediate')
+          system.activities = system.activities.filter((other) => other !== activity);
       },
     };
     system.activities.push(activity);

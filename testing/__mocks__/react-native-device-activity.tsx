@@ -49,7 +49,8 @@ export async function startMonitoring(name, { intervalStart, intervalEnd, warnin
 }
 
 export function stopMonitoring(names) {
-  for (const name of names) if (system.monitors.delete(name)) system.lateCallbacks.push(`${name} intervalDidEnd`);
+  for (const name of names)
+    if (system.monitors.delete(name)) system.lateCallbacks.push(`${name} intervalDidEnd`);
 }
 
 export const getActivities = () => [...system.monitors.keys()];
@@ -61,7 +62,8 @@ export function cleanUpAfterActivity(name) {
   for (const key of system.actions.keys()) if (key.startsWith(name)) system.actions.delete(key);
 }
 
-export const blockSelection = ({ activitySelectionId }) => void (system.blocked = system.selections[activitySelectionId] ?? []);
+export const blockSelection = ({ activitySelectionId }) =>
+  void (system.blocked = system.selections[activitySelectionId] ?? []);
 export const resetBlocks = () => void (system.blocked = []);
 export const isShieldActive = () => system.blocked.length > 0;
 export const updateShield = (look, actions) => void (system.shield = { ...look, actions });

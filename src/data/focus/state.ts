@@ -21,9 +21,8 @@ const KEY = 'focus';
 const IDLE: FocusState = { status: 'idle' };
 const StoredSchema = v.fallback(v.pipe(v.string(), v.parseJson(), FocusStateSchema), IDLE);
 
-export const getFocusState = query(
-  ['meta'],
-  async (db): Promise<FocusState> => v.parse(StoredSchema, await getMeta(db, KEY)),
+export const getFocusState = query(['meta'], async (db): Promise<FocusState> =>
+  v.parse(StoredSchema, await getMeta(db, KEY)),
 );
 
 async function setFocusState(writer: Writer, state: FocusState): Promise<void> {

@@ -45,7 +45,13 @@ export function DeepFocusRows(): ReactNode {
       />
       {access === 'unsupported' && <Reason text={t('focus.deep.unsupported')} />}
       {(access === 'unasked' || access === 'denied') && (
-        <Row label={t('focus.deep.allow')} detail={t(`focus.deep.${access}`)} tone="accent" opens onPress={allow} />
+        <Row
+          label={t('focus.deep.allow')}
+          detail={t(`focus.deep.${access}`)}
+          tone="accent"
+          opens
+          onPress={allow}
+        />
       )}
       {granted && deep && (
         <Row

@@ -34,7 +34,11 @@ export function Dial({ minutes, figure, caption }: DialProps): ReactNode {
           return <Line key={tick} {...{ x1, y1, x2, y2, stroke }} strokeWidth={2.5} strokeLinecap="round" />;
         })}
       </Svg>
-      <Text variant="display" allowFontScaling={false} style={[styles.figure, { fontSize, lineHeight: fontSize * 1.15 }]}>
+      <Text
+        variant="display"
+        allowFontScaling={false}
+        style={[styles.figure, { fontSize, lineHeight: fontSize * 1.15 }]}
+      >
         {figure}
       </Text>
       <Text variant="small" tone="quiet" centred maxFontSizeMultiplier={1.2} style={styles.caption}>

@@ -21,7 +21,12 @@ function Clock({ focus, color }: { focus: Focus; color?: string }): ReactNode {
   return (
     <View accessible role="timer" aria-label={label} style={styles.clock}>
       <Icon glyph={Timer} size={13} tone="quiet" color={color} />
-      <Text variant="caption" tone="quiet" testID="focus-countdown" style={[styles.figures, color ? { color } : null]}>
+      <Text
+        variant="caption"
+        tone="quiet"
+        testID="focus-countdown"
+        style={[styles.figures, color ? { color } : null]}
+      >
         {time}
       </Text>
     </View>

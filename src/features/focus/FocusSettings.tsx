@@ -17,10 +17,20 @@ export function FocusSettings(): ReactNode {
     <Section title={t('focus.title')}>
       {/* A Focus can be stopped even when its book is gone or won't open. */}
       {useFocusRunning() && (
-        <Row label={t('focus.stop')} tone="accent" trailing={<FocusCountdown />} onPress={() => save((writer) => endFocus(writer, Date.now()))} />
+        <Row
+          label={t('focus.stop')}
+          tone="accent"
+          trailing={<FocusCountdown />}
+          onPress={() => save((writer) => endFocus(writer, Date.now()))}
+        />
       )}
       <DeepFocusRows />
-      <SwitchRow label={t('focus.hideText')} detail={t('focus.hideTextHelp')} on={hidden} onChange={hideTextSetting.set} />
+      <SwitchRow
+        label={t('focus.hideText')}
+        detail={t('focus.hideTextHelp')}
+        on={hidden}
+        onChange={hideTextSetting.set}
+      />
     </Section>
   );
 }

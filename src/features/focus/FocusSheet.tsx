@@ -13,7 +13,11 @@ import { useFocusNow, type InBook } from './use-focus';
 export function FocusSheet(props: InBook & { onClose(): void }): ReactNode {
   const state = useLive(getFocusState);
   if (!state) return null;
-  return state.status === 'running' ? <RunningSheet focus={state} onClose={props.onClose} /> : <PlanSheet {...props} />;
+  return state.status === 'running' ? (
+    <RunningSheet focus={state} onClose={props.onClose} />
+  ) : (
+    <PlanSheet {...props} />
+  );
 }
 
 function RunningSheet({ focus, onClose }: { focus: Focus; onClose(): void }): ReactNode {
@@ -46,7 +50,9 @@ function RunningSheet({ focus, onClose }: { focus: Focus; onClose(): void }): Re
         caption={t(open ? 'focus.soFar' : 'focus.left')}
       />
       <Text variant="aside" tone="quiet" centred>
-        {open ? t('focus.openHelp') : t('focus.until', { time: format.time(end.getHours(), end.getMinutes()) })}
+        {open
+          ? t('focus.openHelp')
+          : t('focus.until', { time: format.time(end.getHours(), end.getMinutes()) })}
       </Text>
     </Sheet>
   );

@@ -25,7 +25,11 @@ function Summary({ outcome, book, place }: InBook & { outcome: Outcome }): React
     <OutcomeBanner outcome={outcome}>
       {!outcome.stopped && !place.atEnd && (
         <>
-          <Button kind="primary" label={t(toFinish ? 'focus.finishChapter' : 'focus.more', { count })} onPress={() => start(count)} />
+          <Button
+            kind="primary"
+            label={t(toFinish ? 'focus.finishChapter' : 'focus.more', { count })}
+            onPress={() => start(count)}
+          />
           <Button kind="plain" label={t('focus.keepReading')} onPress={() => save(dismissOutcome)} />
         </>
       )}

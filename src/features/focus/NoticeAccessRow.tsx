@@ -15,7 +15,9 @@ export function NoticeAccessRow(): ReactNode {
     <Row
       glyph={BellOff}
       label={t(`focus.notices.${access}`)}
-      detail={access === 'unasked' ? undefined : t(remedy ? 'focus.notices.inSettings' : 'focus.notices.inBrowser')}
+      detail={
+        access === 'unasked' ? undefined : t(remedy ? 'focus.notices.inSettings' : 'focus.notices.inBrowser')
+      }
       opens={Boolean(remedy)}
       onPress={remedy ?? undefined}
     />

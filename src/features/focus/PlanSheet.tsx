@@ -48,9 +48,18 @@ export function PlanSheet({ book, place, onClose }: InBook & { onClose(): void }
         onChange={modeSetting.set}
         options={MODES.map((value) => ({ value, label: t(`focus.modes.${value}`) }))}
       />
-      {mode === 'timed' && <Dial minutes={minutes} figure={String(minutes)} caption={t('focus.unit', { count: minutes })} />}
+      {mode === 'timed' && (
+        <Dial minutes={minutes} figure={String(minutes)} caption={t('focus.unit', { count: minutes })} />
+      )}
       {mode === 'open' && <Dial minutes={0} figure="0:00" caption={t('focus.countsUp')} />}
-      <Text variant="aside" centred aria-live="polite" numberOfLines={3} style={styles.forecast} testID="focus-forecast">
+      <Text
+        variant="aside"
+        centred
+        aria-live="polite"
+        numberOfLines={3}
+        style={styles.forecast}
+        testID="focus-forecast"
+      >
         {mode !== 'timed' && t(mode === 'open' ? 'focus.openHelp' : 'focus.offHelp')}
         {mode === 'timed' &&
           ahead &&
@@ -74,7 +83,11 @@ export function PlanSheet({ book, place, onClose }: InBook & { onClose(): void }
           />
           {chapterMinutes !== null && (
             <View style={styles.chip}>
-              <Chip label={t('focus.toChapterEnd')} on={toChapterEnd} onPress={() => setToChapterEnd(!toChapterEnd)} />
+              <Chip
+                label={t('focus.toChapterEnd')}
+                on={toChapterEnd}
+                onPress={() => setToChapterEnd(!toChapterEnd)}
+              />
             </View>
           )}
         </View>

@@ -20,7 +20,8 @@ export function OnboardingScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [index, setIndex] = useState(0);
-  const scenes: Scene[] = blocking.access() === 'unsupported' ? ['welcome', 'reminder'] : ['welcome', 'reminder', 'deep'];
+  const scenes: Scene[] =
+    blocking.access() === 'unsupported' ? ['welcome', 'reminder'] : ['welcome', 'reminder', 'deep'];
   const scene = scenes[index] ?? 'welcome';
   const last = index === scenes.length - 1;
 
@@ -37,9 +38,18 @@ export function OnboardingScreen(): ReactNode {
   }
 
   return (
-    <View role="main" style={[styles.screen, { paddingTop: insets.top + space.s, paddingBottom: insets.bottom + space.xl }]}>
+    <View
+      role="main"
+      style={[styles.screen, { paddingTop: insets.top + space.s, paddingBottom: insets.bottom + space.xl }]}
+    >
       <View style={styles.column}>
-        <Button kind="plain" label={t('onboarding.skip')} testID="onboarding-skip" onPress={finish} style={styles.skip} />
+        <Button
+          kind="plain"
+          label={t('onboarding.skip')}
+          testID="onboarding-skip"
+          onPress={finish}
+          style={styles.skip}
+        />
         <ScrollView contentContainerStyle={styles.page}>
           <Picture scene={scene} height={Math.min(MAX_PICTURE_HEIGHT, window.height / 4)} />
           <View aria-live="polite" style={styles.words}>
@@ -55,7 +65,12 @@ export function OnboardingScreen(): ReactNode {
             {scene === 'deep' && <DeepFocusRows />}
           </Card>
         </ScrollView>
-        <View accessible role="img" aria-label={t('onboarding.step', { step: index + 1, total: scenes.length })} style={styles.dots}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('onboarding.step', { step: index + 1, total: scenes.length })}
+          style={styles.dots}
+        >
           {scenes.map((other) => (
             <View key={other} style={[styles.dot, other === scene && styles.here]} />
           ))}
@@ -67,7 +82,13 @@ export function OnboardingScreen(): ReactNode {
 }
 
 const useStyles = makeStyles((palette) => ({
-  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xl, backgroundColor: palette.paper },
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+    backgroundColor: palette.paper,
+  },
   column: { flex: 1, width: '100%', maxWidth: 440, maxHeight: 860 },
   skip: { alignSelf: 'flex-end', marginRight: -space.m },
   page: { flexGrow: 1, justifyContent: 'center', gap: space.xl },

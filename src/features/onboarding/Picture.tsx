@@ -16,7 +16,14 @@ export function Picture({ scene, height }: { scene: Scene; height: number }): Re
     <>
       <Path d={PAGE} fill={raised} stroke={ink} strokeWidth={2} strokeLinejoin="round" />
       {LINES.map((row) => (
-        <Path key={row} d={`M91 ${134 + row * 14}q30 -4 56 7`} fill="none" stroke={line} strokeWidth={3} strokeLinecap="round" />
+        <Path
+          key={row}
+          d={`M91 ${134 + row * 14}q30 -4 56 7`}
+          fill="none"
+          stroke={line}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
       ))}
     </>
   );

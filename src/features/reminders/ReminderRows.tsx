@@ -28,7 +28,14 @@ export function ReminderRows(): ReactNode {
         on={enabled}
         onChange={turn}
       />
-      {enabled && <Row label={t('reminders.time')} value={format.time(hour, minute)} opens onPress={() => setChoosing(true)} />}
+      {enabled && (
+        <Row
+          label={t('reminders.time')}
+          value={format.time(hour, minute)}
+          opens
+          onPress={() => setChoosing(true)}
+        />
+      )}
       {choosing && <TimeSheet onClose={() => setChoosing(false)} />}
     </>
   );

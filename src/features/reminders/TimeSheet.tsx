@@ -21,7 +21,11 @@ export function TimeSheet({ onClose }: { onClose(): void }): ReactNode {
   }
 
   return (
-    <Sheet title={t('reminders.title')} onClose={close} footer={<Button kind="primary" label={t('common.done')} onPress={close} />}>
+    <Sheet
+      title={t('reminders.title')}
+      onClose={close}
+      footer={<Button kind="primary" label={t('common.done')} onPress={close} />}
+    >
       <Text variant="display" centred>
         {shown}
       </Text>

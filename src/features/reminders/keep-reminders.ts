@@ -32,7 +32,9 @@ export function keepReminders(store: Store): () => void {
   i18n.on('languageChanged', rebuild);
   const stops = [
     store.subscribe(hear),
-    ...[enabledSetting, timeSetting, hideTextSetting, accessChanges].map((source) => source.subscribe(rebuild)),
+    ...[enabledSetting, timeSetting, hideTextSetting, accessChanges].map((source) =>
+      source.subscribe(rebuild),
+    ),
   ];
   rebuild();
 

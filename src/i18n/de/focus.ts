@@ -32,7 +32,8 @@ export const focus: Strings['focus'] = {
   more_one: 'Noch {{count}} Minute',
   more_other: 'Noch {{count}} Minuten',
   hideText: 'Buchtext verbergen',
-  hideTextHelp: 'Titel und letzte Zeilen erscheinen weder auf dem Sperrbildschirm noch im Widget oder in Mitteilungen.',
+  hideTextHelp:
+    'Titel und letzte Zeilen erscheinen weder auf dem Sperrbildschirm noch im Widget oder in Mitteilungen.',
   deep: {
     title: 'Tiefer Fokus',
     granted: 'Sperrt die Apps, die du auswählst. Diese App erfährt nie, welche.',

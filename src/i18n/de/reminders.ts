@@ -4,7 +4,8 @@ export const reminders: Strings['reminders'] = {
   title: 'Erinnerung am Abend',
   remindMe: 'Ans Lesen erinnern',
   help: 'Deine letzten Zeilen und deine Serie, an Tagen, an denen du nicht gelesen hast.',
-  browserHelp: 'An Tagen, an denen du nicht gelesen hast. Im Browser kommt sie nur, solange die App offen ist.',
+  browserHelp:
+    'An Tagen, an denen du nicht gelesen hast. Im Browser kommt sie nur, solange die App offen ist.',
   time: 'Uhrzeit',
   hour: 'Stunde',
   minute: 'Minute',

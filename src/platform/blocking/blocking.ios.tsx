@@ -50,7 +50,9 @@ function dressShield({ shield, colors, offer: { bookId, ...words } }: Block): vo
     {
       primary: {
         behavior: 'close',
-        actions: [{ type: 'sendNotification', payload: { ...words, identifier: 'shield', userInfo: { bookId } } }],
+        actions: [
+          { type: 'sendNotification', payload: { ...words, identifier: 'shield', userInfo: { bookId } } },
+        ],
       },
       secondary: { behavior: 'close' },
     },

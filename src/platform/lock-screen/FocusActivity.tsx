@@ -1,5 +1,16 @@
 import { HStack, Image, ProgressView, Spacer, Text, VStack } from '@expo/ui/swift-ui';
-import { activityBackgroundTint, font, foregroundStyle, frame, labelsHidden, lineLimit, monospacedDigit, multilineTextAlignment, padding, tint } from '@expo/ui/swift-ui/modifiers';
+import {
+  activityBackgroundTint,
+  font,
+  foregroundStyle,
+  frame,
+  labelsHidden,
+  lineLimit,
+  monospacedDigit,
+  multilineTextAlignment,
+  padding,
+  tint,
+} from '@expo/ui/swift-ui/modifiers';
 import { createLiveActivity, type LiveActivityEnvironment, type LiveActivityLayout } from 'expo-widgets';
 import type { FocusDisplay } from './types';
 
@@ -11,7 +22,9 @@ function layout(focus: FocusDisplay, environment: LiveActivityEnvironment): Live
   const interval = { lower: new Date(focus.startedAt), upper: new Date(focus.endsAt) };
   const ended = environment.isStale === true;
 
-  const symbol = <Image systemName={ended ? 'checkmark.circle.fill' : 'book.fill'} color={accent} size={16} />;
+  const symbol = (
+    <Image systemName={ended ? 'checkmark.circle.fill' : 'book.fill'} color={accent} size={16} />
+  );
   // A timer takes all the width that it is offered, so it gets a frame.
   const clock = (size: number) => (
     <Text
@@ -32,12 +45,18 @@ function layout(focus: FocusDisplay, environment: LiveActivityEnvironment): Live
     </Text>
   );
   const lines = (
-    <Text modifiers={[font({ size: 15, design: 'serif' }), foregroundStyle(ink), lineLimit(3)]}>{focus.lines}</Text>
+    <Text modifiers={[font({ size: 15, design: 'serif' }), foregroundStyle(ink), lineLimit(3)]}>
+      {focus.lines}
+    </Text>
   );
 
   return {
     banner: (
-      <VStack alignment="leading" spacing={8} modifiers={[padding({ all: 16 }), activityBackgroundTint(paper)]}>
+      <VStack
+        alignment="leading"
+        spacing={8}
+        modifiers={[padding({ all: 16 }), activityBackgroundTint(paper)]}
+      >
         <HStack spacing={8}>
           {symbol}
           {heading}
@@ -45,7 +64,9 @@ function layout(focus: FocusDisplay, environment: LiveActivityEnvironment): Live
           {ended ? null : clock(26)}
         </HStack>
         {lines}
-        {timed && !ended ? <ProgressView timerInterval={interval} modifiers={[tint(accent), labelsHidden()]} /> : null}
+        {timed && !ended ? (
+          <ProgressView timerInterval={interval} modifiers={[tint(accent), labelsHidden()]} />
+        ) : null}
       </VStack>
     ),
     compactLeading: symbol,

@@ -1,4 +1,10 @@
-import notifee, { AndroidImportance, AndroidStyle, AndroidVisibility, EventType, type Event } from 'react-native-notify-kit';
+import notifee, {
+  AndroidImportance,
+  AndroidStyle,
+  AndroidVisibility,
+  EventType,
+  type Event,
+} from 'react-native-notify-kit';
 import type { LockScreen } from './types';
 
 const ID = 'focus-running';

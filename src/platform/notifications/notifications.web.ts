@@ -32,7 +32,10 @@ function deliverDue(): void {
   const now = Date.now();
   for (const [kind, notices] of pending) {
     notices.filter(({ at }) => at <= now && at > now - MAX_LATE_MS).forEach((notice) => show(kind, notice));
-    pending.set(kind, notices.filter(({ at }) => at > now));
+    pending.set(
+      kind,
+      notices.filter(({ at }) => at > now),
+    );
   }
   clearTimeout(timer);
   const waits = [...pending.values()].flat().map(({ at }) => at - now);

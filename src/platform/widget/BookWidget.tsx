@@ -1,5 +1,11 @@
 import { HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
-import { containerBackground, font, foregroundStyle, lineLimit, widgetURL } from '@expo/ui/swift-ui/modifiers';
+import {
+  containerBackground,
+  font,
+  foregroundStyle,
+  lineLimit,
+  widgetURL,
+} from '@expo/ui/swift-ui/modifiers';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 import type { WidgetContent } from './types';
@@ -10,8 +16,18 @@ function layout(content: Partial<WidgetContent>, environment: WidgetEnvironment)
   const colors = environment.colorScheme === 'dark' ? content.dark : content.light;
   if (!colors || !content.url) return <Image systemName="book.fill" size={32} />;
   return (
-    <VStack alignment="leading" spacing={6} modifiers={[containerBackground(colors.paper, 'widget'), widgetURL(content.url)]}>
-      <Text modifiers={[font({ size: 15, weight: 'bold', design: 'serif' }), foregroundStyle(colors.ink), lineLimit(2)]}>
+    <VStack
+      alignment="leading"
+      spacing={6}
+      modifiers={[containerBackground(colors.paper, 'widget'), widgetURL(content.url)]}
+    >
+      <Text
+        modifiers={[
+          font({ size: 15, weight: 'bold', design: 'serif' }),
+          foregroundStyle(colors.ink),
+          lineLimit(2),
+        ]}
+      >
         {content.title}
       </Text>
       <Text modifiers={[font({ size: 13, design: 'serif' }), foregroundStyle(colors.quiet), lineLimit(4)]}>
@@ -20,7 +36,9 @@ function layout(content: Partial<WidgetContent>, environment: WidgetEnvironment)
       <Spacer />
       <HStack spacing={4}>
         <Image systemName={content.streak ? 'flame.fill' : 'book.fill'} color={colors.accent} size={13} />
-        <Text modifiers={[font({ size: 13, weight: 'semibold' }), foregroundStyle(colors.accent), lineLimit(1)]}>
+        <Text
+          modifiers={[font({ size: 13, weight: 'semibold' }), foregroundStyle(colors.accent), lineLimit(1)]}
+        >
           {content.streak}
         </Text>
         <Spacer />
