@@ -15,8 +15,7 @@ export type StackRoutes = {
   Labels: undefined;
   Classics: undefined;
   Classic: { id: string };
-  /** The quote of a highlight, or else the one that `openCardEditor` left as a draft. */
-  Card: { highlightId?: string } | undefined;
+  Card: undefined;
   Paywall: undefined;
   Onboarding: undefined;
   Settings: undefined;

@@ -4,6 +4,7 @@ import {
   TextReader,
   ZipReader,
   ZipWriter,
+  type Entry,
   type FileEntry,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { listBookFiles } from '@/data/library/books';
@@ -65,9 +66,7 @@ export async function restoreBackup(
   onProgress: (share: number) => void,
 ): Promise<number> {
   const reader = Object.assign(new Reader(null), { size: source.size, readUint8Array: source.read });
-  const entries = (await new ZipReader(reader, ZIP_OPTIONS).getEntries().catch(() => [])).filter(
-    (entry): entry is FileEntry => !entry.directory,
-  );
+  XX.filter((entry): entry is FileEntry => !entry.directory);
   const pages = entries.filter(({ filename }) => RECORDS.test(filename));
   // A backup that was unpacked and zipped again lies in a folder.
   const root = pages[0]?.filename.replace(RECORDS, '$1');

@@ -1,10 +1,7 @@
-import * as v from 'valibot';
+import { EntitlementSchema } from '@/domain/entitlement';
 import type { Entity } from '../entity';
 
 export const subscriptionEntities = {
   /** What a store has granted, for the reader's other devices. Its id names the store. */
-  entitlement: {
-    atomic: true,
-    fields: { active: v.boolean(), expiresAt: v.nullable(v.number()), productId: v.string() },
-  },
+  entitlement: { atomic: true, fields: EntitlementSchema.entries },
 } satisfies Record<string, Entity>;

@@ -1,3 +1,7 @@
 import type { Feature } from '../feature';
+import { AnalyticsLayer } from './AnalyticsLayer';
+import { AnalyticsSettings } from './AnalyticsSwitch';
 
-export const analytics: Feature = {};
+export { AnalyticsSwitch } from './AnalyticsSwitch';
+
+export const analytics: Feature = { layer: () => AnalyticsLayer, settings: () => AnalyticsSettings };

@@ -1,4 +1,6 @@
 import type { Feature } from '../feature';
+import { CardScreen } from './CardScreen';
 
-export const cards: Feature = {};
-export const openCardEditor = (_quote: { text: string; bookId: string }): void => {};
+export { openCardEditor } from './draft';
+
+export const cards: Feature = { screens: { Card: { path: 'card', component: () => CardScreen } } };

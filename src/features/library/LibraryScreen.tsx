@@ -91,6 +91,7 @@ export function LibraryScreen(): ReactNode {
       {isEmpty === false && (
         <>
           {home?.current && <CurrentBook {...home.current} onMenu={setMenuFor} />}
+          {whole && <Upsell />}
           {rows.slice(0, whole ? undefined : FIRST_ROWS).map(({ key, ...row }) => (
             <BookRow key={key} {...row} onMenu={setMenuFor} />
           ))}
@@ -101,7 +102,6 @@ export function LibraryScreen(): ReactNode {
               style={{ alignSelf: 'flex-start' }}
             />
           )}
-          {whole && <Upsell />}
         </>
       )}
       {menuFor && <BookMenu bookIds={[menuFor]} onClose={() => setMenuFor(null)} />}

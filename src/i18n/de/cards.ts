@@ -1,3 +1,60 @@
 import type { Strings } from '../en';
 
-export const cards: Strings['cards'] = {};
+export const cards: Strings['cards'] = {
+  preview: 'Vorschau',
+  mode: 'Bild oder Video',
+  modes: {
+    image: 'Bild',
+    video: 'Video',
+  },
+  preset: 'Stil',
+  presets: {
+    page: 'Seite',
+    midnight: 'Mitternacht',
+    ember: 'Glut',
+    forest: 'Wald',
+    blush: 'Rosé',
+    jacket: 'Umschlag',
+  },
+  shape: 'Format',
+  shapes: {
+    square: 'Quadrat',
+    portrait: 'Hochformat',
+    story: 'Story',
+  },
+  highlighter: 'Textmarker',
+  highlighters: {
+    none: 'Ohne',
+    marker: 'Marker',
+    underline: 'Linie',
+  },
+  background: 'Hintergrund',
+  backgrounds: {
+    plain: 'Einfarbig',
+    dawn: 'Verlauf',
+    glow: 'Schein',
+    paper: 'Papier',
+    cover: 'Cover',
+  },
+  fg: 'Textfarbe',
+  bg: 'Hintergrundfarbe',
+  colours: {
+    cream: 'Creme',
+    blush: 'Rosé',
+    gold: 'Gold',
+    rust: 'Rost',
+    plum: 'Pflaume',
+    green: 'Grün',
+    navy: 'Marine',
+    ink: 'Tinte',
+  },
+  text: 'Zitat',
+  tooLong: 'Auf eine Karte passen {{max}} Zeichen. Kürze das Zitat um {{over}}, um sie zu speichern.',
+  saveImage: 'Bild speichern',
+  saveVideo: 'Video speichern',
+  share: 'Teilen',
+  exporting: 'Deine Karte entsteht',
+  saved: 'Gespeichert',
+  noEncoder: 'Dieses Gerät kann keine Videos erstellen. Das Bild kannst du trotzdem speichern.',
+  noPermission: 'Erlaube der App in den Systemeinstellungen, Fotos hinzuzufügen, oder nutze Teilen.',
+};

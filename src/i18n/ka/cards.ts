@@ -1,3 +1,60 @@
 import type { Strings } from '../en';
 
-export const cards: Strings['cards'] = {};
+export const cards: Strings['cards'] = {
+  preview: 'გადახედვა',
+  mode: 'სურათი ან ვიდეო',
+  modes: {
+    image: 'სურათი',
+    video: 'ვიდეო',
+  },
+  preset: 'სტილი',
+  presets: {
+    page: 'გვერდი',
+    midnight: 'შუაღამე',
+    ember: 'ნაკვერჩხალი',
+    forest: 'ტყე',
+    blush: 'ვარდი',
+    jacket: 'ყდა',
+  },
+  shape: 'ფორმა',
+  shapes: {
+    square: 'კვადრატი',
+    portrait: 'პორტრეტი',
+    story: 'სთორი',
+  },
+  highlighter: 'გამოყოფა',
+  highlighters: {
+    none: 'არა',
+    marker: 'მარკერი',
+    underline: 'ხაზი',
+  },
+  background: 'ფონი',
+  backgrounds: {
+    plain: 'სადა',
+    dawn: 'გრადიენტი',
+    glow: 'ნათება',
+    paper: 'ქაღალდი',
+    cover: 'ყდა',
+  },
+  fg: 'ტექსტის ფერი',
+  bg: 'ფონის ფერი',
+  colours: {
+    cream: 'კრემისფერი',
+    blush: 'ვარდისფერი',
+    gold: 'ოქროსფერი',
+    rust: 'ჟანგისფერი',
+    plum: 'ქლიავისფერი',
+    green: 'მწვანე',
+    navy: 'მუქი ლურჯი',
+    ink: 'შავი',
+  },
+  text: 'ციტატა',
+  tooLong: 'ბარათზე {{max}} სიმბოლო ეტევა. შესანახად ციტატა {{over}} სიმბოლოთი შეამოკლეთ.',
+  saveImage: 'სურათის შენახვა',
+  saveVideo: 'ვიდეოს შენახვა',
+  share: 'გაზიარება',
+  exporting: 'ბარათი მზადდება',
+  saved: 'შენახულია',
+  noEncoder: 'ეს მოწყობილობა ვიდეოს ვერ ქმნის. სურათის შენახვა მაინც შეგიძლიათ.',
+  noPermission: 'სისტემის პარამეტრებში აპს ფოტოების დამატების ნება დართეთ, ან გამოიყენეთ გაზიარება.',
+};

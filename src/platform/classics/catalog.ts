@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
+import { buildSettings } from '../build-settings';
 
-export const SERVER_URL: string =
-  process.env.EXPO_PUBLIC_CLASSICS_URL?.replace(/\/+$/, '') ?? 'http://127.0.0.1:7878';
+export const SERVER_URL: string = buildSettings.classicsUrl.replace(/\/+$/, '');
 
 /** Null in a development build that was made without the catalogue. */
 export async function readCatalogText(): Promise<string | null> {

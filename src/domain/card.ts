@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+import { TYPEFACES } from './appearance';
+
+export const MAX_QUOTE_CHARS = 600;
+export const CARD_WIDTH = 1080;
+export const CARD_HEIGHTS = { square: 1080, portrait: 1350, story: 1920 } as const;
+export const SHAPES = ['square', 'portrait', 'story'] as const;
+export const HIGHLIGHTERS = ['none', 'marker', 'underline'] as const;
+export const BACKGROUNDS = ['plain', 'dawn', 'glow', 'paper', 'cover'] as const;
+
+const colour = v.pipe(v.string(), v.hexColor());
+
+export const CardDesignSchema = v.object({
+  family: v.picklist(TYPEFACES),
+  fg: colour,
+  bg: colour,
+  highlighter: v.picklist(HIGHLIGHTERS),
+  background: v.picklist(BACKGROUNDS),
+  shape: v.picklist(SHAPES),
+});
+export type CardDesign = v.InferOutput<typeof CardDesignSchema>;
+
+export const CardSchema = v.object({
+  design: CardDesignSchema,
+  text: v.string(),
+  title: v.string(),
+  author: v.string(),
+  coverUrl: v.nullable(v.string()),
+});
+export type Card = v.InferOutput<typeof CardSchema>;
+
+export const PRESETS = {
+  page: { family: 'literata', fg: '#221d17', bg: '#f7f0e1', highlighter: 'marker', background: 'paper' },
+  midnight: { family: 'eb-garamond', fg: '#f6ead0', bg: '#16233f', highlighter: 'none', background: 'glow' },
+  ember: { family: 'source-serif-4', fg: '#fffaf0', bg: '#8f3216', highlighter: 'none', background: 'dawn' },
+  forest: { family: 'literata', fg: '#f6ead0', bg: '#1f4238', highlighter: 'underline', background: 'plain' },
+  blush: { family: 'eb-garamond', fg: '#4a1f33', bg: '#f8dcd6', highlighter: 'none', background: 'dawn' },
+  jacket: { family: 'source-sans-3', fg: '#fffaf0', bg: '#151310', highlighter: 'none', background: 'cover' },
+} as const satisfies Record<string, Omit<CardDesign, 'shape'>>;
+
+export const CARD_COLOURS = {
+  cream: '#f7f0e1',
+  blush: '#f8dcd6',
+  gold: '#f0c869',
+  rust: '#8f3216',
+  plum: '#4a1f33',
+  green: '#1f4238',
+  navy: '#16233f',
+  ink: '#151310',
+} as const;

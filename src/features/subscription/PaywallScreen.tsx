@@ -1,0 +1,100 @@
+import { useQuery } from '@tanstack/react-query';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Quote from 'lucide-react-native/icons/quote';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { entitles } from '@/domain/entitlement';
+import { useTranslation } from '@/i18n';
+import { entitlementStore, type EntitlementStore } from '@/platform/entitlements';
+import { Button, Card, Row, Screen, space, Text, toast } from '@/ui';
+import { useStore } from '../live';
+import { navigation } from '../routes';
+import { acceptEntitlement } from './entitlement';
+
+function Offer({ shop }: { shop: EntitlementStore }): ReactNode {
+  const { t } = useTranslation();
+  const store = useStore();
+  const price = useQuery({
+    queryKey: ['price'],
+    queryFn: () => shop.price(),
+    networkMode: 'always',
+    retry: false,
+  });
+  const [busy, setBusy] = useState(false);
+  const [outcome, setOutcome] = useState<'pending' | 'nothing' | 'unreachable' | null>(null);
+  const said = outcome ?? (price.isError ? 'unreachable' : null);
+
+  async function ask(call: 'purchase' | 'restore'): Promise<void> {
+    setBusy(true);
+    const answer = await shop[call]().catch(() => 'unreachable' as const);
+    setBusy(false);
+    if (typeof answer === 'string') return setOutcome(answer === 'cancelled' ? null : answer);
+    await acceptEntitlement(store, answer);
+    if (!entitles(answer, Date.now())) return setOutcome('nothing');
+    toast(t('subscription.thanks'));
+    navigation.goBack();
+  }
+
+  return (
+    <>
+      {price.data && (
+        <Text variant="title" centred>
+          {t('subscription.price', { price: price.data })}
+        </Text>
+      )}
+      <Button
+        kind="primary"
+        label={t('subscription.subscribe')}
+        busy={busy}
+        onPress={() => ask('purchase')}
+      />
+      {said && (
+        <Text role="alert" tone={said === 'pending' ? 'ink' : 'danger'} centred>
+          {t(`subscription.outcomes.${said}`)}
+        </Text>
+      )}
+      <Text variant="small" tone="quiet" centred>
+        {t(shop.name ? 'subscription.terms' : 'subscription.free')}
+      </Text>
+      <Button kind="plain" label={t('subscription.restore')} disabled={busy} onPress={() => ask('restore')} />
+    </>
+  );
+}
+
+export function PaywallScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('subscription.title')}>
+      <View testID="paywall" style={styles.paywall}>
+        <Text variant="display" level={2} centred>
+          {t('subscription.headline')}
+        </Text>
+        <Card style={styles.perks}>
+          <Row glyph={Quote} label={t('subscription.perks.cards')} />
+          <Row glyph={BellOff} label={t('subscription.perks.quiet')} />
+          {entitlementStore?.name !== null && (
+            <Row glyph={MonitorSmartphone} label={t('subscription.perks.devices')} />
+          )}
+        </Card>
+        {entitlementStore ? (
+          <Offer shop={entitlementStore} />
+        ) : (
+          <Text centred>{t('subscription.elsewhere')}</Text>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  paywall: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: space.m,
+  },
+  perks: { marginVertical: space.l },
+});

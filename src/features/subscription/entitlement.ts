@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { Store } from '@/data/store';
+import { getSyncedEntitlements } from '@/data/subscription/entitlements';
+import { entitles, EntitlementSchema, NO_ENTITLEMENT, type Entitlement } from '@/domain/entitlement';
+import { deviceSetting, useDeviceSetting } from '@/platform/device-settings';
+import { entitlementStore } from '@/platform/entitlements';
+import { useLive, useStore } from '../live';
+
+/** The store's last answer, which holds until it expires while the store is out of reach. */
+const lastKnown = deviceSetting('entitlement', EntitlementSchema, NO_ENTITLEMENT);
+
+export async function acceptEntitlement(store: Store, entitlement: Entitlement): Promise<void> {
+  const name = entitlementStore?.name;
+  // A device whose store account never had it says nothing, so that it can't undo another device's.
+  const speaks = entitlement.active || lastKnown.get().active;
+  lastKnown.set(entitlement);
+  if (name && speaks) await store.write((writer) => writer.put('entitlement', name, entitlement));
+}
+
+/** The running one, from this device's store or from another device. Null without one, and undefined while that loads. */
+export function useEntitlement(): Entitlement | null | undefined {
+  const own = useDeviceSetting(lastKnown);
+  const synced = useLive(getSyncedEntitlements);
+  return synced && runningOf([own, ...synced]);
+}
+
+const runningOf = (entitlements: Entitlement[]): Entitlement | null =>
+  entitlements.find((entitlement) => entitles(entitlement, Date.now())) ?? null;
+
+export function EntitlementRefresh(): null {
+  const store = useStore();
+  useEffect(() => {
+    const refresh = () =>
+      void entitlementStore
+        ?.getEntitlement()
+        .then((entitlement) => acceptEntitlement(store, entitlement))
+        .catch(() => {});
+    refresh();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+    return () => subscription.remove();
+  }, [store]);
+  return null;
+}

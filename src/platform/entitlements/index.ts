@@ -1,0 +1,2 @@
+export { entitlementStore } from './store';
+export type { EntitlementStore } from './types';

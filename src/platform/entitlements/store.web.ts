@@ -1,0 +1,5 @@
+import { buildSettings } from '../build-settings';
+import { localStore } from './local';
+import type { EntitlementStore } from './types';
+
+export const entitlementStore: EntitlementStore | null = buildSettings.freeOnWeb ? localStore : null;

@@ -1,0 +1,1 @@
+export { saveMedia, shareMedia } from './photos';
