@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { getFocusState } from '@/data/focus/state';
+import { Floating } from '@/ui';
 import { useLive, useStore } from '../live';
 import { navigation } from '../routes';
 import { keepFocus } from './keep-focus';
@@ -14,5 +15,12 @@ export function FocusLayer(): ReactNode {
   const state = useLive(getFocusState);
   const reading = useSyncExternalStore(onNavigation, isReading);
   useEffect(() => keepFocus(store), [store]);
-  return state?.status === 'ended' && !reading && <OutcomeBanner outcome={state} />;
+  return (
+    state?.status === 'ended' &&
+    !reading && (
+      <Floating>
+        <OutcomeBanner outcome={state} />
+      </Floating>
+    )
+  );
 }

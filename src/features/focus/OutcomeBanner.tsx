@@ -1,7 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissOutcome } from '@/data/focus/state';
 import { getStreak } from '@/data/stats/streak';
 import type { Outcome } from '@/domain/focus';
@@ -10,15 +9,11 @@ import { Banner, space } from '@/ui';
 import { useLive, useSave } from '../live';
 import { useToday } from '../stats';
 
-/** Clears the reader's footer and the tab bar. */
-const BOTTOM_CLEARANCE = 68;
-
 /** The minutes, pages and streak of a Focus that has ended. Its children are the ways to go on. */
 export function OutcomeBanner({ outcome, children }: { outcome: Outcome; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const save = useSave();
-  const insets = useSafeAreaInsets();
   const streak = useLive(getStreak, useToday())?.days;
   const title = t(outcome.stopped ? 'focus.stopped' : 'focus.complete');
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
@@ -29,22 +24,19 @@ export function OutcomeBanner({ outcome, children }: { outcome: Outcome; childre
     streak && t('focus.streak', { count: streak }),
   ];
   return (
-    <View style={[styles.place, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}>
-      <Banner
-        floating
-        testID="focus-summary"
-        glyph={CircleCheck}
-        title={title}
-        message={figures.filter(Boolean).join(' · ')}
-        onDismiss={() => save(dismissOutcome)}
-      >
-        {children && <View style={styles.actions}>{children}</View>}
-      </Banner>
-    </View>
+    <Banner
+      floating
+      testID="focus-summary"
+      glyph={CircleCheck}
+      title={title}
+      message={figures.filter(Boolean).join(' · ')}
+      onDismiss={() => save(dismissOutcome)}
+    >
+      {children && <View style={styles.actions}>{children}</View>}
+    </Banner>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: space.l, right: space.l, pointerEvents: 'box-none' },
   actions: { gap: space.s, marginTop: space.s },
 });

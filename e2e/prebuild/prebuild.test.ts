@@ -1,0 +1,188 @@
+import swift from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+import { IOSConfig } from 'expo/config-plugins';
+import { execFileSync } from 'node:child_process';
+import { cpSync, globSync, readFileSync, symlinkSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { removeFolder, scratchFolder } from '../support/server';
+
+const BUNDLE_ID = 'org.test.reader';
+const TEAM = 'ABCDE12345';
+const SCREEN_TIME = ['ActivityMonitorExtension', 'ShieldAction', 'ShieldConfiguration'];
+const APP = 'ios/ReadingFocusTimer';
+const INPUTS = 'package.json app.config.ts react-native.config.js assets plugins targets modules'.split(' ');
+
+const root = scratchFolder();
+const read = (path) => readFileSync(join(root, path), 'utf8');
+const squeezed = (path) => read(path).replace(/>\s+</g, '><');
+const run = (...command) =>
+  execFileSync(process.execPath, command, {
+    cwd: root,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      APP_BUNDLE_ID: BUNDLE_ID,
+      APPLE_TEAM_ID: TEAM,
+    },
+  });
+
+/** The release settings of each Xcode target, by its name. */
+let targets;
+
+beforeAll(() => {
+  registerDynamicLanguage({ swift });
+  INPUTS.forEach((path) => cpSync(path, join(root, path), { recursive: true }));
+  symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
+  run(
+    'node_modules/expo/bin/cli',
+    'prebuild',
+    '--no-install',
+    '--template',
+    resolve('node_modules/expo/template.tgz'),
+  );
+
+  const project = IOSConfig.XcodeUtils.getPbxproj(root);
+  const unquoted = (value) => String(value).replace(/^"|"$/g, '');
+  targets = Object.fromEntries(
+    IOSConfig.Target.getNativeTargets(project).map(([, target]) => {
+      const [, { buildSettings }] = IOSConfig.XcodeUtils.getBuildConfigurationForListIdAndName(project, {
+        configurationListId: target.buildConfigurationList,
+        buildConfiguration: 'Release',
+      });
+      return [
+        unquoted(target.name),
+        Object.fromEntries(Object.entries(buildSettings).map(([name, value]) => [name, unquoted(value)])),
+      ];
+    }),
+  );
+});
+afterAll(() => removeFolder(root));
+
+const entitlements = (target) => squeezed(join('ios', targets[target].CODE_SIGN_ENTITLEMENTS));
+
+describe('the iOS project', () => {
+  it('has the app and five extensions, with one bundle id, team and app group', () => {
+    expect(Object.keys(targets).sort()).toEqual(
+      ['ReadingFocusTimer', 'ExpoWidgetsTarget', 'expo-sharing-extension', ...SCREEN_TIME].sort(),
+    );
+    for (const [name, settings] of Object.entries(targets)) {
+      expect(settings.PRODUCT_BUNDLE_IDENTIFIER, name).toMatch(new RegExp(`^${BUNDLE_ID}`));
+      expect(settings.DEVELOPMENT_TEAM, name).toBe(TEAM);
+      expect(entitlements(name)).toContain(`<string>group.${BUNDLE_ID}</string>`);
+    }
+  });
+
+  it('lets the Screen Time extensions run on the oldest iOS that the app does', () => {
+    for (const name of SCREEN_TIME) {
+      expect(targets[name].IPHONEOS_DEPLOYMENT_TARGET).toBe(
+        targets.ReadingFocusTimer.IPHONEOS_DEPLOYMENT_TARGET,
+      );
+      expect(entitlements(name)).toContain('<key>com.apple.developer.family-controls</key><true/>');
+      expect(globSync(`targets/${name}/*.swift`, { cwd: root })).toHaveLength(2);
+    }
+  });
+
+  it('gives every extension the version of the app', () => {
+    const [, version] = /CFBundleShortVersionString<\/key><string>(.*?)</.exec(squeezed(`${APP}/Info.plist`));
+    const { ReadingFocusTimer: _app, ...extensions } = targets;
+    for (const [name, settings] of Object.entries(extensions))
+      expect(settings.MARKETING_VERSION, name).toBe(version);
+  });
+
+  it('hears of finished downloads in AppDelegate', () => {
+    const classes = parse('swift', read(`${APP}/AppDelegate.swift`))
+      .root()
+      .findAll({ rule: { kind: 'class_declaration' } });
+    const hearing = classes.filter((node) => node.text().includes('handleEventsForBackgroundURLSession'));
+    expect(hearing.map((node) => node.field('name').text())).toEqual(['AppDelegate']);
+  });
+
+  it('is entitled to CloudKit, iCloud documents and Screen Time, and not to push', () => {
+    const own = entitlements('ReadingFocusTimer');
+    for (const part of ['>CloudKit<', '>CloudDocuments<', `>iCloud.${BUNDLE_ID}<`, 'family-controls'])
+      expect(own).toContain(part);
+    expect(own).not.toContain('aps-environment');
+  });
+
+  it('opens EPUB and PDF files, shows Live Activities, and only adds to the photos', () => {
+    const info = squeezed(`${APP}/Info.plist`);
+    for (const type of ['org.idpf.epub-container', 'com.adobe.pdf']) {
+      expect(info).toContain(`<key>LSItemContentTypes</key><array><string>${type}</string>`);
+      expect(read('ios/expo-sharing-extension/Info.plist')).toContain(type);
+    }
+    expect(info).toContain('<key>LSSupportsOpeningDocumentsInPlace</key><false/>');
+    expect(info).toContain('<key>NSSupportsLiveActivities</key><true/>');
+    expect(info.match(/NS\w+UsageDescription/g).sort()).toEqual([
+      'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
+    ]);
+  });
+
+  it('has permission texts in three languages, and a privacy manifest', () => {
+    const texts = ['en', 'de', 'ka'].map((language) =>
+      read(`${APP}/Supporting/${language}.lproj/InfoPlist.strings`),
+    );
+    texts.forEach((text) =>
+      expect(text).toMatch(/NSPhotoLibraryAddUsageDescription[\s\S]*NSLocalNetworkUsageDescription/),
+    );
+    expect(new Set(texts).size).toBe(3);
+    expect(squeezed(`${APP}/PrivacyInfo.xcprivacy`)).toContain('<key>NSPrivacyTracking</key><false/>');
+  });
+
+  it('does not link the library of Android’s countdown', () => {
+    const linked = (platform) =>
+      Object.keys(
+        JSON.parse(
+          run('node_modules/expo/bin/autolinking', 'react-native-config', '--json', '--platform', platform),
+        ).dependencies,
+      );
+    expect(linked('ios')).not.toContain('react-native-notify-kit');
+    expect(linked('android')).toContain('react-native-notify-kit');
+  });
+
+  it('has no syntax error in our Swift', () => {
+    const errors = (source) =>
+      parse('swift', source)
+        .root()
+        .findAll({ rule: { kind: 'ERROR' } })
+        .map((node) => node.text());
+    expect(errors('class { func }')).not.toEqual([]);
+    const files = globSync(['modules/**/*.swift', `${APP}/AppDelegate.swift`], { cwd: root });
+    expect(files.length).toBeGreaterThan(1);
+    for (const file of files) expect(errors(read(file)), file).toEqual([]);
+  });
+});
+
+describe('the Android project', () => {
+  const manifest = () => read('android/app/src/main/AndroidManifest.xml');
+
+  it('asks for no permission that it does not need', () => {
+    const asked = manifest()
+      .match(/<uses-permission [^>]*>/g)
+      .filter((tag) => !tag.includes('tools:node="remove"'))
+      .map((tag) => /name="[\w.]*\.(\w+)"/.exec(tag)[1]);
+    expect(asked.sort()).toEqual([
+      'BILLING',
+      'INTERNET',
+      'POST_NOTIFICATIONS',
+      'SCHEDULE_EXACT_ALARM',
+      'VIBRATE',
+    ]);
+  });
+
+  it.each(['SEND', 'SEND_MULTIPLE', 'VIEW'])('takes EPUB and PDF files by %s', (action) => {
+    const filters = manifest().match(/<intent-filter[\s\S]*?<\/intent-filter>/g);
+    const taking = filters.filter((filter) => filter.includes(`action.${action}"`)).join();
+    expect(taking).toContain('application/epub+zip');
+    expect(taking).toContain('application/pdf');
+  });
+
+  it('has the icon that the countdown names', () => {
+    expect(globSync('android/app/src/main/res/*/notification_icon.png', { cwd: root })).not.toEqual([]);
+  });
+});

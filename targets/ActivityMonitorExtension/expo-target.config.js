@@ -1,0 +1,1 @@
+module.exports = require('../screen-time-target')('device-activity-monitor');
