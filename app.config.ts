@@ -20,7 +20,6 @@ const accessed = (category: string, ...reasons: string[]) => ({
   NSPrivacyAccessedAPITypeReasons: reasons,
 });
 
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- Expo loads this file as CommonJS.
 const permissionTexts = (require('./assets/locales/en.json') as typeof import('./assets/locales/en.json'))
   .ios;
 const LANGUAGES = ['en', 'de', 'ka'];

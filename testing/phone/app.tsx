@@ -4,6 +4,7 @@ import { AppState, Linking } from 'react-native';
 import { openStore } from '@/data/store';
 import { navigation } from '@/features/routes';
 import { App } from '@/shell/App';
+import { markOnboarded } from './onboarded';
 
 const listeners = { change: new Set(), url: new Set() };
 
@@ -13,7 +14,8 @@ function listen(event, listener) {
 }
 
 /** Starts the whole app on the stand-in phone, by its icon or by a URL. `kill` leaves only what is stored. */
-export async function launchApp({ url = null } = {}) {
+export async function launchApp({ url = null, onboarded = true } = {}) {
+  if (onboarded) markOnboarded();
   AppState.currentState = 'active';
   jest.spyOn(AppState, 'addEventListener').mockImplementation(listen);
   jest.spyOn(Linking, 'addEventListener').mockImplementation(listen);

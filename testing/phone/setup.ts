@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { resetDevice } from './device';
+import { resetFiles } from './files';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -19,3 +20,4 @@ jest.mock('@tanstack/react-query', () => {
 
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(resetDevice);
+beforeEach(resetFiles);

@@ -73,7 +73,7 @@ export function PlanSheet({ book, place, onClose }: InBook & { onClose(): void }
         <View style={styles.length}>
           <Slider
             {...FOCUS_MINUTES}
-            label={t('focus.length')}
+            label={t('focus.minutes')}
             value={sliderMinutes}
             valueText={format.duration(sliderMinutes)}
             onChange={(value) => {

@@ -3,6 +3,7 @@ import type { Strings } from '../en';
 export const focus: Strings['focus'] = {
   title: 'Fokus',
   length: 'Dauer',
+  minutes: 'Minuten',
   modes: { timed: 'Timer', open: 'Bis ich stoppe', off: 'Aus' },
   unit_one: 'Minute',
   unit_other: 'Minuten',

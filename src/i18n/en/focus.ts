@@ -1,6 +1,7 @@
 export const focus = {
   title: 'Focus',
   length: 'Length',
+  minutes: 'Minutes',
   modes: { timed: 'Timer', open: 'Until I stop', off: 'Off' },
   unit_one: 'minute',
   unit_other: 'minutes',

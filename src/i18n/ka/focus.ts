@@ -3,6 +3,7 @@ import type { Strings } from '../en';
 export const focus: Strings['focus'] = {
   title: 'ფოკუსი',
   length: 'ხანგრძლივობა',
+  minutes: 'წუთები',
   modes: { timed: 'ტაიმერი', open: 'შეჩერებამდე', off: 'გამორთული' },
   unit_one: 'წუთი',
   unit_other: 'წუთი',

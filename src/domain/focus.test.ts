@@ -1,0 +1,25 @@
+import { expect, it } from 'vitest';
+import { clockFace, forecast, minutesToChapterEnd, minutesToNearEnd } from './focus';
+
+const outlook = { page: 11, chapterEndPage: 24, bookEndPage: 60, pageMs: 60_000 };
+
+it.each([
+  [10, { pages: 10, toPage: 20, reach: 'page' }],
+  [14, { pages: 14, toPage: 24, reach: 'chapterEnd' }],
+  [30, { pages: 30, toPage: 40, reach: 'pastChapter' }],
+  [60, { pages: 50, toPage: 60, reach: 'bookEnd' }],
+])('says where %i minutes lead', (minutes, expected) => {
+  expect(forecast(minutes, outlook)).toEqual(expected);
+});
+
+it('offers the end of the chapter, and to finish it only when that is near', () => {
+  expect([minutesToChapterEnd(outlook), minutesToNearEnd(outlook)]).toEqual([14, null]);
+  expect(minutesToNearEnd({ ...outlook, page: 22 })).toBe(3);
+  expect(minutesToChapterEnd({ ...outlook, chapterEndPage: null })).toBeNull();
+});
+
+it('counts down to 0:00 and stays there, or counts up', () => {
+  const timed = { startedAt: 1000, endsAt: 601_000, plannedMinutes: 10 };
+  expect([0, 1500, 2000, 600_999, 999_999].map((now) => clockFace(timed, now))).toEqual(['10:00', '10:00', '9:59', '0:01', '0:00']);
+  expect(clockFace({ ...timed, plannedMinutes: null }, 3_726_500)).toBe('1:02:05');
+});
