@@ -43,7 +43,9 @@ it('counts down on the page and in the tab, notifies at the end, and leaves the 
 
   await page.clock.fastForward('10:00');
   expect(await page.getByTestId('focus-summary').textContent()).toMatch(/Focus complete10 min/);
-  await expect.poll(() => page.evaluate(() => window.notified)).toEqual(['Focus complete: 10 minutes with your book. Your place is saved.']);
+  await expect
+    .poll(() => page.evaluate(() => window.notified))
+    .toEqual(['Focus complete: 10 minutes with your book. Your place is saved.']);
   await expect.poll(() => page.title()).toBe('Reading Focus Timer');
   await button(page, 'Keep reading').click();
   await page.getByTestId('focus-summary').waitFor({ state: 'detached' });

@@ -20,6 +20,12 @@ it('offers the end of the chapter, and to finish it only when that is near', () 
 
 it('counts down to 0:00 and stays there, or counts up', () => {
   const timed = { startedAt: 1000, endsAt: 601_000, plannedMinutes: 10 };
-  expect([0, 1500, 2000, 600_999, 999_999].map((now) => clockFace(timed, now))).toEqual(['10:00', '10:00', '9:59', '0:01', '0:00']);
+  expect([0, 1500, 2000, 600_999, 999_999].map((now) => clockFace(timed, now))).toEqual([
+    '10:00',
+    '10:00',
+    '9:59',
+    '0:01',
+    '0:00',
+  ]);
   expect(clockFace({ ...timed, plannedMinutes: null }, 3_726_500)).toBe('1:02:05');
 });

@@ -52,6 +52,8 @@ export const findPage = (page) => screen.findByText(`${page} / ${BOOK.totalPages
 export async function addBookToPhone(fields = {}) {
   const store = await openPhoneStore();
   writeFile(Paths.document, `reader/${bookPath(BOOK)}`, 'a book');
-  await store.write((writer) => writer.put('book', BOOK.id, { ...BOOK, status: 'reading', openedAt: 1, ...fields }));
+  await store.write((writer) =>
+    writer.put('book', BOOK.id, { ...BOOK, status: 'reading', openedAt: 1, ...fields }),
+  );
   return store;
 }

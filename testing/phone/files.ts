@@ -10,7 +10,8 @@ export function writeFile(folder, path, content) {
 
 /** Leaves the files of a fresh install: only the surface, in the app's bundle. */
 export function resetFiles() {
-  for (const folder of [Paths.document, Paths.cache]) new Directory(folder).list().forEach((entry) => entry.delete());
+  for (const folder of [Paths.document, Paths.cache])
+    new Directory(folder).list().forEach((entry) => entry.delete());
   writeFile(Paths.bundle, 'surface/version.txt', '1');
   writeFile(Paths.bundle, 'surface/index.html', '');
 }

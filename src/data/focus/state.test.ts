@@ -8,12 +8,24 @@ const START = new Date(2027, 2, 9, 23, 50).getTime();
 let store;
 beforeEach(async () => void (store = await openTestStore()));
 
-const start = (plannedMinutes) => store.write((writer) => startFocus(writer, { id: 'one', bookId: 'book', plannedMinutes, deep: false }, START));
+const start = (plannedMinutes) =>
+  store.write((writer) =>
+    startFocus(writer, { id: 'one', bookId: 'book', plannedMinutes, deep: false }, START),
+  );
 const returnAfter = (ms) => store.write((writer) => endFocusIfOver(writer, START + ms));
 const stopAfter = (ms) => store.write((writer) => endFocus(writer, START + ms));
 const turnAfter = (ms) =>
-  store.write((writer) => writer.put('position', 'book', { locator: '', page: 2, chapter: '', lastLines: '', updatedAt: START + ms }));
-const records = async () => (await store.db.selectFrom('focusSession').selectAll().execute()).map((row) => decode('focusSession', row));
+  store.write((writer) =>
+    writer.put('position', 'book', {
+      locator: '',
+      page: 2,
+      chapter: '',
+      lastLines: '',
+      updatedAt: START + ms,
+    }),
+  );
+const records = async () =>
+  (await store.db.selectFrom('focusSession').selectAll().execute()).map((row) => decode('focusSession', row));
 const minutesCredited = async () => (await records()).map(({ start, end }) => (end - start) / MINUTE_MS);
 
 it('ends at its end however late the app returns, once, split at midnight and apart from reading time', async () => {
@@ -21,7 +33,9 @@ it('ends at its end however late the app returns, once, split at midnight and ap
   await returnAfter(25 * MINUTE_MS - 1);
   expect(await getFocusState(store.db)).toMatchObject({ status: 'running' });
   await Promise.all([returnAfter(72 * HOUR_MS), stopAfter(72 * HOUR_MS)]);
-  expect(await store.db.selectFrom('hourTotal').select(['day', 'focusMs', 'readingMs']).orderBy('day').execute()).toEqual([
+  expect(
+    await store.db.selectFrom('hourTotal').select(['day', 'focusMs', 'readingMs']).orderBy('day').execute(),
+  ).toEqual([
     { day: '2027-03-09', focusMs: 10 * MINUTE_MS, readingMs: 0 },
     { day: '2027-03-10', focusMs: 15 * MINUTE_MS, readingMs: 0 },
   ]);

@@ -10,7 +10,8 @@ import { hideTextSetting } from './preferences';
 const START = new Date(2027, 2, 9, 23, 55).getTime();
 const ios = Platform.OS === 'ios';
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const lockScreen = () => JSON.stringify(ios ? system.activities.map((one) => one.draw().banner) : [...system.ongoing.values()]);
+const lockScreen = () =>
+  JSON.stringify(ios ? system.activities.map((one) => one.draw().banner) : [...system.ongoing.values()]);
 const alerts = () => system.delivered.filter(({ title }) => title === 'Focus complete');
 
 let surface;
@@ -44,7 +45,9 @@ it('shows the countdown and last lines on the lock screen, and alerts after 10 m
   await surface.readPage();
   await waitFor(() => expect(lockScreen()).toMatch(/So ended page [23]/));
   const end = START + 10 * MINUTE_MS;
-  expect(lockScreen()).toContain(ios ? `"upper":"${new Date(end).toISOString()}"},"countsDown":true` : `"down","timestamp":${end}`);
+  expect(lockScreen()).toContain(
+    ios ? `"upper":"${new Date(end).toISOString()}"},"countsDown":true` : `"down","timestamp":${end}`,
+  );
   expect(lockScreen()).toContain(ios ? BOOK.title : 'Salt &amp; &lt;Light>');
   await setAppState('background');
   await app.kill();

@@ -15,7 +15,12 @@ const minutes = (min, max) => fc.integer({ min, max }).map((count) => count * MI
 
 /** `dies` kills the app between the write and its reconciling. A launch or a return reconciles. */
 const step = fc.oneof(
-  fc.record({ do: fc.constant('start'), plannedMinutes: fc.constantFrom(1, 3, 10, 60, null), deep: fc.boolean(), dies: fc.boolean() }),
+  fc.record({
+    do: fc.constant('start'),
+    plannedMinutes: fc.constantFrom(1, 3, 10, 60, null),
+    deep: fc.boolean(),
+    dies: fc.boolean(),
+  }),
   fc.record({ do: fc.constant('stop'), dies: fc.boolean() }),
   fc.record({ do: fc.constant('relaunch') }),
   fc.record({ do: fc.constant('beDead'), ms: fc.oneof(minutes(0, 15), minutes(0, 600)) }),
@@ -25,7 +30,11 @@ const step = fc.oneof(
 function freshPhone(fields) {
   resetDevice();
   setClock(START);
-  Object.assign(system, { notificationAccess: 'granted', screenTimeAccess: 2, selections: { 'deep-focus': ['Feed'] } });
+  Object.assign(system, {
+    notificationAccess: 'granted',
+    screenTimeAccess: 2,
+    selections: { 'deep-focus': ['Feed'] },
+  });
   return addBookToPhone(fields);
 }
 afterEach(() => jest.restoreAllMocks());
@@ -45,7 +54,9 @@ it('never leaves a block or an alert behind, nor an activity after the next laun
         const state = await getFocusState(store.db);
         const running = state.status === 'running';
         expect(system.blocked).toEqual(ios && running && state.deep ? ['Feed'] : []);
-        expect([...system.pending.values()].map(({ trigger }) => trigger.date)).toEqual(running ? [state.endsAt] : []);
+        expect([...system.pending.values()].map(({ trigger }) => trigger.date)).toEqual(
+          running ? [state.endsAt] : [],
+        );
         expect(shown()).toBe(running ? 1 : 0);
         blockEnds = running ? state.endsAt : 0;
       }
@@ -53,7 +64,9 @@ it('never leaves a block or an alert behind, nor an activity after the next laun
       for (const next of steps) {
         if (next.do === 'start') {
           started++;
-          await store.write((writer) => startFocus(writer, { ...next, id: `focus-${++ids}-`, bookId: BOOK.id }, Date.now()));
+          await store.write((writer) =>
+            startFocus(writer, { ...next, id: `focus-${++ids}-`, bookId: BOOK.id }, Date.now()),
+          );
         }
         if (next.do === 'stop') await store.write((writer) => endFocus(writer, Date.now()));
         if (next.do === 'relaunch') store = await openPhoneStore();
@@ -77,7 +90,13 @@ it('never leaves a block or an alert behind, nor an activity after the next laun
 it('fits the longest title and last lines into a Live Activity', async () => {
   const store = await freshPhone({ title: 'წიგნი'.repeat(400) });
   await store.write(async (writer) => {
-    await writer.put('position', BOOK.id, { locator: '', page: 1, chapter: '', lastLines: '𠮷'.repeat(280), updatedAt: 0 });
+    await writer.put('position', BOOK.id, {
+      locator: '',
+      page: 1,
+      chapter: '',
+      lastLines: '𠮷'.repeat(280),
+      updatedAt: 0,
+    });
     await startFocus(writer, { id: 'long', bookId: BOOK.id, plannedMinutes: 10, deep: false }, START);
   });
   await reconcileFocus(store);

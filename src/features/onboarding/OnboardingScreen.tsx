@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { blocking } from '@/platform/blocking';
 import { Button, Card, makeStyles, radius, space, Text } from '@/ui';
+import { AnalyticsSwitch } from '../analytics';
 import { askForNotices, DeepFocusRows } from '../focus';
 import { reportFailedSave, useStore } from '../live';
 import { ReminderRows } from '../reminders';
@@ -61,6 +62,7 @@ export function OnboardingScreen(): ReactNode {
             </Text>
           </View>
           <Card>
+            {scene === 'welcome' && <AnalyticsSwitch />}
             {scene === 'reminder' && <ReminderRows />}
             {scene === 'deep' && <DeepFocusRows />}
           </Card>

@@ -31,8 +31,9 @@ it('asks for notifications, offers Deep Focus on iOS, lands on the empty Library
   expect(currentRoute().name).toBe('Library');
 });
 
-it('asks for nothing when skipped', async () => {
+it('shows the statistics switch even to someone who skips, and asks for nothing', async () => {
   await launchApp({ onboarded: false });
+  await screen.findByRole('switch', { name: /statistics/i });
   await press('Skip');
   await findEmptyLibrary();
   expect(system.notificationAccess).toBe('undetermined');

@@ -39,7 +39,9 @@ it('skips the evening of a day that was read, then brings the last lines and the
 
   if (Platform.OS === 'ios') {
     const [now, lapsed] = system.widgetTimeline;
-    expect(JSON.stringify(now.draw())).toMatch(/readingfocus:\/\/read\/b+.*Salt.*So ended page 3.*1-day streak/);
+    expect(JSON.stringify(now.draw())).toMatch(
+      /readingfocus:\/\/read\/b+.*Salt.*So ended page 3.*1-day streak/,
+    );
     expect(Number(lapsed.date)).toBe(at(11, 0));
     expect(JSON.stringify(lapsed.draw())).not.toContain('streak');
   }
