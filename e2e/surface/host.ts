@@ -57,6 +57,7 @@ export function drive(host, evaluate) {
     evaluate(([called, given]) => window.surface.call(called, given), [name, input]);
   const inspect = (file, password) => call('inspect', { ...host.offer(file), password });
   const driver = {
+    evaluate,
     call,
     inspect,
     async open(file, { at = { page: 1 }, password = undefined, highlights = [], ...appearance } = {}) {

@@ -66,7 +66,8 @@ export async function restoreBackup(
   onProgress: (share: number) => void,
 ): Promise<number> {
   const reader = Object.assign(new Reader(null), { size: source.size, readUint8Array: source.read });
-  XX.filter((entry): entry is FileEntry => !entry.directory);
+  const all: Entry[] = await new ZipReader(reader, ZIP_OPTIONS).getEntries().catch(() => []);
+  const entries = all.filter((entry): entry is FileEntry => !entry.directory);
   const pages = entries.filter(({ filename }) => RECORDS.test(filename));
   // A backup that was unpacked and zipped again lies in a folder.
   const root = pages[0]?.filename.replace(RECORDS, '$1');

@@ -1,0 +1,96 @@
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { openApp, pagesShown } from './app';
+import { startServer } from './server';
+
+/** A server for the file's tests, and devices that are closed after each, with no uncaught error in any. */
+export function useDevices(env = () => ({})) {
+  const devices = { server: undefined, apps: [] };
+  beforeAll(async () => void (devices.server = await startServer(await env())));
+  afterAll(() => devices.server.stop());
+  afterEach(async () => {
+    const apps = devices.apps.splice(0);
+    await Promise.all(apps.map((app) => app.close()));
+    expect(apps.flatMap((app) => app.errors)).toEqual([]);
+  });
+  devices.open = async (options) => {
+    const app = await openApp(devices.server.url, options);
+    devices.apps.push(app);
+    return app;
+  };
+  return devices;
+}
+
+export const surfaceOf = (page) => page.frameLocator('iframe[title="Book"]');
+
+/** The document that holds the text in view. */
+export const textOf = (page, format = 'epub') =>
+  format === 'pdf'
+    ? surfaceOf(page).locator('.screen.current')
+    : surfaceOf(page).frameLocator('.screen.current iframe >> nth=0').locator('body');
+
+const footer = (page) =>
+  page.evaluate(() =>
+    ['reader-page', 'reader-screens']
+      .map((id) => document.querySelector(`[data-testid=${id}]`)?.textContent)
+      .join(),
+  );
+
+/** Turns, and waits until the footer says so. */
+export async function turn(page, key = 'ArrowRight') {
+  const before = await footer(page);
+  await page.keyboard.press(key);
+  await expect.poll(() => footer(page), { interval: 10 }).not.toBe(before);
+}
+
+export async function turnTo(page, number, beforeEach = async () => {}) {
+  while ((await pagesShown(page)).first < number) {
+    await beforeEach();
+    await turn(page);
+  }
+}
+
+/** Waits until no sheet is open, so that keys reach the reader. */
+export const sheetsClosed = (page) => page.getByRole('dialog').waitFor({ state: 'detached' });
+
+export async function goToPage(page, number) {
+  await page.keyboard.press('c');
+  await page.getByRole('textbox', { name: 'Go to page' }).fill(String(number));
+  await page.getByRole('button', { name: 'Go', exact: true }).click();
+  await sheetsClosed(page);
+  await expect.poll(async () => (await pagesShown(page)).last).toBeGreaterThanOrEqual(number);
+}
+
+/** Drags the mouse over some words of the page in view. */
+export async function select(page, words, format = 'epub') {
+  const holder = textOf(page, format).getByText(words).first();
+  const box = await holder.boundingBox();
+  const { left, right, y } = await holder.evaluate((element, wanted) => {
+    const range = document.createRange();
+    const start = element.firstChild.data.indexOf(wanted);
+    range.setStart(element.firstChild, start);
+    range.setEnd(element.firstChild, start + wanted.length);
+    const [own, rect] = [element.getBoundingClientRect(), range.getBoundingClientRect()];
+    return {
+      left: rect.left - own.left,
+      right: rect.right - own.left,
+      y: rect.top - own.top + rect.height / 2,
+    };
+  }, words);
+  await page.mouse.move(box.x + left + 1, box.y + y);
+  await page.mouse.down();
+  await page.mouse.move(box.x + right - 1, box.y + y, { steps: 3 });
+  await page.mouse.up();
+}
+
+export async function leaveBook(page) {
+  await sheetsClosed(page);
+  await page.getByRole('button', { name: 'Show controls' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+}
+
+/** Highlights some words and writes a note on them. */
+export async function annotate(page, words, note, format = 'epub') {
+  await select(page, words, format);
+  await page.getByRole('button', { name: 'Note', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Note' }).fill(note);
+}

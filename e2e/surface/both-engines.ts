@@ -1,0 +1,72 @@
+import { expect, it } from 'vitest';
+import { listen } from '@testing/listen';
+import { makeEpub } from '@testing/make-epub';
+import { makeHostileEpub } from '@testing/make-hostile-epub';
+import { makePdf } from '@testing/make-pdf';
+
+/** What has to hold in every browser engine. `engine()` gives the driver, with its `evaluate`. */
+export function behavesAsAReader(engine) {
+  it.each([
+    ['an EPUB', async () => makeEpub()],
+    ['a PDF', makePdf],
+  ])('opens, turns and resumes %s', async (_, make) => {
+    const [surface, file] = [engine(), await make()];
+    await surface.open(file);
+    const first = await surface.textInView();
+    await surface.turn();
+    const { locator } = await surface.turn();
+    const third = await surface.textInView();
+    expect(third).not.toBe(first);
+    await surface.open(makeEpub({ title: 'Another' }));
+    await surface.open(file, { at: { locator } });
+    expect(await surface.textInView()).toBe(third);
+  });
+
+  it('draws a PDF in the colours of Night', async () => {
+    const surface = engine();
+    await surface.open(await makePdf(), { theme: 'night' });
+    const [corner, brightest] = await surface.evaluate(() => {
+      const canvas = window.stage.contentDocument.querySelector('.current canvas');
+      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      return [
+        data[0],
+        data.reduce((most, value, index) => (index % 4 === 0 && value > most ? value : most), 0),
+      ];
+    });
+    expect(Math.abs(corner - 0x15)).toBeLessThan(3);
+    expect(Math.abs(brightest - 0xe8)).toBeLessThan(12);
+  });
+
+  it('lets a hostile book run nothing and reach nothing', async () => {
+    const surface = engine();
+    const listener = await listen((_, response) => response.end());
+    let connections = 0;
+    listener.server.on('connection', () => connections++);
+    await surface.open(makeHostileEpub(listener.url));
+    let text = '';
+    do {
+      text += await surface.textInView();
+      await surface.evaluate(() => {
+        const page = window.stage.contentDocument.querySelector('.current iframe').contentDocument;
+        for (const element of page.querySelectorAll('h1, a, #submit, summary'))
+          element.dispatchEvent(new MouseEvent('click', { bubbles: true, cancelable: true }));
+      });
+    } while (await surface.turn());
+    expect(text).toMatch(/Hostile.*Safe paragraph 6.*Unclosed.*Drawn page/);
+
+    // Even what gets past the sanitiser meets the frame's policy.
+    await surface.evaluate((origin) => {
+      const page = window.stage.contentDocument.querySelector('.current iframe').contentDocument;
+      page.body.append(Object.assign(page.createElement('script'), { textContent: 'top.hacked = true' }));
+      return new Promise((onerror) =>
+        page.body.append(Object.assign(page.createElement('img'), { src: `${origin}/late.png`, onerror })),
+      ).then(() => null);
+    }, listener.url);
+    expect([await surface.evaluate(() => window.hacked ?? false), connections]).toEqual([false, 0]);
+
+    // The listener would have noticed.
+    await surface.evaluate((origin) => fetch(origin, { mode: 'no-cors' }).then(() => null), listener.url);
+    expect(connections).toBeGreaterThan(0);
+    listener.stop();
+  });
+}

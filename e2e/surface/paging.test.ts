@@ -1,0 +1,270 @@
+import * as fc from 'fast-check';
+import { join } from 'node:path';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { TYPEFACES } from '@/domain/appearance';
+import { makeEpub, prose, xhtml } from '@testing/make-epub';
+import { makePdf } from '@testing/make-pdf';
+import { samplePath } from '@testing/requirements';
+import { PHONE, TABLET } from '../support/chromium';
+import { openSurface } from './harness';
+import { presentation } from './host';
+
+const books = samplePath('books');
+const LANDSCAPE = { width: 844, height: 390 };
+const letters = (text) => text.replace(/[\s\u00ad\u200b-\u200f\u2060\ufeff]/g, '');
+
+let surface;
+beforeAll(async () => void (surface = await openSurface({ hasTouch: true })));
+afterAll(() => surface.close());
+
+async function lookAs({ viewport, ...appearance }) {
+  await surface.page.setViewportSize(viewport);
+  await surface.call('present', presentation(appearance));
+}
+
+/** The text of the part in view as its DOM has it, whatever the pagination. */
+const wholePart = () =>
+  surface
+    .book()
+    .locator('body')
+    .evaluate((body) => {
+      const walker = document.createTreeWalker(body, NodeFilter.SHOW_TEXT);
+      let text = '';
+      while (walker.nextNode()) {
+        const parent = walker.currentNode.parentElement;
+        if (parent.checkVisibility() && !parent.closest('rt, rp')) text += walker.currentNode.data;
+      }
+      return text;
+    });
+
+/** Pages from start to end, and gives what the screens showed beside what the parts hold. */
+async function pageThrough() {
+  let [shown, held, lastPart, page] = ['', '', null, 0];
+  for (let place = { page: 1 }; place; place = await surface.turn()) {
+    expect(place.page).toBeGreaterThanOrEqual(page);
+    ({ page } = place);
+    const [text, part] = await Promise.all([surface.textInView(), wholePart()]);
+    shown += text;
+    if (part !== lastPart) held += lastPart = part;
+  }
+  return { shown: letters(shown), held: letters(held) };
+}
+
+const look = fc.record({
+  viewport: fc.constantFrom(PHONE, LANDSCAPE, TABLET),
+  size: fc.integer({ min: 12, max: 32 }),
+  family: fc.constantFrom(...TYPEFACES),
+  justify: fc.boolean(),
+});
+
+describe.skipIf(!books)('real books', () => {
+  it.each([
+    [
+      'classics/1080.epub',
+      [
+        { viewport: PHONE, size: 22 },
+        { viewport: TABLET, size: 12 },
+        { viewport: LANDSCAPE, size: 16 },
+      ],
+    ],
+    [
+      'epub/idpf-wasteland-woff-obf.epub',
+      [
+        { viewport: PHONE, size: 17 },
+        { viewport: TABLET, size: 32 },
+      ],
+    ],
+    ['epub/epub2-pandoc-georgian-udhr.epub', [{ viewport: PHONE, size: 26 }]],
+    [
+      'epub/idpf-regime-anticancer-arabic.epub',
+      [
+        { viewport: PHONE, size: 18 },
+        { viewport: TABLET, size: 20 },
+      ],
+    ],
+    ['epub/idpf-kusamakura-japanese-vertical-writing.epub', [{ viewport: TABLET, size: 14 }]],
+  ])('%s presents every character exactly once', async (name, looks) => {
+    for (const { viewport, ...appearance } of looks) {
+      await surface.page.setViewportSize(viewport);
+      await surface.open(join(books, name), appearance);
+      const { shown, held } = await pageThrough();
+      expect(held.length).toBeGreaterThan(5000);
+      expect(shown).toBe(held);
+    }
+  });
+
+  it.each(['classics/2701.epub', 'classics/14155.epub', 'epub/se-pride-and-prejudice.epub'])(
+    '%s keeps the position and a highlight on their words',
+    async (name) => {
+      const { facts } = await surface.open(join(books, name));
+      await fc.assert(
+        fc.asyncProperty(
+          fc.integer({ min: 30, max: facts.mainEndPage - 5 }),
+          fc.array(look, { minLength: 3, maxLength: 3 }),
+          async (page, looks) => {
+            await lookAs({ viewport: PHONE });
+            const { locator } = await surface.call('goTo', { page });
+            const firstLetter = await surface
+              .book()
+              .locator('body')
+              .evaluate((body) => {
+                const walker = document.createTreeWalker(body, NodeFilter.SHOW_TEXT);
+                const range = document.createRange();
+                while (walker.nextNode()) {
+                  for (const { index } of walker.currentNode.data.matchAll(/\S/g)) {
+                    range.setStart(walker.currentNode, index);
+                    range.setEnd(walker.currentNode, index + 1);
+                    if (range.getBoundingClientRect().left < 0) continue;
+                    range.setEnd(walker.currentNode, Math.min(walker.currentNode.length, index + 12));
+                    getSelection().setBaseAndExtent(
+                      range.startContainer,
+                      index,
+                      range.endContainer,
+                      range.endOffset,
+                    );
+                    const before = document.createRange();
+                    before.setStart(body, 0);
+                    before.setEnd(walker.currentNode, index);
+                    return before.toString().length;
+                  }
+                }
+              });
+            await expect.poll(async () => (await surface.events('selected')).at(-1)).toBeTruthy();
+            const { passage } = (await surface.events('selected')).at(-1);
+            await surface.call('clearSelection');
+            await surface.call('mark', {
+              highlights: [{ id: 'h', locator: passage.locator, color: '#f00', hasNote: false }],
+              bookmarks: [],
+            });
+
+            for (const next of looks) {
+              await lookAs(next);
+              expect((await surface.events('moved')).at(-1).place.locator).toBe(locator);
+              const found = await surface
+                .book()
+                .locator('body')
+                .evaluate((body, offset) => {
+                  const walker = document.createTreeWalker(body, NodeFilter.SHOW_TEXT);
+                  while (walker.nextNode() && offset >= walker.currentNode.length)
+                    offset -= walker.currentNode.length;
+                  const range = document.createRange();
+                  range.setStart(walker.currentNode, offset);
+                  range.setEnd(walker.currentNode, offset + 1);
+                  const letter = [...range.getClientRects()].at(-1);
+                  const marks = [
+                    ...document.querySelector('book-marks').shadowRoot.querySelectorAll('[data-mark=h] rect'),
+                  ].map((rect) => rect.getBoundingClientRect());
+                  return {
+                    inView: letter.left >= 0 && letter.right <= innerWidth,
+                    marked: marks.some(
+                      (mark) =>
+                        mark.left <= letter.left &&
+                        mark.right >= letter.right &&
+                        Math.abs(mark.top - letter.top) < 2,
+                    ),
+                  };
+                }, firstLetter);
+              expect(found).toEqual({ inView: true, marked: true });
+            }
+            await surface.page.evaluate(() => (window.events.length = 0));
+          },
+        ),
+        { seed: 3, numRuns: 4, endOnFailure: true },
+      );
+    },
+  );
+});
+
+it('splits a long chapter without losing or repeating a word', async () => {
+  await surface.page.setViewportSize(TABLET);
+  const body = `<div><section>${prose('First', 60)}<h2>Two</h2>${prose('Second', 560)}</section>loose text<h2>Three</h2>${prose('Third', 30)}</div>`;
+  await surface.open(makeEpub({ chapters: [{ title: 'Long', markup: xhtml(body) }] }), { size: 12 });
+  expect((await pageThrough()).shown).toBe(letters(body.replace(/<[^>]*>/g, '')));
+});
+
+it('has the same pages at every text size, and scrolls on into the next chapter', async () => {
+  await surface.page.setViewportSize(PHONE);
+  for (const appearance of [{ size: 12 }, { size: 32 }, { flow: 'scroll' }]) {
+    await surface.open(makeEpub(), appearance);
+    expect((await surface.call('contents')).map(({ page }) => page)).toEqual([1, 6, 11, 16, 21]);
+  }
+  let place;
+  do place = await surface.turn();
+  while (place.chapter.title === 'Chapter 1');
+  expect(place).toMatchObject({ page: 6, chapter: { title: 'Chapter 2' } });
+});
+
+it.each(['none', 'slide', 'curl'])(
+  'turns by a swipe with the style %s, unless the finger comes back',
+  async (turn) => {
+    await surface.page.setViewportSize(PHONE);
+    await surface.open(await makePdf(), { turn });
+    const session = await surface.page.context().newCDPSession(surface.page);
+    async function swipe(...xs) {
+      for (const [index, x] of xs.entries())
+        await session.send('Input.dispatchTouchEvent', {
+          type: index ? 'touchMove' : 'touchStart',
+          touchPoints: [{ x, y: 400 }],
+        });
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    }
+    await swipe(340, 280, 150, 250, 335);
+    await swipe(340, 280, 150, 100);
+    await expect.poll(surface.textInView).toContain('Sheet 2 ');
+    expect((await surface.turn()).page).toBe(3);
+  },
+);
+
+it.each([
+  ['an EPUB', async () => makeEpub(), /^paragraph \d+ begins[^]+Part 1 paragraph \d+/],
+  ['a PDF', makePdf, /Sheet 1 line 20 keeps the reader company\. Sheet 2 line 1/],
+])('carries a selection in %s across a page break', async (_, make, text) => {
+  await surface.page.setViewportSize(PHONE);
+  await surface.open(await make());
+  await surface.page.evaluate(() => (window.events.length = 0));
+  const { mouse } = surface.page;
+  const pdf = make === makePdf;
+  await mouse.move(pdf ? 100 : 78, pdf ? 400 : 152);
+  await mouse.down();
+  await mouse.move(300, pdf ? 500 : 600, { steps: 4 });
+  await mouse.move(pdf ? 318 : 388, pdf ? 610 : 795, { steps: 4 });
+  await expect
+    .poll(async () => (await surface.events('moved')).some(({ cause }) => cause === 'forward'))
+    .toBe(true);
+  await mouse.move(200, pdf ? 270 : 500, { steps: 4 });
+  await mouse.up();
+  await expect
+    .poll(async () =>
+      (await surface.events('selected')).at(-1)?.passage.text.replace(/^.*?(?=paragraph)/, ''),
+    )
+    .toMatch(text);
+});
+
+it('opens a note beside the text, follows a link, and asks before leaving the book', async () => {
+  const text =
+    '<p>Words<a id="ref" epub:type="noteref" href="c2.xhtml#n">1</a> <a id="on" href="c2.xhtml">on</a> <a id="out" href="https://example.org/">out</a></p>';
+  await surface.open(
+    makeEpub({
+      chapters: [
+        { title: 'Text', markup: xhtml(text) },
+        { title: 'Notes', markup: xhtml('<aside id="n"><p>A &lt;note&gt;.</p></aside>') },
+      ],
+    }),
+  );
+  for (const id of ['ref', 'out', 'on']) await surface.book().locator(`#${id}`).click();
+  await expect.poll(surface.textInView).toBe('A <note>.');
+  expect(await surface.events('noteOpened')).toMatchObject([{ paragraphs: ['A <note>.'] }]);
+  expect(await surface.events('outsideLinkTapped')).toEqual([{ url: 'https://example.org/' }]);
+});
+
+it('moves the place when a screen reader moves on', async () => {
+  await surface.open(makeEpub());
+  await surface
+    .book()
+    .getByText('paragraph 20 ')
+    .evaluate((paragraph) => paragraph.scrollIntoView());
+  await expect
+    .poll(async () => (await surface.events('moved')).at(-1))
+    .toMatchObject({ cause: 'forward', place: { page: 4 } });
+  expect(await surface.textInView()).toContain('paragraph 20 ');
+});
