@@ -24,7 +24,7 @@ const collectNotifications = (context) =>
 
 async function openBook() {
   app = await openApp(server.url, { clock: NOON, timezoneId: 'UTC', prepare: collectNotifications });
-  await importAndOpen(app.page, { name: 'book.epub', bytes: makeEpub() });
+  await importAndOpen(app.page, makeEpub());
   return app.page;
 }
 

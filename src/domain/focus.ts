@@ -83,17 +83,28 @@ export interface Outlook {
 export interface Forecast {
   pages: number;
   toPage: number;
-  reach: 'page' | 'chapterEnd' | 'pastChapter' | 'bookEnd';
+  reach: 'page' | 'chapterEnd' | 'intoChapter' | 'bookEnd';
+  /** The title of the chapter that it ends, or leads into. */
+  chapter?: string;
 }
 
-/** Where some minutes of reading lead. */
-export function forecast(minutes: number, { page, chapterEndPage, bookEndPage, pageMs }: Outlook): Forecast {
+/** Where some minutes of reading lead. `contents` is in reading order, with each entry's first page. */
+export function forecast(
+  minutes: number,
+  { page, bookEndPage, pageMs }: Outlook,
+  contents: { title: string; page: number | null }[],
+): Forecast {
   const possible = Math.max(1, Math.round((minutes * MINUTE_MS) / pageMs));
   const toPage = Math.min(bookEndPage, page + possible - 1);
-  const pages = pagesLeft(page, toPage);
-  if (toPage === bookEndPage) return { pages, toPage, reach: 'bookEnd' };
-  if (chapterEndPage === null || toPage < chapterEndPage) return { pages, toPage, reach: 'page' };
-  return { pages, toPage, reach: toPage - chapterEndPage <= 1 ? 'chapterEnd' : 'pastChapter' };
+  const ahead = { pages: pagesLeft(page, toPage), toPage };
+  if (toPage === bookEndPage) return { ...ahead, reach: 'bookEnd' };
+
+  const chapterOn = (at: number) => contents.filter((entry) => entry.page !== null && entry.page <= at).pop();
+  const chapter = chapterOn(toPage);
+  if (!chapter) return { ...ahead, reach: 'page' };
+  if (chapter !== chapterOn(toPage + 1)) return { ...ahead, reach: 'chapterEnd', chapter: chapter.title };
+  if (chapter !== chapterOn(page)) return { ...ahead, reach: 'intoChapter', chapter: chapter.title };
+  return { ...ahead, reach: 'page' };
 }
 
 function chapterMinutes({ page, chapterEndPage, pageMs }: Outlook, limit: number): number | null {

@@ -29,7 +29,7 @@ export function standInSurface() {
   let send;
   device.surface = {
     inspect: () => ({ ...BOOK, authors: [], cover: null }),
-    contents: () => [],
+    contents: () => [0, 1, 2].map((id) => ({ id, title: `Chapter ${id + 1}`, depth: 0, page: id * 7 + 1 })),
     open({ at }, emit) {
       [page, send] = [Number(at.locator ?? at.page), emit];
       return { place: placeOn(page), direction: 'ltr' };

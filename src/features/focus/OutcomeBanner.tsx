@@ -38,5 +38,6 @@ export function OutcomeBanner({ outcome, children }: { outcome: Outcome; childre
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: space.s, marginTop: space.s },
+  // They run on under the banner's close button.
+  actions: { gap: space.xs, marginTop: space.s, marginRight: -space.xl - space.s },
 });

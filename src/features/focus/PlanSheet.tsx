@@ -1,8 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ContentsEntry } from '@protocol';
 import { FOCUS_MINUTES, forecast, minutesToChapterEnd } from '@/domain/focus';
 import { useFormat, useTranslation } from '@/i18n';
 import { useDeviceSetting } from '@/platform/device-settings';
+import { bookSurface } from '@/platform/surface';
 import { Button, Card, Chip, Segmented, Sheet, Slider, space, Text } from '@/ui';
 import { DeepFocusRows } from './DeepFocusRows';
 import { Dial } from './Dial';
@@ -18,12 +20,14 @@ export function PlanSheet({ book, place, onClose }: InBook & { onClose(): void }
   const sliderMinutes = useDeviceSetting(minutesSetting);
   const [toChapterEnd, setToChapterEnd] = useState(false);
   const outlook = useOutlook({ book, place });
+  const [contents, setContents] = useState<ContentsEntry[]>([]);
+  useEffect(() => void bookSurface.call('contents', null).then(setContents, console.error), []);
   const startFocus = useStartFocus(book.id);
   const notices = useNoticeAccess();
 
   const chapterMinutes = outlook ? minutesToChapterEnd(outlook) : null;
   const minutes = (toChapterEnd ? chapterMinutes : null) ?? sliderMinutes;
-  const ahead = outlook && forecast(minutes, outlook);
+  const ahead = outlook && forecast(minutes, outlook, contents);
 
   async function start(): Promise<void> {
     if (await startFocus(mode === 'open' ? null : minutes)) onClose();
@@ -66,7 +70,7 @@ export function PlanSheet({ book, place, onClose }: InBook & { onClose(): void }
           t(`focus.forecast.${ahead.reach}`, {
             pages: t('common.pages', { count: ahead.pages }),
             page: ahead.toPage,
-            chapter: place.chapter?.title,
+            chapter: ahead.chapter,
           })}
       </Text>
       {mode === 'timed' && (

@@ -16,7 +16,7 @@ export const focus: Strings['focus'] = {
   forecast: {
     page: 'Etwa {{pages}}, bis Seite {{page}}',
     chapterEnd: 'Etwa {{pages}}, bis zum Ende von „{{chapter}}“',
-    pastChapter: 'Etwa {{pages}}, über „{{chapter}}“ hinaus bis Seite {{page}}',
+    intoChapter: 'Etwa {{pages}}, bis hinein in „{{chapter}}“',
     bookEnd: 'Etwa {{pages}}, bis zum Ende des Buchs',
   },
   toChapterEnd: 'Bis zum Ende des Kapitels',

@@ -14,7 +14,7 @@ export const focus = {
   forecast: {
     page: 'About {{pages}}, to page {{page}}',
     chapterEnd: 'About {{pages}}, to the end of “{{chapter}}”',
-    pastChapter: 'About {{pages}}, past the end of “{{chapter}}” to page {{page}}',
+    intoChapter: 'About {{pages}}, into “{{chapter}}”',
     bookEnd: 'About {{pages}}, to the end of the book',
   },
   toChapterEnd: 'To the end of this chapter',

@@ -4,7 +4,7 @@ export const focus: Strings['focus'] = {
   title: 'ფოკუსი',
   length: 'ხანგრძლივობა',
   minutes: 'წუთები',
-  modes: { timed: 'ტაიმერი', open: 'შეჩერებამდე', off: 'გამორთული' },
+  modes: { timed: 'ტაიმერი', open: 'შეჩერებამდე', off: 'არა' },
   unit_one: 'წუთი',
   unit_other: 'წუთი',
   countsUp: 'წინ ითვლის',
@@ -16,7 +16,7 @@ export const focus: Strings['focus'] = {
   forecast: {
     page: 'დაახლოებით {{pages}}, {{page}} გვერდამდე',
     chapterEnd: 'დაახლოებით {{pages}}, თავის ბოლომდე: „{{chapter}}“',
-    pastChapter: 'დაახლოებით {{pages}}: დაასრულებთ თავს „{{chapter}}“ და მიხვალთ {{page}} გვერდამდე',
+    intoChapter: 'დაახლოებით {{pages}}, მიხვალთ თავამდე „{{chapter}}“',
     bookEnd: 'დაახლოებით {{pages}}, წიგნის ბოლომდე',
   },
   toChapterEnd: 'ამ თავის ბოლომდე',
