@@ -2,13 +2,18 @@ import { expect, it } from 'vitest';
 import { clockFace, forecast, minutesToChapterEnd, minutesToNearEnd } from './focus';
 
 const outlook = { page: 11, chapterEndPage: 24, bookEndPage: 60, pageMs: 60_000 };
-const contents = [{ title: 'Three', page: 9 }, { title: 'Part Two', page: null }, { title: 'Four', page: 25 }, { title: 'Five', page: 41 }];
+const contents = [
+  { title: 'Three', page: 9 },
+  { title: 'Part Two', page: null },
+  { title: 'Four', page: 25 },
+  { title: 'Five', page: 41 },
+];
 
 it.each([
   [10, { pages: 10, toPage: 20, reach: 'page' }],
   [14, { pages: 14, toPage: 24, reach: 'chapterEnd', chapter: 'Three' }],
   [20, { pages: 20, toPage: 30, reach: 'intoChapter', chapter: 'Four' }],
-[30, { pages: 30, toPage: 40, reach: 'chapterEnd', chapter: 'Four' }],
+  [30, { pages: 30, toPage: 40, reach: 'chapterEnd', chapter: 'Four' }],
   [60, { pages: 50, toPage: 60, reach: 'bookEnd' }],
 ])('says where %i minutes lead', (minutes, expected) => {
   expect(forecast(minutes, outlook, contents)).toEqual(expected);
