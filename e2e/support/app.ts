@@ -37,6 +37,7 @@ export async function openApp(
       if (time !== undefined) await app.context.clock.install({ time });
       await prepare?.(app.context);
       app.page = app.context.pages()[0];
+      app.page.setDefaultTimeout(Number(process.env.STEP_TIMEOUT_MS ?? 30_000));
       app.page.on('pageerror', (error) => app.errors.push(error));
       await app.page.goto(url + at);
       return app.page;

@@ -1,0 +1,197 @@
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { addHighlight, getHighlight } from '@/data/highlights/highlights';
+import { setNote } from '@/data/highlights/notes';
+import { deleteBook, getBook } from '@/data/library/books';
+import { getShelves } from '@/data/library/shelves';
+import { SYNC_FOLDER } from '@/domain/sync-address';
+import { programPath } from '@testing/requirements';
+import { bookFields } from '@testing/store';
+import { ACCOUNT, startApache, startRclone } from '@testing/webdav-servers';
+import { BookFiles } from './book-files';
+import { cloudKitTransport } from './cloudkit-transport';
+import { forgetRemote } from './engine';
+import { logTransport } from './log-transport';
+import {
+  changeLogTransport,
+  cloudKitStandIn,
+  memoryFolder,
+  nodeTransfer,
+  openDevice,
+  passage,
+  recordsOf,
+  sha256,
+} from './testing/stand-ins';
+import { webDavFolder } from './webdav';
+
+const [rclone, apache] = [programPath('rclone'), programPath('apache2')];
+
+async function overWebDav(starting) {
+  const { url, root, stop } = await starting;
+  return {
+    stop,
+    empty: () => rmSync(join(root, SYNC_FOLDER), { recursive: true }),
+    transport: (local, id) =>
+      logTransport(url, webDavFolder({ url, ...ACCOUNT }, nodeTransfer(local), id), randomUUID),
+  };
+}
+
+const REMOTES = {
+  'the change log': (files, log = []) => ({
+    empty: () => log.splice(0),
+    transport: (local) => changeLogTransport(log, memoryFolder(files, local)),
+  }),
+  'a folder': (files) => ({
+    empty: () => files.clear(),
+    transport: (local) => logTransport('folder', memoryFolder(files, local), randomUUID),
+  }),
+  CloudKit: (files, cloud = cloudKitStandIn()) => ({
+    empty: () => (cloud.zone = null),
+    transport: (local) => cloudKitTransport(cloud, memoryFolder(files, local)),
+  }),
+  ...(rclone && { rclone: () => overWebDav(startRclone(rclone)) }),
+  ...(apache && { Apache: () => overWebDav(startApache(apache)) }),
+};
+
+const shelve = (device, id) =>
+  device.write((writer) => writer.put('shelf', id, { name: `Shelf „${id}“`, sortKey: 'a0' }));
+const syncAll = async (...devices) => {
+  for (const device of devices) await device.sync();
+};
+
+describe.each(Object.keys(REMOTES))('sync through %s', (name) => {
+  let remote, a, b;
+  beforeEach(async () => {
+    remote = await REMOTES[name](new Map());
+    [a, b] = [await openDevice('a', remote.transport), await openDevice('b', remote.transport)];
+    await a.write(async (writer) => {
+      await writer.seed('book', 'book', bookFields());
+      await addHighlight(writer, 'h', 'book', passage('Words'), 'yellow', 1);
+    });
+    await syncAll(a, b);
+  });
+  afterEach(() => remote.stop?.());
+
+  it('keeps both of two notes written unaware of each other, and then lets one be replaced', async () => {
+    await a.write((writer) => setNote(writer, 'h', 'From a', ''));
+    await b.write((writer) => setNote(writer, 'h', 'From b', ''));
+    await syncAll(a, b, a);
+    const { note } = await getHighlight(a.store.db, 'h');
+    expect(note.split('\n\n').sort()).toEqual(['From a', 'From b']);
+    await a.write((writer) => setNote(writer, 'h', 'Settled', note));
+    await syncAll(a, b);
+    expect((await getHighlight(b.store.db, 'h')).note).toBe('Settled');
+  });
+
+  it('deletes a book everywhere, unless a highlight was made unaware of that', async () => {
+    await a.write((writer) => deleteBook(writer, 'book'));
+    await a.sync();
+    const c = await openDevice('c', remote.transport);
+    await c.sync();
+    expect(await getBook(c.store.db, 'book')).toBeNull();
+    await b.write((writer) => addHighlight(writer, 'late', 'book', passage('More'), 'yellow', 2));
+    await syncAll(b, a);
+    expect(await getBook(a.store.db, 'book')).not.toBeNull();
+    expect(await getHighlight(a.store.db, 'h')).toBeNull();
+  });
+
+  it('brings a new device everything after many rounds and a large batch', async () => {
+    for (let round = 0; round < 25; round++) await shelve(a, `s${round}`).then(a.sync);
+    await a.write(async (writer) => {
+      for (let index = 0; index < 450; index++) await writer.put('setting', `key${index}`, { value: '1' });
+    });
+    const c = await openDevice('c', remote.transport);
+    await syncAll(a, c);
+    expect(await recordsOf(c.store)).toEqual(await recordsOf(a.store));
+    expect((await a.transport.folder.list('log')).size).toBeLessThan(12);
+  });
+
+  it('fills an emptied remote again, and deletes nothing', async () => {
+    await shelve(a, 'kept').then(a.sync).then(a.sync);
+    remote.empty();
+    const c = await openDevice('c', remote.transport);
+    await syncAll(a, c);
+    expect(await getShelves(c.store.db)).toHaveLength(1);
+  });
+
+  it('passes on what a newer version wrote', async () => {
+    const stamp = '00000000ffff-0000-newer';
+    const record = { entity: 'flashcard', id: 'f', fields: { front: 'ა' }, stamps: { front: stamp } };
+    await a.transport.push([record]);
+    await b.sync();
+    expect(await recordsOf(b.store)).toContainEqual(record);
+  });
+
+  it('fetches covers and wanted books ahead, and keeps no file whose hash is wrong', async () => {
+    const bytes = Uint8Array.from({ length: 70_000 }, (_, index) => index);
+    const ids = [sha256(bytes), sha256('another file')];
+    for (const id of ids) {
+      await a.write((writer) =>
+        writer.put('book', id, bookFields({ status: 'want', coverColor: '#123456' })),
+      );
+      await Promise.all([
+        a.local.write(`books/${id}.epub`, bytes),
+        a.local.write(`covers/${id}.jpg`, 'cover'),
+      ]);
+    }
+    await syncAll(a, b);
+    for (const { store, local, transport } of [a, b])
+      await new BookFiles(store, local, transport.folder).sync();
+    expect([...b.local.stored.keys()].sort()).toEqual([
+      `books/${ids[0]}.epub`,
+      ...ids.map((id) => `covers/${id}.jpg`).sort(),
+    ]);
+  });
+});
+
+describe('CloudKit’s errors', () => {
+  let cloud, a;
+  const transport = (local) => cloudKitTransport(cloud, memoryFolder(new Map(), local));
+  beforeEach(async () => {
+    cloud = cloudKitStandIn();
+    a = await openDevice('a', transport);
+    await shelve(a, 'first').then(a.sync);
+    await shelve(a, 'second');
+  });
+
+  it.each([
+    ['save', 'quotaExceeded', { reason: 'quota' }],
+    ['save', 'requestRateLimited', { reason: 'busy', retryAfterMs: 12_500 }],
+    ['fetchChanges', 'networkUnavailable', { reason: 'offline' }],
+    ['fetchChanges', 'notAuthenticated', { reason: 'account' }],
+    ['fetchChanges', 'userDeletedZone', { reason: 'removed' }],
+  ])('pauses when %s meets %s, and sends the queue afterwards', async (call, code, paused) => {
+    cloud.failNext(call, code, paused.retryAfterMs && 'Slow down. retry after 12.5');
+    await expect(a.sync()).rejects.toMatchObject(paused);
+    expect(cloud.zone.size).toBe(1);
+    await a.sync();
+    expect([...cloud.zone.values()].map(({ type }) => type)).toEqual(['Shelf', 'Shelf']);
+  });
+
+  it('fetches everything again when its token has expired', async () => {
+    cloud.failNext('fetchChanges', 'changeTokenExpired');
+    await a.sync();
+    expect(cloud.zone.size).toBe(2);
+  });
+
+  it('merges and saves again when a record changed between its pull and its push', async () => {
+    const b = await openDevice('b', transport);
+    await b.sync();
+    await a.write((writer) => writer.update('shelf', 'first', { name: 'Renamed' }));
+    await b.write((writer) => writer.update('shelf', 'first', { sortKey: 'a5' }));
+    const { save } = cloud;
+    cloud.save = (records) => Object.assign(cloud, { save }) && b.sync().then(() => save(records));
+    await syncAll(a, b);
+    expect(await getShelves(b.store.db)).toContainEqual({ id: 'first', name: 'Renamed', sortKey: 'a5' });
+  });
+
+  it('sends nothing to another iCloud user until the reader agrees', async () => {
+    Object.assign(cloud, { user: 'someone else', zone: null });
+    await expect(a.sync()).rejects.toMatchObject({ reason: 'accountChanged' });
+    expect(cloud.zone).toBeNull();
+    await forgetRemote(a.store).then(a.sync);
+    expect(cloud.zone.size).toBe(2);
+  });
+});
