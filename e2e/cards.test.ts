@@ -5,8 +5,9 @@ import { expect, it } from 'vitest';
 import { listen } from '@testing/listen';
 import { makeEpub, xhtml } from '@testing/make-epub';
 import { programPath } from '@testing/requirements';
+import { useDevices } from './support/devices';
 import { button, importAndOpen, skipOnboarding } from './support/app';
-import { leaveBook, select, useDevices } from './support/reading';
+import { leaveBook, select } from './support/reading';
 
 const ffmpeg = programPath('ffmpeg');
 const devices = useDevices();
@@ -76,7 +77,7 @@ it.each([false, true])(
   async (enabled) => {
     const received = [];
     const aptabase = await listen(async (request, response) => {
-      if (request.method === 'POST') received.push(...JSON.parse(Buffer.concat(await request.toArray())));
+      if (request.method === 'POST') received.push(JSON.parse(Buffer.concat(await request.toArray())));
       response
         .writeHead(200, { 'access-control-allow-origin': '*', 'access-control-allow-headers': '*' })
         .end('{}');

@@ -4,8 +4,9 @@ import { afterAll, afterEach, expect, it } from 'vitest';
 import { listen } from '@testing/listen';
 import { makeEpub } from '@testing/make-epub';
 import { samplePath } from '@testing/requirements';
+import { useDevices } from './support/devices';
 import { button, importAndOpen, openApp } from './support/app';
-import { leaveBook, useDevices } from './support/reading';
+import { leaveBook } from './support/reading';
 
 const real = samplePath('books/classics/22367.epub');
 const BOOK = real ? readFileSync(real) : Buffer.from(makeEpub({ title: 'Die Verwandlung' }).bytes);

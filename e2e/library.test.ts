@@ -3,8 +3,9 @@ import { expect, it } from 'vitest';
 import { chapter, epubFiles, makeEpub, zipFiles } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
 import { samplePath } from '@testing/requirements';
+import { useDevices } from './support/devices';
 import { button, importAndOpen, importFiles } from './support/app';
-import { goToPage, leaveBook, sheetsClosed, turn, turnTo, useDevices } from './support/reading';
+import { goToPage, leaveBook, sheetsClosed, turn, turnTo } from './support/reading';
 
 const devices = useDevices();
 const row = (page, name) => page.getByRole('region', { name, exact: true }).getByTestId('book');

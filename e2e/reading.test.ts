@@ -2,18 +2,9 @@ import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { makeEpub } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
+import { useDevices } from './support/devices';
 import { button, importAndOpen, pagesShown } from './support/app';
-import {
-  annotate,
-  goToPage,
-  leaveBook,
-  select,
-  sheetsClosed,
-  textOf,
-  turn,
-  turnTo,
-  useDevices,
-} from './support/reading';
+import { annotate, goToPage, leaveBook, select, sheetsClosed, textOf, turn, turnTo } from './support/reading';
 
 const devices = useDevices();
 const BOOKS = { epub: async () => makeEpub(), pdf: makePdf };

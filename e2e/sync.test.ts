@@ -6,8 +6,9 @@ import { makeEpub } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
 import { programPath } from '@testing/requirements';
 import { ACCOUNT, startRclone } from '@testing/webdav-servers';
+import { useDevices } from './support/devices';
 import { button, importAndOpen, importFiles } from './support/app';
-import { annotate, leaveBook, select, sheetsClosed, turnTo, useDevices } from './support/reading';
+import { annotate, leaveBook, select, sheetsClosed, turnTo } from './support/reading';
 
 const rclone = programPath('rclone');
 const devices = useDevices();

@@ -55,7 +55,7 @@ export const zipFiles = (files) =>
     Object.fromEntries(
       Object.entries(files).map(([path, content]) => [
         path,
-        typeof content === 'string' ? strToU8(content) : content,
+        typeof content === 'string' ? strToU8(content) : [content, { level: 0 }],
       ]),
     ),
     { mtime: new Date(2027, 0, 1) },

@@ -1,26 +1,12 @@
-import { afterAll, afterEach, beforeAll, expect } from 'vitest';
-import { openApp, pagesShown } from './app';
-import { startServer } from './server';
+import { pagesShown } from './app';
 
-/** A server for the file's tests, and devices that are closed after each, with no uncaught error in any. */
-export function useDevices(env = () => ({})) {
-  const devices = { server: undefined, apps: [] };
-  beforeAll(async () => void (devices.server = await startServer(await env())));
-  afterAll(() => devices.server.stop());
-  afterEach(async () => {
-    const apps = devices.apps.splice(0);
-    await Promise.all(apps.map((app) => app.close()));
-    expect(apps.flatMap((app) => app.errors)).toEqual([]);
-  });
-  devices.open = async (options) => {
-    const app = await openApp(devices.server.url, options);
-    devices.apps.push(app);
-    return app;
-  };
-  return devices;
+async function until(holds) {
+  for (const start = Date.now(); !(await holds()); await new Promise((resolve) => setTimeout(resolve, 10))) {
+    if (Date.now() - start > 30_000) throw new Error(`It never held that ${holds}`);
+  }
 }
 
-export const surfaceOf = (page) => page.frameLocator('iframe[title="Book"]');
+const surfaceOf = (page) => page.frameLocator('iframe[title="Book"]');
 
 /** The document that holds the text in view. */
 export const textOf = (page, format = 'epub') =>
@@ -39,7 +25,7 @@ const footer = (page) =>
 export async function turn(page, key = 'ArrowRight') {
   const before = await footer(page);
   await page.keyboard.press(key);
-  await expect.poll(() => footer(page), { interval: 10 }).not.toBe(before);
+  await until(async () => (await footer(page)) !== before);
 }
 
 export async function turnTo(page, number, beforeEach = async () => {}) {
@@ -57,7 +43,7 @@ export async function goToPage(page, number) {
   await page.getByRole('textbox', { name: 'Go to page' }).fill(String(number));
   await page.getByRole('button', { name: 'Go', exact: true }).click();
   await sheetsClosed(page);
-  await expect.poll(async () => (await pagesShown(page)).last).toBeGreaterThanOrEqual(number);
+  await until(() => pagesShown(page).then(({ first, last }) => first <= number && number <= last));
 }
 
 /** Drags the mouse over some words of the page in view. */

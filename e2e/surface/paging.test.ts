@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { TYPEFACES } from '@/domain/appearance';
-import { makeEpub, prose, xhtml } from '@testing/make-epub';
+import { chapter, makeEpub, prose, xhtml } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
 import { samplePath } from '@testing/requirements';
 import { PHONE, TABLET } from '../support/chromium';
@@ -227,7 +227,7 @@ it.each([
   await mouse.move(pdf ? 100 : 78, pdf ? 400 : 152);
   await mouse.down();
   await mouse.move(300, pdf ? 500 : 600, { steps: 4 });
-  await mouse.move(pdf ? 318 : 388, pdf ? 610 : 795, { steps: 4 });
+  await mouse.move(pdf ? 283 : 388, pdf ? 610 : 795, { steps: 4 });
   await expect
     .poll(async () => (await surface.events('moved')).some(({ cause }) => cause === 'forward'))
     .toBe(true);
@@ -267,4 +267,17 @@ it('moves the place when a screen reader moves on', async () => {
     .poll(async () => (await surface.events('moved')).at(-1))
     .toMatchObject({ cause: 'forward', place: { page: 4 } });
   expect(await surface.textInView()).toContain('paragraph 20 ');
+});
+
+it('shows a fixed page in a frame that has just been paged to its end', async () => {
+  await surface.open(makeEpub({ chapters: Array.from({ length: 6 }, (_, index) => chapter(index + 1, 8)) }));
+  while (await surface.turn());
+  const page = xhtml('<p>Fixed words</p>', '<meta name="viewport" content="width=300, height=400"/>');
+  await surface.open(
+    makeEpub({
+      metadata: '<meta property="rendition:layout">pre-paginated</meta>',
+      chapters: [{ title: 'Page', markup: page }],
+    }),
+  );
+  expect(await surface.textInView()).toBe('Fixed words');
 });

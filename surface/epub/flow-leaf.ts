@@ -30,8 +30,6 @@ export class FlowLeaf implements Leaf {
   ) {
     this.frames = [frame];
     this.scrolls = axis.scrolls;
-    frame.marks.draw([], { dark: false, behind: true });
-    frame.marks.reach(0, 0);
     const root = frame.document.documentElement;
     this.extent = axis.alongX ? root.clientWidth : root.clientHeight;
     const overflow = Math.max(0, (axis.alongX ? root.scrollWidth : root.scrollHeight) - this.extent);

@@ -69,6 +69,11 @@ export class Frame {
     this.urls = [];
     await Promise.all([this.attachFiles(book, body), this.setBookCss(book, bookCss), prepare(map.text)]);
 
+    // What the last part left would stretch this one, or keep it scrolled out of view.
+    this.marks.draw([], { dark: false, behind: true });
+    this.marks.reach(0, 0);
+    this.document.body.replaceChildren();
+    this.window.scrollTo(0, 0);
     const root = this.document.documentElement;
     for (const name of root.getAttributeNames()) root.removeAttribute(name);
     for (const [name, value] of section.rootAttributes) root.setAttribute(name, value);

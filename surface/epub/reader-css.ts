@@ -26,7 +26,7 @@ export function flowCss(appearance: Appearance, inks: string): string {
       ${typeface && `--typeface: ${typeface};`}
       ${appearance.justify ? '--justify: justify;' : ''}
       color: var(--ink) !important; background: none !important; box-sizing: border-box !important; margin: 0 !important;
-      min-height: 0 !important; max-width: none !important; position: static !important; display: block !important; border: 0 !important;
+      min-height: 0 !important; min-width: 0 !important; max-height: none !important; max-width: none !important; position: static !important; display: block !important; border: 0 !important;
       touch-action: ${appearance.flow === 'scroll' ? 'pan-x pan-y' : 'none'};
       scrollbar-width: thin; scrollbar-color: #8886 transparent;
     }

@@ -1,4 +1,4 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getBook } from '@/data/library/books';
 import { getList } from '@/data/library/lists';
@@ -6,11 +6,11 @@ import { undoFinish } from '@/data/library/status';
 import { dayOf, daysBetween } from '@/domain/calendar';
 import { useTranslation } from '@/i18n';
 import { BookCover, BookHeading, Button, Sheet, space, Text, Touchable, useReducedMotion } from '@/ui';
+import { Confetti } from '@/ui/animated';
 import { useLive, useSave } from '../live';
 import { navigation, openBook, openTab } from '../routes';
 import { celebrate, useCelebrated } from './state';
 
-const Confetti = lazy(() => import('./Confetti'));
 const SUGGESTIONS = 3;
 
 export function CelebrationLayer(): ReactNode {

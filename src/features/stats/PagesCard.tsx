@@ -1,6 +1,6 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Report } from '@/data/stats/totals';
 import type { Day } from '@/domain/calendar';
 import { daysOf, monthsOf, WEEK_DAYS } from '@/domain/period';
@@ -9,8 +9,7 @@ import { useFormat, useTranslation } from '@/i18n';
 import { IconButton, useWide } from '@/ui';
 import { Bars, type Bar } from './Bars';
 import { ChartCard } from './ChartCard';
-
-const PagesLine = lazy(() => import('./PagesLine'));
+import { PagesLine } from './PagesLine';
 
 export function PagesCard({ report, today }: { report: Report; today: Day }): ReactNode {
   const { t } = useTranslation();
@@ -67,9 +66,7 @@ export function PagesCard({ report, today }: { report: Report; today: Day }): Re
       }
     >
       {asLine ? (
-        <Suspense fallback={<Bars bars={[]} />}>
-          <PagesLine key={period.first + period.unit} days={elapsed.length > 1 ? elapsed : days} />
-        </Suspense>
+        <PagesLine key={period.first + period.unit} days={elapsed.length > 1 ? elapsed : days} />
       ) : (
         <Bars bars={bars} />
       )}

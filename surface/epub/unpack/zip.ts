@@ -27,8 +27,10 @@ async function listEntries(file: Blob): Promise<Entry[]> {
     strictness: 'tolerant',
     filenameValidation: 'tolerant',
   });
-  for await (const entry of reader.getEntriesGenerator()) {
-    if (entries.push(entry) > MAX_BOOK_ENTRIES) throw new RefusedError('tooManyEntries');
+  // The total is known from the first entry on, so too many are refused at once.
+  let total = 0;
+  for await (const entry of reader.getEntriesGenerator({ onprogress: (_, all) => void (total = all) })) {
+    if (Math.max(entries.push(entry), total) > MAX_BOOK_ENTRIES) throw new RefusedError('tooManyEntries');
     if ((unpacked += entry.uncompressedSize) > MAX_UNPACKED_BYTES) throw new RefusedError('unpackedTooLarge');
   }
   return entries.filter((entry) => !entry.directory && !LITTER.test(entry.filename));

@@ -16,7 +16,7 @@ const COLOURS = Object.values(LABEL_COLOURS);
 /** Spreads the pieces evenly from 0 to 1, but in no visible order. */
 const scatter = (index: number, step: number): number => (index * step) % 1;
 
-export default function Confetti(): ReactNode {
+export function Confetti(): ReactNode {
   const time = useSharedValue(0);
   useEffect(() => time.set(withTiming(1, { duration: FALL_MS, easing: Easing.in(Easing.sin) })), [time]);
   return (
