@@ -46,12 +46,15 @@ beforeEach(async () => {
   });
 });
 
-it.each([...TAB_SCREENS, ...STACK_SCREENS].map(([name]) => name))('shows the %s screen from its link', async (name) => {
-  const [path, words] = SCREENS[name];
-  await launchApp({ url: `readingfocus://${path}` });
-  expect(await screen.findAllByText(words)).not.toEqual([]);
-  expect(currentRoute().name).toBe(name);
-});
+it.each([...TAB_SCREENS, ...STACK_SCREENS].map(([name]) => name))(
+  'shows the %s screen from its link',
+  async (name) => {
+    const [path, words] = SCREENS[name];
+    await launchApp({ url: `readingfocus://${path}` });
+    expect(await screen.findAllByText(words)).not.toEqual([]);
+    expect(currentRoute().name).toBe(name);
+  },
+);
 
 it.each(['Contents', 'Appearance', 'Search in the book'])('opens the reader’s sheet "%s"', async (name) => {
   await launchApp({ url: BOOK_LINK });
