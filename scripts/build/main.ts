@@ -2,6 +2,7 @@
 import { cp } from 'node:fs/promises';
 import { expo } from '../expo';
 import { unlessUnchanged } from './fingerprint';
+import { buildNotices } from './notices';
 import { buildPublic } from './public';
 import { buildServer } from './server';
 import { buildServiceWorker } from './service-worker';
@@ -29,3 +30,4 @@ await unlessUnchanged(
   ['dist/web/*/**', 'dist/web/*.{html,webmanifest}'],
   buildServiceWorker,
 );
+await unlessUnchanged('dist/web/.notices-fingerprint', ['package-lock.json'], buildNotices);

@@ -8,7 +8,7 @@ export async function buildServiceWorker(): Promise<void> {
   await generateSW({
     globDirectory: 'dist/web',
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    globIgnores: ['metadata.json', 'notices.txt'],
     swDest: 'dist/web/sw.js',
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     inlineWorkboxRuntime: true,
