@@ -5,12 +5,12 @@ import { expect, it } from 'vitest';
 import { listen } from '@testing/listen';
 import { makeEpub, xhtml } from '@testing/make-epub';
 import { programPath } from '@testing/requirements';
-import { useDevices } from './support/devices';
+import { withDevices } from './support/devices';
 import { button, importAndOpen, skipOnboarding } from './support/app';
 import { leaveBook, select } from './support/reading';
 
 const ffmpeg = programPath('ffmpeg');
-const devices = useDevices();
+const devices = withDevices();
 const QUOTE = 'one two six ten red sky';
 const BOOK = makeEpub({
   title: 'Secret Title',

@@ -4,7 +4,7 @@ import { afterAll, afterEach, expect, it } from 'vitest';
 import { listen } from '@testing/listen';
 import { makeEpub } from '@testing/make-epub';
 import { samplePath } from '@testing/requirements';
-import { useDevices } from './support/devices';
+import { withDevices } from './support/devices';
 import { button, importAndOpen, openApp } from './support/app';
 import { leaveBook } from './support/reading';
 
@@ -12,7 +12,7 @@ const real = samplePath('books/classics/22367.epub');
 const BOOK = real ? readFileSync(real) : Buffer.from(makeEpub({ title: 'Die Verwandlung' }).bytes);
 
 let mirror;
-const devices = useDevices(async () => {
+const devices = withDevices(async () => {
   mirror = await listen((request, response) =>
     request.url.includes('/22367/') ? response.end(BOOK) : response.writeHead(503).end(),
   );

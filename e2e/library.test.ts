@@ -3,11 +3,11 @@ import { expect, it } from 'vitest';
 import { chapter, epubFiles, makeEpub, zipFiles } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
 import { samplePath } from '@testing/requirements';
-import { useDevices } from './support/devices';
+import { withDevices } from './support/devices';
 import { button, importAndOpen, importFiles } from './support/app';
 import { goToPage, leaveBook, sheetsClosed, turn, turnTo } from './support/reading';
 
-const devices = useDevices();
+const devices = withDevices();
 const row = (page, name) => page.getByRole('region', { name, exact: true }).getByTestId('book');
 const titlesIn = (page, name) =>
   row(page, name).evaluateAll((books) => books.map((book) => book.ariaLabel.split(',')[0]));

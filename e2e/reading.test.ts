@@ -2,11 +2,11 @@ import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { makeEpub } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
-import { useDevices } from './support/devices';
+import { withDevices } from './support/devices';
 import { button, importAndOpen, pagesShown } from './support/app';
 import { annotate, goToPage, leaveBook, select, sheetsClosed, textOf, turn, turnTo } from './support/reading';
 
-const devices = useDevices();
+const devices = withDevices();
 const BOOKS = { epub: async () => makeEpub(), pdf: makePdf };
 const pageText = (page) => page.getByTestId('reader-page').textContent();
 

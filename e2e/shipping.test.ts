@@ -7,12 +7,12 @@ import { makePdf } from '@testing/make-pdf';
 import { writeHistory } from '@testing/reading-history';
 import { button, importAndOpen, openApp, pagesShown, skipOnboarding } from './support/app';
 import { DESKTOP, PHONE } from './support/chromium';
-import { useDevices } from './support/devices';
+import { withDevices } from './support/devices';
 import { annotate, leaveBook, select, sheetsClosed, turn } from './support/reading';
 import { seeded } from './support/seed';
 import { removeFolder, scratchFolder, startServer } from './support/server';
 
-const devices = useDevices();
+const devices = withDevices();
 
 it.each([
   ['light', PHONE, 'Sepia'],

@@ -6,12 +6,12 @@ import { makeEpub } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
 import { programPath } from '@testing/requirements';
 import { ACCOUNT, startRclone } from '@testing/webdav-servers';
-import { useDevices } from './support/devices';
+import { withDevices } from './support/devices';
 import { button, importAndOpen, importFiles } from './support/app';
 import { annotate, leaveBook, select, sheetsClosed, turnTo } from './support/reading';
 
 const rclone = programPath('rclone');
-const devices = useDevices();
+const devices = withDevices();
 const PDF = await makePdf();
 const pageText = (page) => page.getByTestId('reader-page').textContent();
 

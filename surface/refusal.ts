@@ -4,7 +4,10 @@ import type { Refusal } from '@protocol';
 export class RefusedError extends Error {
   override name = 'RefusedError';
 
-  constructor(refusal: Refusal, options?: ErrorOptions) {
+  constructor(
+    readonly refusal: Refusal,
+    options?: ErrorOptions,
+  ) {
     super(refusal, options);
   }
 }

@@ -3,7 +3,7 @@ import { openApp } from './app';
 import { startServer } from './server';
 
 /** A server for the file's tests, and devices that are closed after each, with no uncaught error in any. */
-export function useDevices(env = () => ({})) {
+export function withDevices(env = () => ({})) {
   const devices = { server: undefined, apps: [] };
   beforeAll(async () => void (devices.server = await startServer(await env())));
   afterAll(() => devices.server.stop());

@@ -1,0 +1,48 @@
+/** Writes what this version stores into a new folder: `npx tsx testing/formats/write.ts FOLDER`. A released one never changes. */
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { writeBackup } from '@/sync/backup';
+import { connect, syncRecords } from '@/sync/engine';
+import { logTransport } from '@/sync/log-transport';
+import { memoryFiles, memoryFolder, recordsOf, sha256 } from '@/sync/testing/stand-ins';
+import { writeHistory } from '../reading-history';
+import { bookFields, openTestStore } from '../store';
+
+async function write(folder) {
+  mkdirSync(folder);
+  const [local, remote] = [memoryFiles(), new Map()];
+  const store = await openTestStore({ path: join(folder, 'library.db'), deviceId: '0123456789ab' });
+  await local.write(`books/${sha256('a book')}.epub`, 'a book');
+  await store.write(async (writer) => {
+    await writeHistory(writer, { books: 4, highlights: 4, days: 3, today: '2027-01-06' });
+    await writer.seed('book', sha256('a book'), bookFields());
+    await writer.put('label', 'blue', { name: 'იდეა' });
+    await writer.put('setting', 'dailyGoal', { value: '20' });
+    await writer.put('bookmark', 'bookmark', {
+      bookId: sha256('a book'),
+      locator: 'pdf:2',
+      page: 2,
+      chapter: '',
+      text: '',
+      createdAt: 1,
+    });
+    await writer.put('entitlement', 'appStore', { active: true, expiresAt: 1, productId: 'yearly' });
+    await writer.remove('highlight', 'highlight-1');
+  });
+  await syncRecords(
+    store,
+    connect(
+      store,
+      logTransport('folder', memoryFolder(remote, local), () => 'first'),
+    ),
+  );
+  for (const [path, bytes] of remote) {
+    mkdirSync(dirname(join(folder, 'sync', path)), { recursive: true });
+    writeFileSync(join(folder, 'sync', path), bytes);
+  }
+  writeFileSync(join(folder, 'backup.zip'), await new Response(writeBackup(store, local)).bytes());
+  writeFileSync(join(folder, 'records.json'), JSON.stringify(await recordsOf(store)));
+  await store.close();
+}
+
+void write(process.argv[2]);
