@@ -1,6 +1,6 @@
 /** Screens and phone adapters, once as iOS and once as Android. `*.ios.test.tsx` runs only as the first. */
 const project = (platform, other) => {
-  const { passWithNoTests: _pass, watchPlugins: _plugins, ...preset } = require(
+  const { passWithNoTests: _pass, watchPlugins: _plugins, snapshotResolver: _snapshots, ...preset } = require(
     `jest-expo/${platform}/jest-preset`,
   );
   return {

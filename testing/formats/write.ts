@@ -1,4 +1,7 @@
-/** Writes what this version stores into a new folder: `npx tsx testing/formats/write.ts FOLDER`. A released one never changes. */
+/**
+ * Writes what this version stores into a new folder. A released one never changes. Bundle it to run it:
+ * `npx esbuild testing/formats/write.ts --bundle --platform=node --format=esm --outfile=build/write.mjs && npx node build/write.mjs FOLDER`
+ */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { writeBackup } from '@/sync/backup';
