@@ -25,7 +25,6 @@ const project = (platform, other) => {
     setupFiles: [
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
-      '@shopify/flash-list/jestSetup',
     ],
     setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'],
   };

@@ -2,8 +2,22 @@ import type { BookFormat } from '@/domain/book';
 import { epub } from './epub';
 import { lazyScript } from './load';
 import type { Format } from './reading/book-view';
+import { RefusedError } from './refusal';
 
 const pdfScript = lazyScript<typeof import('./pdf/lazy')>('pdf');
 
 export const loadFormat = async (format: BookFormat): Promise<Format> =>
   format === 'epub' ? epub : (await pdfScript()).pdf;
+
+/** A PDF's header may follow some stray bytes. */
+const HEADER_BYTES = 1024;
+
+/** The bytes decide, not the name. */
+export async function formatOf(file: Blob): Promise<BookFormat> {
+  const header = String.fromCharCode(...new Uint8Array(await file.slice(0, HEADER_BYTES).arrayBuffer()));
+  const zipAt = header.indexOf('PK\x03\x04');
+  const pdfAt = header.indexOf('%PDF-');
+  if (pdfAt >= 0 && (zipAt < 0 || pdfAt < zipAt)) return 'pdf';
+  if (zipAt >= 0) return 'epub';
+  throw new RefusedError(file.size === 0 ? 'damaged' : 'unsupported');
+}

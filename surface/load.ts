@@ -38,5 +38,12 @@ export function lazyScript<Exports>(name: string): () => Promise<Exports> {
   });
 }
 
-/** Lets the current frame be painted, and input be handled, before going on. */
+/** Lets input be handled before going on. */
 export const pause = (ms = 0): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** A hidden page draws no frames, so this waits no longer for one. */
+const MAX_FRAME_WAIT_MS = 100;
+
+/** Resolves just after the next frame has been drawn. */
+export const painted = (): Promise<unknown> =>
+  Promise.race([new Promise(requestAnimationFrame).then(() => pause(4)), pause(MAX_FRAME_WAIT_MS)]);

@@ -12,7 +12,7 @@ export class Contents {
   private starts: ChapterStart[] = [];
   private startsKnow = -1;
 
-  private constructor(
+  constructor(
     private readonly book: Publication,
     readonly entries: NavEntry[],
   ) {

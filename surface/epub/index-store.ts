@@ -8,28 +8,21 @@ const BOOKS_KEY = 'books';
 
 const store = createStore('book-index', 'entries');
 
-async function quietly<Value>(work: () => Promise<Value>): Promise<Value | undefined> {
-  try {
-    return await work();
-  } catch {
-    return undefined;
-  }
-}
-
 export class IndexStore {
   private readonly prefix: string;
 
-  constructor(bookId: string) {
+  /** Without an id it keeps nothing. */
+  constructor(private readonly bookId: string | null) {
     this.prefix = `${VERSION}/${bookId}/`;
   }
 
   get<Value>(key: string): Promise<Value | undefined> {
-    return quietly(() => get<Value>(this.prefix + key, store));
+    return this.quietly(() => get<Value>(this.prefix + key, store));
   }
 
   /** Stores them all or none. */
   async set(entries: Record<string, unknown>): Promise<void> {
-    await quietly(() =>
+    await this.quietly(() =>
       setMany(
         Object.entries(entries).map(([key, value]) => [this.prefix + key, value]),
         store,
@@ -39,7 +32,7 @@ export class IndexStore {
 
   /** Counts this book as the latest, and drops the ones that have fallen behind. */
   async touch(): Promise<void> {
-    await quietly(async () => {
+    await this.quietly(async () => {
       let stale: string[] = [];
       await update<string[]>(
         BOOKS_KEY,
@@ -56,5 +49,13 @@ export class IndexStore {
         );
       }
     });
+  }
+
+  private async quietly<Value>(work: () => Promise<Value>): Promise<Value | undefined> {
+    try {
+      return this.bookId === null ? undefined : await work();
+    } catch {
+      return undefined;
+    }
   }
 }

@@ -1,10 +1,11 @@
 import { releaseProxy } from 'comlink';
 import type { Presentation } from '@protocol';
 import { pause } from '../load';
-import type { Format, ViewHost } from '../reading/book-view';
+import type { BookView, Format, ViewHost } from '../reading/book-view';
 import { loadTypeface } from '../reading/typefaces';
 import { worker } from '../worker';
 import { Contents } from './contents';
+import { IndexStore } from './index-store';
 import { Publication } from './publication';
 import { ScreenPool } from './screens';
 import { EpubView } from './view';
@@ -25,6 +26,21 @@ export async function prepareEpub(host: ViewHost, { appearance: { family } }: Pr
   }
 }
 
+/** The first page of a file whose id and pages are not known yet. Nothing of it is indexed. */
+export async function previewEpub(file: Blob, presentation: Presentation, host: ViewHost): Promise<BookView> {
+  const book = await Publication.open(`preview ${++openings}`, async () => file, [], new IndexStore(null));
+  const view = new EpubView(
+    book,
+    new Contents(book, []),
+    (pool ??= new ScreenPool(host)),
+    { title: '', presentation, marks: { highlights: [], bookmarks: [] } },
+    host,
+  );
+  await view.goTo({ locator: '' });
+  view.rest();
+  return view;
+}
+
 export const epub: Format = {
   async inspect(file) {
     const container = await (await worker()).openEpub(file);
@@ -38,7 +54,12 @@ export const epub: Format = {
   async open(file, opening, host) {
     if (latest?.book.id !== opening.bookId) {
       latest = undefined;
-      const book = await Publication.open(opening.bookId, file, opening.sectionLengths);
+      const book = await Publication.open(
+        opening.bookId,
+        file,
+        opening.sectionLengths,
+        new IndexStore(opening.bookId),
+      );
       latest = { book, contents: await Contents.of(book) };
     }
     const { book, contents } = latest;

@@ -16,8 +16,7 @@ const REST_MS = 120;
 export class Pager {
   /** Set by the first `go`. */
   screen!: Screen;
-  /** Where the reader is. It changes only when they move, so that no number of new layouts can shift it. */
-  locator = '';
+  private place: string | undefined;
   private layoutKey = '';
   private groups: number[][] = [];
   private resting = 0;
@@ -31,6 +30,12 @@ export class Pager {
     private readonly dress: (screen: Screen) => void,
   ) {
     this.present(presentation);
+  }
+
+  /** Where the reader is. It changes only when they move, so that no number of new layouts can shift it. */
+  get locator(): string {
+    const { leaf } = this.screen;
+    return (this.place ??= locatorOf(this.book, leaf.frames[0], leaf.firstSpot()));
   }
 
   /** True when the screens have to be laid out anew. */
@@ -62,7 +67,7 @@ export class Pager {
     );
   }
 
-  async beginTurn(step: Step): Promise<(Omit<Turn, 'commit'> & { commit(): void }) | null> {
+  async beginTurn(step: Step): Promise<Turn | null> {
     const from = this.screen;
     const position = from.leaf.after(step);
     const unit = position === null ? await this.neighbour(step) : null;
@@ -98,7 +103,7 @@ export class Pager {
     const { leaf } = screen;
     if (leaf.position !== position) leaf.show(position);
     this.screen = screen;
-    this.locator = locator ?? locatorOf(this.book, leaf.frames[0], leaf.firstSpot());
+    this.place = locator;
     this.dress(screen);
     this.pool.show(screen);
     this.rest();

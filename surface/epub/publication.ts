@@ -5,7 +5,7 @@ import { countUpTo } from '../reading/text-map';
 import { searchable, type Searchable } from '../reading/text-search';
 import { worker } from '../worker';
 import { flattenCss } from './css-links';
-import { IndexStore } from './index-store';
+import type { IndexStore } from './index-store';
 import type { Outline, SpineItem } from './outline';
 import { pathKey, type Link } from './paths';
 import { buildSection, pictureMarkup, type Section } from './section';
@@ -56,8 +56,12 @@ export class Publication {
     );
   }
 
-  static async open(id: string, file: () => Promise<Blob>, sectionLengths: number[]): Promise<Publication> {
-    const index = new IndexStore(id);
+  static async open(
+    id: string,
+    file: () => Promise<Blob>,
+    sectionLengths: number[],
+    index: IndexStore,
+  ): Promise<Publication> {
     const stored = await index.get<Outline>('outline');
     const container = stored ? undefined : await openContainer(file);
     const outline = (await container?.outline()) ?? (stored as Outline);

@@ -55,7 +55,7 @@ export class EpubView implements BookView {
     private readonly book: Publication,
     private readonly chapters: Contents,
     private readonly pool: ScreenPool,
-    private readonly opening: Opening,
+    private readonly opening: Pick<Opening, 'title' | 'presentation' | 'marks'>,
     private readonly host: ViewHost,
   ) {
     const { direction, language } = book.outline;
@@ -93,8 +93,7 @@ export class EpubView implements BookView {
 
   async beginTurn(step: Step): Promise<Turn | null> {
     this.settle();
-    const turn = await this.pager.beginTurn(step);
-    return turn && { screens: turn.screens, commit: () => (turn.commit(), this.place()) };
+    return this.pager.beginTurn(step);
   }
 
   atLimit(step: Step): boolean {
@@ -209,9 +208,14 @@ export class EpubView implements BookView {
     this.leaf.frames[0].window.focus();
   }
 
-  close(): void {
+  /** Stops the work that it does while idle. */
+  rest(): void {
     clearTimeout(this.scrolling);
     this.pager.rest();
+  }
+
+  close(): void {
+    this.rest();
     if (this.pager.screen) this.clearSelection();
     this.pool.onScroll = () => {};
     this.pool.show(null);

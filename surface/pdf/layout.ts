@@ -1,6 +1,6 @@
 import type { Presentation, Step } from '@protocol';
 import { createScreen, pageArea } from '../reading/area';
-import type { Point } from '../reading/book-view';
+import type { Point, Turn } from '../reading/book-view';
 import { create, type Page } from './page';
 
 const MAX_ZOOM = 5;
@@ -24,9 +24,7 @@ export interface Layout {
   shown(): Page[];
   loaded(): Page[];
   goTo(page: number): Promise<void>;
-  beginTurn(
-    step: Step,
-  ): Promise<{ screens(): Promise<{ from: HTMLElement; to: HTMLElement }>; commit(): void } | null>;
+  beginTurn(step: Step): Promise<Turn | null>;
   pane(): Pane;
   destroy(): void;
 }

@@ -1,10 +1,11 @@
 import type { Step } from '@protocol';
+import { painted } from '../load';
 import { fitPages, pageArea, showsTwoPages } from '../reading/area';
 import { Pane, type Layout, type LayoutHost } from './layout';
 import type { Page } from './page';
 
 /** Neighbours are painted once the turn itself has been. */
-const REST_MS = 40;
+const REST_MS = 80;
 
 interface Spread {
   first: number;
@@ -79,15 +80,23 @@ export class Paged implements Layout {
     before?.screen.classList.remove('current');
     if (before) before.screen.ariaHidden = 'true';
     const { pane } = (this.current = spread);
-    pane.screen.classList.add('current');
+    pane.screen.classList.add('current', ...(before ? [] : ['read']));
     pane.screen.ariaHidden = null;
     if (before && before.zoom !== pane.zoom) pane.zoomBy(before.zoom / pane.zoom, { x: 0, y: 0 });
     if (before && pane.pans) pane.window.scrollTo(before.window.scrollLeft, 0);
     if (hadFocus) pane.window.focus({ preventScroll: true });
 
     clearTimeout(this.resting);
-    for (const first of this.spreads.keys())
-      if (Math.abs(first - spread.first) > 2 * this.perScreen) this.drop(first);
+    const far = [...this.spreads.keys()].filter(
+      (first) => Math.abs(first - spread.first) > 2 * this.perScreen,
+    );
+    // Freeing a canvas takes a while, so it waits until the turn has been drawn.
+    void painted().then(() => {
+      far.forEach((first) => first !== this.current?.first && this.drop(first));
+      pane.screen.classList.add('read');
+      if (getSelection()?.type !== 'Range')
+        for (const other of this.ready) other.pane.screen.classList.toggle('read', other === this.current);
+    });
     this.resting = window.setTimeout(() => this.paintNeighbours(spread).catch(console.error), REST_MS);
   }
 

@@ -2,10 +2,15 @@
 .pdf.screen:not(.current, [data-turning]) {
   visibility: visible;
   opacity: 0;
-  pointer-events: none;
 }
 .pdf.screen {
   outline: none;
+  /* Each has a layer of its own, so that a turn has nothing to paint. */
+  will-change: opacity;
+}
+/* Hundreds of spans slow every frame, so only the page being read has its text drawn, once it is in view. */
+.pdf.screen:not(.read) .pdf-text {
+  content-visibility: hidden;
 }
 .pdf-window {
   position: absolute;

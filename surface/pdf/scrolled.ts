@@ -44,7 +44,7 @@ export class Scrolled implements Layout {
     this.arrange();
     this.view.window.scrollTop = (page - 1) * this.slot().height;
     await this.fill();
-    this.view.screen.classList.add('current');
+    this.view.screen.classList.add('current', 'read');
   }
 
   async beginTurn(step: Step): ReturnType<Layout['beginTurn']> {

@@ -108,7 +108,7 @@ export class PdfView implements BookView {
 
   async beginTurn(step: Step): Promise<Turn | null> {
     const turn = await this.layout.beginTurn(step);
-    return turn && { screens: turn.screens, commit: () => (turn.commit(), this.arrived()) };
+    return turn && { screens: turn.screens, commit: () => (turn.commit(), this.arrive()) };
   }
 
   atLimit(step: Step): boolean {
@@ -218,9 +218,8 @@ export class PdfView implements BookView {
     void this.pdf.loadingTask.destroy();
   }
 
-  private arrived(): Place {
+  private arrive(): void {
     this.page = this.layout.shown()[0]?.number ?? this.page;
-    return this.place();
   }
 
   private passage(page: number, text: string, span: Span): Passage {
@@ -265,7 +264,10 @@ export class PdfView implements BookView {
         return new Page(page, appearance.cropMargins ? await this.crop(page) : WHOLE_PAGE, appearance);
       },
       dress: (page) => this.dress(page),
-      moved: (cause) => this.host.emit('moved', { place: this.arrived(), cause }),
+      moved: (cause) => {
+        this.arrive();
+        this.host.emit('moved', { place: this.place(), cause });
+      },
     });
   }
 }

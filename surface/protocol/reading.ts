@@ -101,6 +101,8 @@ const nothing = v.null();
 export const readingCalls = {
   /** Readies frames and fonts, so that the first book opens at once. */
   prepare: { input: PresentationSchema, output: nothing },
+  /** Shows the first page of an EPUB that is still being imported, and takes no input. False for any other file. */
+  preview: { input: v.object({ url: v.string() }), output: v.boolean() },
   /** Answers once the first screen is laid out. */
   open: {
     input: OpeningSchema,

@@ -33,7 +33,7 @@ export const isOutsideLink = (url: string): boolean => /^(https?|mailto):/i.test
 export interface Turn {
   /** Readies both for an animation. A turn without one never calls it. */
   screens(): Promise<{ from: HTMLElement; to: HTMLElement }>;
-  commit(): Place;
+  commit(): void;
 }
 
 export interface Point {

@@ -1,7 +1,8 @@
 import type { Emit, Handlers, Presentation, readingCalls } from '@protocol';
 import { pageColours } from '@/domain/appearance';
-import { prepareEpub } from '../epub';
-import { loadFormat } from '../formats';
+import { MAX_BOOK_BYTES } from '@/domain/limits';
+import { prepareEpub, previewEpub } from '../epub';
+import { formatOf, loadFormat } from '../formats';
 import { loadBlob, once } from '../load';
 import { refusalOf } from '../refusal';
 import type { BookView, Point, ViewHost } from './book-view';
@@ -63,6 +64,9 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
   const turner = new Turner(emit);
   const host = createHost(turner, emit);
 
+  let prepared: Presentation | undefined;
+  let previewed: BookView | null = null;
+
   const openView = (): BookView => {
     if (!turner.open) throw new Error('No book is open');
     return turner.open.view;
@@ -72,10 +76,13 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
     await turner.enqueue(() => turner.open && work(turner.open.view));
     return null;
   };
-  const close = () => {
+  /** A preview stays in view until the book itself takes its screen. */
+  const close = (keepPreview = false) => {
     document.querySelector('dialog')?.close();
     turner.open?.view.close();
     turner.open = null;
+    if (!keepPreview) previewed?.close();
+    previewed = null;
     return null;
   };
   const layOut = (presentation?: Presentation) =>
@@ -92,14 +99,25 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
   });
 
   return {
+    preview: ({ url }) =>
+      turner.enqueue(async () => {
+        close();
+        const file = await loadBlob(url);
+        previewed =
+          prepared && file.size <= MAX_BOOK_BYTES && (await formatOf(file).catch(() => null)) === 'epub'
+            ? await previewEpub(file, prepared, host).catch(() => null)
+            : null;
+        return previewed !== null;
+      }),
     async prepare(presentation) {
+      prepared = presentation;
       paint(presentation);
       await prepareEpub(host, presentation);
       return null;
     },
     open: (opening) =>
       turner.enqueue(async () => {
-        close();
+        close(opening.format === 'epub');
         paint(opening.presentation);
         const format = await loadFormat(opening.format);
         try {
@@ -116,7 +134,7 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
           return { refusal };
         }
       }),
-    close: () => turner.enqueue(close),
+    close: () => turner.enqueue(() => close()),
     contents: () => openView().contents(),
     goTo: (target) =>
       turner.enqueue(async () => {

@@ -1,4 +1,5 @@
 import type { Emit, Presentation, Step } from '@protocol';
+import { painted } from '../load';
 import type { BookView, Turn } from './book-view';
 import { Motion } from './motion';
 
@@ -35,8 +36,8 @@ export class Turner {
       if (!keepSelection) this.open?.view.clearSelection();
       const turn = await this.open?.view.beginTurn(step);
       const motion = turn && !keepSelection ? await this.animate(turn, step) : null;
-      this.complete(turn, step);
       motion?.settle(1);
+      await this.complete(turn, step);
     });
   }
 
@@ -48,16 +49,19 @@ export class Turner {
       const turn = await this.open?.view.beginTurn(step);
       motion = turn ? await this.animate(turn, step) : null;
       const complete = await released;
-      if (complete) this.complete(turn, step);
       motion?.settle(Number(complete));
+      if (complete) await this.complete(turn, step);
     });
     return { follow: (distance, up) => motion?.follow(distance, up), release };
   }
 
-  /** The app hears of a turn as soon as it is certain, and not only after its animation. */
-  private complete(turn: Turn | null | undefined, step: Step): void {
-    if (turn) this.emit('moved', { place: turn.commit(), cause: step });
-    else if (turn === null && step === 'forward') this.emit('reachedEnd', null);
+  /** The page is drawn first. The app hears of it straight afterwards, and not only when its animation ends. */
+  private async complete(turn: Turn | null | undefined, step: Step): Promise<void> {
+    if (turn === null && step === 'forward') this.emit('reachedEnd', null);
+    if (!turn) return;
+    turn.commit();
+    await painted();
+    if (this.open) this.emit('moved', { place: this.open.view.place(), cause: step });
   }
 
   private async animate(turn: Turn, step: Step): Promise<Motion | null> {

@@ -25,5 +25,3 @@ export function WebView({ ref, ...props }) {
   }));
   return <View testID="webview" {...props} />;
 }
-
-export default WebView;

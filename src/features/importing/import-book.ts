@@ -9,11 +9,13 @@ import { files, isStorageFull } from '@/platform/files';
 import { bookSurface, withSurfaceAccess } from '@/platform/surface';
 import type { Failure } from '../refusal-text';
 import { sweepFiles, whileAdding } from './file-lock';
+import { showPreview } from './preview';
 
 export type Imported = { bookId: string; isNew: boolean } | { failure: Failure };
 
 interface ImportOptions {
   password?: string;
+  preview?: boolean;
   /** More to write in the transaction that adds the book. */
   alongside?(writer: Writer, bookId: string): Promise<void>;
 }
@@ -25,11 +27,12 @@ export const passwords = new Map<string, string>();
 export async function importBook(
   store: Store,
   file: OutsideFile,
-  { password, alongside }: ImportOptions = {},
+  { password, preview, alongside }: ImportOptions = {},
 ): Promise<Imported> {
   if ((file.size ?? 0) > MAX_BOOK_BYTES) return { failure: 'fileTooLarge' };
 
   async function add(url: string): Promise<Imported> {
+    if (preview) await showPreview(url);
     const found = await bookSurface.call('inspect', { url, fileName: file.name, password });
     if ('refusal' in found) return { failure: found.refusal };
     const { id, cover } = found;

@@ -4,8 +4,9 @@ import { i18n } from '@/i18n';
 import { pickFiles, type OutsideFile } from '@/platform/file-picker';
 import { toast } from '@/ui';
 import type { Failure } from '../refusal-text';
-import { openBook } from '../routes';
+import { navigation, openBook } from '../routes';
 import { importBook, type Imported } from './import-book';
+import { endPreview } from './preview';
 
 /** While one file is unpacked, another is being stored. */
 const FILES_AT_ONCE = 3;
@@ -52,12 +53,15 @@ export async function importFiles(store: Store, chosen: OutsideFile[]): Promise<
     total: total + chosen.length,
     failures: total > 0 ? failures : [],
   }));
+  // The surface is free for it only while no book is being read.
+  const preview = useImports.getState().total === 1 && navigation.getCurrentRoute()?.name !== 'Reader';
   const waiting = [...chosen];
   const endings: Promise<Imported>[] = [];
 
   const end = (file: OutsideFile, result: Imported) => {
     file.release?.();
     if (chosen.length === 1 && 'bookId' in result) openBook(result.bookId);
+    else if (preview) endPreview();
     useImports.setState(({ done, total, failures }) => ({
       ...(done + 1 === total ? { done: 0, total: 0 } : { done: done + 1 }),
       failures: 'failure' in result ? [...failures, { name: file.name, ...result }] : failures,
@@ -68,7 +72,9 @@ export async function importFiles(store: Store, chosen: OutsideFile[]): Promise<
     for (let next = waiting.shift(); next; next = waiting.shift()) {
       const file = next;
       // A question for a password holds up only its own file.
-      endings.push(unlock(store, file, await importBook(store, file)).then((result) => end(file, result)));
+      endings.push(
+        unlock(store, file, await importBook(store, file, { preview })).then((result) => end(file, result)),
+      );
     }
   };
   await Promise.all(Array.from({ length: FILES_AT_ONCE }, work));

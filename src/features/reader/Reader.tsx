@@ -9,7 +9,7 @@ import { useTranslation } from '@/i18n';
 import { bookSurface } from '@/platform/surface';
 import type { AppearanceControl } from '../appearance';
 import { celebrate } from '../finishing';
-import { passwords, PasswordSheet } from '../importing';
+import { endPreview, passwords, PasswordSheet } from '../importing';
 import { reportFailedSave, useLive, useStore } from '../live';
 import { refusalText } from '../refusal-text';
 import { navigation } from '../routes';
@@ -53,6 +53,7 @@ export function Reader({ book, look, control, presentation, standing }: ReaderPr
   });
   useLayoutEffect(() => void (url && open(url)), [url, attempt]);
   useEffect(() => () => reading.close(), [reading]);
+  useEffect(() => endPreview, [isOpen, refusal]);
   useEffect(
     () => (isOpen ? bookSurface.on('ready', () => setAttempt((count) => count + 1)) : undefined),
     [isOpen],

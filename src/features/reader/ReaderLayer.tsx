@@ -10,6 +10,7 @@ import { bookSurface, SurfaceView } from '@/platform/surface';
 import { ThemeScope, type Scheme } from '@/ui';
 import { HIDDEN } from '@/ui/web-input';
 import { useAppearance } from '../appearance';
+import { usePreview } from '../importing';
 import { useLive, useStore } from '../live';
 import { Reader } from './Reader';
 import { openInSurface } from './reading';
@@ -31,7 +32,10 @@ export function ReaderLayer(): ReactNode {
   const presentation = usePresentation(control?.appearance);
   /** The book that waits in the surface at its place, and so can be shown the moment that it is asked for. */
   const [standing, setStanding] = useState<string | null>(null);
-  const idle = request === null;
+  const { preview } = usePreview();
+  const idle = request === null && preview === null;
+  const hidden = request === null && preview !== 'shown';
+  if (preview && standing) setStanding(null);
 
   useEffect(() => {
     if (!idle || !presentation || book === undefined) return;
@@ -63,7 +67,7 @@ export function ReaderLayer(): ReactNode {
   const paper = { backgroundColor: pageColours(theme).background };
   const ready = request && book && control && presentation;
   return (
-    <View aria-hidden={idle} role="main" style={[StyleSheet.absoluteFill, paper, idle && styles.away]}>
+    <View aria-hidden={hidden} role="main" style={[StyleSheet.absoluteFill, paper, hidden && styles.away]}>
       <SurfaceView surface={bookSurface} label={t('reader.surface')} />
       <ThemeScope scheme={SCHEMES[theme]}>
         {ready && (
@@ -73,10 +77,10 @@ export function ReaderLayer(): ReactNode {
             look={request.look}
             control={control}
             presentation={presentation}
-            standing={standing === book.id && !request.look}
+            standing={preview === 'shown' || (standing === book.id && !request.look)}
           />
         )}
-        {request && !ready && (
+        {request && !ready && !preview && (
           <View style={[StyleSheet.absoluteFill, paper]}>
             {book === null && <Trouble message={t('library.detail.gone')} />}
           </View>
