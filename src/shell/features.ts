@@ -20,8 +20,8 @@ import { sync } from '@/features/sync';
 /** In the order of their launch routes, of their layers from the bottom up, and of their parts of Settings. */
 export const FEATURES: Feature[] = [
   onboarding,
-  reader,
   appearance,
+  reader,
   library,
   finishing,
   highlights,

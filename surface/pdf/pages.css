@@ -1,12 +1,11 @@
-/* A screen out of view stays in the document unseen, so that a selection can run on from it. */
+/* A screen out of view lies under the one in view, so that it is ready and a selection can run on from it. */
 .pdf.screen:not(.current, [data-turning]) {
   visibility: visible;
-  opacity: 0;
 }
 .pdf.screen {
   outline: none;
   /* Each has a layer of its own, so that a turn has nothing to paint. */
-  will-change: opacity;
+  will-change: transform;
 }
 /* Hundreds of spans slow every frame, so only the page being read has its text drawn, once it is in view. */
 .pdf.screen:not(.read) .pdf-text {

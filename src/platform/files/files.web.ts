@@ -2,7 +2,13 @@ import { announceFileChange } from './changes';
 import { folderAt } from './location.web';
 import type { Files } from './types';
 
+type MovableHandle = FileSystemFileHandle & {
+  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
+};
+
+const DRAFTS_FOLDER = 'drafts';
 const urls = new Map<string, string>();
+let drafts: Promise<FileSystemDirectoryHandle> | undefined;
 
 async function locate(path: string): Promise<{ folder: FileSystemDirectoryHandle; name: string }> {
   const [folder = '', name = ''] = path.split('/');
@@ -14,14 +20,12 @@ function nullIfMissing(error: unknown): null {
   throw error;
 }
 
-/** A file stays empty until its first write is whole, so an empty one counts as missing. */
 async function existing(path: string): Promise<File | null> {
   const { folder, name } = await locate(path);
-  const file = await folder
+  return folder
     .getFileHandle(name)
     .then((handle) => handle.getFile())
     .catch(nullIfMissing);
-  return file?.size ? file : null;
 }
 
 function changed(path: string): void {
@@ -31,14 +35,26 @@ function changed(path: string): void {
   announceFileChange(path);
 }
 
+/** The folder in which a file is filled before it is moved into place. What an earlier run left there is cleared. */
+const openDrafts = (): Promise<FileSystemDirectoryHandle> =>
+  (drafts ??= navigator.storage
+    .getDirectory()
+    .then((root) => root.removeEntry(DRAFTS_FOLDER, { recursive: true }).catch(() => null))
+    .then(() => folderAt(DRAFTS_FOLDER))
+    .catch((error: unknown) => {
+      drafts = undefined;
+      throw error;
+    }));
+
 async function replace(path: string, content: Blob | Parameters<Files['write']>[1]): Promise<void> {
-  const { folder, name } = await locate(path);
+  const [{ folder, name }, waiting] = await Promise.all([locate(path), openDrafts()]);
+  const draftName = crypto.randomUUID();
   try {
-    const draft = await (await folder.getFileHandle(name, { create: true })).createWritable();
-    if (content instanceof ReadableStream) await content.pipeTo(draft);
-    else await draft.write(content).then(() => draft.close());
+    const draft = (await waiting.getFileHandle(draftName, { create: true })) as MovableHandle;
+    await new Response(content).body?.pipeTo(await draft.createWritable());
+    await draft.move(folder, name);
   } catch (error) {
-    if (!(await existing(path))) await folder.removeEntry(name).catch(nullIfMissing);
+    await waiting.removeEntry(draftName).catch(nullIfMissing);
     throw error;
   }
   changed(path);
