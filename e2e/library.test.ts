@@ -10,7 +10,7 @@ import { goToPage, leaveBook, sheetsClosed, turn, turnTo } from './support/readi
 const devices = withDevices();
 const row = (page, name) => page.getByRole('region', { name, exact: true }).getByTestId('book');
 const titlesIn = (page, name) =>
-  row(page, name).evaluateAll((books) => books.map((book) => book.ariaLabel.split(',')[0]));
+  row(page, name).evaluateAll((books) => books.map((book) => book.lastChild.textContent));
 const storedBooks = (page) =>
   page.evaluate(async () =>
     Array.fromAsync(
@@ -23,7 +23,7 @@ it('acceptance 6: a book stands on two shelves, and stays when one is deleted', 
   await importFiles(page, makeEpub({ title: 'One' }), makeEpub({ title: 'Two' }));
   await page.getByText('2 books added').waitFor();
   expect(await page.getByTestId('current-book').count()).toBe(0);
-  await page.getByRole('button', { name: /^One,/ }).click({ button: 'right' });
+  await button(page, 'One').click({ button: 'right' });
   for (const name of ['Summer', 'Book club']) {
     await button(page, 'New shelf').click();
     await page.getByRole('textbox', { name: 'Name of the shelf' }).fill(name);

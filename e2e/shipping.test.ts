@@ -1,11 +1,13 @@
 import axe from 'axe-core';
 import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
 import { makeEpub } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
 import { writeHistory } from '@testing/reading-history';
-import { button, importAndOpen, openApp, pagesShown, skipOnboarding } from './support/app';
+import { button, importAndOpen, openApp, pagesShown } from './support/app';
 import { DESKTOP, PHONE } from './support/chromium';
 import { withDevices } from './support/devices';
 import { annotate, leaveBook, select, sheetsClosed, turn } from './support/reading';
@@ -23,13 +25,9 @@ it.each([
   async (colorScheme, viewport, theme) => {
     const { url } = devices.server;
     const prepare = seeded(url, (writer) => writeHistory(writer, { books: 12, highlights: 6, days: 20 }));
-    const { page } = await devices.open({
-      colorScheme,
-      viewport,
-      prepare,
-      onboarding: true,
-      reducedMotion: 'reduce',
-    });
+    const look = { colorScheme, viewport, reducedMotion: 'reduce' };
+    let { page } = await devices.open({ ...look, onboarding: true });
+
     const found = [];
     async function check(name, ready) {
       await ready.first().waitFor();
@@ -43,7 +41,7 @@ it.each([
     }
 
     await check('onboarding', button(page, 'Skip'));
-    await skipOnboarding(page);
+    ({ page } = await devices.open({ ...look, prepare }));
     await check('library', button(page, 'Shelves'));
     await page.getByTestId('current-book').click({ button: 'right' });
     await check('book menu', button(page, 'Details'));
@@ -165,19 +163,14 @@ it('serves the app and its catalogue from a packed copy, and has help', async ()
   );
   execFileSync('tar', ['xzf', filename], { cwd: folder });
   const command = join(folder, 'package/dist/server.mjs');
-  expect(execFileSync(command, ['--help']).toString()).toContain('CLASSICS_DIR');
-  const server = await startServer({}, [command]);
+  expect(execFileSync(process.execPath, [command, '--help']).toString()).toContain('CLASSICS_DIR');
+  const server = await startServer({}, [process.execPath, command]);
   const statusOf = async (path) => (await fetch(server.url + path)).status;
   expect(
     await Promise.all(['/', '/stats', '/surface/index.html', '/catalog.json', '/missing.js'].map(statusOf)),
   ).toEqual([200, 200, 200, 200, 404]);
-  const viaLocalhost = execFileSync('curl', [
-    '-sI',
-    '-H',
-    'Host: localhost',
-    `${server.url}/stats`,
-  ]).toString();
-  expect(viaLocalhost).toContain(`Location: ${server.url}/stats`);
+  const [redirect] = await once(get(`${server.url}/stats`, { headers: { host: 'localhost' } }), 'response');
+  expect(redirect.headers.location).toBe(`${server.url}/stats`);
   server.stop();
   removeFolder(folder);
 });

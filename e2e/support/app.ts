@@ -74,11 +74,11 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 
 /** Picks files in the Library. Each is a path, or `{ name, bytes }`. */
 export async function importFiles(page, ...files) {
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByTestId('import-file').filter({ visible: true }).first().click();
-  await (
-    await choosing
-  ).setFiles(
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    page.getByTestId('import-file').filter({ visible: true }).first().click(),
+  ]);
+  await chooser.setFiles(
     files
       .map((file) => (typeof file === 'string' ? { name: basename(file), bytes: readFileSync(file) } : file))
       .map(({ name, bytes }) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) })),

@@ -84,7 +84,8 @@ export class Paged implements Layout {
     pane.screen.ariaHidden = null;
     if (before && before.zoom !== pane.zoom) pane.zoomBy(before.zoom / pane.zoom, { x: 0, y: 0 });
     if (before && pane.pans) pane.window.scrollTo(before.window.scrollLeft, 0);
-    if (hadFocus) pane.window.focus({ preventScroll: true });
+    // Moving the focus would end the drag of a selection that is being carried over.
+    if (hadFocus && getSelection()?.type !== 'Range') pane.window.focus({ preventScroll: true });
 
     clearTimeout(this.resting);
     const far = [...this.spreads.keys()].filter(

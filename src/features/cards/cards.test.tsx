@@ -60,6 +60,7 @@ it('keeps a subscription through its grace period while the store is out of reac
 });
 
 it('shows the upsell at most once in seven days, and never to a subscriber', async () => {
+  standInSurface();
   const store = await addBookToPhone();
   const seen = [];
   for (const [days, entitled] of [[0], [6], [1], [6], [1], [7, true]]) {

@@ -23,7 +23,6 @@ export const ClassicTile = memo(function ClassicTile({
     <Touchable
       testID="classic"
       feedback="fade"
-      aria-label={[entry.title, author].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Classic', { id: String(entry.id) })}
       style={{ width, gap: space.s }}
     >

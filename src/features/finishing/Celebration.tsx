@@ -73,7 +73,7 @@ function Celebration({ bookId }: { bookId: string }): ReactNode {
             <Touchable
               key={next.id}
               feedback="fade"
-              aria-label={next.title}
+              aria-label={`${next.title} ${next.author}`}
               onPress={leaveFor(() => openBook(next.id))}
             >
               <BookCover book={next} width={64} />

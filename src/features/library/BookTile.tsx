@@ -38,7 +38,6 @@ export const BookTile = memo(function BookTile({
       <Touchable
         testID="book"
         feedback="fade"
-        aria-label={[book.title, book.author].filter(Boolean).join(', ')}
         {...(onToggle && { role: 'checkbox', 'aria-checked': Boolean(selected) })}
         onPress={() => (onToggle ?? openBook)(book.id)}
         onMenu={() => onMenu(book.id)}

@@ -31,7 +31,6 @@ export function CurrentBook({ book, position, pageMs, onMenu }: CurrentBookProps
     <Touchable
       testID="current-book"
       feedback="fade"
-      aria-label={[t('library.continue'), book.title, format.percent(share), left].join(', ')}
       onPress={() => openBook(book.id)}
       onMenu={() => onMenu(book.id)}
       style={[styles.card, wide && styles.wide, { backgroundColor: tint.ground }]}
@@ -62,13 +61,15 @@ export function CurrentBook({ book, position, pageMs, onMenu }: CurrentBookProps
             {position.lastLines}
           </Text>
         ) : null}
-        <View aria-hidden style={styles.progress}>
-          <ProgressBar
-            label={t('library.progress')}
-            share={share}
-            color={tint.ink}
-            trackColor={`${tint.ink}40`}
-          />
+        <View style={styles.progress}>
+          <View aria-hidden>
+            <ProgressBar
+              label={t('library.progress')}
+              share={share}
+              color={tint.ink}
+              trackColor={`${tint.ink}40`}
+            />
+          </View>
           <Text variant="small" style={{ color: tint.ink }}>{`${format.percent(share)} · ${left}`}</Text>
         </View>
       </View>

@@ -26,7 +26,7 @@ export function FinishedBooks({ books }: { books: FinishedBook[] }): ReactNode {
         renderItem={({ item: book }) => (
           <Touchable
             feedback="fade"
-            aria-label={`${book.title}, ${format.date(book.day)}`}
+            aria-label={[book.title, book.author, format.date(book.day)].join(' ')}
             // A deleted book has no page to open, and no picture any more.
             onPress={book.deleted ? undefined : () => navigation.navigate('Book', { bookId: book.id })}
             style={styles.book}
