@@ -55,16 +55,17 @@ export function Margins({ book, reading, theme, onControls }: MarginsProps): Rea
         <View style={styles.corner}>
           {place.bookmarks.length > 0 && <Icon glyph={Bookmark} size={18} tone="accent" filled />}
         </View>
-        <Touchable
-          feedback="fade"
-          aria-label={t('reader.controls')}
-          onPress={onControls}
-          style={styles.title}
-        >
+        <View style={styles.title}>
           <Text {...quiet} testID="reader-chapter" centred style={colour}>
             {place.chapter?.title ?? book.title}
           </Text>
-        </Touchable>
+          <Touchable
+            feedback="fade"
+            aria-label={t('reader.controls')}
+            onPress={onControls}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
         <View style={[styles.corner, styles.end]}>
           <FocusCountdown />
         </View>
