@@ -33,12 +33,12 @@ function Actions({ entry: { id, title } }: { entry: CatalogEntry }): ReactNode {
           kind="primary"
           glyph={Download}
           label={t('classics.download')}
-          onPress={() => startDownload(store, { id, title, wanted: false })}
+          onPress={() => void startDownload(store, { id, title, wanted: false })}
         />
         <Button
           glyph={BookHeart}
           label={t('library.lists.want')}
-          onPress={() => startDownload(store, { id, title, wanted: true })}
+          onPress={() => void startDownload(store, { id, title, wanted: true })}
         />
       </>
     );
@@ -46,7 +46,7 @@ function Actions({ entry: { id, title } }: { entry: CatalogEntry }): ReactNode {
   if ('failure' in download) {
     return (
       <Banner problem glyph={CircleAlert} title={t('classics.failed')} message={download.failure}>
-        <Button label={t('common.retry')} onPress={() => startDownload(store, download.order)} />
+        <Button label={t('common.retry')} onPress={() => void startDownload(store, download.order)} />
       </Banner>
     );
   }
