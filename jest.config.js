@@ -22,10 +22,7 @@ const project = (platform, other) => {
       '^@protocol$': '<rootDir>/surface/protocol/index.ts',
       '^@testing/(.*)$': '<rootDir>/testing/$1',
     },
-    setupFiles: [
-      ...preset.setupFiles,
-      'react-native-gesture-handler/jestSetup',
-    ],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'],
   };
 };

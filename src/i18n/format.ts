@@ -4,10 +4,10 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ka } from 'date-fns/locale/ka';
 import { getCalendars } from 'expo-localization';
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dateOn, type Day } from '@/domain/calendar';
 import type { Strings } from './en';
+import { i18n } from './instance';
 import type { Language } from './languages';
 import { deviceWeekStart } from './week-start';
 
@@ -27,12 +27,14 @@ export interface Format {
 function createFormat(language: Language, t: TFunction): Format {
   // Some browsers have no Georgian dates, so the names come from date-fns.
   const locale = () => (language === 'de' ? de : language === 'ka' ? ka : enUS);
-  const [calendar] = getCalendars();
-  const number = (value: number) => value.toLocaleString(language, { maximumFractionDigits: 1 });
+  const numbers = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+  const percents = new Intl.NumberFormat(language, { style: 'percent' });
+  const number = (value: number) => numbers.format(value);
+  let uses24Hours: boolean | undefined;
 
   return {
     number,
-    percent: (share) => (Math.floor(share * 100 + 1e-9) / 100).toLocaleString(language, { style: 'percent' }),
+    percent: (share) => percents.format(Math.floor(share * 100 + 1e-9) / 100),
     duration(total) {
       const hours = Math.floor(Math.round(total) / 60);
       const minutes = Math.round(total) % 60;
@@ -41,7 +43,7 @@ function createFormat(language: Language, t: TFunction): Format {
     },
     date: (day, style = 'day') => format(dateOn(day), t(`common.dates.${style}`), { locale: locale() }),
     time(hour, minute) {
-      const twelveHours = language === 'en' && !calendar?.uses24hourClock;
+      const twelveHours = language === 'en' && !(uses24Hours ??= Boolean(getCalendars()[0].uses24hourClock));
       const pattern = twelveHours ? (minute === undefined ? 'h a' : 'h:mm a') : 'HH:mm';
       return format(new Date(2001, 0, 1, hour, minute ?? 0), pattern);
     },
@@ -49,7 +51,10 @@ function createFormat(language: Language, t: TFunction): Format {
   };
 }
 
-export function useFormat(): Format {
-  const { t, i18n } = useTranslation();
-  return useMemo(() => createFormat(i18n.language as Language, t), [i18n.language, t]);
-}
+/** Intl's formatters are slow to make, so every component shares one set. */
+const formats: Partial<Record<Language, Format>> = {};
+
+const formatFor = (language: Language): Format =>
+  (formats[language] ??= createFormat(language, i18n.getFixedT(language)));
+
+export const useFormat = (): Format => formatFor(useTranslation().i18n.language as Language);

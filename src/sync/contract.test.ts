@@ -100,11 +100,12 @@ describe.each(Object.keys(REMOTES))('sync through %s', (name) => {
   it('brings a new device everything after many rounds and a large batch', async () => {
     for (let round = 0; round < 25; round++) await shelve(a, `s${round}`).then(a.sync);
     await a.write(async (writer) => {
-      for (let index = 0; index < 450; index++) await writer.put('setting', `key${index}`, { value: '1' });
+      for (let index = 0; index < 450; index++)
+        await writer.put('setting', `key${index}`, { value: '1'.repeat(100) });
     });
     const c = await openDevice('c', remote.transport);
-    await syncAll(a, c);
-    expect(await recordsOf(c.store)).toEqual(await recordsOf(a.store));
+    await syncAll(a, b, c);
+    for (const { store } of [b, c]) expect(await recordsOf(store)).toEqual(await recordsOf(a.store));
     expect((await a.transport.folder.list('log')).size).toBeLessThan(12);
   });
 
