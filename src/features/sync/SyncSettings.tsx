@@ -5,9 +5,10 @@ import FolderSync from 'lucide-react-native/icons/folder-sync';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Server from 'lucide-react-native/icons/server';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { iCloud, syncedFolders } from '@/platform/remote';
-import { Icon, Row, Section, Text } from '@/ui';
+import { Icon, Row, Section, Text, Touchable } from '@/ui';
 import { reportFailedSave, useLive, useStore } from '../live';
 import { BackupSettings } from './BackupSettings';
 import { getProvider, setProvider } from './provider';
@@ -61,15 +62,21 @@ export function SyncSettings(): ReactNode {
         {choices.map(
           ({ kind, glyph, available, choose }) =>
             available && (
-              <Row
-                key={kind}
-                glyph={glyph}
-                label={t(`sync.kinds.${kind}`)}
-                aria-label={t(`sync.kinds.${kind}`)}
-                detail={(kind === provider.kind && provider.place) || t(`sync.suits.${kind}`)}
-                trailing={kind === provider.kind && <Icon glyph={Check} size={20} tone="accent" />}
-                onPress={() => choose().catch(reportFailedSave)}
-              />
+              // The button lies behind the row, so that its name stays short and the second line is still read out.
+              <View key={kind}>
+                <Touchable
+                  aria-label={t(`sync.kinds.${kind}`)}
+                  style={[StyleSheet.absoluteFill, { outlineOffset: -3 }]}
+                  onPress={() => choose().catch(reportFailedSave)}
+                />
+                <Row
+                  glyph={glyph}
+                  label={t(`sync.kinds.${kind}`)}
+                  detail={(kind === provider.kind && provider.place) || t(`sync.suits.${kind}`)}
+                  trailing={kind === provider.kind && <Icon glyph={Check} size={20} tone="accent" />}
+                  style={{ pointerEvents: 'none' }}
+                />
+              </View>
             ),
         )}
         {runner && <Row glyph={RefreshCw} label={t('sync.now')} onPress={syncNow} />}
