@@ -51,7 +51,10 @@ export function SearchSheet({ reading, words, onWords, onClose }: SearchSheetPro
         </Text>
       </View>
       <FlatList
+        // Each search starts at the top, with few rows to draw.
+        key={found?.query}
         data={found?.hits}
+        windowSize={3}
         initialNumToRender={7}
         keyExtractor={({ locator }) => locator}
         keyboardShouldPersistTaps="handled"
