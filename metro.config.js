@@ -7,6 +7,16 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// In a browser an icon is plain SVG, which is drawn in a fraction of the time that react-native-svg takes.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    platform === 'web'
+      ? name.replace(/^lucide-react-native\/(icons\/.+)/, 'lucide-react/dist/esm/$1.mjs')
+      : name,
+    platform,
+  );
+
 // Build settings are written into the code, so a change to one has to miss the cache.
 config.cacheVersion += JSON.stringify(
   Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),

@@ -1,9 +1,12 @@
-import { openStore } from '@/data/store';
+import { createStore } from '@/data/store';
 import { nodeConnection } from './sqlite';
 
 /** The real store on Node's SQLite. */
-export const openTestStore = ({ deviceId = 'device', now = undefined, path = undefined } = {}) =>
-  openStore(nodeConnection(path), deviceId, now);
+export async function openTestStore({ deviceId = 'device', now = undefined, path = undefined } = {}) {
+  const store = createStore(nodeConnection(path), deviceId, now);
+  await store.ready;
+  return store;
+}
 
 export const bookFields = (overrides = {}) => ({
   format: 'epub',

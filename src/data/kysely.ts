@@ -9,8 +9,9 @@ import {
 import type { SqlConnection, SqlValue } from '@/platform/database/types';
 import type { Db } from './schema';
 
-/** Kysely lets one query or transaction at a time use SQLite's single connection. */
-export function createKysely(sql: SqlConnection): Db {
+/** Kysely lets one query or transaction at a time use SQLite's single connection, once that is open. */
+export function createKysely(opening: Promise<SqlConnection>): Db {
+  let sql: SqlConnection;
   const connection: DatabaseConnection = {
     executeQuery: async (query) => ({
       rows: (await sql.execute(query.sql, query.parameters as SqlValue[])) as never[],
@@ -20,7 +21,7 @@ export function createKysely(sql: SqlConnection): Db {
     },
   };
   const driver: Driver = {
-    init: async () => {},
+    init: async () => void (sql = await opening),
     acquireConnection: async () => connection,
     beginTransaction: async () => void (await sql.execute('BEGIN')),
     commitTransaction: async () => void (await sql.execute('COMMIT')),

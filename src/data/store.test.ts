@@ -6,7 +6,7 @@ import { nodeConnection } from '@testing/sqlite';
 import { bookFields, openTestStore } from '@testing/store';
 import { getBook } from './library/books';
 import { entities } from './schema';
-import { openStore } from './store';
+import { createStore } from './store';
 
 const stamped = (store, entity, id) => store.write((writer) => writer.stamped(entity, id));
 const position = { locator: 'a', page: 1, chapter: '', lastLines: '', updatedAt: 1 };
@@ -105,5 +105,5 @@ it('writes nothing of a transaction that fails, and tells no one', async () => {
 it('refuses a database from a newer version', async () => {
   const connection = nodeConnection();
   await connection.execute('PRAGMA user_version = 999');
-  await expect(openStore(connection, 'a')).rejects.toMatchObject({ reason: 'newerVersion' });
+  await expect(createStore(connection, 'a').ready).rejects.toMatchObject({ reason: 'newerVersion' });
 });

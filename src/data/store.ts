@@ -18,6 +18,8 @@ export interface Change {
 
 export interface Store {
   readonly deviceId: string;
+  /** Rejects with the cause if the database can't be opened. */
+  readonly ready: Promise<void>;
   /** For reading. Inside `write`, read through the writer: this one waits for the transaction to end. */
   readonly db: Db;
   /** Runs one transaction. It is on disk when the promise resolves. */
@@ -27,21 +29,28 @@ export interface Store {
   close(): Promise<void>;
 }
 
-export async function openStore(
-  connection: SqlConnection,
+/** It can be used at once: reads and writes wait until it is `ready`. */
+export function createStore(
+  connecting: SqlConnection | Promise<SqlConnection>,
   deviceId: string,
   now: () => number = () => Date.now(),
-): Promise<Store> {
-  const db = createKysely(connection);
+): Store {
   const listeners = new Set<(change: Change) => void>();
   let latest = defaultStamp(deviceId);
-  try {
-    await migrate(db);
-    latest = (await getMeta(db, CLOCK_KEY)) ?? latest;
-  } catch (error) {
-    await connection.close();
-    throw error;
-  }
+  const opening = Promise.resolve(connecting).then(async (connection) => {
+    try {
+      await migrate(connection);
+      latest = (await getMeta(createKysely(Promise.resolve(connection)), CLOCK_KEY)) ?? latest;
+      return connection;
+    } catch (error) {
+      await connection.close();
+      throw error;
+    }
+  });
+  let closing: Promise<void> | undefined;
+  let db: Db | undefined;
+  // Kysely takes a while to load, and the first screen may be drawn without it.
+  const getDb = () => (db ??= createKysely(opening));
 
   const clock: Clock = {
     defaultStamp: defaultStamp(deviceId),
@@ -53,14 +62,19 @@ export async function openStore(
 
   return {
     deviceId,
-    db,
+    ready: opening.then(() => {}),
+    get db() {
+      return getDb();
+    },
     async write(work) {
-      const { result, writer } = await db.transaction().execute(async (transaction) => {
-        const writer = new Writer(transaction, clock);
-        const result = await work(writer);
-        if (writer.touched.size > 0) await setMeta(transaction, CLOCK_KEY, latest);
-        return { result, writer };
-      });
+      const { result, writer } = await getDb()
+        .transaction()
+        .execute(async (transaction) => {
+          const writer = new Writer(transaction, clock);
+          const result = await work(writer);
+          if (writer.touched.size > 0) await setMeta(transaction, CLOCK_KEY, latest);
+          return { result, writer };
+        });
       const change = { tables: writer.touched, hasUnsent: writer.hasUnsent, remote: writer.remote };
       if (change.tables.size > 0) listeners.forEach((listener) => listener(change));
       return result;
@@ -69,6 +83,13 @@ export async function openStore(
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => db.connection().execute(() => connection.close()),
+    close: () =>
+      (closing ??= opening.then(
+        (connection) =>
+          getDb()
+            .connection()
+            .execute(() => connection.close()),
+        () => {},
+      )),
   };
 }

@@ -1,6 +1,6 @@
 /** How screens read and write the store. */
 import { NavigationContext } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type QueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type FetchQueryOptions, type QueryClient } from '@tanstack/react-query';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import type { Query } from '@/data/query';
 import type { TableName } from '@/data/schema';
@@ -41,22 +41,32 @@ function useInView(): boolean {
   return useSyncExternalStore(subscribe, () => screen?.isFocused() ?? true);
 }
 
+/** A query as React Query runs it. Prefetch with it, and a screen has its content in its first render. */
+export function liveOptions<Args extends unknown[], Result>(
+  store: Store,
+  query: Query<Args, Result>,
+  ...args: Args
+): FetchQueryOptions<Result> {
+  return {
+    queryKey: ['live', query.id, ...args],
+    queryFn: () => query(store.db, ...args),
+    meta: { tables: query.tables },
+    staleTime: Infinity,
+    networkMode: 'always',
+    retry: false,
+  };
+}
+
 function useStoreQuery<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   args: Args,
   keep: boolean,
 ): Result | undefined {
-  const { db } = useStore();
   return useQuery<Result>({
-    queryKey: ['live', query.id, ...args],
-    queryFn: () => query(db, ...args),
-    meta: { tables: query.tables },
+    ...liveOptions(useStore(), query, ...args),
     // A covered screen catches up when it is shown again, so it never slows a page turn.
     subscribed: useInView(),
     placeholderData: keep ? keepPreviousData : undefined,
-    staleTime: Infinity,
-    networkMode: 'always',
-    retry: false,
     throwOnError: true,
   }).data;
 }

@@ -27,9 +27,11 @@ export interface Format {
 function createFormat(language: Language, t: TFunction): Format {
   // Some browsers have no Georgian dates, so the names come from date-fns.
   const locale = () => (language === 'de' ? de : language === 'ka' ? ka : enUS);
-  const numbers = new Intl.NumberFormat(language, { maximumFractionDigits: 1 });
+  let numbers: Intl.NumberFormat | undefined;
   const percents = new Intl.NumberFormat(language, { style: 'percent' });
-  const number = (value: number) => numbers.format(value);
+  const number = (value: number) =>
+    (numbers ??= new Intl.NumberFormat(language, { maximumFractionDigits: 1 })).format(value);
+  let weekStart: number | undefined;
   let uses24Hours: boolean | undefined;
 
   return {
@@ -47,7 +49,9 @@ function createFormat(language: Language, t: TFunction): Format {
       const pattern = twelveHours ? (minute === undefined ? 'h a' : 'h:mm a') : 'HH:mm';
       return format(new Date(2001, 0, 1, hour, minute ?? 0), pattern);
     },
-    weekStart: deviceWeekStart(),
+    get weekStart() {
+      return (weekStart ??= deviceWeekStart());
+    },
   };
 }
 

@@ -9,7 +9,6 @@ import { deviceLanguage, i18n } from '@/i18n';
 import { useDeviceSetting } from '@/platform/device-settings';
 import { dressWindow, revealWindow } from '@/platform/window';
 import { PALETTES, ThemeScope, type Scheme } from '@/ui';
-import { Toaster } from '@/ui/Toaster';
 import { Navigator } from './Navigator';
 import { CrashBoundary, Trouble } from './Trouble';
 import { useLaunch } from './use-launch';
@@ -24,7 +23,7 @@ function useLanguage(): string {
   const chosen = useDeviceSetting(languageSetting);
   const locales = useLocales();
   const language = chosen === 'system' ? deviceLanguage(locales) : chosen;
-  useLayoutEffect(() => void i18n.changeLanguage(language), [language]);
+  useLayoutEffect(() => void (i18n.language === language || i18n.changeLanguage(language)), [language]);
   return language;
 }
 
@@ -53,7 +52,6 @@ export function App(): ReactNode {
               </QueryClientProvider>
             </StoreContext>
           )}
-          <Toaster />
         </View>
       </ThemeScope>
     </SafeAreaProvider>

@@ -1,15 +1,23 @@
-import { createElement, memo, useEffect, useState, type ReactNode } from 'react';
+import { createElement, memo, useState, type ReactNode } from 'react';
+import { useAfterFirstPaint } from '@/ui';
+import { Toaster } from '@/ui/Toaster';
 import { FEATURES } from './features';
+import { UpdateOffer } from './UpdateOffer';
 
-const LAYERS_DELAY_MS = 100;
-
-/** Mounts the features' layers once the first screen is up, so that they don't delay it. */
-export const Layers = memo(function Layers({ atOnce }: { atOnce: boolean }): ReactNode {
-  const [due, setDue] = useState(atOnce);
-  useEffect(() => {
-    const timer = setTimeout(() => setDue(true), LAYERS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!due) return null;
+const FeatureLayers = memo(function FeatureLayers(): ReactNode {
   return <>{FEATURES.map((feature, key) => feature.layer && createElement(feature.layer(), { key }))}</>;
 });
+
+/** What lies over the screens. It waits until the first screen is up, unless that screen is the reader. */
+export function Layers({ immersive }: { immersive: boolean }): ReactNode {
+  const [needed, setNeeded] = useState(immersive);
+  if (immersive && !needed) setNeeded(true);
+  if (!useAfterFirstPaint(true) && !needed) return null;
+  return (
+    <>
+      <Toaster />
+      <FeatureLayers />
+      <UpdateOffer hidden={immersive} />
+    </>
+  );
+}

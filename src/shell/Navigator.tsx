@@ -1,16 +1,19 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import {
+  CommonActions,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LaunchRoute } from '@/features/feature';
 import { navigation } from '@/features/routes';
 import { usePalette, useReducedMotion, useWide } from '@/ui';
 import { Layers } from './Layers';
+import { createBottomTabNavigator, createNativeStackNavigator } from './navigators';
 import { isImmersive, linking, STACK_SCREENS, TAB_SCREENS } from './screens';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
-import { UpdateOffer } from './UpdateOffer';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -18,7 +21,7 @@ const Tab = createBottomTabNavigator();
 function Tabs(): ReactNode {
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={({ state }) => <TabBar state={state} />}
       screenOptions={{ headerShown: false }}
       backBehavior="history"
     >
@@ -35,12 +38,19 @@ function sectionOf(state: NavigationState | undefined): string {
   return tabs?.state?.routes[tabs.state.index ?? 0]?.name ?? 'Library';
 }
 
-export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }): ReactNode {
+/** `launchRoute` is undefined until it is known, and the Library shows meanwhile. */
+export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null | undefined }): ReactNode {
+  const [guessed] = useState(launchRoute === undefined);
   const palette = usePalette();
   const wide = useWide();
   const still = useReducedMotion() || wide;
   const [state, setState] = useState<NavigationState>();
   const immersive = isImmersive(state?.routes[state.index]?.name);
+  const isReady = state !== undefined;
+  useEffect(() => {
+    if (guessed && isReady && launchRoute && navigation.getCurrentRoute()?.name === 'Library')
+      navigation.dispatch(CommonActions.navigate(launchRoute.name, launchRoute.params));
+  }, [guessed, isReady, launchRoute]);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -85,8 +95,7 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
         <View style={styles.fill} aria-hidden={state?.routes[state.index]?.name === 'Reader'}>
           {stack}
         </View>
-        {state && <Layers atOnce={immersive} />}
-        <UpdateOffer hidden={immersive} />
+        {state && launchRoute !== undefined && <Layers immersive={immersive} />}
       </View>
     </NavigationContainer>
   );

@@ -1,12 +1,14 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openTab } from '@/features/routes';
 import { useTranslation } from '@/i18n';
 import { Icon, makeStyles, space, TARGET, Text, Touchable, useWide } from '@/ui';
 import { TABS } from './screens';
 
-export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
+export function TabBar({ state }: { state: NavigationState }): ReactNode {
+  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const { t } = useTranslation();
   if (useWide()) return null;

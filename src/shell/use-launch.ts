@@ -1,7 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { openStore, type Store } from '@/data/store';
+import { createStore, type Store } from '@/data/store';
 import type { LaunchRoute } from '@/features/feature';
+import { loadHome, recallHome } from '@/features/library';
 import { followStore } from '@/features/live';
 import { DatabaseUnavailableError, openDatabase, type OpenOptions } from '@/platform/database';
 import { deviceId } from '@/platform/device-id';
@@ -11,24 +12,30 @@ import { loadFonts } from '@/ui/fonts';
 import { FEATURES } from './features';
 import type { Cause } from './Trouble';
 
-export interface Running {
+interface Running {
   store: Store;
   queries: QueryClient;
-  route: LaunchRoute | null;
+  /** Undefined while the Library is shown ahead of the database. */
+  route: LaunchRoute | null | undefined;
 }
 
 async function findLaunchRoute(store: Store): Promise<LaunchRoute | null> {
-  if (await launchedByLink()) return null;
   const routes = await Promise.all(FEATURES.map((feature) => feature.launchRoute?.(store)));
   return routes.find(Boolean) ?? null;
 }
 
-async function launch(options: OpenOptions): Promise<Running> {
-  const [connection, id] = await Promise.all([openDatabase(options), deviceId(), loadFonts()]);
-  const store = await openStore(connection, id);
+/** Shows the app as early as it can, and again once the database has said which screen comes first. */
+async function launch(options: OpenOptions, show: (running: Running) => void): Promise<void> {
+  const [id, byLink] = await Promise.all([deviceId(), launchedByLink(), loadFonts()]);
+  const store = createStore(openDatabase(options), id);
   const queries = new QueryClient();
   followStore(store, queries);
-  return { store, queries, route: await findLaunchRoute(store) };
+  if (recallHome(store, queries) && !byLink) show({ store, queries, route: undefined });
+
+  await store.ready;
+  const route = byLink ? null : await findLaunchRoute(store);
+  await loadHome(store, queries, !byLink && !route);
+  show({ store, queries, route });
 }
 
 function causeOf(error: unknown): Cause {
@@ -41,22 +48,26 @@ function causeOf(error: unknown): Cause {
 export function useLaunch(): { state: Running | Cause | null; retry(): void } {
   const [attempt, setAttempt] = useState(0);
   const [state, setState] = useState<Running | Cause | null>(null);
+  const { store, queries } = (typeof state === 'object' && state) || {};
 
   useEffect(() => {
-    const launching = launch({ takeOver: attempt > 0, onTakenOver: () => setState('otherTab') });
-    launching.then(setState, (error: unknown) => setState(causeOf(error)));
+    let takenOver = false;
+    const onTakenOver = () => ((takenOver = true), setState('otherTab'));
+    launch({ takeOver: attempt > 0, onTakenOver }, (running) =>
+      takenOver ? void running.store.close() : setState(running),
+    ).catch((error: unknown) => takenOver || setState(causeOf(error)));
   }, [attempt]);
 
   // This runs after the screens have unmounted, so their last writes are in the queue before it closes.
-  useEffect(() => {
-    if (!state || typeof state === 'string') return;
-    return () => {
+  useEffect(
+    () => () => {
       setTimeout(() => {
-        state.queries.clear();
-        void state.store.close();
+        queries?.clear();
+        void store?.close();
       });
-    };
-  }, [state]);
+    },
+    [store, queries],
+  );
 
   return {
     state,

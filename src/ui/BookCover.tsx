@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { coverPath } from '@/domain/book-files';
 import { Text } from './Text';
+import { stylesBy } from './theme';
 import { radius, shadow } from './tokens';
 import { useFileUrl } from './use-file-url';
 
 /** A cover's height is its width times this. */
-export const COVER_RATIO = 1.5;
+const COVER_RATIO = 1.5;
 
 /** Bookcloth colours for books without a cover. */
 const CLOTHS = [
@@ -37,64 +38,81 @@ export function coverColorOf({ title, coverColor }: Covered): string {
 
 /** Decoration only: whatever holds it names the book. */
 export function BookCover({ book, width }: { book: Covered; width: number }): ReactNode {
-  const pictured = Boolean(book.id && book.coverColor);
-  const url = useFileUrl(pictured && book.id ? coverPath(book.id) : null);
+  const styles = stylesAt(width);
   return (
-    <View
-      aria-hidden
-      style={[styles.cover, { width, height: width * COVER_RATIO, backgroundColor: coverColorOf(book) }]}
-    >
-      {url && <Image source={{ uri: url }} alt="" resizeMode="cover" style={StyleSheet.absoluteFill} />}
-      {!pictured && <Lettering book={book} width={width} />}
-      <View style={[styles.hinge, { left: width * 0.03 }]} />
+    <View aria-hidden style={[styles.cover, { backgroundColor: coverColorOf(book) }]}>
+      {book.id && book.coverColor ? <Picture bookId={book.id} /> : <Lettering book={book} width={width} />}
+      <View style={styles.hinge} />
     </View>
   );
 }
 
+function Picture({ bookId }: { bookId: string }): ReactNode {
+  const url = useFileUrl(coverPath(bookId));
+  return url && <Image source={{ uri: url }} alt="" resizeMode="cover" style={StyleSheet.absoluteFill} />;
+}
+
+const lettered = (fontSize: number) => ({ fontSize, lineHeight: fontSize * 1.25 });
+
 function Lettering({ book, width }: { book: Covered; width: number }): ReactNode {
+  const styles = stylesAt(width);
   const longestWord = Math.max(...book.title.split(/\s+/).map((word) => word.length));
   const titleSize = width / Math.min(13, Math.max(book.title.length > 36 ? 10 : 8, longestWord * 0.85));
-  const sized = (fontSize: number) => ({
-    color: FOIL,
-    fontSize,
-    lineHeight: fontSize * 1.25,
-    maxWidth: '100%' as const,
-  });
   return (
-    <View
-      style={[
-        styles.frame,
-        { margin: width * 0.07, marginLeft: width * 0.09, padding: width * 0.04, gap: width * 0.07 },
-      ]}
-    >
-      <Text variant="heading" centred allowFontScaling={false} numberOfLines={5} style={sized(titleSize)}>
+    <View style={styles.frame}>
+      <Text
+        variant="heading"
+        centred
+        allowFontScaling={false}
+        numberOfLines={5}
+        style={[styles.foil, lettered(titleSize)]}
+      >
         {book.title}
       </Text>
-      <View style={[styles.rule, { width: width * 0.16 }]} />
-      <Text variant="aside" centred allowFontScaling={false} numberOfLines={2} style={sized(width / 12.5)}>
+      <View style={styles.rule} />
+      <Text
+        variant="aside"
+        centred
+        allowFontScaling={false}
+        numberOfLines={2}
+        style={[styles.foil, styles.author]}
+      >
         {book.author}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  cover: { borderRadius: radius.cover, overflow: 'hidden', boxShadow: shadow.cover },
+const stylesAt = stylesBy((width: number) => ({
+  cover: {
+    width,
+    height: width * COVER_RATIO,
+    borderRadius: radius.cover,
+    overflow: 'hidden',
+    boxShadow: shadow.cover,
+  },
   frame: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    margin: width * 0.07,
+    marginLeft: width * 0.09,
+    padding: width * 0.04,
+    gap: width * 0.07,
     borderWidth: 1,
     borderColor: `${FOIL}55`,
   },
-  rule: { height: 1, backgroundColor: `${FOIL}99` },
+  foil: { color: FOIL, maxWidth: '100%' },
+  author: lettered(width / 12.5),
+  rule: { width: width * 0.16, height: 1, backgroundColor: `${FOIL}99` },
   hinge: {
     position: 'absolute',
     top: 0,
     bottom: 0,
+    left: width * 0.03,
     width: 2,
     borderLeftWidth: 1,
     borderLeftColor: 'rgba(0, 0, 0, 0.18)',
     backgroundColor: 'rgba(255, 255, 255, 0.14)',
   },
-});
+}));

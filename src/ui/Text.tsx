@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { fontStyle } from './fonts';
-import { usePalette } from './theme';
+import { stylesBy, usePalette } from './theme';
 import { TEXT_STYLES, type TextVariant } from './tokens';
 
 export type Tone = 'ink' | 'quiet' | 'accent' | 'onAccent' | 'danger';
@@ -26,20 +26,26 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const palette = usePalette();
-  const { face, ...metrics } = TEXT_STYLES[variant];
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...(direction && { dir: direction })}
       {...props}
       style={[
-        metrics,
-        fontStyle(face, String(props.children)),
-        { color: palette[tone] },
-        centred && { textAlign: 'center' },
+        sized(variant).text,
+        fontStyle(TEXT_STYLES[variant].face, String(props.children)),
+        inked(palette[tone]).text,
+        centred && styles.centred,
         direction && { writingDirection: direction },
         style,
       ]}
     />
   );
 }
+
+const sized = stylesBy((variant: TextVariant) => {
+  const { fontSize, lineHeight } = TEXT_STYLES[variant];
+  return { text: { fontSize, lineHeight } };
+});
+const inked = stylesBy((color: string) => ({ text: { color } }));
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

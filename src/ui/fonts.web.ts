@@ -1,19 +1,22 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import type { Face } from './tokens';
 
 const SERIF = 'Literata, "Noto Serif Georgian", Georgia, serif';
 const SANS = '"Source Sans 3", "Noto Sans Georgian", system-ui, sans-serif';
 
-const FACES: Record<Face, TextStyle> = {
+const FACES: Record<Face, TextStyle> = StyleSheet.create({
   serif: { fontFamily: SERIF },
   serifItalic: { fontFamily: SERIF, fontStyle: 'italic' },
   serifBold: { fontFamily: SERIF, fontWeight: '600' },
   sans: { fontFamily: SANS },
   sansBold: { fontFamily: SANS, fontWeight: '600' },
-};
+});
 
-/** The page's stylesheet loads each script's file when it is first needed. */
-export async function loadFonts(): Promise<void> {}
+/** Asks early for the files that the first screen needs, and does not wait. Other scripts' load when they are used. */
+export async function loadFonts(): Promise<void> {
+  for (const { fontStyle = '', fontWeight = '', fontFamily } of Object.values(FACES))
+    document.fonts.load(`${fontStyle} ${fontWeight} 1em ${fontFamily?.split(',')[0]}`).catch(console.warn);
+}
 
 export const fontStyle = (face: Face, _text: string): TextStyle => FACES[face];
 

@@ -17,16 +17,22 @@ export function ThemeScope({ scheme, children }: { scheme: Scheme; children: Rea
 
 export const usePalette = (): Palette => use(PaletteContext);
 
+type Sheet = Record<string, ViewStyle | TextStyle | ImageStyle>;
+
+/** Styles that depend on a value, made once for each. On the web an inline style is compiled at every render. */
+export function stylesBy<Key, Styles extends Sheet>(create: (key: Key) => Styles): (key: Key) => Styles {
+  const sheets = new Map<Key, Styles>();
+  return (key) => {
+    if (!sheets.has(key)) sheets.set(key, StyleSheet.create(create(key)));
+    return sheets.get(key) as Styles;
+  };
+}
+
 /** Makes a hook for styles that depend on the palette. */
-export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
-  create: (palette: Palette) => Styles,
-): () => Styles {
-  const sheets = new Map<Palette, Styles>();
+export function makeStyles<Styles extends Sheet>(create: (palette: Palette) => Styles): () => Styles {
+  const stylesOf = stylesBy(create);
   return function useStyles() {
-    const palette = usePalette();
-    const sheet = sheets.get(palette) ?? StyleSheet.create(create(palette));
-    sheets.set(palette, sheet);
-    return sheet;
+    return stylesOf(usePalette());
   };
 }
 

@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState, Linking } from 'react-native';
-import { openStore } from '@/data/store';
+import { createStore } from '@/data/store';
 import { navigation } from '@/features/routes';
 import { App } from '@/shell/App';
 import { markOnboarded } from './onboarded';
@@ -37,8 +37,10 @@ export const currentRoute = () => (navigation.isReady() ? navigation.getCurrentR
 /** The phone's database: to fill before a launch, or to look into. A running app doesn't hear of writes to it. */
 export async function openPhoneStore() {
   const database = await openDatabaseAsync('library.db');
-  return openStore(
+  const store = createStore(
     { execute: (sql, parameters = []) => database.getAllAsync(sql, parameters), close: async () => {} },
     'test',
   );
+  await store.ready;
+  return store;
 }

@@ -1,24 +1,30 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ListedBook } from '@/data/library/lists';
 import { useTranslation } from '@/i18n';
 import { Icon, radius, space, TARGET, Text, Touchable, GUTTER, useWide } from '@/ui';
 import { BookTile } from './BookTile';
+
+const GAP = space.l + 2;
 
 interface BookRowProps {
   title: string;
   /** Shown in place of books. */
   hint: string;
   books: ListedBook[];
+  /** Until it is true, only the books within the window are drawn. */
+  whole: boolean;
   onOpen(): void;
   onMenu(bookId: string): void;
 }
 
-export function BookRow({ title, hint, books, onOpen, onMenu }: BookRowProps): ReactNode {
+export function BookRow({ title, hint, books, whole, onOpen, onMenu }: BookRowProps): ReactNode {
   const { t } = useTranslation();
   const wide = useWide();
   const gutter = wide ? space.m : GUTTER;
+  const width = wide ? 122 : 100;
+  const inView = Math.ceil((useWindowDimensions().width - gutter) / (width + GAP));
   return (
     <View role="region" aria-label={title}>
       <Touchable
@@ -43,8 +49,8 @@ export function BookRow({ title, hint, books, onOpen, onMenu }: BookRowProps): R
           style={{ marginHorizontal: -gutter, marginBottom: -space.m }}
           contentContainerStyle={[styles.books, { paddingHorizontal: gutter }]}
         >
-          {books.map((book) => (
-            <BookTile key={book.id} book={book} width={wide ? 122 : 100} onMenu={onMenu} />
+          {books.slice(0, whole ? undefined : inView).map((book) => (
+            <BookTile key={book.id} book={book} width={width} onMenu={onMenu} />
           ))}
         </ScrollView>
       )}
@@ -63,5 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   title: { flexShrink: 1 },
-  books: { gap: space.l + 2, paddingTop: space.xs, paddingBottom: space.m },
+  books: { gap: GAP, paddingTop: space.xs, paddingBottom: space.m },
 });

@@ -1,26 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Book } from '@/data/library/books';
-import type { Position } from '@/data/reading/positions';
 import { minutesFor, pagesLeft, progress } from '@/domain/pace';
 import { tintOf } from '@/domain/tint';
 import { useFormat, useTranslation } from '@/i18n';
 import { BookCover, coverColorOf, ProgressBar, radius, space, Text, Touchable, useWide } from '@/ui';
 import { openBook } from '../routes';
+import type { Current } from './home';
 
-interface CurrentBookProps {
-  book: Book;
-  position: Position | null;
-  pageMs: number;
+interface CurrentBookProps extends Current {
   onMenu(bookId: string): void;
 }
 
-export function CurrentBook({ book, position, pageMs, onMenu }: CurrentBookProps): ReactNode {
+export function CurrentBook({ book, lastLines, pageMs, onMenu }: CurrentBookProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useWide();
   const tint = tintOf(coverColorOf(book));
-  const page = position?.page ?? 1;
+  const page = book.page ?? 1;
   const finished = book.status === 'finished';
   const share = finished ? 1 : progress(page, book.mainEndPage);
   const left = finished
@@ -56,9 +52,9 @@ export function CurrentBook({ book, position, pageMs, onMenu }: CurrentBookProps
         >
           {book.author}
         </Text>
-        {wide && position?.lastLines ? (
+        {wide && lastLines ? (
           <Text variant="aside" numberOfLines={2} style={[styles.lines, { color: tint.quiet }]}>
-            {position.lastLines}
+            {lastLines}
           </Text>
         ) : null}
         <View style={styles.progress}>

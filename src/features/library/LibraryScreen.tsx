@@ -2,19 +2,18 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n';
-import { Button, EmptyState, IconButton, Screen, useWide } from '@/ui';
+import { Button, EmptyState, IconButton, Screen, useAfterFirstPaint, useWide } from '@/ui';
 import { openSample, pickAndImport } from '../importing';
-import { reportFailedSave, useLiveSteady, useStore } from '../live';
+import { reportFailedSave, useLive, useStore } from '../live';
 import { navigation } from '../routes';
 import { Upsell } from '../subscription';
 import { BookMenu } from './BookMenu';
 import { BookRow } from './BookRow';
 import { CurrentBook } from './CurrentBook';
-import { getHome } from './queries';
+import { getHome, isEmpty } from './home';
 
-const BOOKS_PER_ROW = 8;
 /** The rows below these are drawn once the first screenful is up. */
 const FIRST_ROWS = 2;
 
@@ -24,16 +23,11 @@ export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const wide = useWide();
-  const home = useLiveSteady(getHome, BOOKS_PER_ROW);
+  const home = useLive(getHome);
   const [menuFor, setMenuFor] = useState<string | null>(null);
-  const [whole, setWhole] = useState(false);
-  const loaded = home !== undefined;
-  useEffect(() => {
-    const timer = setTimeout(() => setWhole(loaded), 50);
-    return () => clearTimeout(timer);
-  }, [loaded]);
+  const whole = useAfterFirstPaint(home !== undefined);
 
-  const isEmpty = home?.lists.every(({ books }) => books.length === 0);
+  const empty = home && isEmpty(home);
   const pick = {
     testID: 'import-file',
     label: t('library.importFile'),
@@ -65,8 +59,8 @@ export function LibraryScreen(): ReactNode {
       width="page"
       actions={
         <>
-          {isEmpty === false && <IconButton glyph={Plus} {...pick} />}
-          {isEmpty === false && <IconButton glyph={Landmark} label={t('library.browse')} onPress={browse} />}
+          {empty === false && <IconButton glyph={Plus} {...pick} />}
+          {empty === false && <IconButton glyph={Landmark} label={t('library.browse')} onPress={browse} />}
           {!wide && (
             <IconButton
               glyph={Settings}
@@ -77,7 +71,7 @@ export function LibraryScreen(): ReactNode {
         </>
       }
     >
-      {isEmpty && (
+      {empty && (
         <EmptyState glyph={BookOpen} title={t('library.empty.title')} message={t('library.empty.body')}>
           <Button kind="primary" glyph={Plus} {...pick} />
           <Button glyph={Landmark} label={t('library.browse')} onPress={browse} />
@@ -88,12 +82,12 @@ export function LibraryScreen(): ReactNode {
           />
         </EmptyState>
       )}
-      {isEmpty === false && (
+      {empty === false && (
         <>
           {home?.current && <CurrentBook {...home.current} onMenu={setMenuFor} />}
           {whole && <Upsell />}
           {rows.slice(0, whole ? undefined : FIRST_ROWS).map(({ key, ...row }) => (
-            <BookRow key={key} {...row} onMenu={setMenuFor} />
+            <BookRow key={key} {...row} whole={whole} onMenu={setMenuFor} />
           ))}
           {whole && (
             <Button

@@ -5,6 +5,8 @@ import { LibraryScreen } from './LibraryScreen';
 import { ShelfScreen } from './ShelfScreen';
 import { ShelvesScreen } from './ShelvesScreen';
 
+export { loadHome, recallHome } from './home';
+
 export const library: Feature = {
   screens: {
     Library: { path: '', component: () => LibraryScreen },
