@@ -27,7 +27,10 @@ export function behavesAsAReader(engine) {
     await surface.open(await makePdf(), { theme: 'night' });
     const [corner, brightest] = await surface.evaluate(() => {
       const canvas = window.stage.contentDocument.querySelector('.current canvas');
-      const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+      const { width, height } = canvas;
+      const copy = Object.assign(document.createElement('canvas'), { width, height }).getContext('2d');
+      copy.drawImage(canvas, 0, 0);
+      const { data } = copy.getImageData(0, 0, width, height);
       return [
         data[0],
         data.reduce((most, value, index) => (index % 4 === 0 && value > most ? value : most), 0),

@@ -4,7 +4,7 @@ import type { Appearance } from '@/domain/appearance';
 import type { Size } from '../reading/area';
 import { MarkLayer } from '../reading/mark-layer';
 import { TextMap, type Span } from '../reading/text-map';
-import { paint, tint } from './paint';
+import { freeze, paint, tint } from './paint';
 import { readContent, runsOf } from './text';
 
 export const create = (className: string): HTMLElement =>
@@ -81,11 +81,10 @@ export class Page {
   /** Paints it sharp for its present size. The old picture stays until then. */
   async paint(): Promise<void> {
     const painting = ++this.paintings;
-    const canvas = await paint(this.proxy, this.box, this.height * Math.max(devicePixelRatio, 1.5)).catch(
-      () => null,
-    );
+    const canvas = await paint(this.proxy, this.box, this.height * Math.max(devicePixelRatio, 1.5))
+      .then((drawn) => freeze(tint(drawn, this.appearance)))
+      .catch(() => null);
     if (!canvas || painting !== this.paintings) return;
-    tint(canvas, this.appearance);
     this.dropCanvas();
     this.element.prepend((this.canvas = Object.assign(canvas, { ariaHidden: 'true' })));
   }
@@ -151,8 +150,9 @@ export class Page {
     this.proxy.cleanup();
   }
 
-  /** WebKit frees a canvas's memory late unless it is shrunk. */
+  /** WebKit frees a canvas's memory late unless it is emptied. */
   private dropCanvas(): void {
-    if (this.canvas) Object.assign(this.canvas, { width: 0, height: 0 }).remove();
+    this.canvas?.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
+    this.canvas?.remove();
   }
 }

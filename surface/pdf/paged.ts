@@ -4,8 +4,10 @@ import { fitPages, pageArea, showsTwoPages } from '../reading/area';
 import { Pane, type Layout, type LayoutHost } from './layout';
 import type { Page } from './page';
 
-/** Neighbours are painted once the turn itself has been. */
+/** The text and the neighbours wait until the turn has been drawn and saved. */
 const REST_MS = 80;
+
+const selecting = () => getSelection()?.type === 'Range';
 
 interface Spread {
   first: number;
@@ -84,24 +86,27 @@ export class Paged implements Layout {
     pane.screen.ariaHidden = null;
     if (before && before.zoom !== pane.zoom) pane.zoomBy(before.zoom / pane.zoom, { x: 0, y: 0 });
     if (before && pane.pans) pane.window.scrollTo(before.window.scrollLeft, 0);
-    // Moving the focus would end the drag of a selection that is being carried over.
-    if (hadFocus && getSelection()?.type !== 'Range') pane.window.focus({ preventScroll: true });
+    // A selection that is being carried over needs the text at once, and moving the focus would end its drag.
+    if (selecting()) pane.screen.classList.add('read');
+    else if (hadFocus) pane.window.focus({ preventScroll: true });
 
     clearTimeout(this.resting);
-    const far = [...this.spreads.keys()].filter(
-      (first) => Math.abs(first - spread.first) > 2 * this.perScreen,
-    );
-    // Freeing a canvas takes a while, so it waits until the turn has been drawn.
+    this.resting = window.setTimeout(() => this.settle(spread).catch(console.error), REST_MS);
+    // Freeing a page takes a while, so it waits until the turn has been drawn.
     void painted().then(() => {
-      far.forEach((first) => first !== this.current?.first && this.drop(first));
-      pane.screen.classList.add('read');
-      if (getSelection()?.type !== 'Range')
-        for (const other of this.ready) other.pane.screen.classList.toggle('read', other === this.current);
+      for (const first of this.spreads.keys())
+        if (Math.abs(first - (this.current ?? spread).first) > 2 * this.perScreen) this.drop(first);
     });
-    this.resting = window.setTimeout(() => this.paintNeighbours(spread).catch(console.error), REST_MS);
   }
 
-  private async paintNeighbours(of: Spread): Promise<void> {
+  private showText(): void {
+    for (const spread of this.ready)
+      if (spread === this.current || !selecting())
+        spread.pane.screen.classList.toggle('read', spread === this.current);
+  }
+
+  private async settle(of: Spread): Promise<void> {
+    this.showText();
     for (const step of ['forward', 'backward'] as const) {
       const first = this.neighbour(step);
       if (first !== null && this.current === of && this.spreads.has(of.first)) await this.spread(first);
@@ -145,6 +150,7 @@ export class Paged implements Layout {
     };
     const pane = new Pane(host, arrange);
     pane.screen.ariaHidden = 'true';
+    pane.screen.onpointermove = () => this.showText();
     // A selection runs in the order of the document.
     const later = [...this.ready].filter((other) => other.first > first).sort((a, b) => a.first - b.first)[0];
     later?.pane.screen.before(pane.screen);

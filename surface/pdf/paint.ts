@@ -36,8 +36,11 @@ export async function paint(
 }
 
 /** Turns white into the theme's paper and black into its ink, by blending, since WebKit's canvas has no filters. */
-export function tint(canvas: HTMLCanvasElement, { theme, contrast, originalColours }: Appearance): void {
-  if (originalColours) return;
+export function tint(
+  canvas: HTMLCanvasElement,
+  { theme, contrast, originalColours }: Appearance,
+): HTMLCanvasElement {
+  if (originalColours) return canvas;
   const context = contextOf(canvas);
   const blend = (operation: GlobalCompositeOperation, colour: string) => {
     Object.assign(context, { globalCompositeOperation: operation, fillStyle: colour }).fillRect(
@@ -64,9 +67,19 @@ export function tint(canvas: HTMLCanvasElement, { theme, contrast, originalColou
   const [dark, light] = (theme === 'night' ? [background, text] : [text, background]).map((colour) =>
     colord(colour).toRgb(),
   );
-  if (!dark || !light) return;
+  if (!dark || !light) return canvas;
   const range = (channel: 'r' | 'g' | 'b') =>
     (255 * (light[channel] - dark[channel])) / (255 - dark[channel]);
   blend('multiply', colord({ r: range('r'), g: range('g'), b: range('b') }).toHex());
   blend('screen', colord(dark).toHex());
+  return canvas;
+}
+
+/** Moves a drawing to a canvas that can't be drawn on, which the browser need not copy again for each frame. */
+export async function freeze(drawing: HTMLCanvasElement): Promise<HTMLCanvasElement> {
+  const { width, height } = drawing;
+  const frozen = Object.assign(document.createElement('canvas'), { width, height });
+  frozen.getContext('bitmaprenderer')?.transferFromImageBitmap(await createImageBitmap(drawing));
+  drawing.width = 0;
+  return frozen;
 }
