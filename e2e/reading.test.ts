@@ -103,6 +103,18 @@ it('keeps a bookmark, and recalls the last lines after three days', async () => 
   await expect.poll(() => pageText(page)).toBe('2 / 20');
 });
 
+it('drops a selection on Escape, and leaves the book only on the next', async () => {
+  const { page } = await devices.open();
+  await importAndOpen(page, makeEpub());
+  await select(page, 'Part 1 paragraph 1');
+  await button(page, 'Quote card').waitFor();
+  await page.keyboard.press('Escape');
+  await button(page, 'Quote card').waitFor({ state: 'detached' });
+  await turn(page);
+  await page.keyboard.press('Escape');
+  await page.getByTestId('reader-page').waitFor({ state: 'detached' });
+});
+
 it('reads aloud and turns the pages as it goes', async () => {
   const speak = () => {
     window.said = [];

@@ -39,6 +39,19 @@
         background: var(--page);
         outline: none;
       }
+      .screen.zoomed {
+        overflow: auto;
+        overscroll-behavior: none;
+        scrollbar-width: none;
+        touch-action: pan-x pan-y;
+        clip-path: inset(var(--insets));
+      }
+      .screen.zoomed::before {
+        content: '';
+        display: block;
+        width: calc(100% * var(--zoom));
+        height: calc(100% * var(--zoom));
+      }
       .screen iframe {
         position: absolute;
         border: 0;

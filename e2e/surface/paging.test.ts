@@ -269,15 +269,49 @@ it('moves the place when a screen reader moves on', async () => {
   expect(await surface.textInView()).toContain('paragraph 20 ');
 });
 
+const FIXED = makeEpub({
+  metadata: '<meta property="rendition:layout">pre-paginated</meta>',
+  chapters: ['Fixed words', 'More words'].map((title) => ({
+    title,
+    markup: xhtml(`<p>${title}</p>`, '<meta name="viewport" content="width=300, height=400"/>'),
+  })),
+});
+
+it('zooms a fixed page, moves it under the wheel, and shows the next one whole', async () => {
+  await surface.open(FIXED);
+  await surface.call('focus');
+  const { page } = surface;
+  const box = () => page.frameLocator('iframe').locator('.screen.current iframe').first().boundingBox();
+  const whole = await box();
+  for (let press = 0; press < 3; press++) await page.keyboard.press('+');
+  const zoomed = await box();
+  expect(zoomed.width).toBeCloseTo(whole.width * 1.25 ** 3, 0);
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 100);
+  await expect.poll(async () => zoomed.y - (await box()).y).toBeCloseTo(100, 0);
+  await surface.turn();
+  expect(await surface.textInView()).toBe('More words');
+  expect(await box()).toEqual(whole);
+  await surface.turn('backward');
+  expect(await box()).toEqual(whole);
+});
+
+it('moves a zoomed PDF sideways, and does not turn it', async () => {
+  await surface.open(await makePdf(), { at: { page: 2 } });
+  await surface.call('focus');
+  const { page } = surface;
+  const pane = page.frameLocator('iframe').locator('.current .pdf-window');
+  for (let press = 0; press < 3; press++) await page.keyboard.press('+');
+  await pane.evaluate((element) => element.scrollTo(100, 0));
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(-60, 0);
+  await expect.poll(() => pane.evaluate((element) => element.scrollLeft)).toBe(40);
+  expect((await surface.turn()).page).toBe(3);
+});
+
 it('shows a fixed page in a frame that has just been paged to its end', async () => {
   await surface.open(makeEpub({ chapters: Array.from({ length: 6 }, (_, index) => chapter(index + 1, 8)) }));
   while (await surface.turn());
-  const page = xhtml('<p>Fixed words</p>', '<meta name="viewport" content="width=300, height=400"/>');
-  await surface.open(
-    makeEpub({
-      metadata: '<meta property="rendition:layout">pre-paginated</meta>',
-      chapters: [{ title: 'Page', markup: page }],
-    }),
-  );
+  await surface.open(FIXED);
   expect(await surface.textInView()).toBe('Fixed words');
 });

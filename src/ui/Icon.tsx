@@ -6,6 +6,8 @@ import { usePalette } from './theme';
 /** Import each from its own file, as `lucide-react-native/icons/book-open`, or all of them get bundled. */
 export type Glyph = LucideIcon;
 
+const RIGID = { flexShrink: 0 };
+
 interface IconProps {
   glyph: Glyph;
   size?: number;
@@ -18,5 +20,14 @@ interface IconProps {
 export function Icon({ glyph: Drawing, size = 22, tone = 'ink', color, filled }: IconProps): ReactNode {
   const palette = usePalette();
   const ink = color ?? palette[tone];
-  return <Drawing size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.75} aria-hidden />;
+  return (
+    <Drawing
+      size={size}
+      color={ink}
+      fill={filled ? ink : 'none'}
+      strokeWidth={1.75}
+      style={RIGID}
+      aria-hidden
+    />
+  );
 }

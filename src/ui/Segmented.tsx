@@ -13,6 +13,10 @@ interface SegmentedProps<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
+/** Four choices that need two lines stand two and two. */
+const inPairs = <Option,>(options: readonly Option[]) =>
+  options.length === 4 ? [options.slice(0, 2), options.slice(2)] : [options];
+
 /** One of a few choices, side by side. They wrap where the words are long. */
 export function Segmented<Value extends string | number>({
   label,
@@ -23,23 +27,27 @@ export function Segmented<Value extends string | number>({
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={chosen}
-            feedback="fade"
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
-          >
-            <Text variant="label" tone={chosen ? 'ink' : 'quiet'} centred>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {inPairs(options).map((pair, index) => (
+        <View key={index} style={[styles.group, { flexGrow: pair.length, flexShrink: 1 }]}>
+          {pair.map((option) => {
+            const chosen = option.value === value;
+            return (
+              <Touchable
+                key={option.value}
+                role="radio"
+                aria-checked={chosen}
+                feedback="fade"
+                onPress={() => onChange(option.value)}
+                style={[styles.segment, chosen && styles.chosen]}
+              >
+                <Text variant="label" tone={chosen ? 'ink' : 'quiet'} centred>
+                  {option.label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      ))}
     </View>
   );
 }

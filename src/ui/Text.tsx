@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { fontStyle } from './fonts';
+import { fontStyle, scaled } from './fonts';
 import { stylesBy, usePalette } from './theme';
 import { TEXT_STYLES, type TextVariant } from './tokens';
 
@@ -22,6 +22,7 @@ export function Text({
   centred,
   level,
   direction,
+  maxFontSizeMultiplier = variant === 'display' ? MAX_TITLE_SCALE : undefined,
   style,
   ...props
 }: TextProps): ReactNode {
@@ -30,9 +31,10 @@ export function Text({
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...(direction && { dir: direction })}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
       style={[
-        sized(variant).text,
+        sized[variant]?.(maxFontSizeMultiplier).text,
         fontStyle(TEXT_STYLES[variant].face, String(props.children)),
         inked(palette[tone]).text,
         centred && styles.centred,
@@ -43,9 +45,16 @@ export function Text({
   );
 }
 
-const sized = stylesBy((variant: TextVariant) => {
-  const { fontSize, lineHeight } = TEXT_STYLES[variant];
-  return { text: { fontSize, lineHeight } };
-});
+/** Large type grows less than small, as it does in the system's own apps. */
+const MAX_TITLE_SCALE = 1.5;
+
+const sized = Object.fromEntries(
+  Object.entries(TEXT_STYLES).map(([variant, { fontSize, lineHeight }]) => [
+    variant,
+    stylesBy((maxScale: TextProps['maxFontSizeMultiplier']) => ({
+      text: { fontSize: scaled(fontSize, maxScale), lineHeight: scaled(lineHeight, maxScale) },
+    })),
+  ]),
+);
 const inked = stylesBy((color: string) => ({ text: { color } }));
 const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

@@ -4,7 +4,7 @@ import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { IconButton } from './Button';
-import { fontStyle } from './fonts';
+import { fontStyle, scaled } from './fonts';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { makeStyles, usePalette } from './theme';
@@ -111,7 +111,7 @@ const useStyles = makeStyles((palette) => ({
     minWidth: 0,
     minHeight: TARGET,
     paddingHorizontal: space.m,
-    fontSize: TEXT_STYLES.body.fontSize,
+    fontSize: scaled(TEXT_STYLES.body.fontSize),
     color: palette.ink,
     outlineWidth: 0,
   },

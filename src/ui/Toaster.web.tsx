@@ -1,6 +1,6 @@
 import { Toaster as WebToaster } from 'burnt/web';
 import type { CSSProperties, ReactNode } from 'react';
-import { fontStyle } from './fonts';
+import { fontStyle, scaled } from './fonts';
 import { usePalette } from './theme';
 import { TEXT_STYLES } from './tokens';
 
@@ -8,7 +8,7 @@ export function Toaster(): ReactNode {
   const palette = usePalette();
   const style = {
     ...(fontStyle('sans', '') as CSSProperties),
-    fontSize: TEXT_STYLES.small.fontSize,
+    fontSize: scaled(TEXT_STYLES.small.fontSize),
     gap: 14,
     background: palette.raised,
     color: palette.ink,

@@ -30,3 +30,6 @@ export function fontStyle(face: Face, text: string): TextStyle {
 
 /** On phones only the surface has the reading typefaces, and the page behind the sheet shows them. */
 export const specimenStyle = (_typeface: string): TextStyle => ({});
+
+/** A length of text. Phones scale it by the system's text size themselves. */
+export const scaled = (length: number, _maxScale?: number | null): number => length;

@@ -24,3 +24,11 @@ export const specimenStyle = (typeface: string): TextStyle => ({
   fontFamily: `"${typeface}", ${SERIF}`,
   fontWeight: '400',
 });
+
+const DEFAULT_REM = 16;
+
+/** A length of text that follows the browser's font size. react-native-web passes it on, though its type is a number. */
+export function scaled(length: number, maxScale?: number | null): number {
+  const relative = `${length / DEFAULT_REM}rem`;
+  return (maxScale ? `min(${relative}, ${length * maxScale}px)` : relative) as unknown as number;
+}

@@ -1,10 +1,11 @@
 import type { Presentation } from '@protocol';
 import { fitPages, pageArea, type Size } from '../reading/area';
+import { Zoom } from '../reading/zoom';
 import type { Frame } from './frame';
 import type { Leaf } from './leaf';
 import type { Outline } from './outline';
 import type { Publication } from './publication';
-import { FIXED_CSS } from './reader-css';
+import { FIXED_CSS, ZOOMED } from './reader-css';
 
 const FALLBACK_SIZE: Size = { width: 600, height: 900 };
 
@@ -40,15 +41,27 @@ export async function layOutFixed(
     }),
   );
   const fromLeft = <Item>(items: Item[]) => (book.outline.direction === 'rtl' ? [...items].reverse() : items);
-  fromLeft(fitPages(fromLeft(sizes), pageArea(presentation))).forEach((box, index) => {
-    const size = sizes[index] ?? FALLBACK_SIZE;
-    frames[index]?.setBox({ ...box, ...size }, box.width / size.width);
-  });
+  const boxes = fromLeft(fitPages(fromLeft(sizes), pageArea(presentation)));
+  const screen = frames[0].element.parentElement as HTMLElement;
+  const { top, right, bottom, left } = presentation.insets;
+  function arrange(level: number): void {
+    boxes.forEach(({ x, y, width }, index) => {
+      const size = sizes[index] ?? FALLBACK_SIZE;
+      frames[index]?.setBox({ x: x * level, y: y * level, ...size }, (level * width) / size.width);
+      frames[index]?.document.documentElement.toggleAttribute(ZOOMED, level > 1);
+    });
+    screen.classList.toggle('zoomed', level > 1);
+    // The pages keep clear of the app's header and footer, and can be scrolled out from under them.
+    screen.style.setProperty('--insets', `${top}px ${right}px ${bottom}px ${left}px`);
+    screen.style.setProperty('--zoom', String(level));
+  }
+  arrange(1);
   await Promise.all(frames.map((frame) => frame.ownFontsLoaded()));
 
   return {
     frames,
     scrolls: false,
+    zoom: new Zoom(screen, arrange),
     position: 0,
     lastPosition: 0,
     screenCount: 1,

@@ -1,5 +1,6 @@
 import type { Step } from '@protocol';
 import type { Span } from '../reading/text-map';
+import type { Zoom } from '../reading/zoom';
 import type { Frame } from './frame';
 
 /** A text offset in a frame, or an element that holds no text. */
@@ -13,6 +14,7 @@ export interface Leaf {
   /** In reading order. */
   readonly frames: [Frame, ...Frame[]];
   readonly scrolls: boolean;
+  readonly zoom?: Zoom;
   readonly position: number;
   readonly lastPosition: number;
   readonly screenCount: number;

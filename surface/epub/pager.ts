@@ -102,6 +102,7 @@ export class Pager {
   arrive(screen: Screen, position: number, locator?: string): void {
     const { leaf } = screen;
     if (leaf.position !== position) leaf.show(position);
+    this.screen?.leaf.zoom?.reset();
     this.screen = screen;
     this.place = locator;
     this.dress(screen);

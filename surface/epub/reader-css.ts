@@ -6,10 +6,14 @@ const SHARED = `
   [hidden], case { display: none !important; }
   ::selection { background: #e08a4e55; }`;
 
+/** Set on the root of a fixed page while drags and the wheel have to reach the screen around it. */
+export const ZOOMED = 'data-reader-zoomed';
+
 export const FIXED_CSS = `${SHARED}
   :where(html) { background: #fff; }
   :where(body) { margin: 0; }
-  html { overflow: hidden !important; touch-action: none; }`;
+  html { overflow: hidden !important; touch-action: none; }
+  html[${ZOOMED}] { touch-action: pan-x pan-y; overscroll-behavior: auto; }`;
 
 /** Set on the root where the book's own font is that of its main text, and so has to give way to the reader's. */
 export const OWN_FONT_YIELDS = 'data-reader-typeface';

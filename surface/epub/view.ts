@@ -20,6 +20,7 @@ import {
 import { boundsOf, drawingsOf, type Pointer } from '../reading/mark-layer';
 import { sentencesFrom } from '../reading/passages';
 import { search } from '../reading/text-search';
+import type { Zoom } from '../reading/zoom';
 import type { Contents } from './contents';
 import type { Frame } from './frame';
 import {
@@ -72,7 +73,11 @@ export class EpubView implements BookView {
   }
 
   get pans(): boolean {
-    return this.leaf.scrolls;
+    return this.leaf.scrolls || (this.zoom?.level ?? 1) > 1;
+  }
+
+  get zoom(): Zoom | undefined {
+    return this.pager.screen?.leaf.zoom;
   }
 
   place(): Place {
@@ -93,12 +98,13 @@ export class EpubView implements BookView {
 
   async beginTurn(step: Step): Promise<Turn | null> {
     this.settle();
+    this.zoom?.reset();
     return this.pager.beginTurn(step);
   }
 
   atLimit(step: Step): boolean {
     this.settle();
-    return this.leaf.after(step) === null;
+    return this.zoom?.atLimit(step) ?? this.leaf.after(step) === null;
   }
 
   carriesSelection(): boolean {
@@ -216,6 +222,7 @@ export class EpubView implements BookView {
 
   close(): void {
     this.rest();
+    this.zoom?.reset();
     if (this.pager.screen) this.clearSelection();
     this.pool.onScroll = () => {};
     this.pool.show(null);

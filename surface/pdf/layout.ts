@@ -1,9 +1,9 @@
 import type { Presentation, Step } from '@protocol';
 import { createScreen, pageArea } from '../reading/area';
-import type { Point, Turn } from '../reading/book-view';
+import type { Turn } from '../reading/book-view';
+import { Zoom } from '../reading/zoom';
 import { create, type Page } from './page';
 
-const MAX_ZOOM = 5;
 const REPAINT_DELAY_MS = 150;
 
 export interface LayoutHost {
@@ -34,7 +34,7 @@ export class Pane {
   readonly screen: HTMLElement;
   readonly window = create('pdf-window');
   readonly sheet = create('pdf-sheet');
-  zoom = 1;
+  readonly zoom = new Zoom(this.window, () => this.resize());
   private repainting = 0;
 
   /** `arrange` sizes the sheet and places the pages for the present zoom, and gives those pages. */
@@ -54,24 +54,12 @@ export class Pane {
   }
 
   get pans(): boolean {
-    return this.alwaysPans || this.zoom > 1;
+    return this.alwaysPans || this.zoom.level > 1;
   }
 
-  atLimit(step: Step): boolean {
-    const { scrollTop, scrollHeight, clientHeight } = this.window;
-    return step === 'forward' ? scrollTop + clientHeight >= scrollHeight - 2 : scrollTop < 2;
-  }
-
-  /** Keeps the point under the fingers where it is. */
-  zoomBy(factor: number, centre: Point): void {
-    const zoom = Math.min(MAX_ZOOM, Math.max(1, this.zoom * factor));
-    const change = zoom / this.zoom;
-    const { offsetLeft, offsetTop, scrollLeft, scrollTop } = this.window;
-    const [x, y] = [centre.x - offsetLeft, centre.y - offsetTop];
-    this.zoom = zoom < 1.01 && factor < 1 ? 1 : zoom;
+  private resize(): void {
     const pages = this.arrange(this);
     this.window.classList.toggle('pans', this.pans);
-    this.window.scrollTo((scrollLeft + x) * change - x, (scrollTop + y) * change - y);
     clearTimeout(this.repainting);
     this.repainting = window.setTimeout(
       () => pages.forEach((page) => page.element.isConnected && void page.paint()),

@@ -98,6 +98,8 @@ export class Page {
     const container = create('pdf-text');
     const layer = new TextLayer({ textContentSource: content, container, viewport });
     await layer.render();
+    // The canvas that measures the text would otherwise remember the shape of every line in the book.
+    TextLayer.cleanup();
     for (const { index, separator } of runsOf(content)) {
       const node = layer.textDivs[index]?.firstChild;
       if (node) this.map.add(node as Text, separator);

@@ -84,7 +84,8 @@ export class Paged implements Layout {
     const { pane } = (this.current = spread);
     pane.screen.classList.add('current', ...(before ? [] : ['read']));
     pane.screen.ariaHidden = null;
-    if (before && before.zoom !== pane.zoom) pane.zoomBy(before.zoom / pane.zoom, { x: 0, y: 0 });
+    if (before && before.zoom.level !== pane.zoom.level)
+      pane.zoom.by(before.zoom.level / pane.zoom.level, { x: 0, y: 0 });
     if (before && pane.pans) pane.window.scrollTo(before.window.scrollLeft, 0);
     // A selection that is being carried over needs the text at once, and moving the focus would end its drag.
     if (selecting()) pane.screen.classList.add('read');
@@ -132,7 +133,7 @@ export class Paged implements Layout {
   private async build(first: number): Promise<Spread> {
     const { host } = this;
     const pages = await Promise.all(this.numbersFrom(first).map((number) => host.loadPage(number)));
-    const arrange = ({ zoom, sheet }: Pane) => {
+    const arrange = ({ zoom: { level: zoom }, sheet }: Pane) => {
       const { width, height } = pageArea(host.presentation);
       const boxes = fitPages(
         pages.map((page) => page.size),

@@ -48,7 +48,7 @@ export class Scrolled implements Layout {
   }
 
   async beginTurn(step: Step): ReturnType<Layout['beginTurn']> {
-    if (this.view.atLimit(step)) return null;
+    if (this.view.zoom.atLimit(step)) return null;
     const { window, screen } = this.view;
     window.scrollTop += (step === 'forward' ? 1 : -1) * TURN_SHARE * window.clientHeight;
     await this.fill();
@@ -62,7 +62,7 @@ export class Scrolled implements Layout {
   }
 
   private slot(): Size {
-    const width = Math.min(MAX_WIDTH, pageArea(this.host.presentation).width) * this.view.zoom;
+    const width = Math.min(MAX_WIDTH, pageArea(this.host.presentation).width) * this.view.zoom.level;
     return {
       width,
       height: Math.round((width * (this.shape?.height ?? 1)) / (this.shape?.width ?? 1)) + GAP,
@@ -71,7 +71,7 @@ export class Scrolled implements Layout {
 
   private arrange(): Page[] {
     const { width, height } = this.slot();
-    this.view.sheet.style.cssText = `margin: auto; width: ${width}px; max-width: ${this.view.zoom > 1 ? 'none' : '100%'}; height: ${height * this.host.pageCount}px`;
+    this.view.sheet.style.cssText = `margin: auto; width: ${width}px; max-width: ${this.view.zoom.level > 1 ? 'none' : '100%'}; height: ${height * this.host.pageCount}px`;
     for (const page of this.pages.values()) this.place(page);
     return this.loaded();
   }

@@ -13,7 +13,6 @@ import type {
 import {
   isOutsideLink,
   type BookView,
-  type Point,
   type Selected,
   type Tap,
   type Turn,
@@ -24,6 +23,7 @@ import { boundsOf, drawingsOf, type Pointer } from '../reading/mark-layer';
 import { excerpt, lastLines, sentencesFrom } from '../reading/passages';
 import type { Span } from '../reading/text-map';
 import { search } from '../reading/text-search';
+import type { Zoom } from '../reading/zoom';
 import { cropper } from './crop';
 import type { Layout } from './layout';
 import { pageLocator, parseLocator, rectsLocator, spanLocator } from './locators';
@@ -112,8 +112,8 @@ export class PdfView implements BookView {
   }
 
   atLimit(step: Step): boolean {
-    const pane = this.layout.pane();
-    return pane.atLimit(step) && (pane.zoom === 1 || this.layout instanceof Paged);
+    const { zoom } = this.layout.pane();
+    return zoom.atLimit(step) && (zoom.level === 1 || this.layout instanceof Paged);
   }
 
   carriesSelection(): boolean {
@@ -151,8 +151,8 @@ export class PdfView implements BookView {
     return true;
   }
 
-  zoom(factor: number, centre: Point): void {
-    this.layout.pane().zoomBy(factor, centre);
+  get zoom(): Zoom {
+    return this.layout.pane().zoom;
   }
 
   selection(): Selected | null {

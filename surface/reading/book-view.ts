@@ -12,6 +12,7 @@ import type {
   Step,
   Target,
 } from '@protocol';
+import type { Zoom } from './zoom';
 import type { BookFacts } from '@/domain/book';
 
 /** What a view may ask of the stage that it stands on. */
@@ -74,7 +75,8 @@ export interface BookView {
   mark(marks: Marks): void;
   /** Acts on a link, highlight, picture or control under a tap. False when there is none. */
   tap(tap: Tap): boolean;
-  zoom?(factor: number, centre: Point): void;
+  /** Only pages of a fixed size have one. */
+  readonly zoom: Zoom | undefined;
   selection(): Selected | null;
   clearSelection(): void;
   search(query: string, limit: number): Promise<{ hits: Passage[]; total: number }>;

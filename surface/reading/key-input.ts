@@ -35,7 +35,7 @@ export function listenToKeys(
     const factor = command ? undefined : ZOOM_KEYS[event.key];
     if (step || (command && event.key === 'f')) event.preventDefault();
     if (step) void turner.turn(step);
-    else if (factor && view.zoom) view.zoom(factor, { x: innerWidth / 2, y: innerHeight / 2 });
+    else if (factor && view.zoom) view.zoom.by(factor, { x: innerWidth / 2, y: innerHeight / 2 });
     else if (!/^(Arrow|Page)/.test(event.key)) emit('keyPressed', { key: event.key, command });
   });
 
@@ -48,15 +48,16 @@ export function listenToKeys(
       if (!view || (ctrlKey && !view.zoom)) return;
       if (ctrlKey || !view.pans) event.preventDefault();
       if (ctrlKey)
-        return view.zoom?.(
+        return view.zoom?.by(
           Math.exp(-Math.max(-40, Math.min(40, deltaY)) * WHEEL_ZOOM_RATE),
           toSurface(event.clientX, event.clientY),
         );
       if (Math.hypot(deltaX, deltaY) < MIN_WHEEL_DELTA) return;
       const fresh = timeStamp - lastWheel > WHEEL_PAUSE_MS;
       lastWheel = timeStamp;
-      const step =
-        Math.abs(deltaX) > Math.abs(deltaY) ? stepTowards(deltaX, view) : deltaY > 0 ? 'forward' : 'backward';
+      const sideways = Math.abs(deltaX) > Math.abs(deltaY);
+      if (sideways && view.zoom?.hasRoom(deltaX)) return;
+      const step = sideways ? stepTowards(deltaX, view) : deltaY > 0 ? 'forward' : 'backward';
       if (fresh && (!view.pans || view.atLimit(step))) void turner.turn(step);
     },
     { passive: false },

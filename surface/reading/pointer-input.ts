@@ -15,6 +15,8 @@ interface Press extends Point {
   hadSelection: boolean;
   /** Where a scrolling view could go no further when the finger came down. */
   limits: Step[];
+  /** The sides towards which a zoomed page could still be moved then. */
+  room: number[];
   held?: { turn: HeldTurn; way: number; furthest: number };
 }
 
@@ -68,6 +70,7 @@ export function listenToPointer(
       time: event.timeStamp,
       hadSelection: view.selection() !== null,
       limits,
+      room: [-1, 1].filter((side) => view.zoom?.hasRoom(side)),
     };
   });
 
@@ -107,7 +110,7 @@ export function listenToPointer(
       event.preventDefault();
       const distance = Math.hypot(first.clientX - second.clientX, first.clientY - second.clientY);
       if (pinch)
-        view.zoom(
+        view.zoom.by(
           distance / pinch,
           toSurface((first.clientX + second.clientX) / 2, (first.clientY + second.clientY) / 2),
         );
@@ -133,12 +136,13 @@ export function listenToPointer(
     pinch = 0;
     if (!press || !touch) return;
     const [across, down] = [touch.screenX - press.x, touch.screenY - press.y];
-    const { held, limits } = press;
+    const { held, limits, room } = press;
     const distance = across * (held?.way ?? 0);
     // A finger that came well back has changed its mind.
     letGo(distance > SWIPE_DISTANCE && distance > (held?.furthest ?? 0) - SWIPE_DISTANCE);
-    const step =
-      Math.abs(across) > Math.abs(down) ? stepTowards(-across, view) : down < 0 ? 'forward' : 'backward';
+    const sideways = Math.abs(across) > Math.abs(down);
+    if (sideways && room.includes(-Math.sign(across))) return;
+    const step = sideways ? stepTowards(-across, view) : down < 0 ? 'forward' : 'backward';
     if (limits.includes(step) && Math.hypot(across, down) > OVERSCROLL_DISTANCE && !view.selection())
       void turner.turn(step);
   });

@@ -40,15 +40,23 @@ export function Chrome({ book, reading, control }: ChromeProps): ReactNode {
   const [sheet, setSheet] = useState<Command | null>(null);
   const [speaking, setSpeaking] = useState(false);
   const [pictured, setPictured] = useState(false);
+  const [selecting, setSelecting] = useState(false);
   const [words, setWords] = useState('');
   const toggleBookmark = useBookmarkToggle(book.id, reading);
   usePresence(reading, speaking);
 
   const close = () => setSheet(null);
+  /** One step out: of a selection, of the toolbar, or else of the book. */
+  function leave(): void {
+    if (selecting) void bookSurface.call('clearSelection', null);
+    else if (!toolbar) navigation.goBack();
+    setSelecting(false);
+    setToolbar(false);
+  }
   function run(command: Command): void {
     if (command === 'controls') return setToolbar(!toolbar);
     if (command === 'bookmark') return toggleBookmark();
-    if (command === 'leave') return toolbar ? setToolbar(false) : navigation.goBack();
+    if (command === 'leave') return leave();
     setToolbar(false);
     if (command === 'speech') setSpeaking(!speaking);
     else setSheet(command);
@@ -70,7 +78,10 @@ export function Chrome({ book, reading, control }: ChromeProps): ReactNode {
   useSurfaceEvent('keyPressed', onKey);
   useSurfaceEvent('centreTapped', () => run('controls'));
   useSurfaceEvent('pictureShown', setPictured);
-  useSurfaceEvent('selected', (selected) => selected && setToolbar(false));
+  useSurfaceEvent('selected', (selected) => {
+    setSelecting(selected !== null);
+    if (selected) setToolbar(false);
+  });
   useSurfaceEvent('moved', ({ cause }) => cause !== 'layout' && !speaking && setToolbar(false));
   useEffect(() => void (!sheet && !toolbar && bookSurface.call('focus', null)), [sheet, toolbar]);
 

@@ -65,7 +65,7 @@ export const reader: Strings['reader'] = {
   shortcuts: {
     title: 'Tastenkürzel',
     turn: 'Umblättern',
-    zoom: 'PDF vergrößern',
+    zoom: 'PDF oder feste Seite vergrößern',
   },
   appearance: {
     title: 'Darstellung',

@@ -62,7 +62,7 @@ export const reader = {
   shortcuts: {
     title: 'Keyboard shortcuts',
     turn: 'Turn the page',
-    zoom: 'Zoom a PDF',
+    zoom: 'Zoom a PDF or a fixed page',
   },
   appearance: {
     title: 'Appearance',

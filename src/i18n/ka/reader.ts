@@ -64,7 +64,7 @@ export const reader: Strings['reader'] = {
   shortcuts: {
     title: 'კლავიატურის მალსახმობები',
     turn: 'გადაფურცვლა',
-    zoom: 'PDF-ის მასშტაბი',
+    zoom: 'PDF-ის ან ფიქსირებული გვერდის მასშტაბი',
   },
   appearance: {
     title: 'იერსახე',
