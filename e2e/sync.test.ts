@@ -5,31 +5,16 @@ import { unzipSync } from 'fflate';
 import { makeEpub } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
 import { programPath } from '@testing/requirements';
-import { ACCOUNT, startRclone } from '@testing/webdav-servers';
+import { startRclone } from '@testing/webdav-servers';
 import { withDevices } from './support/devices';
 import { button, importAndOpen, importFiles } from './support/app';
 import { annotate, leaveBook, select, sheetsClosed, turnTo } from './support/reading';
+import { connect, inSettings, join, status, syncNow } from './support/sync';
 
 const rclone = programPath('rclone');
 const devices = withDevices();
 const PDF = await makePdf();
 const pageText = (page) => page.getByTestId('reader-page').textContent();
-
-async function inSettings(page, act) {
-  await page.getByTestId('tab-library').click();
-  await button(page, 'Settings').click();
-  const result = await act();
-  await button(page, 'Back').click();
-  return result;
-}
-
-const status = (page, text) => page.getByTestId('sync-status').filter({ hasText: text }).waitFor();
-
-const syncNow = (page) =>
-  inSettings(page, async () => {
-    await button(page, 'Sync now').click();
-    await status(page, 'Up to date');
-  });
 
 async function highlightsOf(page) {
   await page.getByTestId('tab-highlights').click();
@@ -46,15 +31,6 @@ describe.skipIf(!rclone)('two browsers and a WebDAV server', () => {
   beforeEach(async () => void (dav = await startRclone(rclone, devices.server.url)));
   afterEach(() => dav.stop());
 
-  async function connect(page, password = ACCOUNT.password) {
-    await button(page, 'WebDAV').click();
-    await page.getByLabel('Server address').fill(dav.url);
-    await page.getByLabel('User name').fill(ACCOUNT.user);
-    await page.getByLabel('Password').fill(password);
-    await button(page, 'Connect').click();
-  }
-  const join = (page) => inSettings(page, () => connect(page).then(() => status(page, 'Up to date')));
-
   it('share one book, its place and its notes, through offline edits and a deletion', async () => {
     const [a, b] = [await devices.open(), await devices.open()];
     await importAndOpen(a.page, PDF);
@@ -62,11 +38,11 @@ describe.skipIf(!rclone)('two browsers and a WebDAV server', () => {
     await button(a.page, 'Yellow').click();
     await turnTo(a.page, 5);
     await leaveBook(a.page);
-    await join(a.page);
+    await join(a.page, dav.url);
     // The second device imports and opens the same file before it has heard of the first.
     await importAndOpen(b.page, PDF);
     await leaveBook(b.page);
-    await join(b.page);
+    await join(b.page, dav.url);
     await syncNow(a.page);
     for (const { page } of [a, b]) {
       await expect
@@ -120,7 +96,7 @@ describe.skipIf(!rclone)('two browsers and a WebDAV server', () => {
     await button(a.page, 'Close').click();
 
     await button(a.page, 'Settings').click();
-    await connect(a.page, 'wrong');
+    await connect(a.page, dav.url, 'wrong');
     await a.page.getByText('refused the user name or password').waitFor();
     await button(a.page, 'Close').click();
     const session = await a.context.newCDPSession(a.page);
@@ -134,7 +110,7 @@ describe.skipIf(!rclone)('two browsers and a WebDAV server', () => {
     const uploading = a.page.waitForRequest(
       (request) => request.method() === 'PUT' && request.url().includes('/books/'),
     );
-    await connect(a.page);
+    await connect(a.page, dav.url);
     await uploading;
     await a.kill();
     await a.launch();
@@ -142,7 +118,7 @@ describe.skipIf(!rclone)('two browsers and a WebDAV server', () => {
     expect(globSync(`${dav.root}/*/books/*.{epub,pdf}`)).toHaveLength(2);
 
     const fresh = await devices.open();
-    await join(fresh.page);
+    await join(fresh.page, dav.url);
     await fresh.page.getByRole('region', { name: 'Summer' }).getByTestId('book').click();
     expect(await pageText(fresh.page)).toMatch(/^1\b/);
     await syncNow(a.page);

@@ -15,7 +15,7 @@ const WORDS =
   );
 
 /** The same numbers from 0 to 1 for the same seed. */
-function randomFrom(seed) {
+export function randomFrom(seed) {
   let state = seed;
   return () => (state = (state * 48271) % 2147483647) / 2147483647;
 }

@@ -78,6 +78,8 @@ export async function importFiles(page, ...files) {
     page.waitForEvent('filechooser'),
     page.getByTestId('import-file').filter({ visible: true }).first().click(),
   ]);
+  // Playwright takes paths or bytes, but not both at once.
+  if (files.every((file) => typeof file === 'string')) return chooser.setFiles(files);
   await chooser.setFiles(
     files
       .map((file) => (typeof file === 'string' ? { name: basename(file), bytes: readFileSync(file) } : file))

@@ -59,7 +59,7 @@ it.each([
   expect(await surface.textInView()).toBe('Grüße aus Köln');
 });
 
-it('opens a book at the limit of entries, and refuses one past it or past the unpacked size', async () => {
+it('opens a book at the limit of entries, and of unpacked size, and refuses one past either', async () => {
   const withEntries = (count) =>
     makeEpub({
       chapters: [{ title: 'One', markup: xhtml(TEXT) }],
@@ -70,9 +70,15 @@ it('opens a book at the limit of entries, and refuses one past it or past the un
   expect(await surface.inspect(withEntries(50_000))).toMatchObject({ totalPages: 1 });
   expect(await surface.inspect(withEntries(50_001))).toEqual({ refusal: 'tooManyEntries' });
 
-  const bomb = Buffer.from(makeEpub().bytes);
-  bomb.writeUInt32LE(2 ** 31 + 1, bomb.lastIndexOf('PK\x01\x02') + 24);
-  expect(await surface.inspect({ name: 'bomb.epub', bytes: bomb })).toEqual({ refusal: 'unpackedTooLarge' });
+  // The last entry is a film that no page shows, and the directory states its size.
+  const unpackingTo = (total) => {
+    const bytes = Buffer.from(zipFiles({ ...files, 'book/film.bin': new Uint8Array(1) }));
+    const others = Object.values(files).reduce((sum, content) => sum + Buffer.byteLength(content), 0);
+    bytes.writeUInt32LE(total - others, bytes.lastIndexOf('PK\x01\x02') + 24);
+    return { name: 'film.epub', bytes };
+  };
+  expect(await surface.inspect(unpackingTo(2 ** 31))).toMatchObject({ totalPages: 1 });
+  expect(await surface.inspect(unpackingTo(2 ** 31 + 1))).toEqual({ refusal: 'unpackedTooLarge' });
 });
 
 const samples = [

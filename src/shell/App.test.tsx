@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, openPhoneStore } from '@testing/phone/app';
+import { addBookToPhone, BOOK, BOOK_LINK, findPage, standInSurface } from '@testing/phone/book';
 import { device } from '@testing/phone/device';
+import { setMeta } from '@/data/meta';
 
 it('follows the language of the device until another is chosen', async () => {
   device.languages = ['fr', 'de'];
@@ -19,4 +21,42 @@ it('offers a way back to the Library when a screen crashes', async () => {
   await launchApp({ url: 'readingfocus://stats' });
   await fireEvent.press(await screen.findByRole('button', { name: 'Back to the Library' }));
   expect(await screen.findByRole('button', { name: 'Import a file' })).toBeOnTheScreen();
+});
+
+it('opens the book again at its page when the system has killed the WebView', async () => {
+  const surface = standInSurface();
+  await addBookToPhone();
+  await launchApp({ url: BOOK_LINK });
+  await findPage(1);
+  await surface.readPage();
+
+  for (const [death, page] of [
+    ['onContentProcessDidTerminate', 2],
+    ['onRenderProcessGone', 3],
+  ]) {
+    const revived = standInSurface();
+    const open = jest.spyOn(device.surface, 'open');
+    await act(async () => screen.getByTestId('webview').props[death]());
+    await waitFor(() => expect(open.mock.lastCall?.[0].at.locator).toBe(String(page)));
+    await revived.readPage();
+  }
+  expect(await findPage(4)).toBeOnTheScreen();
+});
+
+it('puts right a remembered Library that the database has moved on from', async () => {
+  standInSurface();
+  const store = await addBookToPhone();
+  const app = await launchApp();
+  await screen.findAllByText(BOOK.title);
+  await app.kill();
+
+  await store.write((writer) => writer.update('book', BOOK.id, { title: 'Renamed' }));
+  const again = await launchApp();
+  await screen.findAllByText('Renamed');
+  expect(screen.queryByText(BOOK.title)).toBeNull();
+  await again.kill();
+
+  await setMeta(store.db, 'openBook', BOOK.id);
+  await launchApp();
+  expect(await findPage(1)).toBeOnTheScreen();
 });

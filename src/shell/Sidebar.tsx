@@ -86,7 +86,12 @@ function Entry({
       {...props}
     >
       <Icon glyph={glyph} size={20} tone={current ? 'accent' : 'quiet'} />
-      <Text variant={current ? 'strong' : 'body'} tone={current ? 'accent' : 'ink'} style={styles.label}>
+      <Text
+        variant={current ? 'strong' : 'body'}
+        tone={current ? 'accent' : 'ink'}
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

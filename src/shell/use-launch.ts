@@ -26,8 +26,15 @@ async function findLaunchRoute(store: Store): Promise<LaunchRoute | null> {
 
 /** Shows the app as early as it can, and again once the database has said which screen comes first. */
 async function launch(options: OpenOptions, show: (running: Running) => void): Promise<void> {
-  const [id, byLink] = await Promise.all([deviceId(), launchedByLink(), loadFonts()]);
-  const store = createStore(openDatabase(options), id);
+  const connecting = openDatabase(options);
+  const [id, byLink] = await Promise.all([deviceId(), launchedByLink(), loadFonts()]).catch(
+    async (error: unknown) => {
+      // At an insecure address no id can be made, and it is the database that knows why.
+      await (await connecting).close();
+      throw error;
+    },
+  );
+  const store = createStore(connecting, id);
   const queries = new QueryClient();
   followStore(store, queries);
   if (recallHome(store, queries) && !byLink) show({ store, queries, route: undefined });

@@ -30,7 +30,7 @@ export function Chip({ label, on, leading, typeface, ...props }: ChipProps): Rea
         <Text
           variant="label"
           tone={on ? 'accent' : 'ink'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={[styles.label, typeface !== undefined && specimenStyle(typeface)]}
         >
           {label}

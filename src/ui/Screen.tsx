@@ -50,7 +50,7 @@ export function Screen({ title, tab, actions, width, scrolls = true, children }:
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View role="main" style={[styles.fill, safeArea]}>
-        <View style={[content, styles.header]}>
+        <View style={[content, styles.header, tab && styles.wraps]}>
           {!tab && (
             <IconButton
               glyph={ChevronLeft}
@@ -59,7 +59,12 @@ export function Screen({ title, tab, actions, width, scrolls = true, children }:
               style={styles.back}
             />
           )}
-          <Text variant={tab ? 'display' : 'title'} level={1} numberOfLines={2} style={styles.fill}>
+          <Text
+            variant={tab ? 'display' : 'title'}
+            level={1}
+            numberOfLines={2}
+            style={tab ? styles.grow : styles.title}
+          >
             {title}
           </Text>
           <View style={styles.actions}>{actions}</View>
@@ -88,6 +93,9 @@ const useStyles = makeStyles((palette) => ({
     minHeight: TARGET + space.m,
     paddingBottom: space.xs,
   },
+  // Where a large title leaves the buttons no room, they stand above it.
+  wraps: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
+  title: { flex: 1, minWidth: 0 },
   back: { marginLeft: -space.m, marginRight: space.xs },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -space.s },
   body: { flexGrow: 1, gap: space.xl, paddingTop: space.s },

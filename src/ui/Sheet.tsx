@@ -139,5 +139,5 @@ const useStyles = makeStyles((palette) => ({
     paddingTop: space.xs,
     paddingBottom: GUTTER,
   },
-  footer: { gap: space.s, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  footer: { gap: space.s, paddingTop: space.s, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
 }));

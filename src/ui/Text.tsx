@@ -22,7 +22,7 @@ export function Text({
   centred,
   level,
   direction,
-  maxFontSizeMultiplier = variant === 'display' ? MAX_TITLE_SCALE : undefined,
+  maxFontSizeMultiplier = TEXT_STYLES[variant].face === 'serifBold' ? MAX_TITLE_SCALE : undefined,
   style,
   ...props
 }: TextProps): ReactNode {

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { IconButton } from './Button';
@@ -14,7 +14,6 @@ interface FieldProps extends TextInputProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 function Box({
@@ -28,10 +27,18 @@ function Box({
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const { autoFocus } = props;
+  // A sheet that opens over another takes the focus for itself as it comes up.
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => autoFocus && input.current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [autoFocus]);
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {before}
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={palette.quiet}

@@ -51,7 +51,10 @@ async function replace(path: string, content: Blob | Parameters<Files['write']>[
   const draftName = crypto.randomUUID();
   try {
     const draft = (await waiting.getFileHandle(draftName, { create: true })) as MovableHandle;
-    await new Response(content).body?.pipeTo(await draft.createWritable());
+    const writable = await draft.createWritable();
+    // Handed over whole, a blob is copied without passing through the page's memory.
+    if (content instanceof Blob) await writable.write(content).then(() => writable.close());
+    else await new Response(content).body?.pipeTo(writable);
     await draft.move(folder, name);
   } catch (error) {
     await waiting.removeEntry(draftName).catch(nullIfMissing);

@@ -26,6 +26,8 @@ async function listEntries(file: Blob): Promise<Entry[]> {
     filenameEncoding: 'utf-8',
     strictness: 'tolerant',
     filenameValidation: 'tolerant',
+    // Otherwise a large file that is cut short, or has stray bytes at its end, is read whole in search of the directory.
+    maxAppendedDataSize: WHOLE_FILE_BYTES,
   });
   // The total is known from the first entry on, so too many are refused at once.
   let total = 0;

@@ -1,0 +1,154 @@
+import axe from 'axe-core';
+import { expect, it } from 'vitest';
+import { makeEpub } from '@testing/make-epub';
+import { writeHistory } from '@testing/reading-history';
+import { button, importAndOpen, pagesShown } from './support/app';
+import { DESKTOP, PHONE, TABLET } from './support/chromium';
+import { withDevices } from './support/devices';
+import { select, sheetsClosed, turn } from './support/reading';
+import { seeded } from './support/seed';
+
+const devices = withDevices();
+const withHistory = () =>
+  seeded(devices.server.url, (writer) => writeHistory(writer, { books: 12, highlights: 6, days: 20 }));
+
+/** Goes through every screen and the reader's sheets, and gives what `inspect` finds on each. */
+async function tour(look, theme, inspect) {
+  const { url } = devices.server;
+  let { page } = await devices.open({ ...look, reducedMotion: 'reduce', onboarding: true });
+  const found = [];
+  async function check(name, ready) {
+    await ready.first().waitFor();
+    found.push(...(await inspect(page)).map((fault) => `${name}: ${fault}`));
+  }
+
+  await check('onboarding', button(page, 'Skip'));
+  ({ page } = await devices.open({ ...look, reducedMotion: 'reduce', prepare: withHistory() }));
+  await check('library', button(page, 'Shelves'));
+  await page.getByTestId('current-book').click({ button: 'right' });
+  await check('book menu', button(page, 'Details'));
+  await button(page, 'Details').click();
+  await check('book', page.getByRole('slider'));
+  const screens = {
+    highlights: page.getByTestId('highlight'),
+    stats: page.getByTestId('stats-pages'),
+    'books/all': page.getByTestId('book'),
+    'shelf/shelf-0': page.getByTestId('book'),
+    classics: page.getByTestId('classic'),
+  };
+  for (const path of [
+    ...Object.keys(screens),
+    'classic/84',
+    'shelves',
+    'labels',
+    'settings',
+    'settings/reading',
+    'subscription',
+  ]) {
+    await page.goto(`${url}/${path}`);
+    await check(path, screens[path] ?? button(page, 'Back'));
+  }
+
+  await page.goto(url);
+  await importAndOpen(page, makeEpub());
+  await page.keyboard.press('a');
+  await button(page, theme).click();
+  await check('appearance', page.getByRole('button', { name: theme, pressed: true }));
+  for (const key of ['c', '/', 'f', '?']) {
+    await button(page, 'Close').click();
+    await sheetsClosed(page);
+    await page.keyboard.press(key);
+    await check(`sheet ${key}`, page.getByRole('dialog'));
+  }
+  await button(page, 'Close').click();
+  await sheetsClosed(page);
+  await page.keyboard.press('m');
+  await check('toolbar', button(page, 'Focus'));
+  await page.keyboard.press('m');
+  await select(page, 'Part 1 paragraph 1');
+  await check('selection', button(page, 'Quote card'));
+  await button(page, 'Quote card').click();
+  await check('card', button(page, 'Save Image'));
+  return found;
+}
+
+async function seriousFaults(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }));
+  return violations
+    .filter(({ impact }) => /serious|critical/.test(impact))
+    .map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 200)}`);
+}
+
+it.each([
+  ['light', 'Paper', TABLET],
+  ['light', 'Sepia', PHONE],
+  ['dark', 'Night', DESKTOP],
+])(
+  'axe finds nothing serious on any screen in %s with %s',
+  { timeout: 240_000 },
+  async (colorScheme, theme, viewport) => {
+    expect(await tour({ colorScheme, viewport }, theme, seriousFaults)).toEqual([]);
+  },
+);
+
+/** Doubles the browser's font size, and names the controls that then stick out of the window with no way to scroll. */
+const lostAtDoubleSize = (page) =>
+  page.evaluate(async () => {
+    const sizeOfText = () => parseFloat(getComputedStyle(document.querySelector('#root [dir]')).fontSize);
+    const { style } = document.documentElement;
+    const before = sizeOfText();
+    style.fontSize = '200%';
+    await new Promise((resolve) => setTimeout(resolve, 200));
+    const scrolls = (element, axis) =>
+      element !== null &&
+      (/auto|scroll/.test(getComputedStyle(element)[axis]) || scrolls(element.parentElement, axis));
+    const lost = [...document.querySelectorAll('button, input, textarea, [tabindex="0"]')]
+      .filter((control) => control.checkVisibility({ visibilityProperty: true }))
+      .filter((control) => {
+        const { left, right, top, bottom } = control.getBoundingClientRect();
+        return (
+          ((left < -1 || right > innerWidth + 1) && !scrolls(control, 'overflowX')) ||
+          ((top < -1 || bottom > innerHeight + 1) && !scrolls(control, 'overflowY'))
+        );
+      })
+      .map((control) => control.ariaLabel ?? control.textContent);
+    const grew = sizeOfText() > before;
+    style.fontSize = '';
+    return grew ? lost : ['the text did not grow'];
+  });
+
+it('keeps every control of a small phone in reach at 200% text', { timeout: 240_000 }, async () => {
+  expect(await tour({ viewport: { width: 360, height: 640 } }, 'Paper', lostAtDoubleSize)).toEqual([]);
+});
+
+it('shelves a book, reads it and starts a Focus by keyboard alone', async () => {
+  const { page } = await devices.open({ viewport: DESKTOP });
+  async function press(control) {
+    await control.waitFor();
+    for (let tabs = 0; !(await control.evaluate((element) => element === document.activeElement)); tabs++) {
+      expect(tabs, `Tab never reaches ${control}`).toBeLessThan(40);
+      await page.keyboard.press('Tab');
+    }
+    await page.keyboard.press('Enter');
+  }
+  await press(page.getByRole('button', { name: 'sample book' }));
+  await page.getByTestId('reader-page').waitFor();
+  await turn(page);
+  const { first } = await pagesShown(page);
+  await page.keyboard.press('Escape');
+
+  await press(page.getByRole('region', { name: 'Recently read' }).getByRole('button').last());
+  await press(button(page, 'New shelf'));
+  await page.getByRole('textbox').and(page.locator(':focus')).waitFor();
+  await page.keyboard.type('Summer\n');
+  await page.getByRole('checkbox', { name: 'Summer', checked: true }).waitFor();
+  await page.keyboard.press('Escape');
+  await sheetsClosed(page);
+
+  await press(page.getByRole('region', { name: 'Summer' }).getByTestId('book'));
+  expect((await pagesShown(page)).first).toBe(first);
+  await page.keyboard.press('f');
+  await press(button(page, 'Start'));
+  await page.getByTestId('focus-countdown').waitFor();
+});
