@@ -17,9 +17,10 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
-// Build settings are written into the code, so a change to one has to miss the cache.
-config.cacheVersion += JSON.stringify(
+// Build settings and Babel's plugins are written into the code, so a change to one has to miss the cache.
+config.cacheVersion += JSON.stringify([
   Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
-);
+  require('./babel.config').plugins.map(String),
+]);
 
 module.exports = config;

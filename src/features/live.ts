@@ -1,9 +1,8 @@
 /** How screens read and write the store. */
 import { NavigationContext } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type FetchQueryOptions, type QueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type FetchQueryOptions } from '@tanstack/react-query';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import type { Query } from '@/data/query';
-import type { TableName } from '@/data/schema';
 import type { Store } from '@/data/store';
 import type { Writer } from '@/data/writer';
 import { i18n } from '@/i18n';
@@ -16,16 +15,6 @@ export function useStore(): Store {
   const store = use(StoreContext);
   if (!store) throw new Error('There is no store here');
   return store;
-}
-
-/** Marks live queries stale as their tables change. Returns the way to stop. */
-export function followStore(store: Store, client: QueryClient): () => void {
-  return store.subscribe((change) => {
-    void client.invalidateQueries({
-      predicate: ({ meta }) =>
-        (meta?.tables as TableName[] | undefined)?.some((table) => change.tables.has(table)) ?? false,
-    });
-  });
 }
 
 /** True outside any screen too. */

@@ -17,7 +17,18 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   lng: deviceLanguage(),
-  resources: { en: { translation: en }, de: { translation: de }, ka: { translation: ka } },
+  // A language's strings are loaded when it is first used.
+  resources: {
+    get en() {
+      return { translation: en };
+    },
+    get de() {
+      return { translation: de };
+    },
+    get ka() {
+      return { translation: ka };
+    },
+  },
   initAsync: false,
   // Strings are only ever shown as text.
   interpolation: { escapeValue: false },

@@ -2,16 +2,23 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore as useStateOf } from 'zustand';
 import { StoreContext } from '@/features/live';
 import { languageSetting, schemeSetting } from '@/features/settings';
 import { deviceLanguage, i18n } from '@/i18n';
 import { useDeviceSetting } from '@/platform/device-settings';
 import { dressWindow, revealWindow } from '@/platform/window';
 import { PALETTES, ThemeScope, type Scheme } from '@/ui';
+import type { Launch } from './launch';
 import { Navigator } from './Navigator';
 import { CrashBoundary, Trouble } from './Trouble';
-import { useLaunch } from './use-launch';
+
+/** A browser tells its safe area only later, and without a first guess nothing would be rendered until then. */
+const UNMEASURED = {
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+};
 
 function useScheme(): Scheme {
   const chosen = useDeviceSetting(schemeSetting);
@@ -27,19 +34,30 @@ function useLanguage(): string {
   return language;
 }
 
-export function App(): ReactNode {
+export function App({ launch }: { launch: Launch }): ReactNode {
   const scheme = useScheme();
   const language = useLanguage();
-  const { state, retry } = useLaunch();
+  const { state, retry } = useStateOf(launch);
+  const { store, queries } = (typeof state === 'object' && state) || {};
   const palette = PALETTES[scheme];
 
   useLayoutEffect(() => dressWindow({ ...palette, language }), [palette, language]);
   useEffect(() => {
     if (state) revealWindow();
   }, [state]);
+  // This runs after the screens have unmounted, so their last writes are in the queue before the store closes.
+  useEffect(
+    () => () => {
+      setTimeout(() => {
+        queries?.clear();
+        void store?.close();
+      });
+    },
+    [store, queries],
+  );
 
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
       <ThemeScope scheme={scheme}>
         <View style={{ flex: 1, backgroundColor: palette.paper }}>
           {typeof state === 'string' && <Trouble cause={state} onAction={retry} />}

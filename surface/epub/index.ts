@@ -5,6 +5,7 @@ import type { BookView, Format, ViewHost } from '../reading/book-view';
 import { loadTypeface } from '../reading/typefaces';
 import { worker } from '../worker';
 import { Contents } from './contents';
+import type { Frame } from './frame';
 import { IndexStore } from './index-store';
 import { Publication } from './publication';
 import { ScreenPool } from './screens';
@@ -18,12 +19,17 @@ let pool: ScreenPool | undefined;
 let latest: { book: Publication; contents: Contents } | undefined;
 let openings = 0;
 
-export async function prepareEpub(host: ViewHost, { appearance: { family } }: Presentation): Promise<void> {
+async function prepareFrame(
+  creating: Promise<Frame>,
+  { appearance: { family } }: Presentation,
+): Promise<void> {
+  const frame = await creating;
+  if (family !== 'publisher') await loadTypeface(frame.document, family, '');
+}
+
+export async function prepareEpub(host: ViewHost, presentation: Presentation): Promise<void> {
   void worker();
-  for (const creating of (pool ??= new ScreenPool(host)).frames()) {
-    const frame = await creating;
-    if (family !== 'publisher') await loadTypeface(frame.document, family, '');
-  }
+  for (const creating of (pool ??= new ScreenPool(host)).frames()) await prepareFrame(creating, presentation);
 }
 
 /** The first page of a file whose id and pages are not known yet. Nothing of it is indexed. */
@@ -52,6 +58,9 @@ export const epub: Format = {
   },
 
   async open(file, opening, host) {
+    // At a launch into a book nothing is prepared, so the first frame is made while the index is read.
+    const [first] = (pool ??= new ScreenPool(host)).frames();
+    if (first) prepareFrame(first, opening.presentation).catch(console.error);
     if (latest?.book.id !== opening.bookId) {
       latest = undefined;
       const book = await Publication.open(
@@ -64,7 +73,7 @@ export const epub: Format = {
     }
     const { book, contents } = latest;
     book.file = file;
-    const view = new EpubView(book, contents, (pool ??= new ScreenPool(host)), opening, host);
+    const view = new EpubView(book, contents, pool, opening, host);
     await view.goTo(opening.at).catch((error: unknown) => {
       view.close();
       throw error;

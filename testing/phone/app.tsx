@@ -3,7 +3,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState, Linking } from 'react-native';
 import { createStore } from '@/data/store';
 import { navigation } from '@/features/routes';
-import { App } from '@/shell/App';
+import { Root } from '@/shell/Root';
 import { markOnboarded } from './onboarded';
 
 const listeners = { change: new Set(), url: new Set() };
@@ -20,7 +20,7 @@ export async function launchApp({ url = null, onboarded = true } = {}) {
   jest.spyOn(AppState, 'addEventListener').mockImplementation(listen);
   jest.spyOn(Linking, 'addEventListener').mockImplementation(listen);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
-  const view = await render(<App />);
+  const view = await render(<Root />);
   return { kill: () => view.unmount() };
 }
 

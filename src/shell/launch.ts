@@ -1,15 +1,15 @@
 import { QueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { createStore as createState, type StoreApi } from 'zustand';
 import { createStore, type Store } from '@/data/store';
 import type { LaunchRoute } from '@/features/feature';
 import { loadHome, recallHome } from '@/features/library';
-import { followStore } from '@/features/live';
 import { DatabaseUnavailableError, openDatabase, type OpenOptions } from '@/platform/database';
 import { deviceId } from '@/platform/device-id';
 import { isStorageFull } from '@/platform/files';
 import { launchedByLink } from '@/platform/links';
 import { loadFonts } from '@/ui/fonts';
 import { FEATURES } from './features';
+import { followStore } from './follow-store';
 import type { Cause } from './Trouble';
 
 interface Running {
@@ -25,7 +25,7 @@ async function findLaunchRoute(store: Store): Promise<LaunchRoute | null> {
 }
 
 /** Shows the app as early as it can, and again once the database has said which screen comes first. */
-async function launch(options: OpenOptions, show: (running: Running) => void): Promise<void> {
+async function open(options: OpenOptions, show: (running: Running) => void): Promise<void> {
   const connecting = openDatabase(options);
   const [id, byLink] = await Promise.all([deviceId(), launchedByLink(), loadFonts()]).catch(
     async (error: unknown) => {
@@ -51,36 +51,21 @@ function causeOf(error: unknown): Cause {
   return isStorageFull(error) ? 'storageFull' : 'crash';
 }
 
-/** Opens the store. The state is null meanwhile. `retry` also takes the store from another tab. */
-export function useLaunch(): { state: Running | Cause | null; retry(): void } {
-  const [attempt, setAttempt] = useState(0);
-  const [state, setState] = useState<Running | Cause | null>(null);
-  const { store, queries } = (typeof state === 'object' && state) || {};
+/** The state is null while there is nothing to show. `retry` also takes the store from another tab. */
+export type Launch = StoreApi<{ state: Running | Cause | null; retry(): void }>;
 
-  useEffect(() => {
+export function beginLaunch(): Launch {
+  const launch: Launch = createState(() => ({ state: null, retry: () => attempt(true) }));
+
+  function attempt(takeOver: boolean): void {
     let takenOver = false;
-    const onTakenOver = () => ((takenOver = true), setState('otherTab'));
-    launch({ takeOver: attempt > 0, onTakenOver }, (running) =>
-      takenOver ? void running.store.close() : setState(running),
-    ).catch((error: unknown) => takenOver || setState(causeOf(error)));
-  }, [attempt]);
-
-  // This runs after the screens have unmounted, so their last writes are in the queue before it closes.
-  useEffect(
-    () => () => {
-      setTimeout(() => {
-        queries?.clear();
-        void store?.close();
-      });
-    },
-    [store, queries],
-  );
-
-  return {
-    state,
-    retry() {
-      setState(null);
-      setAttempt(attempt + 1);
-    },
-  };
+    const set = (state: Running | Cause | null) => launch.setState({ state });
+    const onTakenOver = () => ((takenOver = true), set('otherTab'));
+    set(null);
+    open({ takeOver, onTakenOver }, (running) =>
+      takenOver ? void running.store.close() : set(running),
+    ).catch((error: unknown) => takenOver || set(causeOf(error)));
+  }
+  attempt(false);
+  return launch;
 }
