@@ -162,7 +162,15 @@ export function AppearanceControls({ format, ...props }: ControlsProps & { forma
 
 const styles = StyleSheet.create({
   themes: { flexDirection: 'row', gap: space.s },
-  theme: { flex: 1, minHeight: 56, justifyContent: 'center', borderRadius: radius.control, borderWidth: 2 },
+  theme: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 2,
+    minHeight: 56,
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 2,
+  },
   caption: { flexDirection: 'row', justifyContent: 'space-between', gap: space.s, marginBottom: -space.xs },
   typefaces: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, marginTop: -space.s },
   choice: { gap: space.s },

@@ -68,14 +68,15 @@ export function PassageActions({ text, bookId, first, onDone }: PassageActionsPr
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
   action: {
     flexGrow: 1,
-    flexShrink: 1,
+    minWidth: TARGET,
     minHeight: TARGET,
     alignItems: 'center',
     gap: 2,
-    padding: space.xs + 2,
+    paddingVertical: space.xs + 2,
+    paddingHorizontal: 2,
     borderRadius: radius.control,
   },
 });

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { minutesFor, pagesLeft, progress } from '@/domain/pace';
 import { tintOf } from '@/domain/tint';
 import { useFormat, useTranslation } from '@/i18n';
 import { BookCover, coverColorOf, ProgressBar, radius, space, Text, Touchable, useWide } from '@/ui';
 import { openBook } from '../routes';
 import type { Current } from './home';
+
+const NARROW_WINDOW = 360;
 
 interface CurrentBookProps extends Current {
   onMenu(bookId: string): void;
@@ -15,6 +17,7 @@ export function CurrentBook({ book, lastLines, pageMs, onMenu }: CurrentBookProp
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useWide();
+  const narrow = useWindowDimensions().width < NARROW_WINDOW;
   const tint = tintOf(coverColorOf(book));
   const page = book.page ?? 1;
   const finished = book.status === 'finished';
@@ -31,13 +34,13 @@ export function CurrentBook({ book, lastLines, pageMs, onMenu }: CurrentBookProp
       onMenu={() => onMenu(book.id)}
       style={[styles.card, wide && styles.wide, { backgroundColor: tint.ground }]}
     >
-      <BookCover book={book} width={wide ? 148 : 104} />
+      <BookCover book={book} width={wide ? 148 : narrow ? 84 : 104} />
       <View style={styles.words}>
         <Text variant="label" style={{ color: tint.quiet }}>
           {t('library.continue')}
         </Text>
         <Text
-          variant={wide ? 'display' : 'title'}
+          variant={wide ? 'display' : narrow ? 'heading' : 'title'}
           numberOfLines={wide ? 2 : 3}
           direction={book.titleDirection}
           style={{ color: tint.ink }}

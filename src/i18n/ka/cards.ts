@@ -11,7 +11,7 @@ export const cards: Strings['cards'] = {
   presets: {
     page: 'გვერდი',
     midnight: 'შუაღამე',
-    ember: 'ნაკვერჩხალი',
+    ember: 'ღველფი',
     forest: 'ტყე',
     blush: 'ვარდი',
     jacket: 'ყდა',

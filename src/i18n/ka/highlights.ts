@@ -16,7 +16,7 @@ export const highlights: Strings['highlights'] = {
   copy: 'კოპირება',
   copied: 'დაკოპირდა',
   lookUp: 'ლექსიკონი',
-  card: 'ციტატის ბარათი',
+  card: 'ბარათი',
   edit: 'მონიშვნის რედაქტირება',
   delete: {
     title: 'წაიშალოს მონიშვნა?',
