@@ -2,7 +2,7 @@
 import { CompiledQuery } from 'kysely';
 import * as v from 'valibot';
 import type { StampedRecord } from '@/domain/record';
-import type { Stamp } from '@/domain/stamp';
+import { deviceOf, type Stamp } from '@/domain/stamp';
 import { decode, toRow, toStampedRecord } from './codec';
 import type { Entity } from './entity';
 import {
@@ -35,6 +35,10 @@ export class Writer {
     readonly db: Db,
     private readonly clock: Clock,
   ) {}
+
+  get deviceId(): string {
+    return deviceOf(this.clock.defaultStamp);
+  }
 
   /** Tells live queries that a table changed. */
   touch(table: TableName): void {

@@ -20,7 +20,7 @@ const FocusSchema = v.object({
   /** Null when it is open-ended. */
   plannedMinutes: v.nullable(v.number()),
   deep: v.boolean(),
-  /** All pages ever read, at its start. */
+  /** All pages ever read on this device, at its start. */
   pagesBefore: v.number(),
 });
 export type Focus = v.InferOutput<typeof FocusSchema>;

@@ -2,6 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { openTestStore } from '@testing/store';
 import { HOUR_MS, MINUTE_MS } from '@/domain/duration';
 import { decode } from '../codec';
+import { mergeRecords } from '../sync/incoming';
 import { endFocus, endFocusIfOver, getFocusState, startFocus } from './state';
 
 const START = new Date(2027, 2, 9, 23, 50).getTime();
@@ -58,6 +59,22 @@ it.each([
   expect(await records()).toEqual([]);
   await returnAfter(8 * HOUR_MS);
   expect(await minutesCredited()).toEqual([credited]);
+});
+
+it('tells the pages read here during it, without those that sync brought meanwhile', async () => {
+  const read = (device, id, pages) =>
+    device.write(async (writer) => {
+      const slices = [{ day: '2027-03-09', hour: 23, pages, ms: MINUTE_MS }];
+      const times = { start: START, end: START + MINUTE_MS, pacedPages: 0, pacedMs: 0 };
+      await writer.put('session', id, { bookId: 'book', format: 'epub', pagesRead: pages, slices, ...times });
+      return writer.stamped('session', id);
+    });
+  await read(store, 'here', 2);
+  await start(25);
+  await read(store, 'here', 7);
+  await mergeRecords(store, [await read(await openTestStore({ deviceId: 'tablet' }), 'there', 40)]);
+  await returnAfter(25 * MINUTE_MS);
+  expect(await getFocusState(store.db)).toMatchObject({ status: 'ended', pages: 5 });
 });
 
 it('ends when the clock is set back to well before its start, but not for a small correction', async () => {

@@ -14,7 +14,7 @@ import { addTime } from '@/domain/slices';
 import { getMeta, setMeta } from '../meta';
 import { query } from '../query';
 import type { Db } from '../schema';
-import { getPagesRead } from '../stats/sessions';
+import { getPagesReadOn } from '../stats/sessions';
 import type { Writer } from '../writer';
 
 const KEY = 'focus';
@@ -49,7 +49,7 @@ export async function endFocus(writer: Writer, now: number): Promise<void> {
   await writer.put('focusSession', focus.id, { bookId, start, end, plannedMinutes, slices });
 
   const minutes = Math.round((end - start) / MINUTE_MS);
-  const pages = Math.max(0, (await getPagesRead(writer.db)) - focus.pagesBefore);
+  const pages = Math.max(0, (await getPagesReadOn(writer.db, writer.deviceId)) - focus.pagesBefore);
   const stopped = !isOver(focus, now);
   const worthTelling = !stopped || minutes > 0;
   await setFocusState(writer, worthTelling ? { status: 'ended', minutes, pages, stopped } : IDLE);
@@ -62,7 +62,7 @@ export async function endFocusIfOver(writer: Writer, now: number): Promise<void>
 
 export async function startFocus(writer: Writer, plan: FocusPlan, now: number): Promise<void> {
   await endFocus(writer, now);
-  await setFocusState(writer, beginFocus(plan, now, await getPagesRead(writer.db)));
+  await setFocusState(writer, beginFocus(plan, now, await getPagesReadOn(writer.db, writer.deviceId)));
 }
 
 export async function dismissOutcome(writer: Writer): Promise<void> {

@@ -5,6 +5,7 @@ import type { Slice } from '@/domain/slices';
 import type { Tally } from '@/domain/tracker';
 import { decode } from '../codec';
 import { query } from '../query';
+import type { Db } from '../schema';
 import type { Writer } from '../writer';
 
 export async function saveSession(
@@ -61,11 +62,12 @@ export const getBookTotals = query(
   },
 );
 
-/** Every page ever read. The difference between two readings of it is the pages read in between. */
-export const getPagesRead = query(['session'], async (db): Promise<number> => {
+/** Every page ever read on one device. The difference between two readings of it is the pages read in between. */
+export async function getPagesReadOn(db: Db, deviceId: string): Promise<number> {
   const row = await db
-    .selectFrom('hourTotal')
-    .select((eb) => eb.fn.sum<number | null>('pages').as('pages'))
+    .selectFrom('session')
+    .select((eb) => eb.fn.sum<number | null>('pagesRead').as('pages'))
+    .where('stamps', 'like', `%-${deviceId}"%`)
     .executeTakeFirstOrThrow();
   return row.pages ?? 0;
-});
+}

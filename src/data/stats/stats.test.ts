@@ -4,7 +4,7 @@ import { minutesFor } from '@/domain/pace';
 import { periodOf } from '@/domain/period';
 import { ReadingTracker } from '@/domain/tracker';
 import { openTestStore } from '@testing/store';
-import { getMsPerPage, getPagesRead, saveSession } from './sessions';
+import { getMsPerPage, getPagesReadOn, saveSession } from './sessions';
 import { getStreaks } from './streak';
 import { getReport } from './totals';
 
@@ -128,7 +128,7 @@ async function readWith(habits) {
     now += DAY;
   }
   return {
-    pages: await getPagesRead(store.db),
+    pages: await getPagesReadOn(store.db, store.deviceId),
     minutesLeft: minutesFor(100, await getMsPerPage(store.db, 'epub')),
   };
 }
