@@ -22,14 +22,25 @@ export function notesSeen(...versions: StampedRecord[]): Stamp[] {
   return [...new Map(stamps.sort().map((stamp) => [deviceOf(stamp), stamp])).values()];
 }
 
+const hasSeenNote = (version: StampedRecord, { stamps: { note = '' } }: StampedRecord): boolean =>
+  notesSeen(version).some((stamp) => deviceOf(stamp) === deviceOf(note) && stamp >= note);
+
+/** Whether one version is a deletion that was made unaware of the other's note. */
+export function deletesUnseenNote(a: StampedRecord, b: StampedRecord): boolean {
+  const [deletion, kept] = a.fields.deleted ? [a, b] : [b, a];
+  return (
+    Boolean(deletion.fields.deleted && !kept.fields.deleted && kept.fields.note) &&
+    !hasSeenNote(deletion, kept)
+  );
+}
+
 /** Where two devices changed a note unaware of each other: the edit that keeps both texts. */
 export function noteConflict(
   a: StampedRecord,
   b: StampedRecord,
 ): { note: string; noteReplaces: Stamp[] } | null {
   const [loser, winner] = (a.stamps.note ?? '') < (b.stamps.note ?? '') ? [a, b] : [b, a];
-  const lost = loser.stamps.note ?? '';
-  if (notesSeen(winner).some((stamp) => deviceOf(stamp) === deviceOf(lost) && stamp >= lost)) return null;
+  if (hasSeenNote(winner, loser)) return null;
   const paragraphs = (record: StampedRecord) => String(record.fields.note).split('\n\n').filter(Boolean);
   const kept = paragraphs(winner);
   const missing = paragraphs(loser).filter((paragraph) => !kept.includes(paragraph));

@@ -85,6 +85,22 @@ describe.each(Object.keys(REMOTES))('sync through %s', (name) => {
     expect((await getHighlight(b.store.db, 'h')).note).toBe('Settled');
   });
 
+  it.each([
+    ['highlight', (writer) => writer.remove('highlight', 'h')],
+    ['book', (writer) => deleteBook(writer, 'book')],
+  ])('keeps a note whose %s was deleted unaware of it, until it is deleted knowingly', async (_, remove) => {
+    await b.write((writer) => setNote(writer, 'h', 'Written offline', ''));
+    await a.write(remove);
+    await syncAll(a, b, a);
+    for (const { store } of [a, b]) {
+      expect(await getHighlight(store.db, 'h')).toMatchObject({ note: 'Written offline' });
+      expect(await getBook(store.db, 'book')).not.toBeNull();
+    }
+    await a.write(remove);
+    await syncAll(a, b, a);
+    for (const { store } of [a, b]) expect(await getHighlight(store.db, 'h')).toBeNull();
+  });
+
   it('deletes a book everywhere, unless a highlight was made unaware of that', async () => {
     await a.write((writer) => deleteBook(writer, 'book'));
     await a.sync();

@@ -57,7 +57,12 @@ it('converges on three devices with clocks a day apart, and loses no highlight, 
     const devices = await Promise.all(
       [-1, 0, 1].map((days, index) => openDevice(`d${index}`, transport, () => world.time++ + days * DAY)),
     );
-    const expected = { highlights: new Map([['h0', new Set()]]), deleted: new Set(), shelved: new Set() };
+    const expected = {
+      highlights: new Map([['h0', new Set()]]),
+      deleted: new Set(),
+      noted: new Set(),
+      shelved: new Set(),
+    };
     await devices[0].write((writer) => addHighlight(writer, 'h0', 'book', passage('Words'), 'yellow', 0));
     for (const device of devices) await device.sync();
 
@@ -66,6 +71,9 @@ it('converges on three devices with clocks a day apart, and loses no highlight, 
       const id = [...expected.highlights.keys()][pick % Math.min(3, expected.highlights.size)];
       const known = await getHighlight(device.store.db, id);
       const token = `t${index}`;
+      // Only text that its writer has seen and removed may be gone in the end.
+      const discardSeen = () =>
+        known.note.split('\n\n').forEach((seen) => expected.highlights.get(id).delete(seen));
       if (action === 'sync') {
         world.fault = fault;
         await device.sync().catch((error) => expect(error.message).toBe('cut'));
@@ -89,15 +97,15 @@ it('converges on three devices with clocks a day apart, and loses no highlight, 
         );
       } else if (known && action === 'delete' && id !== 'h0') {
         await device.write((writer) => writer.remove('highlight', id));
+        discardSeen();
         expected.deleted.add(id);
       } else if (known) {
-        // Only text that its writer has seen and removed may be gone in the end.
-        if (action === 'rewrite')
-          for (const seen of known.note.split('\n\n')) expected.highlights.get(id).delete(seen);
+        if (action === 'rewrite') discardSeen();
         await device.write((writer) =>
           setNote(writer, id, action === 'rewrite' ? token : `${known.note}\n\n${token}`, known.note),
         );
         expected.highlights.get(id).add(token);
+        expected.noted.add(id);
       }
     }
 
@@ -109,8 +117,9 @@ it('converges on three devices with clocks a day apart, and loses no highlight, 
     const { db } = devices[0].store;
     for (const [id, tokens] of expected.highlights) {
       const highlight = await getHighlight(db, id);
-      if (expected.deleted.has(id)) expect(highlight).toBeNull();
-      else expect(highlight.note.split('\n\n')).toEqual(expect.arrayContaining([...tokens]));
+      if (expected.deleted.has(id) && !expected.noted.has(id)) expect(highlight).toBeNull();
+      else if (!expected.deleted.has(id) || tokens.size > 0)
+        expect(highlight.note.split('\n\n')).toEqual(expect.arrayContaining([...tokens]));
     }
     expect(new Set((await getShelfBooks(db, 'shelf', -1)).map(({ id }) => id))).toEqual(expected.shelved);
   });

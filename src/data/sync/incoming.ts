@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import * as v from 'valibot';
-import { mergeFields, noteConflict } from '@/domain/merge';
+import { deletesUnseenNote, mergeFields, noteConflict } from '@/domain/merge';
 import { keyOf, type StampedRecord } from '@/domain/record';
 import { toStampedRecord } from '../codec';
 import { entities, type EntityName, type Row } from '../schema';
@@ -37,6 +37,16 @@ async function keepForeign({ db }: Writer, record: StampedRecord, send: boolean)
     .execute();
 }
 
+/** Saves what the later stamp alone would lose of a note. Tells whether that took an edit. */
+async function rescueNote(writer: Writer, local: StampedRecord, incoming: StampedRecord): Promise<boolean> {
+  const conflict = noteConflict(local, incoming);
+  if (conflict) await writer.update('highlight', local.id, conflict);
+  if (!deletesUnseenNote(local, incoming)) return conflict !== null;
+  await writer.revive('highlight', local.id);
+  await writer.revive('book', String(local.fields.bookId));
+  return true;
+}
+
 async function mergeEntity(
   writer: Writer,
   entity: EntityName,
@@ -54,14 +64,11 @@ async function mergeEntity(
   for (const incoming of records) {
     const local = known.get(incoming.id);
     const merged = local ? mergeFields(local.record, incoming) : incoming;
-    const conflict = local && entity === 'highlight' && noteConflict(local.record, incoming);
-    const unsent = send || Boolean(local?.unsent || conflict);
+    const unsent = send || Boolean(local?.unsent);
     if (merged !== local?.record) await writer.adopt(entity, merged, { unsent });
-    if (conflict) await writer.update('highlight', incoming.id, conflict);
-    known.set(incoming.id, {
-      record: (conflict && (await writer.stamped(entity, incoming.id))) || merged,
-      unsent,
-    });
+    const rescued = local && entity === 'highlight' && (await rescueNote(writer, local.record, incoming));
+    const edited = rescued && (await writer.stamped(entity, incoming.id));
+    known.set(incoming.id, edited ? { record: edited, unsent: true } : { record: merged, unsent });
   }
 }
 
