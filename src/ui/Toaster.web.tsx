@@ -4,6 +4,9 @@ import { fontStyle, scaled } from './fonts';
 import { usePalette } from './theme';
 import { TEXT_STYLES } from './tokens';
 
+/** On a narrow screen a toast spans the width, and would cover the header's buttons. */
+const BELOW_HEADER = { top: 72 };
+
 export function Toaster(): ReactNode {
   const palette = usePalette();
   const style = {
@@ -15,6 +18,6 @@ export function Toaster(): ReactNode {
     borderColor: palette.line,
   };
   return (
-    <WebToaster position="top-center" theme={palette.dark ? 'dark' : 'light'} toastOptions={{ style }} />
+    <WebToaster position="top-center" mobileOffset={BELOW_HEADER} theme={palette.dark ? 'dark' : 'light'} toastOptions={{ style }} />
   );
 }
