@@ -115,6 +115,19 @@ it('drops a selection on Escape, and leaves the book only on the next', async ()
   await page.getByTestId('reader-page').waitFor({ state: 'detached' });
 });
 
+it('keeps the keyboard in an open sheet when the page asks for it late', async () => {
+  const { page } = await devices.open();
+  await importAndOpen(page, makeEpub());
+  await page.keyboard.press('a');
+  const focused = page.getByRole('dialog').locator(':focus');
+  await focused.waitFor();
+  await textOf(page).evaluate(() => window.focus());
+  await focused.waitFor();
+  await page.keyboard.press('Escape');
+  await sheetsClosed(page);
+  await turn(page);
+});
+
 it('reads aloud and turns the pages as it goes', async () => {
   const speak = () => {
     window.said = [];

@@ -67,7 +67,7 @@ export function Screen({ title, tab, actions, width, scrolls = true, children }:
           >
             {title}
           </Text>
-          <View style={styles.actions}>{actions}</View>
+          {actions && <View style={styles.actions}>{actions}</View>}
         </View>
         {scrolls ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>

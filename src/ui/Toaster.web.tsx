@@ -18,6 +18,11 @@ export function Toaster(): ReactNode {
     borderColor: palette.line,
   };
   return (
-    <WebToaster position="top-center" mobileOffset={BELOW_HEADER} theme={palette.dark ? 'dark' : 'light'} toastOptions={{ style }} />
+    <WebToaster
+      position="top-center"
+      mobileOffset={BELOW_HEADER}
+      theme={palette.dark ? 'dark' : 'light'}
+      toastOptions={{ style }}
+    />
   );
 }
