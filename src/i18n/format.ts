@@ -4,10 +4,9 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ka } from 'date-fns/locale/ka';
 import { getCalendars } from 'expo-localization';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { dateOn, type Day } from '@/domain/calendar';
 import type { Strings } from './en';
-import { i18n } from './instance';
+import { i18n, useTranslation } from './instance';
 import type { Language } from './languages';
 import { deviceWeekStart } from './week-start';
 

@@ -1,4 +1,3 @@
-export { useTranslation } from 'react-i18next';
 export { useFormat } from './format';
-export { i18n } from './instance';
+export { i18n, useTranslation } from './instance';
 export { deviceLanguage, LANGUAGE_NAMES, LANGUAGES, type Language } from './languages';

@@ -12,6 +12,9 @@ declare module 'i18next' {
   }
 }
 
+// Modules load when first used, so the hook comes from here: it must not run before the instance is set up.
+export { useTranslation } from 'react-i18next';
+
 /** Outside components, translate with `i18n.t`. */
 export const i18n = createInstance();
 
