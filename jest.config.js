@@ -27,4 +27,8 @@ const project = (platform, other) => {
   };
 };
 
-module.exports = { projects: [project('ios', 'android'), project('android', 'ios')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios', 'android'), project('android', 'ios')],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};
