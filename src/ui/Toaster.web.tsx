@@ -9,13 +9,15 @@ const BELOW_HEADER = { top: 72 };
 
 export function Toaster(): ReactNode {
   const palette = usePalette();
-  const style = {
+  const style: CSSProperties = {
     ...(fontStyle('sans', '') as CSSProperties),
     fontSize: scaled(TEXT_STYLES.small.fontSize),
     gap: 14,
     background: palette.raised,
     color: palette.ink,
     borderColor: palette.line,
+    // It has nothing to press, so it takes no tap from what lies under it.
+    pointerEvents: 'none',
   };
   return (
     <WebToaster
