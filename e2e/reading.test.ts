@@ -203,3 +203,14 @@ it('hands the library to a second tab, and back', async () => {
   await button(app.page, 'Use here').click();
   expect(await pageText(app.page)).toBe('3 / 20');
 });
+
+it('does not take a slow browser for a second tab', async () => {
+  const answerLate = () => {
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (...given) =>
+      new Promise((resolve) => setTimeout(resolve, 2000)).then(() => request(...given));
+  };
+  const { page } = await devices.open({ prepare: (context) => context.addInitScript(answerLate) });
+  await button(page, 'Import a file').waitFor();
+  expect(await button(page, 'Use here').count()).toBe(0);
+});

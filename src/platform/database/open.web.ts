@@ -8,21 +8,31 @@ declare global {
 }
 
 const LOCK = 'database';
-/** A reloaded page can ask before its former self has let go. */
-const RELOAD_GRACE_MS = 1000;
+/** A reloaded page can ask before its former self has let go, so it asks again for about a second. */
+const LOCK_ATTEMPTS = 20;
+const RETRY_MS = 50;
 
-/** Only one tab can have the database open. Resolves to the way to let go of it. */
-function holdLock({ takeOver, onTakenOver }: OpenOptions): Promise<() => void> {
+/** Resolves to the way to let go of the lock, or to null if another page has it. */
+function tryLock({ takeOver, onTakenOver }: OpenOptions): Promise<(() => void) | null> {
   return new Promise((resolve, reject) => {
-    let held = false;
-    const options = takeOver ? { steal: true } : { signal: AbortSignal.timeout(RELOAD_GRACE_MS) };
     navigator.locks
-      .request(LOCK, options, () => {
-        held = true;
-        return new Promise<void>((release) => resolve(release));
-      })
-      .catch(() => (held ? onTakenOver() : reject(new DatabaseUnavailableError('otherTab'))));
+      .request(LOCK, takeOver ? { steal: true } : { ifAvailable: true }, (lock) =>
+        lock ? new Promise<void>((release) => resolve(release)) : resolve(null),
+      )
+      .catch((error: Error) =>
+        error.name === 'AbortError' ? onTakenOver() : reject(new DatabaseUnavailableError('noStorage')),
+      );
   });
+}
+
+/** Only one tab can have the database open. It counts refusals and not time, since a busy device is slow to answer. */
+async function holdLock(options: OpenOptions): Promise<() => void> {
+  for (let attempt = 0; attempt < LOCK_ATTEMPTS; attempt++) {
+    const release = await tryLock(options);
+    if (release) return release;
+    await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+  }
+  throw new DatabaseUnavailableError('otherTab');
 }
 
 export const openDatabase: OpenDatabase = async (options) => {
