@@ -5,10 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#f7f2e8" />
     <title>Reading Focus Timer</title>
-    <script>
-      if (isSecureContext)
-        globalThis.earlyDatabaseWorker = new Worker('/sqlite/worker.js', { type: 'module' });
-    </script>
     <link rel="stylesheet" href="/fonts/fonts.css" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icons/icon.svg" />
@@ -41,6 +37,43 @@
       * {
         scrollbar-width: thin;
         scrollbar-color: #8884 transparent;
+      }
+      /* For src/ui/plain.web.tsx. Any style that a component is given wins over these. */
+      :where(.plain-box, .plain-text) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        border: 0 solid;
+      }
+      :where(.plain-box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        min-width: 0;
+        min-height: 0;
+        z-index: 0;
+      }
+      :where(.plain-text) {
+        font-weight: normal;
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.plain-text .plain-text) {
+        white-space: inherit;
+        unicode-bidi: normal;
+      }
+      :where(.plain-line) {
+        max-width: 100%;
+        overflow: hidden;
+        white-space: nowrap;
+        text-overflow: ellipsis;
+      }
+      :where(.plain-lines) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        max-width: 100%;
+        overflow: clip;
       }
       :focus-visible {
         outline: 2px solid var(--accent);

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore as useStateOf } from 'zustand';
 import { StoreContext } from '@/features/live';
@@ -9,7 +9,7 @@ import { languageSetting, schemeSetting } from '@/features/settings';
 import { deviceLanguage, i18n } from '@/i18n';
 import { useDeviceSetting } from '@/platform/device-settings';
 import { dressWindow, revealWindow } from '@/platform/window';
-import { PALETTES, ThemeScope, type Scheme } from '@/ui';
+import { Box, nextPaint, PALETTES, ThemeScope, type Scheme } from '@/ui';
 import type { Launch } from './launch';
 import { Navigator } from './Navigator';
 import { CrashBoundary, Trouble } from './Trouble';
@@ -38,13 +38,14 @@ export function App({ launch }: { launch: Launch }): ReactNode {
   const scheme = useScheme();
   const language = useLanguage();
   const { state, retry } = useStateOf(launch);
-  const { store, queries } = (typeof state === 'object' && state) || {};
+  const { store, queries, onDrawn } = (typeof state === 'object' && state) || {};
   const palette = PALETTES[scheme];
 
   useLayoutEffect(() => dressWindow({ ...palette, language }), [palette, language]);
   useEffect(() => {
     if (state) revealWindow();
   }, [state]);
+  useEffect(() => void (onDrawn && nextPaint().then(onDrawn)), [onDrawn]);
   // This runs after the screens have unmounted, so their last writes are in the queue before the store closes.
   useEffect(
     () => () => {
@@ -59,7 +60,7 @@ export function App({ launch }: { launch: Launch }): ReactNode {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
       <ThemeScope scheme={scheme}>
-        <View style={{ flex: 1, backgroundColor: palette.paper }}>
+        <Box style={{ flex: 1, backgroundColor: palette.paper }}>
           {typeof state === 'string' && <Trouble cause={state} onAction={retry} />}
           {state && typeof state === 'object' && (
             <StoreContext value={state.store}>
@@ -70,7 +71,7 @@ export function App({ launch }: { launch: Launch }): ReactNode {
               </QueryClientProvider>
             </StoreContext>
           )}
-        </View>
+        </Box>
       </ThemeScope>
     </SafeAreaProvider>
   );

@@ -5,10 +5,10 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { LaunchRoute } from '@/features/feature';
 import { navigation } from '@/features/routes';
-import { usePalette, useReducedMotion, useWide } from '@/ui';
+import { Box, usePalette, useReducedMotion, useWide } from '@/ui';
 import { Layers } from './Layers';
 import { createBottomTabNavigator, createNativeStackNavigator } from './navigators';
 import { isImmersive, linking, STACK_SCREENS, TAB_SCREENS } from './screens';
@@ -90,13 +90,13 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null | u
       onReady={() => setState(navigation.getRootState())}
       onStateChange={setState}
     >
-      <View style={styles.window}>
+      <Box style={styles.window}>
         {wide && state && !immersive && <Sidebar section={sectionOf(state)} />}
-        <View style={styles.fill} aria-hidden={state?.routes[state.index]?.name === 'Reader'}>
+        <Box style={styles.fill} aria-hidden={state?.routes[state.index]?.name === 'Reader'}>
           {stack}
-        </View>
+        </Box>
         {state && launchRoute !== undefined && <Layers immersive={immersive} />}
-      </View>
+      </Box>
     </NavigationContainer>
   );
 }

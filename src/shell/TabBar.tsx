@@ -1,10 +1,9 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openTab } from '@/features/routes';
 import { useTranslation } from '@/i18n';
-import { Icon, makeStyles, space, TARGET, Text, Touchable, useWide } from '@/ui';
+import { Box, Icon, makeStyles, space, TARGET, Text, Touchable, useWide } from '@/ui';
 import { TABS } from './screens';
 
 export function TabBar({ state }: { state: NavigationState }): ReactNode {
@@ -13,12 +12,12 @@ export function TabBar({ state }: { state: NavigationState }): ReactNode {
   const { t } = useTranslation();
   if (useWide()) return null;
   return (
-    <View
+    <Box
       role="navigation"
       aria-label={t('shell.sections')}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <Box role="tablist" style={styles.tabs}>
         {TABS.map(({ name, id, glyph }) => {
           const selected = state.routes[state.index]?.name === name;
           const tone = selected ? 'accent' : 'quiet';
@@ -39,8 +38,8 @@ export function TabBar({ state }: { state: NavigationState }): ReactNode {
             </Touchable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -10,7 +10,8 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/ui';
 
 type Router = Parameters<typeof useNavigationBuilder>[0];
 type Props = Parameters<typeof useNavigationBuilder>[1] & {
@@ -29,13 +30,9 @@ function navigatorOver(router: Router): () => unknown {
     return (
       <NavigationContent>
         {routes.map(({ key }) => (
-          <View
-            key={key}
-            aria-hidden={key !== focused}
-            style={key === focused ? styles.shown : styles.hidden}
-          >
+          <Box key={key} aria-hidden={key !== focused} style={key === focused ? styles.shown : styles.hidden}>
             {descriptors[key]?.render()}
-          </View>
+          </Box>
         ))}
         {tabBar?.({ state })}
       </NavigationContent>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { coverPath } from '@/domain/book-files';
+import { Box } from './plain';
 import { Text } from './Text';
 import { stylesBy } from './theme';
 import { radius, shadow } from './tokens';
@@ -40,10 +41,10 @@ export function coverColorOf({ title, coverColor }: Covered): string {
 export function BookCover({ book, width }: { book: Covered; width: number }): ReactNode {
   const styles = stylesAt(width);
   return (
-    <View aria-hidden style={[styles.cover, { backgroundColor: coverColorOf(book) }]}>
+    <Box aria-hidden style={[styles.cover, { backgroundColor: coverColorOf(book) }]}>
       {book.id && book.coverColor ? <Picture bookId={book.id} /> : <Lettering book={book} width={width} />}
-      <View style={styles.hinge} />
-    </View>
+      <Box style={styles.hinge} />
+    </Box>
   );
 }
 
@@ -59,7 +60,7 @@ function Lettering({ book, width }: { book: Covered; width: number }): ReactNode
   const longestWord = Math.max(...book.title.split(/\s+/).map((word) => word.length));
   const titleSize = width / Math.min(13, Math.max(book.title.length > 36 ? 10 : 8, longestWord * 0.85));
   return (
-    <View style={styles.frame}>
+    <Box style={styles.frame}>
       <Text
         variant="heading"
         centred
@@ -69,7 +70,7 @@ function Lettering({ book, width }: { book: Covered; width: number }): ReactNode
       >
         {book.title}
       </Text>
-      <View style={styles.rule} />
+      <Box style={styles.rule} />
       <Text
         variant="aside"
         centred
@@ -79,7 +80,7 @@ function Lettering({ book, width }: { book: Covered; width: number }): ReactNode
       >
         {book.author}
       </Text>
-    </View>
+    </Box>
   );
 }
 

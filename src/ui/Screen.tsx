@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { IconButton } from './Button';
+import { Box } from './plain';
 import { Text } from './Text';
 import { makeStyles, useWide } from './theme';
 import { CONTENT_WIDTH, GUTTER, space, TARGET } from './tokens';
@@ -49,8 +50,8 @@ export function Screen({ title, tab, actions, width, scrolls = true, children }:
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View role="main" style={[styles.fill, safeArea]}>
-        <View style={[content, styles.header, tab && styles.wraps]}>
+      <Box role="main" style={[styles.fill, safeArea]}>
+        <Box style={[content, styles.header, tab && styles.wraps]}>
           {!tab && (
             <IconButton
               glyph={ChevronLeft}
@@ -67,18 +68,16 @@ export function Screen({ title, tab, actions, width, scrolls = true, children }:
           >
             {title}
           </Text>
-          {actions && <View style={styles.actions}>{actions}</View>}
-        </View>
+          {actions && <Box style={styles.actions}>{actions}</Box>}
+        </Box>
         {scrolls ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
-            <View style={[content, styles.body, { paddingBottom: space.xxl + insets.bottom }]}>
-              {children}
-            </View>
+            <Box style={[content, styles.body, { paddingBottom: space.xxl + insets.bottom }]}>{children}</Box>
           </ScrollView>
         ) : (
           children
         )}
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fontStyle, scaled } from './fonts';
+import { PlainText, type PlainTextProps } from './plain';
 import { stylesBy, usePalette } from './theme';
 import { TEXT_STYLES, type TextVariant } from './tokens';
 
 export type Tone = 'ink' | 'quiet' | 'accent' | 'onAccent' | 'danger';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends Omit<PlainTextProps, 'aria-level' | 'dir'> {
   variant?: TextVariant;
   tone?: Tone;
   centred?: boolean;
@@ -28,7 +29,7 @@ export function Text({
 }: TextProps): ReactNode {
   const palette = usePalette();
   return (
-    <NativeText
+    <PlainText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...(direction && { dir: direction })}
       maxFontSizeMultiplier={maxFontSizeMultiplier}

@@ -16,7 +16,7 @@ interface FieldProps extends TextInputProps {
   onChangeText(text: string): void;
 }
 
-function Box({
+function Field({
   label,
   before,
   after,
@@ -66,7 +66,7 @@ export function TextField({ error, ...props }: FieldProps & { error?: string | n
       <Text variant="label" tone="quiet" aria-hidden>
         {props.label}
       </Text>
-      <Box invalid={Boolean(error)} {...props} />
+      <Field invalid={Boolean(error)} {...props} />
       {error ? (
         <Text variant="small" tone="danger" role="alert">
           {error}
@@ -83,7 +83,7 @@ export function SearchField(props: FieldProps): ReactNode {
     <IconButton glyph={X} tone="quiet" label={t('common.clear')} onPress={() => props.onChangeText('')} />
   );
   return (
-    <Box
+    <Field
       role="searchbox"
       placeholder={props.label}
       enterKeyHint="search"

@@ -14,7 +14,8 @@ const FACES: Record<Face, TextStyle> = StyleSheet.create({
 
 /** Asks early for the files that the first screen needs, and does not wait. Other scripts' load when they are used. */
 export async function loadFonts(): Promise<void> {
-  for (const { fontStyle = '', fontWeight = '', fontFamily } of Object.values(FACES))
+  const { serifItalic, serifBold, sans, sansBold } = FACES;
+  for (const { fontStyle = '', fontWeight = '', fontFamily } of [serifBold, sans, sansBold, serifItalic])
     document.fonts.load(`${fontStyle} ${fontWeight} 1em ${fontFamily?.split(',')[0]}`).catch(console.warn);
 }
 

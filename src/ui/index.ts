@@ -1,5 +1,5 @@
 // Named one by one, since `export *` would run every one of these files at launch.
-export { useAfterFirstPaint } from './after-first-paint';
+export { nextPaint, useAfterFirstPaint } from './after-first-paint';
 export { Banner } from './Banner';
 export { BookCover, coverColorOf } from './BookCover';
 export { BookHeading } from './BookHeading';
@@ -11,6 +11,7 @@ export { EmptyState } from './EmptyState';
 export { Floating } from './Floating';
 export { Grid } from './Grid';
 export { Icon, type Glyph } from './Icon';
+export { Box } from './plain';
 export { ProgressBar } from './ProgressBar';
 export { useReducedMotion } from './reduced-motion';
 export { CheckRow, Row, SwitchRow } from './Row';

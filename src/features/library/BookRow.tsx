@@ -1,9 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { ListedBook } from '@/data/library/lists';
 import { useTranslation } from '@/i18n';
-import { Icon, radius, space, TARGET, Text, Touchable, GUTTER, useWide } from '@/ui';
+import { Box, Icon, radius, space, TARGET, Text, Touchable, GUTTER, useWide } from '@/ui';
 import { BookTile } from './BookTile';
 
 const GAP = space.l + 2;
@@ -26,7 +26,7 @@ export function BookRow({ title, hint, books, whole, onOpen, onMenu }: BookRowPr
   const width = wide ? 122 : 100;
   const inView = Math.ceil((useWindowDimensions().width - gutter) / (width + GAP));
   return (
-    <View role="region" aria-label={title}>
+    <Box role="region" aria-label={title}>
       <Touchable
         feedback="fade"
         aria-label={`${title}: ${t('library.seeAll')}`}
@@ -50,11 +50,11 @@ export function BookRow({ title, hint, books, whole, onOpen, onMenu }: BookRowPr
           contentContainerStyle={[styles.books, { paddingHorizontal: gutter }]}
         >
           {books.slice(0, whole ? undefined : inView).map((book) => (
-            <BookTile key={book.id} book={book} width={width} onMenu={onMenu} />
+            <BookTile key={book.id} book={book} width={width} whole={whole} onMenu={onMenu} />
           ))}
         </ScrollView>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ListedBook } from '@/data/library/lists';
 import { progress } from '@/domain/pace';
 import { useFormat, useTranslation } from '@/i18n';
-import { BookCover, Icon, IconButton, radius, space, Text, Touchable } from '@/ui';
+import { BookCover, Box, Icon, IconButton, radius, space, Text, Touchable } from '@/ui';
 import { openBook } from '../routes';
 
 interface BookTileProps {
@@ -15,6 +15,8 @@ interface BookTileProps {
   /** While books are being selected: whether this one is, and the way to change that. */
   selected?: boolean;
   onToggle?(bookId: string): void;
+  /** False in the first frame of a launch, which leaves the menu's button for the next. */
+  whole?: boolean;
 }
 
 export const BookTile = memo(function BookTile({
@@ -23,6 +25,7 @@ export const BookTile = memo(function BookTile({
   onMenu,
   selected,
   onToggle,
+  whole = true,
 }: BookTileProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -34,7 +37,7 @@ export const BookTile = memo(function BookTile({
         : t('library.new');
 
   return (
-    <View style={{ width }}>
+    <Box style={{ width }}>
       <Touchable
         testID="book"
         feedback="fade"
@@ -48,12 +51,12 @@ export const BookTile = memo(function BookTile({
           {book.title}
         </Text>
       </Touchable>
-      <View style={styles.footer}>
+      <Box style={styles.footer}>
         <Text variant="caption" tone="quiet" numberOfLines={1} style={styles.state}>
           {state}
         </Text>
         {selected && <Icon glyph={CircleCheck} size={20} tone="accent" />}
-        {!onToggle && (
+        {whole && !onToggle && (
           <IconButton
             glyph={Ellipsis}
             tone="quiet"
@@ -62,8 +65,8 @@ export const BookTile = memo(function BookTile({
             style={styles.more}
           />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

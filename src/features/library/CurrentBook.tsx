@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { minutesFor, pagesLeft, progress } from '@/domain/pace';
 import { tintOf } from '@/domain/tint';
 import { useFormat, useTranslation } from '@/i18n';
-import { BookCover, coverColorOf, ProgressBar, radius, space, Text, Touchable, useWide } from '@/ui';
+import { BookCover, Box, coverColorOf, ProgressBar, radius, space, Text, Touchable, useWide } from '@/ui';
 import { openBook } from '../routes';
 import type { Current } from './home';
 
@@ -35,7 +35,7 @@ export function CurrentBook({ book, lastLines, pageMs, onMenu }: CurrentBookProp
       style={[styles.card, wide && styles.wide, { backgroundColor: tint.ground }]}
     >
       <BookCover book={book} width={wide ? 148 : narrow ? 84 : 104} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="label" style={{ color: tint.quiet }}>
           {t('library.continue')}
         </Text>
@@ -60,18 +60,18 @@ export function CurrentBook({ book, lastLines, pageMs, onMenu }: CurrentBookProp
             {lastLines}
           </Text>
         ) : null}
-        <View style={styles.progress}>
-          <View aria-hidden>
+        <Box style={styles.progress}>
+          <Box aria-hidden>
             <ProgressBar
               label={t('library.progress')}
               share={share}
               color={tint.ink}
               trackColor={`${tint.ink}40`}
             />
-          </View>
+          </Box>
           <Text variant="small" style={{ color: tint.ink }}>{`${format.percent(share)} · ${left}`}</Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Touchable>
   );
 }

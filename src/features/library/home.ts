@@ -61,12 +61,13 @@ export const getHome = query(
   },
 );
 
+export const hasHomeCopy = (): boolean => lastHome.get() !== null;
+
 /** Gives the tab the copy to show, if there is one, and drops the copy whenever it goes out of date. */
-export function recallHome(store: Store, queries: QueryClient): boolean {
+export function recallHome(store: Store, queries: QueryClient): void {
   store.subscribe(({ tables }) => getHome.tables.some((table) => tables.has(table)) && lastHome.set(null));
   const home = lastHome.get();
   if (home) queries.setQueryData(liveOptions(store, getHome).queryKey, home);
-  return home !== null;
 }
 
 /** The database has the last word over the copy. It is read now if the tab is `shown`, and otherwise once it is. */

@@ -5,7 +5,7 @@ import { LibraryScreen } from './LibraryScreen';
 import { ShelfScreen } from './ShelfScreen';
 import { ShelvesScreen } from './ShelvesScreen';
 
-export { loadHome, recallHome } from './home';
+export { hasHomeCopy, loadHome, recallHome } from './home';
 
 export const library: Feature = {
   screens: {

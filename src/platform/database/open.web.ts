@@ -2,11 +2,6 @@ import { wrap } from 'comlink';
 import { DatabaseUnavailableError, type OpenDatabase, type OpenOptions } from './types';
 import type { DatabaseWorker } from './worker.web';
 
-declare global {
-  /** Started by index.html, so that SQLite loads while the app's own script does. */
-  var earlyDatabaseWorker: Worker | undefined;
-}
-
 const LOCK = 'database';
 /** A reloaded page can ask before its former self has let go, so it asks again for about a second. */
 const LOCK_ATTEMPTS = 20;
@@ -38,8 +33,7 @@ async function holdLock(options: OpenOptions): Promise<() => void> {
 export const openDatabase: OpenDatabase = async (options) => {
   if (!isSecureContext) throw new DatabaseUnavailableError('insecure');
   const release = await holdLock(options);
-  const worker = globalThis.earlyDatabaseWorker ?? new Worker('/sqlite/worker.js', { type: 'module' });
-  globalThis.earlyDatabaseWorker = undefined;
+  const worker = new Worker('/sqlite/worker.js', { type: 'module' });
   const database = wrap<DatabaseWorker>(worker);
   const end = () => {
     worker.terminate();
