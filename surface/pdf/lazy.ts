@@ -2,6 +2,7 @@ import type { Format } from '../reading/book-view';
 import { oneLine } from '../reading/passages';
 import { openDocument } from './document';
 import { readOutline } from './outline';
+import { selecting } from './page';
 import css from './pages.css';
 import { paint, WHOLE_PAGE } from './paint';
 import { PdfView } from './view';
@@ -11,6 +12,9 @@ const COVER_HEIGHT = 600;
 const NO_TITLE = /^(untitled|unknown|unbenannt)$|^Microsoft Word - |\.(docx?|dvi|indd|qxd|tex|rtf)$/i;
 
 document.head.append(Object.assign(document.createElement('style'), { textContent: css }));
+document.addEventListener('selectionchange', () =>
+  document.documentElement.classList.toggle('selecting', selecting()),
+);
 
 export const pdf: Format = {
   async inspect(file, password) {

@@ -10,6 +10,8 @@ import { readContent, runsOf } from './text';
 export const create = (className: string): HTMLElement =>
   Object.assign(document.createElement('div'), { className });
 
+export const selecting = (): boolean => getSelection()?.type === 'Range';
+
 interface LinkAnnotation {
   subtype: string;
   rect: [number, number, number, number];

@@ -1,13 +1,10 @@
 import type { Step } from '@protocol';
-import { painted } from '../load';
 import { fitPages, pageArea, showsTwoPages } from '../reading/area';
 import { Pane, type Layout, type LayoutHost } from './layout';
-import type { Page } from './page';
+import { selecting, type Page } from './page';
 
 /** The text and the neighbours wait until the turn has been drawn and saved. */
 const REST_MS = 80;
-
-const selecting = () => getSelection()?.type === 'Range';
 
 interface Spread {
   first: number;
@@ -93,11 +90,6 @@ export class Paged implements Layout {
 
     clearTimeout(this.resting);
     this.resting = window.setTimeout(() => this.settle(spread).catch(console.error), REST_MS);
-    // Freeing a page takes a while, so it waits until the turn has been drawn.
-    void painted().then(() => {
-      for (const first of this.spreads.keys())
-        if (Math.abs(first - (this.current ?? spread).first) > 2 * this.perScreen) this.drop(first);
-    });
   }
 
   private showText(): void {
@@ -112,6 +104,12 @@ export class Paged implements Layout {
       const first = this.neighbour(step);
       if (first !== null && this.current === of && this.spreads.has(of.first)) await this.spread(first);
     }
+  }
+
+  /** Freeing a page takes a while, so it is done along with building one, and never in a turn to one that is ready. */
+  private makeRoom(): void {
+    for (const first of this.spreads.keys())
+      if (Math.abs(first - (this.current?.first ?? first)) > this.perScreen) this.drop(first);
   }
 
   private drop(first: number): void {
@@ -132,6 +130,7 @@ export class Paged implements Layout {
 
   private async build(first: number): Promise<Spread> {
     const { host } = this;
+    this.makeRoom();
     const pages = await Promise.all(this.numbersFrom(first).map((number) => host.loadPage(number)));
     const arrange = ({ zoom: { level: zoom }, sheet }: Pane) => {
       const { width, height } = pageArea(host.presentation);

@@ -11,6 +11,12 @@
 .pdf.screen:not(.read) .pdf-text {
   content-visibility: hidden;
 }
+/* It has nothing to show but a selection, and is otherwise spared the painting. iOS gives unpainted text no handles. */
+@supports not (-webkit-touch-callout: none) {
+  :root:not(.selecting) .pdf-text {
+    opacity: 0;
+  }
+}
 .pdf-window {
   position: absolute;
   overflow: hidden;

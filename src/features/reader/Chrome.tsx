@@ -41,7 +41,6 @@ export function Chrome({ book, reading, control }: ChromeProps): ReactNode {
   const [speaking, setSpeaking] = useState(false);
   const [pictured, setPictured] = useState(false);
   const [selecting, setSelecting] = useState(false);
-  const [words, setWords] = useState('');
   const toggleBookmark = useBookmarkToggle(book.id, reading);
   usePresence(reading, speaking);
 
@@ -100,9 +99,7 @@ export function Chrome({ book, reading, control }: ChromeProps): ReactNode {
       {toolbar && <Toolbar book={book} reading={reading} run={run} />}
       <PageSheets bookId={book.id} reading={reading} />
       {sheet === 'contents' && <ContentsSheet book={book} reading={reading} onClose={close} />}
-      {sheet === 'search' && (
-        <SearchSheet reading={reading} words={words} onWords={setWords} onClose={close} />
-      )}
+      {sheet === 'search' && <SearchSheet reading={reading} onClose={close} />}
       {sheet === 'appearance' && <AppearanceSheet format={book.format} control={control} onClose={close} />}
       {sheet === 'focus' && <FocusSheetHere book={book} reading={reading} onClose={close} />}
       {sheet === 'shortcuts' && <ShortcutsSheet onClose={close} />}

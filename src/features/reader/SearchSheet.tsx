@@ -1,23 +1,36 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { CallOutput } from '@protocol';
 import { useTranslation } from '@/i18n';
 import { bookSurface } from '@/platform/surface';
-import { GUTTER, SearchField, Sheet, space, Text, Touchable } from '@/ui';
+import { Button, GUTTER, SearchField, Sheet, space, Text, Touchable } from '@/ui';
 import type { Reading } from './reading';
 
-const FIRST_HITS = 20;
+/** About a screenful, which is all that a keystroke has to draw. */
+const FIRST_HITS = 7;
+const MORE_HITS = 50;
+const TYPING_PAUSE_MS = 250;
 
-interface SearchSheetProps {
+/** The words last searched for in a sitting, so that the next hit is one tap away. */
+const lastWords = new WeakMap<Reading, string>();
+
+interface SearchProps {
   reading: Reading;
-  /** Kept by the reader, so that the next hit is one tap away. */
-  words: string;
-  onWords(words: string): void;
   onClose(): void;
 }
 
-export function SearchSheet({ reading, words, onWords, onClose }: SearchSheetProps): ReactNode {
+export function SearchSheet(props: SearchProps): ReactNode {
   const { t } = useTranslation();
+  return (
+    <Sheet title={t('reader.search.title')} scrolls={false} onClose={props.onClose}>
+      <Search {...props} />
+    </Sheet>
+  );
+}
+
+function Search({ reading, onClose }: SearchProps): ReactNode {
+  const { t } = useTranslation();
+  const [words, setWords] = useState(lastWords.get(reading) ?? '');
   const [limit, setLimit] = useState(FIRST_HITS);
   const [found, setFound] = useState<CallOutput<'search'> & { query: string }>();
   const query = words.trim();
@@ -29,16 +42,29 @@ export function SearchSheet({ reading, words, onWords, onClose }: SearchSheetPro
       .then((result) => wanted && setFound({ ...result, query }), console.error);
     return () => void (wanted = false);
   }, [query, limit]);
+  useEffect(() => {
+    const timer = setTimeout(() => setLimit(MORE_HITS), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [words]);
+
+  const visit = useCallback(
+    (locator: string) => {
+      onClose();
+      void reading.look(locator);
+    },
+    [reading, onClose],
+  );
 
   return (
-    <Sheet title={t('reader.search.title')} scrolls={false} onClose={onClose}>
+    <>
       <View style={styles.field}>
         <SearchField
           label={t('reader.search.title')}
           autoFocus
           value={words}
           onChangeText={(text) => {
-            onWords(text);
+            lastWords.set(reading, text);
+            setWords(text);
             setLimit(FIRST_HITS);
           }}
         />
@@ -50,41 +76,43 @@ export function SearchSheet({ reading, words, onWords, onClose }: SearchSheetPro
               : t('reader.search.busy')}
         </Text>
       </View>
-      <FlatList
-        // Each search starts at the top, with few rows to draw.
-        key={found?.query}
-        data={found?.hits}
-        windowSize={3}
-        initialNumToRender={7}
-        keyExtractor={({ locator }) => locator}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        onEndReached={() => found?.hits.length === limit && setLimit(4 * limit)}
-        renderItem={({ item: { locator, before, text, after, page, chapter } }) => (
-          <Touchable
-            testID="search-hit"
-            style={styles.hit}
-            onPress={() => {
-              onClose();
-              void reading.look(locator);
-            }}
-          >
-            <Text variant="caption" tone="quiet" numberOfLines={1}>
-              {[t('reader.page', { page }), chapter].filter(Boolean).join(' · ')}
-            </Text>
-            <Text>
-              {before}
-              <Text variant="strong" tone="accent">
-                {text}
-              </Text>
-              {after}
-            </Text>
-          </Touchable>
-        )}
-      />
-    </Sheet>
+      {found && <Hits {...found} onLimit={setLimit} onVisit={visit} />}
+    </>
   );
 }
+
+interface HitsProps extends CallOutput<'search'> {
+  query: string;
+  onLimit(limit: number): void;
+  onVisit(locator: string): void;
+}
+
+const Hits = memo(function Hits({ query, hits, total, onLimit, onVisit }: HitsProps): ReactNode {
+  const { t } = useTranslation();
+  const list = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [query]);
+  return (
+    <ScrollView ref={list} keyboardShouldPersistTaps="handled" onScrollBeginDrag={Keyboard.dismiss}>
+      {hits.map(({ locator, before, text, after, page, chapter }, index) => (
+        <Touchable key={index} testID="search-hit" style={styles.hit} onPress={() => onVisit(locator)}>
+          <Text variant="caption" tone="quiet" numberOfLines={1}>
+            {[t('reader.page', { page }), chapter].filter(Boolean).join(' · ')}
+          </Text>
+          <Text>
+            {before}
+            <Text variant="strong" tone="accent">
+              {text}
+            </Text>
+            {after}
+          </Text>
+        </Touchable>
+      ))}
+      {hits.length >= MORE_HITS && hits.length < total && (
+        <Button kind="plain" label={t('common.more')} onPress={() => onLimit(hits.length + MORE_HITS)} />
+      )}
+    </ScrollView>
+  );
+});
 
 const styles = StyleSheet.create({
   field: { gap: space.s, paddingHorizontal: GUTTER, paddingVertical: space.xs },

@@ -32,15 +32,17 @@ async function holdLock(options: OpenOptions): Promise<() => void> {
 
 export const openDatabase: OpenDatabase = async (options) => {
   if (!isSecureContext) throw new DatabaseUnavailableError('insecure');
-  const release = await holdLock(options);
+  // SQLite loads while the lock is asked for. It touches no file before `open`.
   const worker = new Worker('/sqlite/worker.js', { type: 'module' });
+  let release: (() => void) | undefined;
   const database = wrap<DatabaseWorker>(worker);
   const end = () => {
     worker.terminate();
-    release();
+    release?.();
   };
 
   try {
+    release = await holdLock(options);
     if (!(await database.open())) throw new DatabaseUnavailableError('noStorage');
   } catch (error) {
     end();
