@@ -18,7 +18,7 @@ export const chapter = (number, paragraphs = 25) => ({
   markup: xhtml(`<h1>Chapter ${number}</h1>${prose(`Part ${number}`, paragraphs)}`),
 });
 
-/** The files of a book, by their path in the zip. A chapter is `{ title, markup, name?, type? }`. */
+/** The files of a book, by their path in the zip. A chapter is `{ title, markup, name?, type?, properties? }`. */
 export function epubFiles({
   title = 'A Generated Book',
   authors = ['The Test Suite'],
@@ -41,7 +41,7 @@ export function epubFiles({
       <dc:language>${language}</dc:language>${metadata}</metadata>
       <manifest><item id="nav" href="nav.xhtml" media-type="application/xhtml+xml" properties="nav"/>${manifest}
       ${each(({ type = 'application/xhtml+xml' }, index) => `<item id="c${index}" href="${nameOf(index)}" media-type="${type}"/>`)}</manifest>
-      <spine>${each((_, index) => `<itemref idref="c${index}"/>`)}</spine></package>`,
+      <spine>${each(({ properties = '' }, index) => `<itemref idref="c${index}" properties="${properties}"/>`)}</spine></package>`,
     'book/nav.xhtml': xhtml(
       `<nav epub:type="toc"><ol>${each((entry, index) => `<li><a href="${nameOf(index)}">${entry.title}</a></li>`)}</ol></nav>${nav}`,
     ),

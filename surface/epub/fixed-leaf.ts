@@ -1,23 +1,26 @@
 import type { Presentation } from '@protocol';
-import { fitPages, pageArea, type Size } from '../reading/area';
+import { fitPages, pageArea, showsTwoPages, type Size } from '../reading/area';
 import { Zoom } from '../reading/zoom';
 import type { Frame } from './frame';
 import type { Leaf } from './leaf';
-import type { Outline } from './outline';
+import type { Outline, SpineItem } from './outline';
 import type { Publication } from './publication';
 import { FIXED_CSS, ZOOMED } from './reader-css';
 
 const FALLBACK_SIZE: Size = { width: 600, height: 900 };
 
+const mayPair = ({ fixed, spreads }: SpineItem): boolean => fixed && spreads;
+
 /** For each fixed section, the sections that share its screen: https://www.w3.org/TR/epub-rs-33/#page-spread */
-export function pairPages({ spine, direction, spreads }: Outline, twoPages: boolean): number[][] {
+export function pairPages({ spine, direction }: Outline, twoPages: boolean): number[][] {
   const [firstSide, secondSide] = direction === 'rtl' ? ['right', 'left'] : ['left', 'right'];
   const groups = spine.map((_, section) => [section]);
-  for (let section = 0; twoPages && spreads && section < spine.length; section++) {
+  for (let section = 0; twoPages && section < spine.length; section++) {
     const [item, next] = [spine[section], spine[section + 1]];
     // A book's first page stands alone unless it says otherwise.
-    const opens = item?.fixed && (item.side ?? (section === 0 ? secondSide : firstSide)) === firstSide;
-    if (opens && next?.fixed && (next.side ?? secondSide) === secondSide)
+    const opens =
+      item && mayPair(item) && (item.side ?? (section === 0 ? secondSide : firstSide)) === firstSide;
+    if (opens && next && mayPair(next) && (next.side ?? secondSide) === secondSide)
       groups[section] = groups[++section] = [section - 1, section];
   }
   return groups;
@@ -29,6 +32,7 @@ export async function layOutFixed(
   sections: number[],
   presentation: Presentation,
 ): Promise<Leaf> {
+  const area = pageArea(presentation);
   const sizes = await Promise.all(
     frames.map(async (frame, index) => {
       const section = sections[index] ?? 0;
@@ -37,11 +41,21 @@ export async function layOutFixed(
       const pictured = picture?.naturalWidth
         ? { width: picture.naturalWidth, height: picture.naturalHeight }
         : FALLBACK_SIZE;
-      return (await book.section(section)).viewport ?? pictured;
+      const { viewport } = await book.section(section);
+      return viewport === 'device'
+        ? { width: area.width / frames.length, height: area.height }
+        : (viewport ?? pictured);
     }),
   );
   const fromLeft = <Item>(items: Item[]) => (book.outline.direction === 'rtl' ? [...items].reverse() : items);
-  const boxes = fromLeft(fitPages(fromLeft(sizes), pageArea(presentation)));
+  const item = book.item(sections[0] ?? 0);
+  const keepsSide = frames.length === 1 && item.spreads && showsTwoPages(presentation);
+  // A page that names its side stands there without a partner too.
+  const half = keepsSide ? ['left', 'right'].indexOf(item.side ?? '') : -1;
+  const boxes =
+    half < 0
+      ? fromLeft(fitPages(fromLeft(sizes), area))
+      : fitPages([...sizes, ...sizes], area).slice(half, half + 1);
   const screen = frames[0].element.parentElement as HTMLElement;
   const { top, right, bottom, left } = presentation.insets;
   function arrange(level: number): void {

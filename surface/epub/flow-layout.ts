@@ -6,7 +6,7 @@ import { FlowLeaf } from './flow-leaf';
 import type { Frame, Unit } from './frame';
 import type { Publication } from './publication';
 import { adaptCss, inkVariables } from './publisher-css';
-import { flowCss, OWN_FONT_YIELDS } from './reader-css';
+import { flowCss, LANGUAGE_GUESSED, OWN_FONT_YIELDS, STARTS_OPPOSITE } from './reader-css';
 
 /** The least margin in pixels, and the longest line in ems, which holds 60 to 75 characters. */
 const MARGINS: Record<Appearance['margins'], { side: number; line: number }> = {
@@ -66,8 +66,7 @@ export async function layOutFlow(
 
   const root = frame.document.documentElement;
   // Hyphenation and the forms of Han characters need a language.
-  if (!root.lang && !/^(ar|he|fa|ur)/.test(book.outline.language ?? ''))
-    root.lang = book.outline.language ?? '';
+  if (root.toggleAttribute(LANGUAGE_GUESSED, !root.lang)) root.lang = book.outline.language ?? '';
   setAll(root, { 'font-size': appearance.size });
   const area = pageArea(presentation);
   const margin = MARGINS[appearance.margins];
@@ -112,6 +111,11 @@ export async function layOutFlow(
   // A cover or a plate stands in the middle of its page.
   if (!scrolls && !frame.map.text.trim())
     setAll(frame.document.body, { 'min-block-size': '100%', display: 'grid', 'align-content': 'center' });
+  const opposite = book.item(unit.section).side === (direction === 'rtl' ? 'left' : 'right');
+  root.toggleAttribute(
+    STARTS_OPPOSITE,
+    opposite && unit.part === 0 && columns === 2 && !scrolls && !vertical,
+  );
   await frame.ownFontsLoaded();
 
   // Columns follow each other along the line; a scroll runs across the lines.

@@ -8,6 +8,8 @@ export interface SpineItem {
   linear: boolean;
   fixed: boolean;
   side: 'left' | 'right' | 'center' | null;
+  /** Whether, as a fixed page, it may stand beside another. */
+  spreads: boolean;
 }
 
 export interface NavEntry {
@@ -22,6 +24,4 @@ export interface Outline {
   contents: NavEntry[];
   direction: 'ltr' | 'rtl' | null;
   language: string | null;
-  /** Whether fixed pages may stand side by side. */
-  spreads: boolean;
 }

@@ -18,6 +18,12 @@ export const FIXED_CSS = `${SHARED}
 /** Set on the root where the book's own font is that of its main text, and so has to give way to the reader's. */
 export const OWN_FONT_YIELDS = 'data-reader-typeface';
 
+/** Set on the root where the language is only the package's, which must not change how the text reads. */
+export const LANGUAGE_GUESSED = 'data-reader-language';
+
+/** Set on the root of a section that asks to begin on the second page of a spread. */
+export const STARTS_OPPOSITE = 'data-reader-opposite';
+
 /** Rules in `:where` are defaults that the book may change. */
 export function flowCss(appearance: Appearance, inks: string): string {
   const colours = pageColours(appearance.theme, appearance.contrast);
@@ -40,11 +46,14 @@ export function flowCss(appearance: Appearance, inks: string): string {
       width: auto !important; height: auto !important; min-height: 0 !important; max-height: none !important; min-width: 0 !important; max-width: none !important;
       overflow-wrap: break-word; orphans: 2; widows: 2;
     }
+    :where([${LANGUAGE_GUESSED}]) { quotes: '“' '”' '‘' '’'; }
+    :where([${LANGUAGE_GUESSED}] [*|lang]) { quotes: auto; }
+    [${STARTS_OPPOSITE}]::before { content: ''; display: block; height: 100%; }
     :where(body) { text-align: var(--justify, start); }
     [${OWN_FONT_YIELDS}] body :not(h1, h2, h3, pre, code, kbd, samp, svg *, math, math *) { font-family: inherit !important; }
     body, p, li, dd, blockquote { line-height: ${appearance.lineHeight} !important; }
     p, li, dd, blockquote { -webkit-hyphens: ${hyphens} !important; hyphens: ${hyphens} !important; hyphenate-limit-chars: 7 3 3; }
-    :where(h1, h2, h3, h4) { line-height: 1.25; break-after: avoid; }
+    :where(h1, h2, h3, h4) { line-height: 1.25; break-after: avoid; break-inside: avoid; }
     :where(sup, sub) { line-height: 0; }
     a[href], a[href] * { color: ${colours.link} !important; }
     :where(a[href]) { text-decoration: none; }

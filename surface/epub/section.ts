@@ -17,8 +17,8 @@ export interface Section {
   bodyStep: number;
   rootAttributes: [name: string, value: string][];
   styles: ({ path: string } | { css: string })[];
-  /** Of a fixed page. */
-  viewport: Size | null;
+  /** Of a fixed page, which may ask for the device's. */
+  viewport: Size | 'device' | null;
   parts: { origin: Path; start: number }[];
   length: number;
   /** Where each of its pages begins. */
@@ -65,7 +65,7 @@ function findStyles(source: Document, base: string): Section['styles'] {
   ];
 }
 
-function findViewport(source: Document): Size | null {
+function findViewport(source: Document): Section['viewport'] {
   const stated = source.querySelector('meta[name="viewport" i]')?.getAttribute('content') ?? '';
   const dimension = (name: string) =>
     Number(new RegExp(`(?<![\\w-])${name}\\s*[=:]\\s*([\\d.]+)`).exec(stated)?.[1]);
@@ -82,7 +82,8 @@ function findViewport(source: Document): Size | null {
       height: Number(svg?.getAttribute('height')?.replace('px', '')),
     },
   ];
-  return sizes.find(({ width, height }) => width > 0 && height > 0) ?? null;
+  const fluid = stated.includes('device-width') && stated.includes('device-height');
+  return fluid ? 'device' : (sizes.find(({ width, height }) => width > 0 && height > 0) ?? null);
 }
 
 /** A picture in the spine is a page that shows it. */

@@ -83,7 +83,7 @@ export class Package {
   layout(fixedByDisplayOptions: boolean): Omit<Outline, 'contents'> {
     const [spine] = named(this.document, 'spine');
     const stated = this.property('rendition:layout');
-    const fixed = stated ? stated === 'pre-paginated' : fixedByDisplayOptions;
+    const fixed = stated ? ['pre-paginated', 'roll'].includes(stated) : fixedByDisplayOptions;
     const listed = childrenOf(spine).flatMap((itemref, index) =>
       localName(itemref.name) === 'itemref'
         ? this.spineItem(attribute(itemref, 'idref'), index, fixed, itemref)
@@ -97,7 +97,6 @@ export class Package {
       spine: childrenOf(spine).length > 0 ? listed : unlisted(),
       direction: asDirection(attribute(spine, 'page-progression-direction')),
       language: textOf(named(this.document, 'language')[0]) || null,
-      spreads: this.property('rendition:spread') !== 'none',
     };
   }
 
@@ -141,8 +140,10 @@ export class Package {
       chain.find(({ type }) => /xml/.test(type));
     if (!item?.path) return [];
     const properties = tokens(itemref, 'properties').map((property) => property.replace('rendition:', ''));
-    const fixed =
-      properties.includes('layout-pre-paginated') || (fixedBook && !properties.includes('layout-reflowable'));
+    // Where a setting is overridden twice, the first counts.
+    const override = (setting: string) =>
+      properties.find((property) => property.startsWith(`${setting}-`))?.slice(setting.length + 1);
+    const fixed = override('layout') ? override('layout') === 'pre-paginated' : fixedBook;
     return [
       {
         path: item.path,
@@ -150,9 +151,8 @@ export class Package {
         step: 2 * (index + 1),
         linear: attribute(itemref, 'linear') !== 'no',
         fixed: fixed || item.type.startsWith('image/'),
-        side:
-          (['left', 'right', 'center'] as const).find((side) => properties.includes(`page-spread-${side}`)) ??
-          null,
+        side: (['left', 'right', 'center'] as const).find((side) => side === override('page-spread')) ?? null,
+        spreads: (override('spread') ?? this.property('rendition:spread')) !== 'none',
       },
     ];
   }
