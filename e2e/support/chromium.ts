@@ -17,3 +17,12 @@ export const launchOptions = {
 };
 
 export const launchChromium = () => chromium.launch(launchOptions);
+
+const CPU_THROTTLE = 4;
+
+/** Slows a page to about a phone's speed. */
+export async function throttle(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLE });
+  return session;
+}

@@ -106,9 +106,12 @@ export class Paged implements Layout {
     }
   }
 
-  /** Freeing a page takes a while, so it is done along with building one, and never in a turn to one that is ready. */
+  /**
+   * Freeing a page takes a while, so it is done along with building one, and never in a turn to one that is ready.
+   * A distant spread that is still being built is where the reader is going, and stays.
+   */
   private makeRoom(): void {
-    for (const first of this.spreads.keys())
+    for (const { first } of this.ready)
       if (Math.abs(first - (this.current?.first ?? first)) > this.perScreen) this.drop(first);
   }
 
