@@ -29,15 +29,6 @@ export const CardSchema = v.object({
 });
 export type Card = v.InferOutput<typeof CardSchema>;
 
-export const PRESETS = {
-  page: { family: 'literata', fg: '#221d17', bg: '#f7f0e1', highlighter: 'marker', background: 'paper' },
-  midnight: { family: 'eb-garamond', fg: '#f6ead0', bg: '#16233f', highlighter: 'none', background: 'glow' },
-  ember: { family: 'source-serif-4', fg: '#fffaf0', bg: '#8f3216', highlighter: 'none', background: 'dawn' },
-  forest: { family: 'literata', fg: '#f6ead0', bg: '#1f4238', highlighter: 'underline', background: 'plain' },
-  blush: { family: 'eb-garamond', fg: '#4a1f33', bg: '#f8dcd6', highlighter: 'none', background: 'dawn' },
-  jacket: { family: 'source-sans-3', fg: '#fffaf0', bg: '#151310', highlighter: 'none', background: 'cover' },
-} as const satisfies Record<string, Omit<CardDesign, 'shape'>>;
-
 export const CARD_COLOURS = {
   cream: '#f7f0e1',
   blush: '#f8dcd6',
@@ -48,3 +39,14 @@ export const CARD_COLOURS = {
   navy: '#16233f',
   ink: '#151310',
 } as const;
+
+const { cream, blush, rust, plum, green, navy, ink } = CARD_COLOURS;
+
+export const PRESETS = {
+  page: { family: 'literata', fg: ink, bg: cream, highlighter: 'marker', background: 'paper' },
+  midnight: { family: 'eb-garamond', fg: cream, bg: navy, highlighter: 'none', background: 'glow' },
+  ember: { family: 'source-serif-4', fg: cream, bg: rust, highlighter: 'none', background: 'dawn' },
+  forest: { family: 'literata', fg: cream, bg: green, highlighter: 'underline', background: 'plain' },
+  blush: { family: 'eb-garamond', fg: plum, bg: blush, highlighter: 'none', background: 'dawn' },
+  jacket: { family: 'source-sans-3', fg: cream, bg: ink, highlighter: 'none', background: 'cover' },
+} as const satisfies Record<string, Omit<CardDesign, 'shape'>>;

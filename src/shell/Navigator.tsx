@@ -32,10 +32,17 @@ function Tabs(): ReactNode {
   );
 }
 
+/** Screens that belong to an entry of the sidebar, rather than to the tab under them. */
+const SECTIONS: Record<string, string | undefined> = {
+  Classics: 'Classics',
+  Classic: 'Classics',
+  Settings: 'Settings',
+  ReadingSettings: 'Settings',
+};
+
 function sectionOf(state: NavigationState | undefined): string {
   const [tabs, over] = state?.routes ?? [];
-  if (over?.name === 'Classics' || over?.name === 'Settings') return over.name;
-  return tabs?.state?.routes[tabs.state.index ?? 0]?.name ?? 'Library';
+  return SECTIONS[over?.name ?? ''] ?? tabs?.state?.routes[tabs.state.index ?? 0]?.name ?? 'Library';
 }
 
 /** `launchRoute` is undefined until it is known, and the Library shows meanwhile. */

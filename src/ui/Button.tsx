@@ -89,6 +89,7 @@ const useStyles = makeStyles((palette) => ({
     width: TARGET,
     height: TARGET,
     borderRadius: radius.round,
+    outlineOffset: -3,
     alignItems: 'center',
     justifyContent: 'center',
   },

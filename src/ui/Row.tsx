@@ -102,7 +102,7 @@ const useStyles = makeStyles((palette) => ({
     borderTopColor: palette.line,
     outlineOffset: -3,
   },
-  words: { flexGrow: 1, flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1, minWidth: '30%' },
   value: { flexShrink: 1, textAlign: 'right' },
   track: {
     width: 48,

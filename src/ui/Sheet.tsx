@@ -73,7 +73,7 @@ export function Sheet({
               styles.panel,
               wide ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }],
               !wide && seeThrough && styles.low,
-              !scrolls && styles.fill,
+              !scrolls && [styles.fill, wide && styles.listDialog],
               { transform: [{ translateY: rise }] },
             ]}
           >
@@ -116,16 +116,22 @@ const useStyles = makeStyles((palette) => ({
   bottom: { justifyContent: 'flex-end', alignItems: 'center' },
   middle: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
   aside: { justifyContent: 'flex-start', alignItems: 'flex-end' },
-  panel: { flexShrink: 1, width: '100%', backgroundColor: palette.paper, boxShadow: shadow.floating },
-  sheet: { maxWidth: 640, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
-  low: { maxHeight: '62%' },
-  dialog: {
-    maxWidth: 460,
-    maxHeight: 780,
-    borderRadius: radius.sheet,
-    borderWidth: 1,
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    backgroundColor: palette.paper,
     borderColor: palette.line,
+    boxShadow: shadow.floating,
   },
+  sheet: {
+    maxWidth: 640,
+    borderTopWidth: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  low: { maxHeight: '62%' },
+  dialog: { maxWidth: 460, borderRadius: radius.sheet, borderWidth: 1 },
+  listDialog: { maxHeight: 780 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

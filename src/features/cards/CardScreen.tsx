@@ -29,12 +29,12 @@ import { cardDesign, quoteDraft } from './draft';
 import { useCardExport } from './use-card-export';
 
 /** The preview's greatest width and height, as shares of the window. */
-const PREVIEW_SHARES = { phone: { width: 0.88, height: 0.36 }, wide: { width: 0.34, height: 0.76 } };
+const PREVIEW_SHARES = { above: { width: 0.88, height: 0.36 }, beside: { width: 0.34, height: 0.76 } };
 
 export function CardScreen(): ReactNode {
   const { t } = useTranslation();
-  const wide = useWide();
   const window = useWindowDimensions();
+  const beside = useWide() && window.width > window.height;
   const insets = useSafeAreaInsets();
   const content = useContentStyle('page');
   const [surface] = useState(createSurface);
@@ -58,7 +58,7 @@ export function CardScreen(): ReactNode {
     return surface.on('ready', show);
   }, [surface, card, mode]);
 
-  const shares = PREVIEW_SHARES[wide ? 'wide' : 'phone'];
+  const shares = PREVIEW_SHARES[beside ? 'beside' : 'above'];
   const aspect = CARD_HEIGHTS[design.shape] / CARD_WIDTH;
   const width = Math.floor(Math.min(window.width * shares.width, (window.height * shares.height) / aspect));
   const disabled = over > 0 || text.trim() === '' || progress !== null;
@@ -87,8 +87,8 @@ export function CardScreen(): ReactNode {
         />
       }
     >
-      <View style={[content, styles.editor, wide && styles.sideBySide]}>
-        <View style={[styles.preview, { width, height: width * aspect }, wide && styles.top]}>
+      <View style={[content, styles.editor, beside && styles.sideBySide]}>
+        <View style={[styles.preview, { width, height: width * aspect }, beside && styles.top]}>
           <SurfaceView surface={surface} label={t('cards.preview')} />
         </View>
         <View style={styles.fill}>

@@ -129,6 +129,7 @@ const styles = StyleSheet.create({
   preset: {
     flexGrow: 1,
     flexBasis: '30%',
+    minWidth: 96,
     minHeight: TARGET + space.s,
     justifyContent: 'center',
     marginVertical: 3,

@@ -21,9 +21,9 @@ export const common: Strings['common'] = {
   days_other: '{{count, number}} დღე',
   books_one: '{{count, number}} წიგნი',
   books_other: '{{count, number}} წიგნი',
-  minutes: '{{minutes}} წთ',
-  hours: '{{hours}} სთ',
-  hoursMinutes: '{{hours}} სთ {{minutes}} წთ',
+  minutes: '{{minutes}}\u00a0წთ',
+  hours: '{{hours}}\u00a0სთ',
+  hoursMinutes: '{{hours}}\u00a0სთ {{minutes}}\u00a0წთ',
   timeLeft: 'დარჩა {{time}}',
   dates: {
     day: 'd MMM',

@@ -22,7 +22,7 @@ export const highlights: Strings['highlights'] = {
     title: 'წაიშალოს მონიშვნა?',
     body: 'ჩანაწერიც წაიშლება.',
   },
-  search: 'ძიება მონიშვნებსა და ჩანაწერებში',
+  search: 'მონიშვნებში ძიება',
   allBooks: 'ყველა წიგნი',
   export: 'ექსპორტი Markdown-ად',
   labels: {
