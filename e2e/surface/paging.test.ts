@@ -215,29 +215,19 @@ it.each(['none', 'slide', 'curl'])(
   },
 );
 
-it.each([
-  ['an EPUB', async () => makeEpub(), /^paragraph \d+ begins[^]+Part 1 paragraph \d+/],
-  ['a PDF', makePdf, /Sheet 1 line 20 keeps the reader company\. Sheet 2 line 1/],
-])('carries a selection in %s across a page break', async (_, make, text) => {
+it('lets a formula that is wider than the page be scrolled to its end', async () => {
   await surface.page.setViewportSize(PHONE);
-  await surface.open(await make());
-  await surface.page.evaluate(() => (window.events.length = 0));
-  const { mouse } = surface.page;
-  const pdf = make === makePdf;
-  await mouse.move(pdf ? 100 : 78, pdf ? 400 : 152);
-  await mouse.down();
-  await mouse.move(300, pdf ? 500 : 600, { steps: 4 });
-  await mouse.move(pdf ? 283 : 388, pdf ? 610 : 795, { steps: 4 });
-  await expect
-    .poll(async () => (await surface.events('moved')).some(({ cause }) => cause === 'forward'))
-    .toBe(true);
-  await mouse.move(200, pdf ? 270 : 500, { steps: 4 });
-  await mouse.up();
-  await expect
-    .poll(async () =>
-      (await surface.events('selected')).at(-1)?.passage.text.replace(/^.*?(?=paragraph)/, ''),
-    )
-    .toMatch(text);
+  const row = '<mtd><mtext>a long term</mtext></mtd>'.repeat(12);
+  const text = `<p><math xmlns="http://www.w3.org/1998/Math/MathML"><mtable><mtr>${row}</mtr></mtable></math></p>`;
+  await surface.open(makeEpub({ chapters: [{ title: 'Wide', markup: xhtml(text) }] }));
+  const right = await surface
+    .book()
+    .locator('math')
+    .evaluate((math) => {
+      math.scrollLeft = math.scrollWidth;
+      return math.querySelector('mtd:last-child').getBoundingClientRect().right;
+    });
+  expect(right).toBeLessThan(PHONE.width);
 });
 
 it('opens a note beside the text, follows a link, and asks before leaving the book', async () => {

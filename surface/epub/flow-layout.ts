@@ -97,17 +97,20 @@ export async function layOutFlow(
   setAll(root, {
     'writing-mode': writingMode,
     direction,
-    'padding-inline': scrolls ? `max(${across.gap / 2}px, calc(50% - ${across.line / 2}px))` : across.gap / 2,
+    'padding-inline': 0,
     'padding-block': scrolls ? '0 3em' : 0,
     'inline-size': scrolls ? 'auto' : across.extent,
     'block-size': scrolls ? 'auto' : vertical ? '100vw' : '100vh',
     overflow: scrolls ? (vertical ? 'auto hidden' : 'hidden auto') : 'hidden',
-    'column-width': scrolls ? 'auto' : across.line,
+    'column-width': scrolls ? 'auto' : across.line + across.gap,
     'column-count': 'auto',
-    'column-gap': across.gap,
+    'column-gap': 0,
     'column-fill': 'auto',
   });
-  if (scrolls && vertical) setAll(root, { 'padding-inline': across.gap / 2 });
+  // The margins are the body's, since Chromium takes a selection outside it for one on the first screen.
+  setAll(frame.document.body, {
+    'padding-inline': `max(${across.gap / 2}px, calc(50% - ${across.line / 2}px))`,
+  });
   // A cover or a plate stands in the middle of its page.
   if (!scrolls && !frame.map.text.trim())
     setAll(frame.document.body, { 'min-block-size': '100%', display: 'grid', 'align-content': 'center' });

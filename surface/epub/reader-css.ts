@@ -38,13 +38,13 @@ export function flowCss(appearance: Appearance, inks: string): string {
       color: var(--ink) !important; background: none !important; box-sizing: border-box !important; margin: 0 !important;
       min-height: 0 !important; min-width: 0 !important; max-height: none !important; max-width: none !important; position: static !important; display: block !important; border: 0 !important;
       touch-action: ${appearance.flow === 'scroll' ? 'pan-x pan-y' : 'none'};
-      scrollbar-width: thin; scrollbar-color: #8886 transparent;
+      scrollbar-width: thin; scrollbar-color: #8886 transparent; -webkit-user-select: none; user-select: none;
     }
     body {
       ${typeface && `font-family: ${typeface} !important;`}
       color: var(--ink) !important; background: none !important; margin: 0 !important; padding: 0 !important; columns: auto !important;
       width: auto !important; height: auto !important; min-height: 0 !important; max-height: none !important; min-width: 0 !important; max-width: none !important;
-      overflow-wrap: break-word; orphans: 2; widows: 2;
+      overflow-wrap: break-word; orphans: 2; widows: 2; -webkit-user-select: text; user-select: text;
     }
     :where([${LANGUAGE_GUESSED}]) { quotes: '“' '”' '‘' '’'; }
     :where([${LANGUAGE_GUESSED}] [*|lang]) { quotes: auto; }
@@ -60,7 +60,8 @@ export function flowCss(appearance: Appearance, inks: string): string {
     pre { white-space: pre-wrap !important; }
     table, pre, div, p, blockquote, figure { max-inline-size: 100%; }
     td, th, pre { overflow-wrap: anywhere; }
-    math[display='block'] { max-inline-size: 100%; overflow-x: auto; overflow-y: hidden; padding-block: 0.2em; }
+    :where(mtext) { white-space: nowrap; }
+    math[display='block'], math:has(mtable) { max-inline-size: 100%; overflow-x: auto; overflow-y: hidden; padding-block: 0.2em; }
     img, svg, video { max-width: min(100%, 100vw) !important; max-height: calc(100vh - 1.2em) !important; object-fit: contain; break-inside: avoid; }
     :where(img[width][height]) { height: auto; }
     ${dark ? 'img { filter: brightness(0.85) drop-shadow(0 0 0.6px #fff) drop-shadow(0 0 0.6px #fff); } :where(svg) { fill: var(--ink); }' : ''}`;

@@ -7,6 +7,7 @@ import { loadBlob, once } from '../load';
 import { refusalOf } from '../refusal';
 import type { BookView, Point, ViewHost } from './book-view';
 import { listenToKeys } from './key-input';
+import { selectInView } from './mouse-selection';
 import { showPicture } from './picture';
 import { listenToPointer } from './pointer-input';
 import { listenToSelection } from './selection-input';
@@ -42,6 +43,7 @@ function createHost(turner: Turner, emit: Emit): ViewHost {
     emit,
     listenTo(frame) {
       const owner = frame.contentDocument as Document;
+      selectInView(owner, turner);
       listen(owner, owner, (x, y) => {
         const box = frame.getBoundingClientRect();
         const scale = box.width / frame.offsetWidth;
@@ -162,6 +164,7 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
         async (view) =>
           (await view.follow(locator)) && emit('moved', { place: view.place(), cause: 'forward' }),
       ),
-    focus: () => ifOpen((view) => view.focus()),
+    // In a browser, a sheet may have opened over the page while this call waited its turn.
+    focus: () => ifOpen((view) => frameElement?.ownerDocument.querySelector('[aria-modal]') ?? view.focus()),
   };
 }

@@ -17,16 +17,6 @@ export const SurfaceView = memo(function SurfaceView({ surface, label }: Surface
     };
   }, [surface]);
 
-  // A page may take the focus after a sheet has opened over it, and a modal's own trap does not see that.
-  useEffect(() => {
-    const takeBack = ({ target }: FocusEvent) => {
-      if (target instanceof HTMLElement && target.closest('[aria-modal]'))
-        setTimeout(() => document.activeElement === frame.current && target.focus());
-    };
-    addEventListener('focusout', takeBack);
-    return () => removeEventListener('focusout', takeBack);
-  }, []);
-
   return (
     <iframe
       ref={frame}
