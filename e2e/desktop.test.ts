@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import { get } from 'node:http';
 import { join } from 'node:path';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { makeEpub } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
 import { button, importAndOpen, openApp, pagesShown } from './support/app';
@@ -15,6 +15,7 @@ const devices = withDevices();
 
 async function install(url) {
   const app = await openApp(url, { serviceWorkers: 'allow' });
+  onTestFinished(app.close);
   await app.page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 90_000 });
   return app;
 }
@@ -28,21 +29,21 @@ it('starts and reads a PDF with its server gone', async () => {
   await importAndOpen(app.page, await makePdf());
   await turn(app.page);
   expect((await pagesShown(app.page)).first).toBe(2);
-  await app.close();
 });
 
 it('offers a new version, and keeps the book, its place and its note through it', async () => {
   const folder = scratchFolder();
   cpSync('dist', folder, { recursive: true });
   const server = await startServer({}, [process.execPath, join(folder, 'server.mjs')]);
-  const app = await install(server.url);
-  const { page } = app;
+  onTestFinished(() => (server.stop(), removeFolder(folder)));
+  const { page } = await install(server.url);
   await importAndOpen(page, await makePdf());
   await annotate(page, 'Sheet 1 line 4', 'Kept', 'pdf');
   await button(page, 'Done').click();
   await sheetsClosed(page);
   await turnTo(page, 3);
   await leaveBook(page);
+  await page.waitForURL(`${server.url}/`);
 
   const edit = (file, from, to) => {
     const path = join(folder, 'web', file);
@@ -61,9 +62,6 @@ it('offers a new version, and keeps the book, its place and its note through it'
   await page.getByTestId('tab-library').click();
   await page.getByTestId('current-book').click();
   expect((await pagesShown(page)).first).toBe(3);
-  await app.close();
-  server.stop();
-  removeFolder(folder);
 });
 
 it('can be installed, and opens a file that the file manager hands to it', async () => {

@@ -49,6 +49,7 @@ export async function goToPage(page, number) {
 /** Drags the mouse over some words of the page in view. */
 export async function select(page, words, format = 'epub') {
   const holder = textOf(page, format).getByText(words).first();
+  await holder.waitFor();
   const box = await holder.boundingBox();
   const { left, right, y } = await holder.evaluate((element, wanted) => {
     const range = document.createRange();

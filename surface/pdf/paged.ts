@@ -41,6 +41,7 @@ export class Paged implements Layout {
 
   async goTo(page: number): Promise<void> {
     this.arrive(await this.spread(this.firstOf(page)));
+    this.showText();
   }
 
   async beginTurn(step: Step): ReturnType<Layout['beginTurn']> {

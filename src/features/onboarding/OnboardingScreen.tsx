@@ -13,6 +13,8 @@ import { Picture, type Scene } from './Picture';
 import { markOnboarded } from './progress';
 
 const MAX_PICTURE_HEIGHT = 250;
+/** A lower window has no room for the picture above the words and the switch. */
+const MIN_PICTURED_WINDOW = 520;
 
 export function OnboardingScreen(): ReactNode {
   const styles = useStyles();
@@ -52,7 +54,9 @@ export function OnboardingScreen(): ReactNode {
           style={styles.skip}
         />
         <ScrollView contentContainerStyle={styles.page}>
-          <Picture scene={scene} height={Math.min(MAX_PICTURE_HEIGHT, window.height / 4)} />
+          {window.height >= MIN_PICTURED_WINDOW && (
+            <Picture scene={scene} height={Math.min(MAX_PICTURE_HEIGHT, window.height / 4)} />
+          )}
           <View aria-live="polite" style={styles.words}>
             <Text variant="display" level={1} centred>
               {t(`onboarding.${scene}.title`)}

@@ -11,7 +11,7 @@ import { useContents } from './use-contents';
 
 const MAX_INDENTS = 4;
 /** How many entries show above the current chapter. */
-const ENTRIES_BEFORE = 3;
+const ENTRIES_BEFORE = 2;
 
 interface ListProps {
   book: Book;

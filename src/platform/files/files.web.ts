@@ -52,9 +52,13 @@ async function replace(path: string, content: Blob | Parameters<Files['write']>[
   try {
     const draft = (await waiting.getFileHandle(draftName, { create: true })) as MovableHandle;
     const writable = await draft.createWritable();
-    // Handed over whole, a blob is copied without passing through the page's memory.
-    if (content instanceof Blob) await writable.write(content).then(() => writable.close());
-    else await new Response(content).body?.pipeTo(writable);
+    if (content instanceof Blob) {
+      // Room is claimed first, since Chromium may report a copy that runs out of it as an unreadable file.
+      await writable.truncate(content.size);
+      // Handed over whole, a blob is copied without passing through the page's memory.
+      await writable.write(content);
+      await writable.close();
+    } else await new Response(content).body?.pipeTo(writable);
     await draft.move(folder, name);
   } catch (error) {
     await waiting.removeEntry(draftName).catch(nullIfMissing);

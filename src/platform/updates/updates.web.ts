@@ -13,7 +13,9 @@ export const watchForUpdate: WatchForUpdate = (offer) => {
       worker.messageSkipWaiting();
     }),
   );
+  // Left to itself, a browser looks for a new version only when it finds the time.
+  const install = () => worker.register().then(() => worker.update());
   // A browser that refuses service workers still runs the app, though only while the server does.
-  const timer = setTimeout(() => worker.register().catch(console.warn), INSTALL_DELAY_MS);
+  const timer = setTimeout(() => install().catch(console.warn), INSTALL_DELAY_MS);
   return () => clearTimeout(timer);
 };
