@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { listen } from '@testing/listen';
-import { makeEpub } from '@testing/make-epub';
+import { makeEpub, xhtml } from '@testing/make-epub';
 import { makeHostileEpub } from '@testing/make-hostile-epub';
 import { makePdf } from '@testing/make-pdf';
 
@@ -20,6 +20,21 @@ export function behavesAsAReader(engine) {
     await surface.open(makeEpub({ title: 'Another' }));
     await surface.open(file, { at: { locator } });
     expect(await surface.textInView()).toBe(third);
+  });
+
+  it('fits a wide formula to the page, with room for its fences', async () => {
+    const surface = engine();
+    const math = (content) => `<math xmlns="http://www.w3.org/1998/Math/MathML">${content}</math>`;
+    const terms = 'term '.repeat(await surface.evaluate(() => Math.ceil(Math.min(innerWidth, 600) / 30)));
+    const wide = math(`<mtext>${terms}end</mtext>`);
+    const text = `<p>${wide}</p><table><tr><td>${wide}</td></tr></table>${math('<mi>x</mi>')}${math('<mfenced><mi>x</mi></mfenced>')}`;
+    await surface.open(makeEpub({ chapters: [{ title: 'Wide', markup: xhtml(text) }] }), { spread: false });
+    expect(await surface.textInView()).toBe(`${terms}end${terms}endxx`);
+    const [bare, fenced] = await surface.evaluate(() => {
+      const page = window.stage.contentDocument.querySelector('.current iframe').contentDocument;
+      return [...page.querySelectorAll('body > math')].map((each) => each.getBoundingClientRect().width);
+    });
+    expect(fenced).toBeGreaterThan(bare + 8);
   });
 
   it('draws a PDF in the colours of Night', async () => {

@@ -3,6 +3,7 @@ import { pageColours, type Appearance } from '@/domain/appearance';
 import { pageArea, showsTwoPages } from '../reading/area';
 import { loadTypeface } from '../reading/typefaces';
 import { FlowLeaf } from './flow-leaf';
+import { fitFormulas, formulaCss } from './formulas';
 import type { Frame, Unit } from './frame';
 import type { Publication } from './publication';
 import { adaptCss, inkVariables } from './publisher-css';
@@ -58,7 +59,10 @@ export async function layOutFlow(
     book.css(unit.section).then(adaptCss),
     book.markup(unit.section, unit.part),
   ]);
-  const readerCss = flowCss(appearance, inkVariables(css + markup, pageColours(appearance.theme)));
+  const colours = pageColours(appearance.theme);
+  const readerCss =
+    flowCss(appearance, inkVariables(css + markup, colours)) +
+    (markup.includes('MathML') ? formulaCss(colours.text) : '');
   const { family } = appearance;
   await frame.fill(book, unit, css, readerCss, async (text) =>
     family === 'publisher' ? undefined : loadTypeface(frame.document, family, text),
@@ -120,6 +124,7 @@ export async function layOutFlow(
     opposite && unit.part === 0 && columns === 2 && !scrolls && !vertical,
   );
   await frame.ownFontsLoaded();
+  if (!vertical) fitFormulas([...frame.document.querySelectorAll('math')], line);
 
   // Columns follow each other along the line; a scroll runs across the lines.
   const alongX = vertical === scrolls;

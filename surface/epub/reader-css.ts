@@ -60,8 +60,6 @@ export function flowCss(appearance: Appearance, inks: string): string {
     pre { white-space: pre-wrap !important; }
     table, pre, div, p, blockquote, figure { max-inline-size: 100%; }
     td, th, pre { overflow-wrap: anywhere; }
-    :where(mtext) { white-space: nowrap; }
-    math[display='block'], math:has(mtable) { max-inline-size: 100%; overflow-x: auto; overflow-y: hidden; padding-block: 0.2em; }
     img, svg, video { max-width: min(100%, 100vw) !important; max-height: calc(100vh - 1.2em) !important; object-fit: contain; break-inside: avoid; }
     :where(img[width][height]) { height: auto; }
     ${dark ? 'img { filter: brightness(0.85) drop-shadow(0 0 0.6px #fff) drop-shadow(0 0 0.6px #fff); } :where(svg) { fill: var(--ink); }' : ''}`;
