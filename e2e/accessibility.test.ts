@@ -152,3 +152,14 @@ it('shelves a book, reads it and starts a Focus by keyboard alone', async () => 
   await press(button(page, 'Start'));
   await page.getByTestId('focus-countdown').waitFor();
 });
+
+it('shows the name of a turn button to the keyboard, and not to the mouse', async () => {
+  const { page } = await devices.open();
+  await importAndOpen(page, makeEpub());
+  const opacityOf = (name) =>
+    button(page, name).evaluate((element) => getComputedStyle(element.firstElementChild).opacity);
+  await button(page, 'Next page').click();
+  expect(await opacityOf('Next page')).toBe('0');
+  await page.keyboard.press('Shift+Tab');
+  expect(await opacityOf('Previous page')).toBe('1');
+});

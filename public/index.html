@@ -75,9 +75,14 @@
         max-width: 100%;
         overflow: clip;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid var(--accent);
         outline-offset: 2px;
+      }
+      [data-seen-on-focus]:focus-visible,
+      [data-seen-on-focus]:focus-visible > * {
+        opacity: 1;
+        z-index: 1;
       }
       [tabindex='-1']:focus-visible,
       :is(input:not([type='range']), textarea):focus-visible,

@@ -9,3 +9,5 @@ export const webInput = (_pressing: Pressing): object => ({});
 
 /** Phones have no tab order to take a view out of. */
 export const HIDDEN: object = {};
+
+export const SEEN_ON_FOCUS: object = {};

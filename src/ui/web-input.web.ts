@@ -24,3 +24,6 @@ export function webInput({ role, onPress, onMenu }: Pressing): object {
 
 /** A style that takes a view out of the tab order while it keeps its size. */
 export const HIDDEN: object = { visibility: 'hidden' };
+
+/** Props for a control whose transparent content shows once the Tab key reaches it. */
+export const SEEN_ON_FOCUS: object = { dataSet: { seenOnFocus: '' } };

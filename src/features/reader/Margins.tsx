@@ -8,13 +8,15 @@ import type { Book } from '@/data/library/books';
 import { pageColours, type Theme } from '@/domain/appearance';
 import { useFormat, useTranslation } from '@/i18n';
 import { bookSurface } from '@/platform/surface';
-import { GUTTER, Icon, space, TARGET, Text, Touchable } from '@/ui';
+import { GUTTER, Icon, radius, space, TARGET, Text, Touchable } from '@/ui';
+import { SEEN_ON_FOCUS } from '@/ui/web-input';
 import { FocusCountdown } from '../focus';
 import { useMinutesLeft } from '../stats';
 import type { Reading } from './reading';
 import { FOOTER_HEIGHT, HEADER_HEIGHT } from './use-presentation';
 
-const MAX_TEXT_SCALE = 1.3;
+const SIDE_WIDTH = '39%';
+const QUIET = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
 
 interface MarginsProps {
   book: Book;
@@ -23,16 +25,29 @@ interface MarginsProps {
   onControls(): void;
 }
 
+interface TurnButtonProps {
+  step: 'forward' | 'backward';
+  theme: Theme;
+}
+
 /** For a screen reader or the Tab key, which can't tap the page's edge. It lies unseen over a corner of the footer. */
-const TurnButton = memo(function TurnButton({ step }: { step: 'forward' | 'backward' }): ReactNode {
+const TurnButton = memo(function TurnButton({ step, theme }: TurnButtonProps): ReactNode {
   const { t } = useTranslation();
+  const label = t(step === 'forward' ? 'reader.next' : 'reader.previous');
   return (
     <Touchable
       feedback="fade"
-      aria-label={t(step === 'forward' ? 'reader.next' : 'reader.previous')}
+      aria-label={label}
       onPress={() => bookSurface.call('turn', step)}
       style={[styles.turn, step === 'forward' ? styles.right : styles.left]}
-    />
+      {...SEEN_ON_FOCUS}
+    >
+      <View style={[styles.turnFace, { backgroundColor: pageColours(theme).background }]}>
+        <Text {...QUIET} centred tone="accent">
+          {label}
+        </Text>
+      </View>
+    </Touchable>
   );
 });
 
@@ -46,7 +61,6 @@ export function Margins({ book, reading, theme, onControls }: MarginsProps): Rea
   if (!place) return null;
 
   const { page, lastPage, screensLeft } = place;
-  const quiet = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: MAX_TEXT_SCALE } as const;
   const colour = { color: pageColours(theme).quiet };
   const sides = { left: insets.left + GUTTER, right: insets.right + GUTTER };
   return (
@@ -56,7 +70,7 @@ export function Margins({ book, reading, theme, onControls }: MarginsProps): Rea
           {place.bookmarks.length > 0 && <Icon glyph={Bookmark} size={18} tone="accent" filled />}
         </View>
         <View style={styles.title}>
-          <Text {...quiet} testID="reader-chapter" centred style={colour}>
+          <Text {...QUIET} testID="reader-chapter" centred style={colour}>
             {place.chapter?.title ?? book.title}
           </Text>
           <Touchable
@@ -71,21 +85,21 @@ export function Margins({ book, reading, theme, onControls }: MarginsProps): Rea
         </View>
       </View>
       <View style={[styles.footer, sides, { bottom: insets.bottom }]}>
-        <Text {...quiet} style={[styles.side, colour]}>
+        <Text {...QUIET} style={[styles.side, colour]}>
           {minutes && !back ? t('common.timeLeft', { time: format.duration(minutes) }) : ''}
         </Text>
-        <Text {...quiet} testID="reader-page" aria-live="polite" style={colour}>
+        <Text {...QUIET} testID="reader-page" aria-live="polite" style={colour}>
           {`${page === lastPage ? page : `${page}–${lastPage}`} / ${book.totalPages}`}
         </Text>
-        <Text {...quiet} testID="reader-screens" style={[styles.side, styles.ending, colour]}>
+        <Text {...QUIET} testID="reader-screens" style={[styles.side, styles.ending, colour]}>
           {screensLeft > 0 ? t('reader.screensLeft', { count: screensLeft }) : t('reader.chapterEnds')}
         </Text>
-        <TurnButton step="backward" />
-        <TurnButton step="forward" />
+        <TurnButton step="backward" theme={theme} />
+        <TurnButton step="forward" theme={theme} />
         {back && (
           <Touchable feedback="fade" onPress={() => reading.goBack()} style={styles.back}>
             <Icon glyph={Undo2} size={15} tone="accent" />
-            <Text {...quiet} tone="accent" style={styles.backLabel}>
+            <Text {...QUIET} tone="accent" style={styles.backLabel}>
               {t('reader.backTo', { page: back.page })}
             </Text>
           </Touchable>
@@ -109,11 +123,18 @@ const styles = StyleSheet.create({
   },
   side: { flex: 1 },
   ending: { textAlign: 'right' },
-  turn: { position: 'absolute', width: '25%', height: TARGET },
+  turn: {
+    position: 'absolute',
+    width: SIDE_WIDTH,
+    maxWidth: 200,
+    height: TARGET,
+    borderRadius: radius.control,
+  },
+  turnFace: { flex: 1, justifyContent: 'center', borderRadius: radius.control, opacity: 0 },
   back: {
     position: 'absolute',
     left: 0,
-    maxWidth: '39%',
+    maxWidth: SIDE_WIDTH,
     height: TARGET,
     flexDirection: 'row',
     alignItems: 'center',

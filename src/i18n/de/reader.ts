@@ -10,7 +10,7 @@ export const reader: Strings['reader'] = {
   chapterEnds: 'Kapitelende',
   page: 'Seite {{page}}',
   position: 'Stelle im Buch',
-  backTo: 'Zurück zu Seite {{page}}',
+  backTo: 'Zurück zu S. {{page}}',
   contents: {
     title: 'Inhalt',
     bookmarks: 'Lesezeichen',
