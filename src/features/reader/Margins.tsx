@@ -129,6 +129,7 @@ const styles = StyleSheet.create({
     maxWidth: 200,
     height: TARGET,
     borderRadius: radius.control,
+    outlineOffset: -2,
   },
   turnFace: { flex: 1, justifyContent: 'center', borderRadius: radius.control, opacity: 0 },
   back: {
