@@ -5,7 +5,7 @@ import { makePdf } from '@testing/make-pdf';
 import { randomFrom } from '@testing/reading-history';
 import { programPath } from '@testing/requirements';
 import { startRclone } from '@testing/webdav-servers';
-import { button, importAndOpen, pagesShown } from './support/app';
+import { button, importAndOpen, importFiles, pagesShown } from './support/app';
 import { withDevices } from './support/devices';
 import { annotate, leaveBook, sheetsClosed, turn } from './support/reading';
 import { join, syncNow } from './support/sync';
@@ -24,6 +24,22 @@ async function openTitled(page, title) {
   await page.getByRole('button', { name: title, exact: true }).click();
   return (await pagesShown(page)).first;
 }
+
+it('comes back into a book when killed the moment that its page number shows', async () => {
+  const app = await devices.open();
+  const frozen = app.page.waitForEvent('console', (message) => message.text() === 'frozen');
+  await app.page.evaluate(() =>
+    new MutationObserver(() => {
+      if (!document.querySelector('[data-testid=reader-page]')) return;
+      console.log('frozen');
+      for (;;);
+    }).observe(document.body, { subtree: true, childList: true }),
+  );
+  const importing = importFiles(app.page, await bookTitled('Frozen', 'pdf'));
+  await frozen;
+  await Promise.all([app.kill(), Promise.allSettled([importing])]);
+  expect(await pagesShown(await app.launch())).toEqual({ first: 1, last: 1, total: 60 });
+});
 
 it.skipIf(!rclone)(
   `loses nothing acknowledged to ${KILLS} kills at random moments of importing, turning, highlighting and sync`,

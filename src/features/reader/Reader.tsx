@@ -41,6 +41,7 @@ export function Reader({ book, look, control, presentation, standing }: ReaderPr
   );
   const [attempt, setAttempt] = useState(0);
   const isOpen = useStateOf(reading.state, ({ place }) => place !== null);
+  const drawn = useStateOf(reading.state, (state) => state.drawn);
   const refusal = useStateOf(reading.state, (state) => state.refusal);
   const marks = useLive(getMarks, book.id);
   const url = file.state === 'here' ? file.url : null;
@@ -62,7 +63,7 @@ export function Reader({ book, look, control, presentation, standing }: ReaderPr
   useEffect(() => void (isOpen && marks && reading.mark(marks)), [isOpen, reading, marks]);
 
   if (isOpen && !refusal) return <Chrome book={book} reading={reading} control={control} />;
-  if (standing && !refusal && file.state !== 'missing') return null;
+  if ((standing || drawn) && !refusal && file.state !== 'missing') return null;
   const retry = () => setAttempt(attempt + 1);
   const locked = refusal === 'needsPassword' || refusal === 'wrongPassword';
   return (

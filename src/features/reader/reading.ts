@@ -33,6 +33,8 @@ const StoredReturn = v.pipe(v.string(), v.parseJson(), ReturnSchema);
 type Return = v.InferOutput<typeof ReturnSchema>;
 
 export interface ReadingState {
+  /** The surface shows the book. */
+  drawn: boolean;
   /** It follows the surface only once it is on disk, so a page that the footer shows is never lost. */
   place: Place | null;
   direction: 'ltr' | 'rtl';
@@ -77,6 +79,7 @@ export async function openInSurface(
 
 export class Reading {
   readonly state = createStore<ReadingState>(() => ({
+    drawn: false,
     place: null,
     direction: 'ltr',
     refusal: null,
@@ -92,6 +95,7 @@ export class Reading {
   private looking = false;
   private saved: Position | null = null;
   private turnsSinceLeap = 0;
+  private records = 0;
   /** The book was finished in this sitting, and its celebration is still to come. */
   private earned = false;
   private closed = false;
@@ -123,15 +127,24 @@ export class Reading {
     if (this.closed) return;
     if ('refusal' in opened) return this.state.setState(opened);
 
-    const now = Date.now();
     this.shown = opened.place;
     this.presentation = source.presentation;
-    this.state.setState({ ...opened, refusal: null });
-    if (this.tracker) return;
-    this.tracker = new ReadingTracker(opened.place, now, newId);
+    this.state.setState({ drawn: true, direction: opened.direction, refusal: null });
+    if (this.tracker) this.state.setState({ place: opened.place });
+    else await this.begin(opened.place, position, stored, look);
+  }
+
+  private async begin(
+    place: Place,
+    position: Position | null,
+    storedReturn: unknown,
+    look?: string,
+  ): Promise<void> {
+    const now = Date.now();
+    this.tracker = new ReadingTracker(place, now, newId);
     this.saved = position;
     this.looking = look !== undefined;
-    const kept = v.safeParse(StoredReturn, stored);
+    const kept = v.safeParse(StoredReturn, storedReturn);
     const back =
       look && position
         ? { locator: position.locator, page: position.page }
@@ -142,7 +155,7 @@ export class Reading {
       !look && position && now - Math.max(position.updatedAt, this.book.openedAt ?? 0) >= RECAP_AFTER_MS;
     this.state.setState({ back, recap: (stale && position.lastLines) || null });
     this.listen();
-    await this.write(async (writer) => {
+    await this.record({ place }, async (writer) => {
       await markOpened(writer, this.book.id, now);
       await setMeta(writer.db, OPEN_BOOK_KEY, this.book.id);
     });
@@ -270,18 +283,19 @@ export class Reading {
     };
     if (moves) this.saved = position;
 
-    await this.write(async (writer) => {
+    const next = { place, back, offersFinish, recap: null, ...(moves && { elsewhere: null }) };
+    await this.record(next, async (writer) => {
       if (moves) await writer.put('position', this.book.id, position);
       if (finishes) await finishBook(writer, this.book.id, now);
       if (back !== backBefore) await setMeta(writer.db, this.returnKey, back && JSON.stringify(back));
     });
-    this.state.setState({
-      back,
-      offersFinish,
-      recap: null,
-      ...(moves && { elsewhere: null }),
-      place: this.shown,
-    });
+  }
+
+  /** Shows a state once it is on disk. The last of a run takes in any change of layout since. */
+  private async record(state: Partial<ReadingState>, work: (writer: Writer) => Promise<void>): Promise<void> {
+    const turn = ++this.records;
+    await this.write(work);
+    this.state.setState(turn === this.records ? { ...state, place: this.shown } : state);
   }
 
   /** Every write carries the session so far, so that a kill loses none of it. */
