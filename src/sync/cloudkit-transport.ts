@@ -62,9 +62,9 @@ export const cloudKitTransport =
           ({ token, more } = page);
           await notes.set([[TOKEN_KEY, token]]);
         } catch (error) {
-          if (token && codeOf(error) === 'zoneNotFound') return { lost: true };
-          if (!token || codeOf(error) !== 'changeTokenExpired') throw error;
-          token = null;
+          // A token also expires when the zone was deleted and another device has made it anew.
+          if (token && ['zoneNotFound', 'changeTokenExpired'].includes(codeOf(error))) return { lost: true };
+          throw error;
         }
       }
       return { lost: false };

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { addHighlight, getHighlight } from '@/data/highlights/highlights';
 import { setNote } from '@/data/highlights/notes';
@@ -29,10 +27,12 @@ import { webDavFolder } from './webdav';
 const [rclone, apache] = [programPath('rclone'), programPath('apache2')];
 
 async function overWebDav(starting) {
-  const { url, root, stop } = await starting;
+  const { url, stop } = await starting;
+  const authorization = `Basic ${Buffer.from(`${ACCOUNT.user}:${ACCOUNT.password}`).toString('base64')}`;
   return {
     stop,
-    empty: () => rmSync(join(root, SYNC_FOLDER), { recursive: true }),
+    empty: () =>
+      fetch(`${url}/${encodeURIComponent(SYNC_FOLDER)}/`, { method: 'DELETE', headers: { authorization } }),
     transport: (local, id) =>
       logTransport(url, webDavFolder({ url, ...ACCOUNT }, nodeTransfer(local), id), randomUUID),
   };
@@ -125,13 +125,20 @@ describe.each(Object.keys(REMOTES))('sync through %s', (name) => {
     expect((await a.transport.folder.list('log')).size).toBeLessThan(12);
   });
 
-  it('fills an emptied remote again, and deletes nothing', async () => {
-    await shelve(a, 'kept').then(a.sync).then(a.sync);
-    remote.empty();
-    const c = await openDevice('c', remote.transport);
-    await syncAll(a, c);
-    expect(await getShelves(c.store.db)).toHaveLength(1);
-  });
+  it.each(['an old', 'a new'])(
+    'fills an emptied remote again when %s device finds it so, and deletes nothing',
+    async (finder) => {
+      await shelve(a, 'kept').then(a.sync).then(a.sync);
+      await remote.empty();
+      const c = await openDevice('c', remote.transport);
+      if (finder === 'a new') {
+        await c.sync();
+        expect(await getShelves(c.store.db)).toEqual([]);
+      }
+      await syncAll(a, c);
+      expect(await getShelves(c.store.db)).toHaveLength(1);
+    },
+  );
 
   it('passes on what a newer version wrote', async () => {
     const stamp = '00000000ffff-0000-newer';

@@ -83,16 +83,17 @@ export function cloudKitStandIn() {
       if (!cloud.zone) await fail('zoneNotFound');
     },
     account: async () => cloud.user,
-    ensureZone: async () => void (cloud.zone ??= new Map()),
+    ensureZone: async () => void (cloud.zone ??= Object.assign(new Map(), { since: ++cloud.changes })),
     async fetchChanges(token) {
       await cloud.check('fetchChanges');
+      if (token && Number(token) < cloud.zone.since) await fail('changeTokenExpired');
       const changed = [...cloud.zone.values()]
         .filter(({ system }) => Number(system) > Number(token))
         .sort((a, b) => a.system - b.system);
       const records = changed.slice(0, 100);
       return {
         records,
-        token: records.at(-1)?.system ?? token ?? '0',
+        token: records.at(-1)?.system ?? token ?? String(cloud.zone.since),
         more: changed.length > records.length,
       };
     },
