@@ -7,6 +7,7 @@ import { expect, it, onTestFinished } from 'vitest';
 import { makeEpub } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
 import { button, importAndOpen, openApp, pagesShown } from './support/app';
+import { WHOLE_BROWSER } from './support/chromium';
 import { withDevices } from './support/devices';
 import { annotate, leaveBook, sheetsClosed, turn, turnTo } from './support/reading';
 import { removeFolder, scratchFolder, startServer } from './support/server';
@@ -43,7 +44,8 @@ it('offers a new version, and keeps the book, its place and its note through it'
   await sheetsClosed(page);
   await turnTo(page, 3);
   await leaveBook(page);
-  await page.waitForURL(`${server.url}/`);
+  await page.getByTestId('tab-highlights').click();
+  await page.waitForURL(`${server.url}/highlights`);
 
   const edit = (file, from, to) => {
     const path = join(folder, 'web', file);
@@ -57,7 +59,6 @@ it('offers a new version, and keeps the book, its place and its note through it'
   await button(page, 'Restart now').click();
   await page.locator('body[data-version=next]').waitFor();
 
-  await page.getByTestId('tab-highlights').click();
   expect(await page.getByTestId('highlight').textContent()).toContain('Kept');
   await page.getByTestId('tab-library').click();
   await page.getByTestId('current-book').click();
@@ -70,7 +71,7 @@ it('can be installed, and opens a file that the file manager hands to it', async
     const value = { setConsumer: (consume) => consume({ files: [handle] }) };
     Object.defineProperty(window, 'launchQueue', { value });
   };
-  const { page, context } = await devices.open();
+  const { page, context } = await devices.open(WHOLE_BROWSER && { executablePath: WHOLE_BROWSER });
   const session = await context.newCDPSession(page);
   expect(await session.send('Page.getInstallabilityErrors')).toEqual({ installabilityErrors: [] });
   const { data } = await session.send('Page.getAppManifest');

@@ -5,9 +5,12 @@ export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 export const DESKTOP = { width: 1440, height: 900 };
 
+/** For what a headless shell lacks, such as installing an app. */
+export const WHOLE_BROWSER = findProgram('chromium', 'chromium-browser', 'google-chrome');
+
 /** CHROMIUM_PATH, else a Chromium on the PATH, else the one that Playwright installed. */
 export const launchOptions = {
-  executablePath: process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome'),
+  executablePath: process.env.CHROMIUM_PATH ?? WHOLE_BROWSER,
   args: [
     '--disable-gpu',
     '--disable-quic',
