@@ -81,7 +81,7 @@
       }
       [data-seen-on-focus]:focus-visible,
       [data-seen-on-focus]:focus-visible > * {
-        opacity: 1;
+        opacity: 1 !important;
         z-index: 1;
       }
       [tabindex='-1']:focus-visible,

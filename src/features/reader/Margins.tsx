@@ -16,6 +16,8 @@ import type { Reading } from './reading';
 import { FOOTER_HEIGHT, HEADER_HEIGHT } from './use-presentation';
 
 const SIDE_WIDTH = '39%';
+/** A turn button's focus ring lies inside it, and its face must leave that uncovered. */
+const RING_WIDTH = 2;
 const QUIET = { variant: 'caption', numberOfLines: 1, maxFontSizeMultiplier: 1.3 } as const;
 
 interface MarginsProps {
@@ -129,9 +131,15 @@ const styles = StyleSheet.create({
     maxWidth: 200,
     height: TARGET,
     borderRadius: radius.control,
-    outlineOffset: -2,
+    outlineOffset: -RING_WIDTH,
   },
-  turnFace: { flex: 1, justifyContent: 'center', borderRadius: radius.control, opacity: 0 },
+  turnFace: {
+    flex: 1,
+    margin: RING_WIDTH,
+    justifyContent: 'center',
+    borderRadius: radius.control - RING_WIDTH,
+    opacity: 0,
+  },
   back: {
     position: 'absolute',
     left: 0,
