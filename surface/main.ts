@@ -1,6 +1,7 @@
 import { createSurfaceEnd } from '@protocol';
 import { createCardHandlers } from './cards';
 import { importHandlers } from './import';
+import { createFileHandlers } from './open-file';
 import { createReadingHandlers } from './reading/stage';
 
 declare global {
@@ -11,7 +12,12 @@ const phone = globalThis.ReactNativeWebView;
 
 const receive = createSurfaceEnd(
   (message) => (phone ? phone.postMessage(message) : parent.postMessage(message, location.origin)),
-  (emit) => ({ ...importHandlers, ...createReadingHandlers(emit), ...createCardHandlers(emit) }),
+  (emit) => ({
+    ...importHandlers,
+    ...createFileHandlers(emit),
+    ...createReadingHandlers(emit),
+    ...createCardHandlers(emit),
+  }),
 );
 
 // A WebView's messages have no source. Android sends them to the document, which the capture phase covers.

@@ -4,12 +4,16 @@ import {
   PDFWorker,
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { BookFile } from '../book-file';
 import { loadBlob, once, startWorker } from '../load';
 import { RefusedError } from '../refusal';
 
-/** A larger file is read piece by piece, as pages need it. */
+/** A larger file is read in ranges, as pages need them. */
 const WHOLE_FILE_BYTES = 24 * 1024 * 1024;
-const PIECE_BYTES = 512 * 1024;
+/** Small, since pdf.js keeps every range, and on opening reads one for each page. A picture still comes in one read. */
+const RANGE_BYTES = 8 * 1024;
+/** How pdf.js's worker begins its account of an error in the file. */
+const FAULT_OF_THE_FILE = /^(FormatError|XRef\w+Exception|ParserEOFException|Error: Page index)/;
 const WRONG_PASSWORD = 2;
 const ASSET_FOLDERS: Record<string, string> = {
   cMapUrl: 'cmaps',
@@ -18,7 +22,7 @@ const ASSET_FOLDERS: Record<string, string> = {
 };
 
 const pdfWorker = once(async () => PDFWorker.create({ port: await startWorker('pdf-worker.js') }));
-const bytesOf = async (blob: Blob) => new Uint8Array(await blob.arrayBuffer());
+const bytesOf = async (file: BookFile) => new Uint8Array(await file.arrayBuffer());
 
 class BundledAssets {
   async fetch({ kind, filename }: { kind: string; filename: string }): Promise<Uint8Array> {
@@ -26,17 +30,22 @@ class BundledAssets {
   }
 }
 
-function piecesOf(file: Blob): PDFDataRangeTransport {
-  const transport = new PDFDataRangeTransport(file.size, null);
-  transport.requestDataRange = (begin, end) =>
-    void bytesOf(file.slice(begin, end)).then((bytes) => transport.onDataRange(begin, bytes));
-  return transport;
+/** pdf.js names a fault of the file with one of its own exceptions. Any other error is ours, and stays as it is. */
+export function explainFailure(cause: unknown): unknown {
+  const { name, code, message, details = '' } = cause as Error & { code?: number; details?: string };
+  if (name === 'PasswordException')
+    return new RefusedError(code === WRONG_PASSWORD ? 'wrongPassword' : 'needsPassword');
+  if (name !== 'InvalidPDFException' && !FAULT_OF_THE_FILE.test(details)) return cause;
+  const encrypted = /encryption method|encryption algorithm/i.test(message);
+  return new RefusedError(encrypted ? 'protected' : 'damaged', { cause });
 }
 
-export async function openDocument(file: Blob, password: string | undefined): Promise<PDFDocumentProxy> {
+export async function openDocument(file: BookFile, password: string | undefined): Promise<PDFDocumentProxy> {
+  const inRanges = !(file instanceof Blob) || file.size > WHOLE_FILE_BYTES;
+  const range = new PDFDataRangeTransport(file.size, null);
   const task = getDocument({
-    ...(file.size > WHOLE_FILE_BYTES
-      ? { range: piecesOf(file), rangeChunkSize: PIECE_BYTES, disableAutoFetch: true }
+    ...(inRanges
+      ? { range, rangeChunkSize: RANGE_BYTES, disableAutoFetch: true }
       : { data: await bytesOf(file) }),
     password,
     worker: await pdfWorker(),
@@ -44,16 +53,16 @@ export async function openDocument(file: Blob, password: string | undefined): Pr
     useWorkerFetch: false,
     verbosity: 0,
   });
+  // pdf.js can't be told of a failed read, and would wait for ever. Closing the document fails whatever waits.
+  const readFailed = new Promise<never>((_, reject) => {
+    range.requestDataRange = (begin, end) =>
+      void bytesOf(file.slice(begin, end)).then((bytes) => range.onDataRange(begin, bytes), reject);
+  });
+  readFailed.catch(() => task.destroy());
   try {
-    return await task.promise;
+    return await Promise.race([readFailed, task.promise]);
   } catch (cause) {
     void task.destroy();
-    const { name, code, message } = cause as Error & { code?: number };
-    if (name === 'PasswordException')
-      throw new RefusedError(code === WRONG_PASSWORD ? 'wrongPassword' : 'needsPassword');
-    throw new RefusedError(
-      /encryption method|encryption algorithm/i.test(message) ? 'protected' : 'damaged',
-      { cause },
-    );
+    throw explainFailure(cause);
   }
 }

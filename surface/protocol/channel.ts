@@ -4,11 +4,12 @@
  */
 import * as v from 'valibot';
 import { cardCalls, cardEvents } from './cards';
+import { fileCalls, fileEvents } from './files';
 import { importCalls } from './importing';
 import { readingCalls, readingEvents } from './reading';
 
-const calls = { ...importCalls, ...readingCalls, ...cardCalls };
-const events = { ready: v.null(), ...readingEvents, ...cardEvents };
+const calls = { ...importCalls, ...readingCalls, ...cardCalls, ...fileCalls };
+const events = { ready: v.null(), ...readingEvents, ...cardEvents, ...fileEvents };
 
 export type CallName = keyof typeof calls;
 export type CallInput<Name extends CallName> = v.InferOutput<(typeof calls)[Name]['input']>;

@@ -1,7 +1,9 @@
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { nativeFileReader } from './native-file-reader';
 import { surfacePage, type SurfacePage } from './page';
+import { serveFiles } from './serve-files';
 import type { SurfaceViewProps } from './surface';
 
 export const SurfaceView = memo(function SurfaceView({ surface, label }: SurfaceViewProps): ReactNode {
@@ -10,6 +12,7 @@ export const SurfaceView = memo(function SurfaceView({ surface, label }: Surface
   const [life, setLife] = useState(0);
   useEffect(() => void surfacePage().then(setPage), []);
   useEffect(() => surface.connect((message) => view.current?.postMessage(message)), [surface]);
+  useEffect(() => serveFiles(surface, nativeFileReader), [surface]);
   if (!page) return null;
 
   // A WebView whose process the system has ended can't be used again.
