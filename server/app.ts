@@ -2,6 +2,7 @@
 import compression from 'compression';
 import express, { type Express, type NextFunction, type Request, type Response } from 'express';
 import type { ServedCatalog } from './catalog/served';
+import { refuse, sendBook } from './classics/route';
 import type { ClassicsShelf } from './classics/shelf';
 import { reasonOf } from './reason';
 
@@ -56,13 +57,8 @@ export function createApp({ webDir, host, catalog, shelf }: Parts): Express {
 
   app.get('/classics/:file', async (request, response) => {
     const id = Number(/^([1-9]\d*)\.epub$/.exec(request.params.file)?.[1]);
-    const refuse = (status: number, message: string) =>
-      void response.status(status).set('Cache-Control', 'no-store').type('text').send(message);
-    if (!catalog.edition.ids.has(id)) return refuse(404, 'The catalogue has no such book.');
-    await shelf.find(id).then(
-      (path) => response.sendFile(path, { maxAge: '30d', dotfiles: 'allow' }),
-      (error: unknown) => refuse(502, `The book could not be fetched. ${reasonOf(error)}.`),
-    );
+    if (!catalog.edition.ids.has(id)) return refuse(response, 404, 'The catalogue has no such book.');
+    await sendBook(shelf.find(id), response);
   });
 
   app.use(
@@ -78,10 +74,11 @@ export function createApp({ webDir, host, catalog, shelf }: Parts): Express {
   app.get(/^[^.]*$/, (_, response) =>
     response.set('Cache-Control', 'no-cache').sendFile('index.html', { root: webDir }),
   );
-  app.use((error: { status?: number }, _: Request, response: Response, next: NextFunction) =>
-    response.headersSent
-      ? next(error)
-      : response.set('Cache-Control', 'no-store').sendStatus(error.status ?? 500),
-  );
+  app.use((error: { status?: number }, _: Request, response: Response, next: NextFunction) => {
+    if (response.headersSent) return next(error);
+    // An error with a status is the request's fault. Any other is the host's to know of.
+    if (!error.status) console.error(`A request failed: ${reasonOf(error)}`);
+    response.set('Cache-Control', 'no-store').sendStatus(error.status ?? 500);
+  });
   return app;
 }

@@ -80,6 +80,43 @@ it.each([
   expect([response.status, response.headers.get('cache-control'), cached()]).toEqual([502, 'no-store', []]);
 });
 
+it.each([
+  ['cut short', (bytes) => bytes.subarray(0, 5000)],
+  ['emptied', () => ''],
+  ['changed in the middle', (bytes) => Buffer.from(bytes).fill(0, 100_000, 100_010)],
+])('drops a cached book that was %s, and fetches it again', async (_, damage) => {
+  await bytesOf(get(84));
+  await bytesOf(get(84));
+  writeFileSync(join(folder, 'fetched/84.epub'), damage(BOOK));
+  expect([(await bytesOf(get(84))).equals(BOOK), asked.length]).toEqual([true, 2]);
+});
+
+/** Has the mirror send the book's first half, and resolves to a reader of it and the mirror's open answer. */
+async function halfSent() {
+  let sending;
+  answer = (_, response) =>
+    (sending = response).writeHead(200, { 'content-length': BOOK.length }).write(BOOK.subarray(0, 100_000));
+  const response = await get(84);
+  return { response, sending };
+}
+
+it('passes a book on while a slow mirror is still sending it', async () => {
+  const { response, sending } = await halfSent();
+  const late = await get(84);
+  expect(Number(response.headers.get('content-length'))).toBe(BOOK.length);
+  sending.end(BOOK.subarray(100_000));
+  expect([(await bytesOf(response)).equals(BOOK), (await bytesOf(late)).equals(BOOK)]).toEqual([true, true]);
+  expect([(await bytesOf(get(84))).equals(BOOK), asked.length]).toEqual([true, 1]);
+});
+
+it('never completes a damaged book from a slow mirror, and gives the reason when asked again', async () => {
+  const { response, sending } = await halfSent();
+  sending.end(Buffer.alloc(BOOK.length - 100_000));
+  await expect(bytesOf(response)).rejects.toThrow();
+  const again = await get(84);
+  expect([again.status, await again.text()]).toEqual([502, expect.stringContaining('not a whole EPUB')]);
+});
+
 it('keeps the cache under its cap, and leaves the host’s own files', async () => {
   writeFileSync(join(folder, '43.epub'), book('Own'));
   for (const id of [43, 84, 11, 84, 76]) await bytesOf(get(id));
