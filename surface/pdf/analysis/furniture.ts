@@ -1,0 +1,94 @@
+/** Running heads and page numbers. */
+import { gapDown, heightOf } from './box';
+import type { Line } from './lines';
+import type { Phrase } from './phrases';
+import type { Survey } from './survey';
+import type { Setting } from './types';
+
+type Side = keyof Survey['rows'];
+
+const ROMAN = '(?=[ivxlc])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})';
+const PAGE_NUMBER = new RegExp(
+  `^[\\p{Pd}[(|·•\\s]*(?:(?:page|seite|p\\.)\\s*)?(?:\\d{1,4}|${ROMAN})(?:\\s*(?:of|von|/)\\s*\\d+)?[\\p{Pd}\\])|·•\\s]*$`,
+  'iu',
+);
+/** The share of the page's height, from either edge, in which running heads lie. A page number may lie further in. */
+const MARGIN_SHARE = 0.2;
+const NUMBER_MARGIN_SHARE = 0.3;
+const MAX_ROWS = 3;
+
+const wording = ({ text }: Line): string => text.toLowerCase().replace(/[\d\s]+/g, '');
+const outerNumbers = ({ text }: Line): number[] =>
+  [/^\d{1,4}\b/, /\b\d{1,4}$/].flatMap((pattern) => pattern.exec(text)?.map(Number) ?? []);
+
+const depthOf = ({ page }: Survey, side: Side, line: Line): number =>
+  side === 'top' ? line.baseline - page.top : page.bottom - line.baseline;
+
+/** Whether more room than lies between two lines of text follows a row, towards the page's middle. */
+function isSetOff({ rows }: Survey, side: Side, index: number, { leading, size }: Setting): boolean {
+  const [row, next] = [rows[side][index], rows[side][index + 1]];
+  return !row || !next || gapDown(row.line, next.line) > leading - size + 0.35 * size;
+}
+
+function isFurniture(page: Survey, others: Survey[], side: Side, index: number, setting: Setting): boolean {
+  const line = page.rows[side][index]?.line;
+  if (!line) return false;
+  const depth = depthOf(page, side, line);
+  const share = depth / heightOf(page.page);
+  if (share > NUMBER_MARGIN_SHARE) return false;
+  if (line.tag === 'artifact') return true;
+
+  const peers = others.flatMap((other) =>
+    other.rows[side].flatMap(({ line: peer }, at) =>
+      Math.abs(depthOf(other, side, peer) - depth) < line.size / 3 && Math.abs(peer.size - line.size) < 1
+        ? {
+            peer,
+            apart: other.content.number - page.content.number,
+            setOff: isSetOff(other, side, at, setting),
+          }
+        : [],
+    ),
+  );
+  const counts = peers.some(({ peer, apart }) =>
+    outerNumbers(line).some((number) => outerNumbers(peer).includes(number + apart)),
+  );
+  const setOff = isSetOff(page, side, index, setting);
+  const large = line.size > 1.2 * setting.size;
+  if (PAGE_NUMBER.test(line.text)) return counts || (setOff && !large && index === 0);
+  if (large || share > MARGIN_SHARE) return false;
+
+  // Footnotes count up too, and may read alike, but open with their marks and end as sentences do.
+  if (side === 'bottom' && /^(\d{1,3}|[*†‡]) ?\p{L}.*[.)]$/u.test(line.text) && line.cells.length === 1)
+    return false;
+  const repeats = peers.filter(({ peer }) => wording(peer) === wording(line));
+  const shielded = setOff || isFurnitureBlock(page, others, side, index, setting);
+  if (!shielded) return false;
+  if (repeats.length > 0 || (counts && line.cells.length > 1)) return true;
+  // A head that names each page's own section stands where the other pages have theirs, and none has its text.
+  const alike = index === 0 && side === 'top' && peers.length > 1 && peers.every((peer) => peer.setOff);
+  return alike && (counts || (line.size < 0.97 * setting.size && !/[.!?:,;”"]$/.test(line.text)));
+}
+
+/** A head or foot of several lines is set off only after its last. */
+const isFurnitureBlock = (
+  page: Survey,
+  others: Survey[],
+  side: Side,
+  index: number,
+  setting: Setting,
+): boolean => index + 1 < MAX_ROWS && isFurniture(page, others, side, index + 1, setting);
+
+/** A page's only text is never taken for furniture, unless it is a number. */
+export function findFurniture(page: Survey, others: Survey[], setting: Setting): Set<Phrase> {
+  const rows = (['top', 'bottom'] as const).flatMap((side) => {
+    const found = [];
+    while (found.length < MAX_ROWS && isFurniture(page, others, side, found.length, setting))
+      found.push(page.rows[side][found.length]);
+    return found.flatMap((row) => row ?? []);
+  });
+  const all = new Set(rows.flatMap(({ phrases }) => phrases));
+  const bare = all.size === page.phrases.length && page.drawings.every(({ kind }) => kind === 'rule');
+  return bare
+    ? new Set(rows.flatMap(({ line, phrases }) => (PAGE_NUMBER.test(line.text) ? phrases : [])))
+    : all;
+}
