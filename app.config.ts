@@ -15,11 +15,24 @@ const IS_BOOK = BOOK_TYPES.map(
   ({ uti }) => `ANY $file.registeredTypeIdentifiers UTI-CONFORMS-TO "${uti}"`,
 ).join(' OR ');
 
+/** What `src/domain/sync-address.ts` counts as local, beyond the `.local` and plain names that iOS knows as such. */
+const LOCAL_DOMAINS = ['lan', 'internal', 'home.arpa'];
+const LOCAL_RANGES = [
+  '10.0.0.0/8',
+  '172.16.0.0/12',
+  '192.168.0.0/16',
+  '169.254.0.0/16',
+  'fc00::/7',
+  'fe80::/10',
+];
+const ALLOWS_HTTP = { NSExceptionAllowsInsecureHTTPLoads: true };
+
 const accessed = (category: string, ...reasons: string[]) => ({
   NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
   NSPrivacyAccessedAPITypeReasons: reasons,
 });
 
+/** Apple wants a text for each API that a library links, also for the microphone, which the app never asks for. */
 const permissionTexts = (require('./assets/locales/en.json') as typeof import('./assets/locales/en.json'))
   .ios;
 const LANGUAGES = ['en', 'de', 'ka'];
@@ -47,7 +60,14 @@ const config: ExpoConfig = {
       })),
       LSSupportsOpeningDocumentsInPlace: false,
       // For a WebDAV server at home.
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+        NSExceptionDomains: Object.fromEntries([
+          ...LOCAL_DOMAINS.map((name) => [name, { ...ALLOWS_HTTP, NSIncludesSubdomains: true }]),
+          ...LOCAL_RANGES.map((range) => [range, ALLOWS_HTTP]),
+        ]),
+      },
     },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -78,7 +98,6 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'SYSTEM_ALERT_WINDOW',
       'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
       'READ_MEDIA_VISUAL_USER_SELECTED',
       'ACCESS_NOTIFICATION_POLICY',
     ].map((name) => `android.permission.${name}`),
@@ -93,7 +112,9 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   // A plugin's changes are applied after those of the plugins below it, so the corrections come first.
   plugins: [
-    './plugins/with-no-push',
+    './plugins/with-entitlements',
+    './plugins/with-android-manifest',
+    './plugins/with-shared-epubs',
     './plugins/with-download-callback',
     './plugins/with-surface',
     './modules/icloud/app.plugin',
@@ -115,9 +136,17 @@ const config: ExpoConfig = {
     [
       'expo-media-library',
       {
-        photosPermission: false,
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
         savePhotosPermission: permissionTexts.NSPhotoLibraryAddUsageDescription,
         granularPermissions: [],
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: permissionTexts.NSMicrophoneUsageDescription,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: true,
       },
     ],
     'expo-iap',
@@ -155,4 +184,5 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// The plugins serve only the phones, and print their warnings about Apple's tools whenever they are loaded.
+export default process.env.APP_WEB_ONLY ? { ...config, plugins: [] } : config;

@@ -1,4 +1,4 @@
-/** Bundles the built surface and the catalogue with the phone apps. A release build fails without the catalogue. */
+/** Bundles the built surface, the dictionary and the catalogue with the phone apps. A release build fails without the catalogue. */
 const { withAppBuildGradle, withXcodeProject } = require('expo/config-plugins');
 
 const PHASE = 'Bundle the reading surface and the catalogue';
@@ -8,6 +8,7 @@ const XCODE_SCRIPT = [
   'set -e',
   'BUNDLE="$TARGET_BUILD_DIR/$UNLOCALIZED_RESOURCES_FOLDER_PATH"',
   'rsync -a --delete "$SRCROOT/../public/surface/" "$BUNDLE/surface/"',
+  'rsync -a --delete "$SRCROOT/../public/dictionary/" "$BUNDLE/dictionary/"',
   'if [ -f "$SRCROOT/../catalog.json" ]; then cp "$SRCROOT/../catalog.json" "$BUNDLE/"',
   `elif [ "$CONFIGURATION" = Release ]; then echo "error: ${NO_CATALOG}"; exit 1; fi`,
 ].join('; ');
@@ -29,6 +30,7 @@ const GRADLE = `
 // ${PHASE}
 def bundleSurface = tasks.register("bundleSurface", Sync) {
     from("$rootDir/../public/surface") { into "surface" }
+    from("$rootDir/../public/dictionary") { into "dictionary" }
     from "$rootDir/../catalog.json"
     into "$projectDir/src/bundled/assets"
 }

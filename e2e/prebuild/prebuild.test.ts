@@ -5,12 +5,14 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, globSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { checkAddress } from '@/domain/sync-address';
 import { removeFolder, scratchFolder } from '../support/server';
 
 const BUNDLE_ID = 'org.test.reader';
 const TEAM = 'ABCDE12345';
 const SCREEN_TIME = ['ActivityMonitorExtension', 'ShieldAction', 'ShieldConfiguration'];
 const APP = 'ios/ReadingFocusTimer';
+const SHARE_EXTENSION = 'ios/expo-sharing-extension/ShareIntoViewController.swift';
 const INPUTS = 'package.json app.config.ts react-native.config.js assets plugins targets modules'.split(' ');
 
 const root = scratchFolder();
@@ -106,10 +108,11 @@ describe('the iOS project', () => {
     const own = entitlements('ReadingFocusTimer');
     for (const part of ['>CloudKit<', '>CloudDocuments<', `>iCloud.${BUNDLE_ID}<`, 'family-controls'])
       expect(own).toContain(part);
+    expect(own).toContain('icloud-container-environment</key><string>Production<');
     expect(own).not.toContain('aps-environment');
   });
 
-  it('opens EPUB and PDF files, shows Live Activities, and only adds to the photos', () => {
+  it('opens EPUB and PDF files, shows Live Activities, and explains each API that its libraries link', () => {
     const info = squeezed(`${APP}/Info.plist`);
     for (const type of ['org.idpf.epub-container', 'com.adobe.pdf']) {
       expect(info).toContain(`<key>LSItemContentTypes</key><array><string>${type}</string>`);
@@ -119,8 +122,35 @@ describe('the iOS project', () => {
     expect(info).toContain('<key>NSSupportsLiveActivities</key><true/>');
     expect(info.match(/NS\w+UsageDescription/g).sort()).toEqual([
       'NSLocalNetworkUsageDescription',
+      'NSMicrophoneUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  it('goes on reading aloud in the background', () => {
+    expect(squeezed(`${APP}/Info.plist`)).toContain(
+      '<key>UIBackgroundModes</key><array><string>audio</string></array>',
+    );
+  });
+
+  it('takes a shared book that is offered under the EPUB type alone', () => {
+    expect(read(SHARE_EXTENSION)).toMatch(/parseProvider\(_[\s\S]*UTType\.epub[\s\S]*func handleText/);
+  });
+
+  it.each([
+    ['nas.lan', 'lan'],
+    ['nas.internal', 'internal'],
+    ['nas.home.arpa', 'home.arpa'],
+    ['10.1.2.3', '10.0.0.0/8'],
+    ['172.20.0.1', '172.16.0.0/12'],
+    ['192.168.1.2', '192.168.0.0/16'],
+    ['[fd00::1]', 'fc00::/7'],
+  ])('allows plain http to %s, as the app does', (host, exception) => {
+    expect(checkAddress(`http://${host}`)).toHaveProperty('url');
+    expect(squeezed(`${APP}/Info.plist`)).toContain(
+      `<key>${exception}</key><dict><key>NSExceptionAllowsInsecureHTTPLoads</key><true/>`,
+    );
   });
 
   it('has permission texts in three languages, and a privacy manifest', () => {
@@ -152,7 +182,9 @@ describe('the iOS project', () => {
         .findAll({ rule: { kind: 'ERROR' } })
         .map((node) => node.text());
     expect(errors('class { func }')).not.toEqual([]);
-    const files = globSync(['modules/**/*.swift', `${APP}/AppDelegate.swift`], { cwd: root });
+    const files = globSync(['modules/**/*.swift', `${APP}/AppDelegate.swift`, SHARE_EXTENSION], {
+      cwd: root,
+    });
     expect(files.length).toBeGreaterThan(1);
     for (const file of files) expect(errors(read(file)), file).toEqual([]);
   });
@@ -168,11 +200,24 @@ describe('the Android project', () => {
       .map((tag) => /name="[\w.]*\.(\w+)"/.exec(tag)[1]);
     expect(asked.sort()).toEqual([
       'BILLING',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  it('may write to storage only up to Android 10, where saving to Photos needs it', () => {
+    const [tag] = /<uses-permission [^>]*WRITE_EXTERNAL_STORAGE[^>]*>/.exec(manifest());
+    expect(tag).toContain('android:maxSdkVersion="29"');
+  });
+
+  it('allows plain http in a release too, for a WebDAV server at home', () => {
+    expect(manifest()).toMatch(/<application [^>]*android:usesCleartextTraffic="true"/);
   });
 
   it.each(['SEND', 'SEND_MULTIPLE', 'VIEW'])('takes EPUB and PDF files by %s', (action) => {

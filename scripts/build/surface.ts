@@ -7,18 +7,20 @@ import { fontFiles } from '../../surface/reading/font-files';
 
 const FOLDER = 'public/surface';
 const PDFJS = 'node_modules/pdfjs-dist';
+const PDFJS_POLYFILLS = 'surface/worker/pdfjs-polyfills.ts';
 
 const SCRIPTS: BuildOptions[] = [
   {
-    entryPoints: {
-      main: 'surface/main.ts',
-      worker: 'surface/worker/main.ts',
-      'pdf-worker': `${PDFJS}/legacy/build/pdf.worker.mjs`,
-    },
+    entryPoints: { main: 'surface/main.ts', worker: 'surface/worker/main.ts' },
   },
+  { entryPoints: { 'pdf-worker': `${PDFJS}/legacy/build/pdf.worker.mjs` }, inject: [PDFJS_POLYFILLS] },
   ...globSync('surface/*/lazy.ts').map((path) => {
     const name = basename(dirname(path));
-    return { entryPoints: { [name]: path }, globalName: `${name}Script` };
+    return {
+      entryPoints: { [name]: path },
+      globalName: `${name}Script`,
+      inject: name === 'pdf' ? [PDFJS_POLYFILLS] : [],
+    };
   }),
 ];
 
@@ -53,7 +55,10 @@ export async function buildSurface({ watch = false } = {}): Promise<void> {
         bundle: true,
         minify: true,
         format: 'iife',
-        target: ['safari16.4', 'chrome110'],
+        target: ['safari16.4', 'chrome100'],
+        // A pattern that they lack would otherwise be left to throw on the phone.
+        logOverride: { 'unsupported-regexp': 'error' },
+        supported: { 'regexp-unicode-property-escapes': true },
         define: { 'import.meta.url': 'location.href' },
         loader: { '.css': 'text' },
         logLevel: 'error',

@@ -51,6 +51,8 @@ export async function openDocument(file: BookFile, password: string | undefined)
     worker: await pdfWorker(),
     BinaryDataFactory: BundledAssets,
     useWorkerFetch: false,
+    // The text view tells italics and code by their fonts' names.
+    fontExtraProperties: true,
     verbosity: 0,
   });
   // pdf.js can't be told of a failed read, and would wait for ever. Closing the document fails whatever waits.

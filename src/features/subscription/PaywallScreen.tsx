@@ -11,6 +11,7 @@ import { Button, Card, Row, Screen, space, Text, toast } from '@/ui';
 import { useStore } from '../live';
 import { navigation } from '../routes';
 import { acceptEntitlement } from './entitlement';
+import { LegalLinks } from './LegalLinks';
 
 function Offer({ shop }: { shop: EntitlementStore }): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +47,9 @@ function Offer({ shop }: { shop: EntitlementStore }): ReactNode {
       <Button
         kind="primary"
         label={t('subscription.subscribe')}
-        busy={busy}
+        busy={busy || price.isLoading}
+        // Nobody is asked to buy at a price that they have not seen.
+        disabled={!price.isSuccess}
         onPress={() => ask('purchase')}
       />
       {said && (
@@ -54,6 +57,7 @@ function Offer({ shop }: { shop: EntitlementStore }): ReactNode {
           {t(`subscription.outcomes.${said}`)}
         </Text>
       )}
+      {price.isError && <Button label={t('subscription.retryPrice')} onPress={() => price.refetch()} />}
       <Text variant="small" tone="quiet" centred>
         {t(shop.name ? 'subscription.terms' : 'subscription.free')}
       </Text>
@@ -82,6 +86,7 @@ export function PaywallScreen(): ReactNode {
         ) : (
           <Text centred>{t('subscription.elsewhere')}</Text>
         )}
+        <LegalLinks />
       </View>
     </Screen>
   );

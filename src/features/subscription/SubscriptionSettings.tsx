@@ -9,8 +9,9 @@ import { entitlementStore } from '@/platform/entitlements';
 import { Row, Section } from '@/ui';
 import { navigation } from '../routes';
 import { useEntitlement } from './entitlement';
+import { LegalRows } from './LegalLinks';
 
-export function SubscriptionSettings(): ReactNode {
+function SubscriptionRows(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const entitlement = useEntitlement();
@@ -45,3 +46,10 @@ export function SubscriptionSettings(): ReactNode {
     </Section>
   );
 }
+
+export const SubscriptionSettings = (): ReactNode => (
+  <>
+    <SubscriptionRows />
+    <LegalRows />
+  </>
+);

@@ -35,6 +35,7 @@ export function EntitlementRefresh(): null {
       void entitlementStore
         ?.getEntitlement()
         .then((entitlement) => acceptEntitlement(store, entitlement))
+        // The last answer holds while the store is out of reach.
         .catch(() => {});
     refresh();
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && refresh());

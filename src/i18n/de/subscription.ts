@@ -21,6 +21,13 @@ export const subscription: Strings['subscription'] = {
     nothing: 'Es wurde kein laufendes Abo gefunden.',
     unreachable: 'Der Store ist nicht erreichbar. Versuche es später noch einmal.',
   },
+  retryPrice: 'Preis erneut abfragen',
+  legal: {
+    title: 'Bedingungen und Datenschutz',
+    terms: 'Nutzungsbedingungen',
+    privacy: 'Datenschutzerklärung',
+    notOpened: 'Die Seite ließ sich nicht öffnen',
+  },
   thanks: 'Danke für dein Abo',
   active: 'Abonniert bis {{date}}',
   inactive: 'Nicht abonniert',

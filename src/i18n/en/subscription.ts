@@ -18,6 +18,13 @@ export const subscription = {
     nothing: 'No running subscription was found.',
     unreachable: 'The store can’t be reached. Try again later.',
   },
+  retryPrice: 'Ask for the price again',
+  legal: {
+    title: 'Terms and privacy',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+    notOpened: 'The page could not be opened',
+  },
   thanks: 'Thank you for subscribing',
   active: 'Subscribed until {{date}}',
   inactive: 'Not subscribed',

@@ -9,9 +9,12 @@ import type { AppPickerProps, Block, Blocking, Picked } from './types';
 /** The library keeps the opaque tokens under this name. */
 const SELECTION = { activitySelectionId: 'deep-focus' };
 
-const count = (selection?: ScreenTime.ActivitySelectionMetadata): Picked => ({
+/** The picker's event says `webDomainCount`, as the library's types do, and the stored selection `webdomainCount`. */
+type Counts = ScreenTime.ActivitySelectionMetadata & { webdomainCount?: number };
+
+const count = (selection?: Counts): Picked => ({
   apps: selection?.applicationCount ?? 0,
-  others: (selection?.categoryCount ?? 0) + (selection?.webDomainCount ?? 0),
+  others: (selection?.categoryCount ?? 0) + (selection?.webDomainCount ?? selection?.webdomainCount ?? 0),
 });
 
 function AppPicker({ onChange, onClose }: AppPickerProps): ReactNode {
@@ -30,7 +33,7 @@ function color(hex: string) {
   return { red, green, blue };
 }
 
-function dressShield({ shield, colors, offer: { bookId, ...words } }: Block): void {
+function describeShield({ shield, colors, offer: { bookId, ...words } }: Block): void {
   ScreenTime.updateShield(
     {
       iconSystemName: 'book.fill',
@@ -71,7 +74,7 @@ function lift(): void {
 
 async function enforce(block: Block | null): Promise<void> {
   if (!block) return lift();
-  dressShield(block);
+  describeShield(block);
   const monitored = ScreenTime.getActivities().some((name) => name.startsWith(block.focusId));
   if (monitored && ScreenTime.isShieldActive()) return;
 

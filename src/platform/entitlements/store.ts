@@ -23,6 +23,7 @@ const grants = (purchase: iap.Purchase): boolean =>
 async function accept(purchases: iap.Purchase[]): Promise<Entitlement> {
   const good = purchases.filter(grants);
   for (const purchase of good.filter((each) => !(each as iap.PurchaseAndroid).isAcknowledgedAndroid)) {
+    // One that fails is still unfinished at the next query, and is tried again then.
     await iap.finishTransaction({ purchase, isConsumable: false }).catch(console.warn);
   }
   return good.length > 0

@@ -1,36 +1,42 @@
 import { File } from 'expo-file-system';
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
 import { AppState, Linking } from 'react-native';
+import type { OutsideFile } from '../file-picker';
+import { openedFile } from './opened-file';
 import type { WatchIncomingFiles } from './types';
+
+const IS_FILE = /^(file|content):/;
+
+async function sharedFiles(): Promise<OutsideFile[]> {
+  const shared = await getResolvedSharedPayloadsAsync().then(
+    (payloads) =>
+      payloads.map(({ contentUri, originalName, contentSize }) => ({
+        url: contentUri ?? '',
+        name: originalName,
+        size: contentSize ?? undefined,
+      })),
+    // One bad file fails them all. Handed on as they came, each is imported or refused by itself.
+    () => getSharedPayloads().map(({ value }) => ({ url: value, name: null })),
+  );
+  return shared
+    .filter(({ url }) => IS_FILE.test(url))
+    .map((file) => ({ ...file, name: file.name ?? new File(file.url).name }));
+}
 
 export const watchIncomingFiles: WatchIncomingFiles = ({ receive }) => {
   let queue = Promise.resolve();
+  // `receive` tells the reader of each file that fails. What is left to fail here is tidying up.
   const inTurn = (work: () => Promise<void>) => void (queue = queue.then(work).catch(console.error));
 
   async function takeShared(): Promise<void> {
     if (getSharedPayloads().length === 0) return;
-    const shared = (await getResolvedSharedPayloadsAsync()).flatMap(
-      ({ contentUri, originalName, contentSize }) =>
-        contentUri && /^(file|content):/.test(contentUri)
-          ? {
-              url: contentUri,
-              name: originalName ?? new File(contentUri).name,
-              size: contentSize ?? undefined,
-            }
-          : [],
-    );
-    await receive(shared);
+    await receive(await sharedFiles());
     // This deletes the files, so it comes last.
     clearSharedPayloads();
   }
 
-  /** "Open in" arrives as a link. iOS puts a copy in the app's Inbox, which is the app's to remove. */
-  async function takeOpened(url: string | null | undefined): Promise<void> {
-    if (!url || !/^(file|content):/.test(url)) return takeShared();
-    const file = new File(url);
-    await receive([{ url, name: file.name }]);
-    if (url.includes('/Inbox/') && file.exists) file.delete();
-  }
+  const takeOpened = async (url: string | null | undefined) =>
+    url && IS_FILE.test(url) ? receive([await openedFile(url)]) : takeShared();
 
   inTurn(async () => takeOpened(await Linking.getInitialURL()));
   const subscriptions = [

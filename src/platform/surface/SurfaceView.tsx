@@ -6,10 +6,18 @@ import { surfacePage, type SurfacePage } from './page';
 import { serveFiles } from './serve-files';
 import type { SurfaceViewProps } from './surface';
 
+/**
+ * An empty list keeps the system's menu off a selection, where the app shows its own. iOS takes the list only when it
+ * changes, and its default is empty too (RNCWebView.mm), so the view has another until its page has loaded.
+ */
+const NO_MENU: typeof PLACEHOLDER_MENU = [];
+const PLACEHOLDER_MENU = [{ key: 'loading', label: '' }];
+
 export const SurfaceView = memo(function SurfaceView({ surface, label }: SurfaceViewProps): ReactNode {
   const view = useRef<WebView<object>>(null);
   const [page, setPage] = useState<SurfacePage>();
   const [life, setLife] = useState(0);
+  const [loadedLife, setLoadedLife] = useState<number>();
   useEffect(() => void surfacePage().then(setPage), []);
   useEffect(() => surface.connect((message) => view.current?.postMessage(message)), [surface]);
   useEffect(() => serveFiles(surface, nativeFileReader), [surface]);
@@ -37,7 +45,8 @@ export const SurfaceView = memo(function SurfaceView({ surface, label }: Surface
       allowFileAccess
       allowFileAccessFromFileURLs
       allowingReadAccessToURL={page.readable}
-      menuItems={[]}
+      menuItems={loadedLife === life ? NO_MENU : PLACEHOLDER_MENU}
+      onLoadEnd={() => setLoadedLife(life)}
       allowsLinkPreview={false}
       allowsInlineMediaPlayback
       setSupportMultipleWindows={false}

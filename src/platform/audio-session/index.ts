@@ -1,0 +1,2 @@
+export { startAudioSession } from './audio-session';
+export type { AudioSession } from './types';
