@@ -1,2 +1,4 @@
-export const getNetworkStateAsync = async () => ({ isConnected: true });
-export const addNetworkStateListener = () => ({ remove() {} });
+import type * as Real from 'expo-network';
+
+export const getNetworkStateAsync: typeof Real.getNetworkStateAsync = async () => ({ isConnected: true });
+export const addNetworkStateListener: typeof Real.addNetworkStateListener = () => ({ remove() {} });

@@ -1,13 +1,19 @@
 import { File } from 'expo-file-system';
+import type * as Real from 'expo-sharing';
 import { deviceState } from '../phone/device';
+import type { StandIn } from '../phone/stand-in';
 
-export const sharing = deviceState(() => ({ incoming: [], shared: [] }));
+export const sharing = deviceState(() => ({
+  incoming: [] as StandIn<Real.ResolvedSharePayload>[],
+  shared: [] as string[],
+}));
 
-export const getSharedPayloads = () => sharing.incoming;
-export const getResolvedSharedPayloadsAsync = async () => sharing.incoming;
-export const shareAsync = async (uri) => void sharing.shared.push(uri);
+export const getSharedPayloads: StandIn<typeof Real.getSharedPayloads> = () => sharing.incoming;
+export const getResolvedSharedPayloadsAsync: StandIn<typeof Real.getResolvedSharedPayloadsAsync> = async () =>
+  sharing.incoming;
+export const shareAsync: typeof Real.shareAsync = async (uri) => void sharing.shared.push(uri);
 
 /** As the real one does, it deletes the files. */
-export function clearSharedPayloads() {
-  for (const { contentUri } of sharing.incoming.splice(0)) new File(contentUri).delete();
-}
+export const clearSharedPayloads: typeof Real.clearSharedPayloads = () => {
+  for (const { contentUri } of sharing.incoming.splice(0)) if (contentUri) new File(contentUri).delete();
+};

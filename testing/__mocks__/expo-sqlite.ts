@@ -1,8 +1,12 @@
-import { device } from '../phone/device';
-import { nodeConnection } from '../sqlite';
+import type * as Real from 'expo-sqlite';
+import { connect, rowsOf } from '../phone/database';
+import type { StandIn } from '../phone/stand-in';
 
-export async function openDatabaseAsync(name) {
-  if (!device.databases.has(name)) device.databases.set(name, nodeConnection());
-  const connection = device.databases.get(name);
-  return { execAsync: async () => {}, getAllAsync: connection.execute, closeAsync: async () => {} };
-}
+export const openDatabaseAsync: StandIn<typeof Real.openDatabaseAsync> = async (name) => {
+  const connection = connect(name);
+  return {
+    execAsync: async (sql) => connection.database.exec(sql),
+    getAllAsync: async (sql, parameters) => rowsOf(connection.database, sql, parameters),
+    closeAsync: async () => {},
+  };
+};

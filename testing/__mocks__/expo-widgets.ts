@@ -1,4 +1,6 @@
-import { system } from '../phone/system';
+import type * as Real from 'expo-widgets';
+import type { StandIn } from '../phone/stand-in';
+import { system, type Activity } from '../phone/system';
 
 const MAX_ACTIVITY_BYTES = 4096;
 const VIEWS = ['HStack', 'VStack', 'Text', 'Image', 'Spacer', 'ProgressView'];
@@ -7,11 +9,11 @@ const MODIFIERS =
   monospacedDigit multilineTextAlignment padding tint widgetURL`.split(/\s+/);
 
 /** Runs a layout as the extension does: from its source, with nothing in scope but SwiftUI. */
-function draw(source, props, environment) {
-  const jsx = (type, viewProps) => ({ type, ...viewProps });
+function draw(source: unknown, props: object, environment: object): unknown {
+  const jsx = (type: unknown, viewProps: object) => ({ type, ...viewProps });
   const scope = {
     ...Object.fromEntries(VIEWS.map((name) => [name, name])),
-    ...Object.fromEntries(MODIFIERS.map((name) => [name, (value) => ({ [name]: value })])),
+    ...Object.fromEntries(MODIFIERS.map((name) => [name, (value: unknown) => ({ [name]: value })])),
     _jsx: jsx,
     _jsxs: jsx,
     _jsxDEV: jsx,
@@ -23,7 +25,7 @@ function draw(source, props, environment) {
   );
 }
 
-function carried(props) {
+function carried(props: object): object {
   // The props travel as a JSON string inside the activity's own JSON.
   if (Buffer.byteLength(JSON.stringify({ props: JSON.stringify(props) })) > MAX_ACTIVITY_BYTES) {
     throw new Error('A Live Activity holds at most 4 KB');
@@ -31,15 +33,15 @@ function carried(props) {
   return JSON.parse(JSON.stringify(props));
 }
 
-export const createLiveActivity = (_name, layout) => ({
+export const createLiveActivity: StandIn<typeof Real.createLiveActivity> = (_name, layout) => ({
   getInstances: () => [...system.activities],
   start(props, url, staleDate) {
     if (!system.activitiesEnabled) throw new Error('Live Activities are not enabled');
-    const activity = {
+    const activity: Activity = {
       url,
       staleDate,
       props: carried(props),
-      draw: () => draw(layout, activity.props, { isStale: Date.now() >= activity.staleDate }),
+      draw: () => draw(layout, activity.props, { isStale: Date.now() >= Number(activity.staleDate) }),
       update: async (next, stale) => void Object.assign(activity, { props: carried(next), staleDate: stale }),
       async end(policy) {
         if (policy === 'immediate')
@@ -51,7 +53,7 @@ export const createLiveActivity = (_name, layout) => ({
   },
 });
 
-export const createWidget = (_name, layout) => ({
+export const createWidget: StandIn<typeof Real.createWidget> = (_name, layout) => ({
   updateTimeline(entries) {
     system.widgetTimeline = entries.map(({ date, props }) => ({ date, draw: () => draw(layout, props, {}) }));
   },

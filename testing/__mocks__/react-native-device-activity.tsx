@@ -1,69 +1,106 @@
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
+import type * as Real from 'react-native-device-activity';
+import type { StandIn } from '../phone/stand-in';
 import { subscribe, system } from '../phone/system';
 
 const MIN_INTERVAL_MS = 15 * 60_000;
 const MAX_MONITORS = 20;
 
-export const AuthorizationStatus = { notDetermined: 0, denied: 1, approved: 2 };
-export const UIBlurEffectStyle = { systemThickMaterialDark: 19 };
+export const AuthorizationStatus: typeof Real.AuthorizationStatus = {
+  notDetermined: 0,
+  denied: 1,
+  approved: 2,
+};
+export const UIBlurEffectStyle: StandIn<typeof Real.UIBlurEffectStyle> = { systemThickMaterialDark: 19 };
 
-export const getAuthorizationStatus = () => system.screenTimeAccess;
-export const onAuthorizationStatusChange = (listener) => subscribe(system.screenTimeListeners, listener);
+export const getAuthorizationStatus: StandIn<typeof Real.getAuthorizationStatus> = () =>
+  system.screenTimeAccess;
+export const onAuthorizationStatusChange: StandIn<typeof Real.onAuthorizationStatusChange> = (listener) =>
+  subscribe(system.screenTimeListeners, listener);
 
-export async function requestAuthorization() {
+export const requestAuthorization: StandIn<typeof Real.requestAuthorization> = async () => {
   system.screenTimeAccess = system.allows ? AuthorizationStatus.approved : AuthorizationStatus.denied;
-  system.screenTimeListeners.forEach((listener) => listener());
+  system.screenTimeListeners.forEach((listener) =>
+    listener({ authorizationStatus: system.screenTimeAccess }),
+  );
   if (!system.allows) throw new Error('authorizationCanceled');
+};
+
+const idOf = (selection: { activitySelectionId?: string }) => selection.activitySelectionId ?? '';
+
+/** A name with a dot is a website's. */
+function countsOf(id: string) {
+  const names = system.selections[id] ?? [];
+  const sites = names.filter((name) => name.includes('.')).length;
+  return { applicationCount: names.length - sites, categoryCount: 0, sites };
 }
 
-export const activitySelectionMetadata = ({ activitySelectionId }) => ({
-  applicationCount: system.selections[activitySelectionId]?.length ?? 0,
-  categoryCount: 0,
-  webDomainCount: 0,
-});
+/** The native record spells `webdomainCount` otherwise than the library's types do. */
+export const activitySelectionMetadata: StandIn<typeof Real.activitySelectionMetadata> = (selection) => {
+  const { sites, ...counts } = countsOf(idOf(selection));
+  return { ...counts, webdomainCount: sites };
+};
 
 /** Fire `pick` on it with the names of apps. The app hears only how many. */
-export function DeviceActivitySelectionSheetViewPersisted(props) {
+export function DeviceActivitySelectionSheetViewPersisted(
+  props: ComponentProps<typeof Real.DeviceActivitySelectionSheetViewPersisted>,
+): ReactNode {
   const activitySelectionId = props.familyActivitySelectionId;
-  function pick(apps) {
+  function pick(apps: string[]) {
     system.selections[activitySelectionId] = apps;
-    props.onSelectionChange({ nativeEvent: activitySelectionMetadata({ activitySelectionId }) });
-    props.onDismissRequest();
+    const { sites, ...counts } = countsOf(activitySelectionId);
+    props.onSelectionChange?.({ nativeEvent: { ...counts, webDomainCount: sites } } as never);
+    props.onDismissRequest?.({} as never);
   }
-  return <View testID="app-picker" onPick={pick} />;
+  return <View testID="app-picker" {...{ onPick: pick }} />;
 }
 
-const timeOf = ({ year, month, day, hour, minute, second, timeZoneOffsetInSeconds }) =>
-  Date.UTC(year, month - 1, day, hour, minute, second - timeZoneOffsetInSeconds);
+const timeOf = ({
+  year = NaN,
+  month = NaN,
+  day,
+  hour,
+  minute,
+  second = 0,
+  timeZoneOffsetInSeconds = 0,
+}: Real.DateComponents) => Date.UTC(year, month - 1, day, hour, minute, second - timeZoneOffsetInSeconds);
 
-export async function startMonitoring(name, { intervalStart, intervalEnd, warningTime }) {
+export const startMonitoring: StandIn<typeof Real.startMonitoring> = async (
+  name,
+  { intervalStart, intervalEnd, warningTime },
+) => {
   const end = timeOf(intervalEnd);
   if (system.screenTimeAccess !== AuthorizationStatus.approved) throw new Error('unauthorized');
   if (!(end - timeOf(intervalStart) >= MIN_INTERVAL_MS)) throw new Error('intervalTooShort');
   if (system.monitors.size >= MAX_MONITORS) throw new Error('excessiveActivities');
-  const callbacks = [
-    ['intervalWillEndWarning', end - warningTime.minute * 60_000],
+  const callbacks: [Real.CallbackName, number][] = [
+    ['intervalWillEndWarning', end - (warningTime?.minute ?? 0) * 60_000],
     ['intervalDidEnd', end],
   ];
   system.monitors.set(name, new Map(callbacks.filter(([, at]) => at > Date.now())));
-}
+};
 
-export function stopMonitoring(names) {
+export const stopMonitoring: StandIn<typeof Real.stopMonitoring> = (names = [...system.monitors.keys()]) => {
   for (const name of names)
     if (system.monitors.delete(name)) system.lateCallbacks.push(`${name} intervalDidEnd`);
-}
+};
 
-export const getActivities = () => [...system.monitors.keys()];
+export const getActivities: StandIn<typeof Real.getActivities> = () => [...system.monitors.keys()];
 
-export const configureActions = ({ activityName, callbackName, actions }) =>
-  void system.actions.set(`${activityName} ${callbackName}`, actions);
+export const configureActions: StandIn<typeof Real.configureActions> = ({
+  activityName,
+  callbackName,
+  actions,
+}) => void system.actions.set(`${activityName} ${callbackName}`, actions);
 
-export function cleanUpAfterActivity(name) {
+export const cleanUpAfterActivity: StandIn<typeof Real.cleanUpAfterActivity> = (name) => {
   for (const key of system.actions.keys()) if (key.startsWith(name)) system.actions.delete(key);
-}
+};
 
-export const blockSelection = ({ activitySelectionId }) =>
-  void (system.blocked = system.selections[activitySelectionId] ?? []);
-export const resetBlocks = () => void (system.blocked = []);
-export const isShieldActive = () => system.blocked.length > 0;
-export const updateShield = (look, actions) => void (system.shield = { ...look, actions });
+export const blockSelection: StandIn<typeof Real.blockSelection> = (selection) =>
+  void (system.blocked = system.selections[idOf(selection)] ?? []);
+export const resetBlocks: StandIn<typeof Real.resetBlocks> = () => void (system.blocked = []);
+export const isShieldActive: StandIn<typeof Real.isShieldActive> = () => system.blocked.length > 0;
+export const updateShield: StandIn<typeof Real.updateShield> = (look, actions) =>
+  void (system.shield = { ...look, actions });

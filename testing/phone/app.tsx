@@ -1,9 +1,10 @@
 import { act, render } from '@testing-library/react-native';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState, Linking } from 'react-native';
 import { createStore } from '@/data/store';
 import { navigation } from '@/features/routes';
 import { Root } from '@/shell/Root';
+import { databaseNamed, rowsOf } from './database';
+import { kill } from './kill';
 import { markOnboarded } from './onboarded';
 
 const listeners = { change: new Set(), url: new Set() };
@@ -21,7 +22,7 @@ export async function launchApp({ url = null, onboarded = true } = {}) {
   jest.spyOn(Linking, 'addEventListener').mockImplementation(listen);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
   const view = await render(<Root />);
-  return { kill: () => view.unmount() };
+  return { kill: () => kill(view) };
 }
 
 export const setAppState = (state) =>
@@ -36,9 +37,9 @@ export const currentRoute = () => (navigation.isReady() ? navigation.getCurrentR
 
 /** The phone's database: to fill before a launch, or to look into. A running app doesn't hear of writes to it. */
 export async function openPhoneStore() {
-  const database = await openDatabaseAsync('library.db');
+  const database = databaseNamed('library.db');
   const store = createStore(
-    { execute: (sql, parameters = []) => database.getAllAsync(sql, parameters), close: async () => {} },
+    { execute: async (sql, parameters) => rowsOf(database, sql, parameters), close: async () => {} },
     'test',
   );
   await store.ready;

@@ -4,8 +4,21 @@ export function writeFile(folder, path, content) {
   const file = new File(folder, path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   file.create({ overwrite: true });
-  file.write(content);
+  file.writeSync(content);
   return file;
+}
+
+const filesIn = (folder) =>
+  folder.list().flatMap((entry) => (entry instanceof File ? entry : filesIn(entry)));
+const allFiles = () => [Paths.document, Paths.cache].flatMap(filesIn);
+
+/** Returns the way to take back whatever is done to the app's files from now on. */
+export function rememberFiles() {
+  const saved = allFiles().map((file) => [file.parentDirectory, file.name, file.bytesSync()]);
+  return () => {
+    allFiles().forEach((file) => file.delete());
+    saved.forEach((file) => writeFile(...file));
+  };
 }
 
 /** Leaves the files of a fresh install: only the surface, in the app's bundle. */

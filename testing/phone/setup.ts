@@ -18,6 +18,11 @@ jest.mock('@tanstack/react-query', () => {
   return { ...actual, QueryClient };
 });
 
+jest.mock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', () => ({
+  __esModule: true,
+  default: { show: (title) => void require('./device').device.toasts.push({ title }) },
+}));
+
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(resetDevice);
 beforeEach(resetFiles);

@@ -1,5 +1,22 @@
 /** The stand-in phone's clock, and the services that go on while the app is dead. */
+import type * as Notifications from 'expo-notifications';
+import type * as Widgets from 'expo-widgets';
+import type * as ScreenTime from 'react-native-device-activity';
+import type * as Notifee from 'react-native-notify-kit';
 import { deviceState } from './device';
+import type { StandIn } from './stand-in';
+
+declare const jest: typeof import('@jest/globals').jest;
+
+type Content = Notifications.NotificationContentInput;
+type Tap = StandIn<Notifications.NotificationResponse>;
+
+export interface Activity extends StandIn<Widgets.LiveActivity> {
+  url?: string;
+  staleDate?: Date;
+  props: object;
+  draw(): unknown;
+}
 
 export const system = deviceState(() => ({
   /** Unlike the clock, this can't be set. */
@@ -9,33 +26,35 @@ export const system = deviceState(() => ({
 
   notificationAccess: 'undetermined',
   exactAlarms: true,
-  pending: new Map(),
-  delivered: [],
-  lastTap: null,
-  tapListeners: new Set(),
+  pending: new Map<string, Notifications.NotificationRequestInput & { isDue(): boolean }>(),
+  delivered: [] as Content[],
+  lastTap: null as Tap | null,
+  tapListeners: new Set<(tap: never) => void>(),
 
   activitiesEnabled: true,
-  activities: [],
-  widgetTimeline: [],
-  ongoing: new Map(),
-  ongoingListeners: new Set(),
+  activities: [] as Activity[],
+  widgetTimeline: [] as { date: Date; draw(): unknown }[],
+  ongoing: new Map<string, Notifee.Notification & { goneAt: number }>(),
+  ongoingListeners: new Set<(event: Notifee.Event) => void>(),
 
-  screenTimeAccess: 0,
-  screenTimeListeners: new Set(),
-  selections: {},
-  monitors: new Map(),
+  screenTimeAccess: 0 as ScreenTime.AuthorizationStatusType,
+  screenTimeListeners: new Set<Parameters<typeof ScreenTime.onAuthorizationStatusChange>[0]>(),
+  selections: {} as Record<string, string[]>,
+  monitors: new Map<string, Map<ScreenTime.CallbackName, number>>(),
   /** Callbacks of stopped monitors, which iOS delivers some time later. */
-  lateCallbacks: [],
-  actions: new Map(),
-  blocked: [],
-  shield: null,
+  lateCallbacks: [] as string[],
+  actions: new Map<string, ScreenTime.Action[]>(),
+  blocked: [] as string[],
+  shield: null as (ScreenTime.ShieldConfiguration & { actions: ScreenTime.ShieldActions }) | null,
 }));
 
-export function runActions(actions = []) {
-  for (const { type, payload } of actions) {
-    if (type === 'resetBlocks') system.blocked = [];
-    else if (type === 'sendNotification') system.delivered.push({ ...payload, data: payload.userInfo });
-    else throw new Error(`The stand-in has no action ${type}`);
+export function runActions(actions: ScreenTime.Action[] = []) {
+  for (const action of actions) {
+    if (action.type === 'resetBlocks') system.blocked = [];
+    else if (action.type === 'sendNotification') {
+      const { title, body, userInfo } = action.payload;
+      system.delivered.push({ title, body, data: userInfo });
+    } else throw new Error(`The stand-in has no action ${action.type}`);
   }
 }
 
@@ -58,23 +77,23 @@ function runDue() {
 }
 
 /** Sets the clock, which then stands still. Undo it with `jest.restoreAllMocks`. */
-export function setClock(time) {
+export function setClock(time: number | Date) {
   jest.spyOn(Date, 'now').mockReturnValue(Number(time));
   runDue();
 }
 
-export function passTime(ms) {
+export function passTime(ms: number) {
   system.uptime += ms;
   setClock(Date.now() + ms);
 }
 
-export function tapNotification(content) {
+export function tapNotification(content: StandIn<Notifications.NotificationContent>) {
   system.lastTap = { notification: { request: { content } } };
-  [...system.tapListeners].forEach((listener) => listener(system.lastTap));
+  [...system.tapListeners].forEach((listener) => listener(system.lastTap as never));
 }
 
 /** Adds a listener in the way of Expo's modules. */
-export function subscribe(listeners, listener) {
+export function subscribe<Listener>(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener);
   return { remove: () => void listeners.delete(listener) };
 }

@@ -1,32 +1,39 @@
+import type * as Real from '@kesha-antonov/react-native-background-downloader';
 import { File } from 'expo-file-system';
 import { deviceState } from '../../phone/device';
+import type { StandIn } from '../../phone/stand-in';
 
-export const downloader = deviceState(() => ({ tasks: [], completed: [] }));
+type Task = StandIn<ReturnType<typeof Real.createDownloadTask>> & {
+  url: string;
+  /** For tests: the system finishes it. */
+  finish(content: string | Uint8Array): Promise<void>;
+};
 
-export const getExistingDownloadTasks = async () =>
+export const downloader = deviceState(() => ({ tasks: [] as Task[], completed: [] as string[] }));
+
+export const getExistingDownloadTasks: StandIn<typeof Real.getExistingDownloadTasks> = async () =>
   downloader.tasks.filter((task) => task.state !== 'STOPPED');
-export const completeHandler = (id) => void downloader.completed.push(id);
+export const completeHandler: typeof Real.completeHandler = (id) => void downloader.completed.push(id);
 
-export function createDownloadTask({ id, url, destination }) {
-  const handlers = {};
-  const task = {
+export const createDownloadTask: StandIn<typeof Real.createDownloadTask> = ({ id, url, destination }) => {
+  let onDone: Real.DoneHandler | undefined;
+  const task: Task = {
     id,
     url,
     state: 'PENDING',
-    ...Object.fromEntries(
-      ['progress', 'done', 'error'].map((name) => [name, (handler) => ((handlers[name] = handler), task)]),
-    ),
+    progress: () => task,
+    error: () => task,
+    done: (handler) => ((onDone = handler), task),
     start: () => void (task.state = 'DOWNLOADING'),
     resume: async () => void (task.state = 'DOWNLOADING'),
     pause: async () => void (task.state = 'PAUSED'),
     stop: async () => void (task.state = 'STOPPED'),
-    /** For tests: the system finishes it. */
     async finish(content) {
       await new File(`file://${destination}`).write(content);
       task.state = 'DONE';
-      handlers.done();
+      onDone?.({ location: destination, bytesDownloaded: content.length, bytesTotal: content.length });
     },
   };
   downloader.tasks.push(task);
   return task;
-}
+};
