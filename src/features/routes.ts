@@ -13,7 +13,8 @@ export type StackRoutes = {
   Shelves: undefined;
   Shelf: { shelfId: string };
   Labels: undefined;
-  Classics: undefined;
+  Classics: { shelf?: string; language?: string } | undefined;
+  Dictionaries: undefined;
   Classic: { id: string };
   Card: undefined;
   Paywall: undefined;
