@@ -1,4 +1,5 @@
 import type { BookFormat } from '@/domain/book';
+import type { BookFile } from './book-file';
 import { epub } from './epub';
 import { lazyScript } from './load';
 import type { Format } from './reading/book-view';
@@ -13,7 +14,7 @@ export const loadFormat = async (format: BookFormat): Promise<Format> =>
 const HEADER_BYTES = 1024;
 
 /** The bytes decide, not the name. */
-export async function formatOf(file: Blob): Promise<BookFormat> {
+export async function formatOf(file: BookFile): Promise<BookFormat> {
   const header = String.fromCharCode(...new Uint8Array(await file.slice(0, HEADER_BYTES).arrayBuffer()));
   const zipAt = header.indexOf('PK\x03\x04');
   const pdfAt = header.indexOf('%PDF-');

@@ -3,8 +3,8 @@ import { createHash } from 'node:crypto';
 import { saveSession } from '@/data/stats/sessions';
 import { addDays, dateOn, dayOf } from '@/domain/calendar';
 import { addTime } from '@/domain/slices';
-import { ReadingTracker } from '@/domain/tracker';
-import { bookFields } from './store';
+import { putBook, putPosition } from './store';
+import { startTally } from './tally';
 
 const MINUTE = 60_000;
 const WORDS =
@@ -45,16 +45,9 @@ export async function writeHistory(
     const openedAt = status === 'reading' || status === 'finished' ? time : null;
     const finishedAt = status === 'finished' ? time : null;
     const facts = { title: `The ${named(1 + upTo(3))}`, author: named(2), totalPages: 320, mainEndPage: 320 };
-    await writer.put(
-      'book',
-      id,
-      bookFields({ ...facts, status, addedAt: time, openedAt, startedAt: openedAt, finishedAt }),
-    );
-    if (finishedAt)
-      await writer.put('finish', `finish-${index}`, { bookId: id, startedAt: time, finishedAt, day });
+    await putBook(writer, id, { ...facts, wanted: status === 'want', addedAt: time, openedAt, finishedAt });
     if (openedAt) {
-      await writer.put('position', id, {
-        locator: 'epubcfi(/6/2!/4/2)',
+      await putPosition(writer, id, {
         page: 1 + upTo(319),
         chapter: 'Chapter 3',
         lastLines: `${words(12)}.`,
@@ -67,10 +60,14 @@ export async function writeHistory(
   }
 
   for (let index = 0; index < highlights; index++) {
+    const bookId = generatedBookId(Math.floor((index / highlights) * books));
+    const page = 1 + upTo(319);
     await writer.put('highlight', `highlight-${index}`, {
-      bookId: generatedBookId(Math.floor((index / highlights) * books)),
+      bookId,
+      editionId: bookId,
       locator: 'epubcfi(/6/2!/4/2,/1:0,/1:9)',
-      page: 1 + upTo(319),
+      page,
+      pagesBefore: page - 1,
       chapter: 'Chapter 3',
       text: `${words(8 + upTo(20))} w${upTo(20_000)}.`,
       before: '',
@@ -84,14 +81,14 @@ export async function writeHistory(
 
   for (let back = days - 1; back >= 0; back--) {
     if (back > 8 && random() < 0.2) continue;
-    const book = { id: generatedBookId(Math.floor((1 - (back + 1) / days) * books)), format: 'epub' };
+    const book = { id: generatedBookId(Math.floor((1 - (back + 1) / days) * books)), layout: 'flowing' };
     for (const hour of [8, 19 + upTo(4)].slice(upTo(2))) {
       const start = dateOn(addDays(today, -back), hour, upTo(40)).getTime();
-      const tracker = new ReadingTracker({ page: 1, lastPage: 1 }, start, () => `session-${back}-${hour}`);
+      const tally = startTally({ page: 1, lastPage: 1 }, start);
       const pages = 3 + upTo(22);
       for (let page = 2; page <= pages; page++)
-        tracker.advance({ page, lastPage: page }, start + page * 1.2 * MINUTE);
-      await saveSession(writer, book, tracker.tally);
+        tally.advance({ page, lastPage: page }, start + page * 1.2 * MINUTE);
+      await saveSession(writer, `session-${back}-${hour}`, book, tally.session);
       const end = start + 20 * MINUTE;
       if (pages > 15)
         await writer.put('focusSession', `focus-${back}-${hour}`, {

@@ -63,11 +63,11 @@ export function drive(host, evaluate) {
     async open(file, { at = { page: 1 }, password = undefined, highlights = [], ...appearance } = {}) {
       const facts = await inspect(file, password);
       if (facts.refusal) throw new Error(`Refused: ${facts.refusal}`);
-      const { id: bookId, format, title, sectionLengths } = facts;
+      const { id: editionId, format, title, sectionLengths } = facts;
       const marks = { highlights, bookmarks: [] };
       const { url } = host.offer(file);
       const opened = await call('open', {
-        bookId,
+        editionId,
         format,
         title,
         sectionLengths,

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
-import type { FieldsOf } from './entity';
+import type { Stamp } from '@/domain/stamp';
+import type { FieldsOf, InputOf } from './entity';
 import { focusEntities } from './focus/entities';
 import { highlightEntities } from './highlights/entities';
 import { libraryEntities } from './library/entities';
@@ -21,6 +22,7 @@ export const entities = {
 
 export type EntityName = keyof typeof entities;
 export type Fields<Name extends EntityName> = FieldsOf<(typeof entities)[Name]>;
+export type Input<Name extends EntityName> = InputOf<(typeof entities)[Name]>;
 /** A record as the app uses it. */
 export type Stored<Name extends EntityName> = Fields<Name> & { id: string };
 
@@ -47,6 +49,12 @@ export interface LocalTables {
   meta: { key: string; value: string };
 }
 
-export type Tables = { [Name in EntityName]: Row<Name> } & LocalTables;
+/** Columns that SQLite works out from a record's stamps, so that rows can be ordered by them. */
+interface StampColumns {
+  book: { openedStamp: Stamp | null };
+  position: { stamp: Stamp };
+}
+
+export type Tables = { [Name in EntityName]: Row<Name> } & StampColumns & LocalTables;
 export type TableName = keyof Tables;
 export type Db = Kysely<Tables>;

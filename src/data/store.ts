@@ -1,9 +1,10 @@
-import { defaultStamp, nextStamp } from '@/domain/stamp';
+import { defaultStamp, nextStamp, seedStamp } from '@/domain/stamp';
 import type { SqlConnection } from '@/platform/database/types';
 import { createKysely } from './kysely';
 import { getMeta, setMeta } from './meta';
 import { migrate } from './migrate';
 import type { Db, TableName } from './schema';
+import { takeUpKept } from './take-up';
 import { Writer, type Clock } from './writer';
 
 const CLOCK_KEY = 'clock';
@@ -39,8 +40,14 @@ export function createStore(
   let latest = defaultStamp(deviceId);
   const opening = Promise.resolve(connecting).then(async (connection) => {
     try {
-      await migrate(connection);
-      latest = (await getMeta(createKysely(Promise.resolve(connection)), CLOCK_KEY)) ?? latest;
+      const db = createKysely(Promise.resolve(connection));
+      const readClock = async () => clock.witness((await getMeta(db, CLOCK_KEY)) ?? latest);
+      await migrate(connection, async () => {
+        await readClock();
+        await takeUpKept(new Writer(db, clock));
+        await setMeta(db, CLOCK_KEY, latest);
+      });
+      await readClock();
       return connection;
     } catch (error) {
       await connection.close();
@@ -53,7 +60,8 @@ export function createStore(
   const getDb = () => (db ??= createKysely(opening));
 
   const clock: Clock = {
-    defaultStamp: defaultStamp(deviceId),
+    deviceId,
+    seed: () => seedStamp(now(), deviceId),
     next: () => (latest = nextStamp(latest, now(), deviceId)),
     witness(stamp) {
       if (stamp > latest) latest = stamp;

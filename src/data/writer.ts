@@ -2,7 +2,7 @@
 import { CompiledQuery } from 'kysely';
 import * as v from 'valibot';
 import type { StampedRecord } from '@/domain/record';
-import { deviceOf, type Stamp } from '@/domain/stamp';
+import type { Stamp } from '@/domain/stamp';
 import { decode, toRow, toStampedRecord } from './codec';
 import type { Entity } from './entity';
 import {
@@ -10,13 +10,16 @@ import {
   type Db,
   type EntityName,
   type Fields,
+  type Input,
   type Row,
   type Stored,
   type TableName,
 } from './schema';
 
 export interface Clock {
-  readonly defaultStamp: Stamp;
+  readonly deviceId: string;
+  /** For a value that nobody chose. */
+  seed(): Stamp;
   next(): Stamp;
   /** Makes every later stamp beat this one. */
   witness(stamp: Stamp): void;
@@ -37,7 +40,7 @@ export class Writer {
   ) {}
 
   get deviceId(): string {
-    return deviceOf(this.clock.defaultStamp);
+    return this.clock.deviceId;
   }
 
   /** Tells live queries that a table changed. */
@@ -58,8 +61,11 @@ export class Writer {
   }
 
   /** Creates, overwrites or revives a record. Only the fields that change get a new stamp. */
-  async put<Name extends EntityName>(entity: Name, id: string, fields: Fields<Name>): Promise<void> {
-    await this.change(entity, id, await this.stamped(entity, id), { ...fields, deleted: false });
+  async put<Name extends EntityName>(entity: Name, id: string, fields: Input<Name>): Promise<void> {
+    await this.change(entity, id, await this.stamped(entity, id), {
+      ...withDefaults(entity, fields),
+      deleted: false,
+    });
   }
 
   /** Changes some fields of a record, if there is one. It does not revive a deleted record. */
@@ -72,18 +78,27 @@ export class Writer {
     if (known) await this.change(entity, id, known, fields);
   }
 
+  /** As `update`, for fields that only make sense together: all get one new stamp, changed or not. */
+  async updateTogether<Name extends EntityName>(
+    entity: Name,
+    id: string,
+    fields: Partial<Fields<Name>>,
+  ): Promise<void> {
+    const known = await this.stamped(entity, id);
+    if (known) await this.restamp(entity, known, checked(entity, fields));
+  }
+
   /**
    * Creates or revives a record from values that nobody chose, so that an edit on any device beats them.
    * Only its being there is stamped as a change.
    */
-  async seed<Name extends EntityName>(entity: Name, id: string, defaults: Fields<Name>): Promise<void> {
-    const record = (await this.stamped(entity, id)) ?? {
-      entity,
-      id,
-      fields: checked(entity, defaults),
-      stamps: Object.fromEntries(Object.keys(defaults).map((field) => [field, this.clock.defaultStamp])),
-    };
-    await this.restamp(entity, record, { deleted: false });
+  async seed<Name extends EntityName>(entity: Name, id: string, defaults: Input<Name>): Promise<void> {
+    const known = await this.stamped(entity, id);
+    if (known) return this.change(entity, id, known, { deleted: false });
+    const [fields, stamp] = [checked(entity, withDefaults(entity, defaults)), this.clock.seed()];
+    this.clock.witness(stamp);
+    const stamps = Object.fromEntries(Object.keys(fields).map((field) => [field, stamp]));
+    await this.restamp(entity, { entity, id, fields, stamps }, { deleted: false });
   }
 
   /** Leaves a tombstone. */
@@ -145,6 +160,14 @@ export class Writer {
     this.touch(entity);
     this.hasUnsent ||= unsent !== null;
   }
+}
+
+function withDefaults(entity: EntityName, given: object): object {
+  const schemas: v.ObjectEntries = entities[entity].fields;
+  const values: Record<string, unknown> = { ...given };
+  for (const [field, schema] of Object.entries(schemas))
+    if (values[field] === undefined) values[field] = v.getDefault(schema);
+  return values;
 }
 
 /** The entity's own fields among those given, and `deleted`. Throws on a value that breaks a field's rule. */

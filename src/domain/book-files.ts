@@ -6,12 +6,18 @@ export const COVERS_FOLDER = 'covers';
 /** Files on their way in. Nothing here outlives an import or a download. */
 export const INCOMING_FOLDER = 'incoming';
 
-export const bookPath = (book: { id: string; format: BookFormat }): string =>
-  `${BOOKS_FOLDER}/${book.id}.${book.format}`;
+/** An edition's id is the SHA-256 of its file. */
+export interface EditionFile {
+  id: string;
+  format: BookFormat;
+}
 
-export const coverPath = (bookId: string): string => `${COVERS_FOLDER}/${bookId}.jpg`;
+export const bookPath = (edition: EditionFile): string => `${BOOKS_FOLDER}/${edition.id}.${edition.format}`;
 
-export const filesOf = (book: { id: string; format: BookFormat; coverColor: string | null }): string[] => [
-  ...(book.coverColor ? [coverPath(book.id)] : []),
-  bookPath(book),
+export const coverPath = (coverId: string): string => `${COVERS_FOLDER}/${coverId}.jpg`;
+
+/** The files that a book is shown with. */
+export const filesOf = (book: { edition: EditionFile | null; coverId: string | null }): string[] => [
+  ...(book.coverId ? [coverPath(book.coverId)] : []),
+  ...(book.edition ? [bookPath(book.edition)] : []),
 ];

@@ -15,6 +15,8 @@ export const BookFactsSchema = v.object({
   titleDirection: DirectionSchema,
   authorDirection: DirectionSchema,
   language: v.nullable(v.string()),
+  /** Such as an ISBN, a UUID or a URL. Editions of one book often share one. */
+  identifiers: v.array(v.string()),
   /** The dominant colour of the cover. Null when the book has no cover. */
   coverColor: v.nullable(v.pipe(v.string(), v.hexColor())),
   fileBytes: v.number(),

@@ -1,6 +1,6 @@
 /** Merging gives the same result in any order, however often it is repeated. */
 import type { StampedRecord } from './record';
-import { deviceOf, type Stamp } from './stamp';
+import { covers, latestOfEachDevice, type Stamp } from './stamp';
 
 /** The later stamp wins, field by field. Gives `local` itself when the other brings nothing new. */
 export function mergeFields(local: StampedRecord, other: StampedRecord): StampedRecord {
@@ -19,11 +19,11 @@ export function notesSeen(...versions: StampedRecord[]): Stamp[] {
     ...(fields.noteReplaces as Stamp[]),
     ...(note ? [note] : []),
   ]);
-  return [...new Map(stamps.sort().map((stamp) => [deviceOf(stamp), stamp])).values()];
+  return latestOfEachDevice(stamps);
 }
 
 const hasSeenNote = (version: StampedRecord, { stamps: { note = '' } }: StampedRecord): boolean =>
-  notesSeen(version).some((stamp) => deviceOf(stamp) === deviceOf(note) && stamp >= note);
+  covers(notesSeen(version), note);
 
 /** Whether one version is a deletion that was made unaware of the other's note. */
 export function deletesUnseenNote(a: StampedRecord, b: StampedRecord): boolean {

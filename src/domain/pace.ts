@@ -3,6 +3,8 @@ import { MINUTE_MS, SECOND_MS } from './duration';
 import type { Slice } from './slices';
 
 export const DEFAULT_PAGE_MS = 90 * SECOND_MS;
+/** A full page of text that took less was skimmed, and says nothing of the reader's speed. */
+export const MIN_PACED_PAGE_MS = 10 * SECOND_MS;
 export const SPEED_SESSIONS = 10;
 const MIN_SPEED_SESSIONS = 3;
 export const PACE_DAYS = 14;

@@ -14,8 +14,23 @@ function format(time: number, counter: number, deviceId: string): Stamp {
   return `${hex(time, TIME_DIGITS)}-${hex(counter, COUNTER_DIGITS)}-${deviceId}`;
 }
 
-/** The stamp of a value that nobody chose, such as a title read from a file. Every edit beats it. */
+/** The lowest stamp of a device. */
 export const defaultStamp = (deviceId: string): Stamp => format(0, 0, deviceId);
+
+/** The stamp of a field that its record did not have yet. Any other stamp beats it. */
+export const ABSENT_STAMP: Stamp = defaultStamp('0');
+
+/** As a time in milliseconds this is in 1972, before any real edit. */
+const SEED_CEILING = 2 ** 36;
+
+/**
+ * The stamp of a value that nobody chose, such as a title read from a file or the start of a reading. Every edit beats
+ * it. It counts down as time goes on, so that where two devices made the same record, the first one's values stay.
+ */
+export const seedStamp = (now: number, deviceId: string): Stamp =>
+  format(Math.max(1, SEED_CEILING - Math.floor(now / 1000)), 0, deviceId);
+
+export const timeOf = (stamp: Stamp): number => parseInt(stamp.slice(0, TIME_DIGITS), 16);
 
 export const STAMP_PATTERN = /^[\da-f]{12}-[\da-f]{4}-[\w-]+$/;
 
@@ -27,3 +42,12 @@ export function nextStamp(latest: Stamp, now: number, deviceId: string): Stamp {
   if (wallTime > time) return format(wallTime, 0, deviceId);
   return counter < MAX_COUNTER ? format(time, counter + 1, deviceId) : format(time + 1, 0, deviceId);
 }
+
+/** The latest stamp of each device, which stands for all of its earlier ones. */
+export const latestOfEachDevice = (stamps: Stamp[]): Stamp[] => [
+  ...new Map([...stamps].sort().map((stamp) => [deviceOf(stamp), stamp])).values(),
+];
+
+/** Whether some stamps include this one, or a later one of its device. */
+export const covers = (stamps: Stamp[], stamp: Stamp): boolean =>
+  stamps.some((other) => deviceOf(other) === deviceOf(stamp) && other >= stamp);

@@ -12,7 +12,7 @@ import type { Store } from '@/data/store';
 import { mergeRecords } from '@/data/sync/incoming';
 import { forAllRecords } from '@/data/sync/outgoing';
 import { bookPath, filesOf } from '@/domain/book-files';
-import { formatRecords, parseRecords } from '@/domain/record';
+import { formatRecords, parseRecords } from '@/domain/record-file';
 import { receiveBook, type LocalFiles } from './book-files';
 
 const RECORDS = /(^|\/)records\/\d+\.json$/;
@@ -89,8 +89,9 @@ export async function restoreBackup(
     for (const path of filesOf(book)) {
       const entry = byPath.get(root + path);
       if (!entry || (await local.size(path))) continue;
-      if (path !== bookPath(book)) await local.write(path, contentOf(entry));
-      else if (!(await receiveBook(local, book, (draft) => local.write(draft, contentOf(entry))))) damaged++;
+      if (!book.edition || path !== bookPath(book.edition)) await local.write(path, contentOf(entry));
+      else if (!(await receiveBook(local, book.edition, (draft) => local.write(draft, contentOf(entry)))))
+        damaged++;
       step();
     }
   }

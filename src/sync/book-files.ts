@@ -81,11 +81,10 @@ export class BookFiles {
     const sent = await notes.get(mine.map(sentKey));
     const unsent = mine.filter((path) => !sent.has(sentKey(path)));
     const covers = books.flatMap((book) =>
-      book.coverColor && !here.has(coverPath(book.id)) ? coverPath(book.id) : [],
+      book.coverId && !here.has(coverPath(book.coverId)) ? coverPath(book.coverId) : [],
     );
-    const ahead = books.filter(
-      (book, index) =>
-        (book.status === 'want' || (index === 0 && book.openedAt)) && !here.has(bookPath(book)),
+    const ahead = books.flatMap(({ edition, wanted, openedAt }, index) =>
+      edition && (wanted || (index === 0 && openedAt)) && !here.has(bookPath(edition)) ? edition : [],
     );
     if (unsent.length + covers.length + ahead.length === 0) return true;
 

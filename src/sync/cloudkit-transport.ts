@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { SECOND_MS } from '@/domain/duration';
-import { formatRecords, keyOf, NewerFormatError, parseRecords, type StampedRecord } from '@/domain/record';
+import { keyOf, type StampedRecord } from '@/domain/record';
+import { formatRecords, NewerFormatError, parseRecords } from '@/domain/record-file';
 import {
   SyncPausedError,
   type CloudKit,

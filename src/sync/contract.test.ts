@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { addHighlight, getHighlight } from '@/data/highlights/highlights';
 import { setNote } from '@/data/highlights/notes';
-import { deleteBook, getBook } from '@/data/library/books';
+import { getBook } from '@/data/library/books';
+import { deleteBook } from '@/data/library/deletion';
 import { getShelves } from '@/data/library/shelves';
 import { SYNC_FOLDER } from '@/domain/sync-address';
 import { programPath } from '@testing/requirements';
-import { bookFields } from '@testing/store';
+import { putBook } from '@testing/store';
 import { ACCOUNT, startApache, startRclone } from '@testing/webdav-servers';
 import { BookFiles } from './book-files';
 import { cloudKitTransport } from './cloudkit-transport';
@@ -67,7 +68,7 @@ describe.each(Object.keys(REMOTES))('sync through %s', (name) => {
     remote = await REMOTES[name](new Map());
     [a, b] = [await openDevice('a', remote.transport), await openDevice('b', remote.transport)];
     await a.write(async (writer) => {
-      await writer.seed('book', 'book', bookFields());
+      await putBook(writer, 'book');
       await addHighlight(writer, 'h', 'book', passage('Words'), 'yellow', 1);
     });
     await syncAll(a, b);
@@ -110,7 +111,7 @@ describe.each(Object.keys(REMOTES))('sync through %s', (name) => {
     await b.write((writer) => addHighlight(writer, 'late', 'book', passage('More'), 'yellow', 2));
     await syncAll(b, a);
     expect(await getBook(a.store.db, 'book')).not.toBeNull();
-    expect(await getHighlight(a.store.db, 'h')).toBeNull();
+    expect(await getHighlight(a.store.db, 'h')).not.toBeNull();
   });
 
   it('brings a new device everything after many rounds and a large batch', async () => {
@@ -152,9 +153,7 @@ describe.each(Object.keys(REMOTES))('sync through %s', (name) => {
     const bytes = Uint8Array.from({ length: 70_000 }, (_, index) => index);
     const ids = [sha256(bytes), sha256('another file')];
     for (const id of ids) {
-      await a.write((writer) =>
-        writer.put('book', id, bookFields({ status: 'want', coverColor: '#123456' })),
-      );
+      await a.write((writer) => putBook(writer, id, { wanted: true, coverColor: '#123456' }));
       await Promise.all([
         a.local.write(`books/${id}.epub`, bytes),
         a.local.write(`covers/${id}.jpg`, 'cover'),

@@ -4,7 +4,7 @@ import { addHighlight, getHighlight } from '@/data/highlights/highlights';
 import { setNote } from '@/data/highlights/notes';
 import { getShelfBooks } from '@/data/library/lists';
 import { setShelved } from '@/data/library/shelves';
-import { bookFields } from '@testing/store';
+import { putBook, putPosition } from '@testing/store';
 import { logTransport } from './log-transport';
 import { memoryFolder, openDevice, passage, recordsOf } from './testing/stand-ins';
 
@@ -82,18 +82,12 @@ it('converges on three devices with clocks a day apart, and loses no highlight, 
         expected.highlights.set(token, new Set());
       } else if (action === 'shelve') {
         await device.write((writer) =>
-          writer.seed('book', token, bookFields()).then(() => setShelved(writer, 'shelf', [token], true)),
+          putBook(writer, token).then(() => setShelved(writer, 'shelf', [token], true)),
         );
         expected.shelved.add(token);
       } else if (action === 'read') {
         await device.write((writer) =>
-          writer.put('position', 'book', {
-            locator: token,
-            page: index,
-            chapter: '',
-            lastLines: '',
-            updatedAt: index,
-          }),
+          putPosition(writer, 'book', { locator: token, page: index, updatedAt: index }),
         );
       } else if (known && action === 'delete' && id !== 'h0') {
         await device.write((writer) => writer.remove('highlight', id));

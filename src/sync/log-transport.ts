@@ -7,7 +7,8 @@
  */
 import * as v from 'valibot';
 import { mergeFields } from '@/domain/merge';
-import { formatRecords, keyOf, NewerFormatError, parseRecords, type StampedRecord } from '@/domain/record';
+import { keyOf, type StampedRecord } from '@/domain/record';
+import { formatRecords, NewerFormatError, parseRecords } from '@/domain/record-file';
 import { SyncPausedError, type RemoteFolder } from '@/platform/remote/types';
 import type { CreateTransport } from './transport';
 

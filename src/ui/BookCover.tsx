@@ -26,8 +26,8 @@ const FOIL = '#f6ead0';
 export interface Covered {
   title: string;
   author: string;
-  /** A book of the library has these two. Without a colour it has no picture. */
-  id?: string;
+  /** A book of the library has these two if it has a picture. */
+  coverId?: string | null;
   coverColor?: string | null;
 }
 
@@ -42,14 +42,14 @@ export function BookCover({ book, width }: { book: Covered; width: number }): Re
   const styles = stylesAt(width);
   return (
     <Box aria-hidden style={[styles.cover, { backgroundColor: coverColorOf(book) }]}>
-      {book.id && book.coverColor ? <Picture bookId={book.id} /> : <Lettering book={book} width={width} />}
+      {book.coverId ? <Picture coverId={book.coverId} /> : <Lettering book={book} width={width} />}
       <Box style={styles.hinge} />
     </Box>
   );
 }
 
-function Picture({ bookId }: { bookId: string }): ReactNode {
-  const url = useFileUrl(coverPath(bookId));
+function Picture({ coverId }: { coverId: string }): ReactNode {
+  const url = useFileUrl(coverPath(coverId));
   return url && <Image source={{ uri: url }} alt="" resizeMode="cover" style={StyleSheet.absoluteFill} />;
 }
 

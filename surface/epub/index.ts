@@ -1,5 +1,6 @@
 import { releaseProxy } from 'comlink';
 import type { Presentation } from '@protocol';
+import type { BookFile } from '../book-file';
 import { pause } from '../load';
 import type { BookView, Format, ViewHost } from '../reading/book-view';
 import { loadTypeface } from '../reading/typefaces';
@@ -7,6 +8,7 @@ import { worker } from '../worker';
 import { Contents } from './contents';
 import type { Frame } from './frame';
 import { IndexStore } from './index-store';
+import { bookText } from './place';
 import { Publication } from './publication';
 import { ScreenPool } from './screens';
 import { EpubView } from './view';
@@ -33,7 +35,11 @@ export async function prepareEpub(host: ViewHost, presentation: Presentation): P
 }
 
 /** The first page of a file whose id and pages are not known yet. Nothing of it is indexed. */
-export async function previewEpub(file: Blob, presentation: Presentation, host: ViewHost): Promise<BookView> {
+export async function previewEpub(
+  file: BookFile,
+  presentation: Presentation,
+  host: ViewHost,
+): Promise<BookView> {
   const book = await Publication.open(`preview ${++openings}`, async () => file, [], new IndexStore(null));
   const view = new EpubView(
     book,
@@ -57,17 +63,22 @@ export const epub: Format = {
     };
   },
 
+  async withText(file, { editionId, sectionLengths }, work) {
+    const book = await Publication.open(editionId, file, sectionLengths, new IndexStore(editionId));
+    return work(bookText(book, await Contents.of(book)));
+  },
+
   async open(file, opening, host) {
     // At a launch into a book nothing is prepared, so the first frame is made while the index is read.
     const [first] = (pool ??= new ScreenPool(host)).frames();
     if (first) prepareFrame(first, opening.presentation).catch(console.error);
-    if (latest?.book.id !== opening.bookId) {
+    if (latest?.book.id !== opening.editionId) {
       latest = undefined;
       const book = await Publication.open(
-        opening.bookId,
+        opening.editionId,
         file,
         opening.sectionLengths,
-        new IndexStore(opening.bookId),
+        new IndexStore(opening.editionId),
       );
       latest = { book, contents: await Contents.of(book) };
     }

@@ -1,15 +1,26 @@
 import type { Marks, Passage, Place } from '@protocol';
 import { PAGE_CHARS } from '@/domain/pages';
-import { excerpt, lastLines } from '../reading/passages';
+import type { BookText } from '../reading/book-view';
+import { excerpt, firstWords, lastLines } from '../reading/passages';
 import type { Span } from '../reading/text-map';
 import type { Contents } from './contents';
 import type { Unit } from './frame';
 import type { Leaf } from './leaf';
-import { isInView } from './locators';
+import { isInView, textLocator } from './locators';
 import type { Publication } from './publication';
 
 export const isLastPart = (book: Publication, { section, part }: Unit): boolean =>
   part + 1 >= (book.known.get(section)?.parts.length ?? 1);
+
+/** How many pages lie before an offset, with the part of its own page. */
+function pagesBefore(book: Publication, section: number, offset: number): number {
+  const page = book.pageAt(section, offset);
+  const starts = book.known.get(section)?.pageStarts ?? [];
+  const index = page - (book.firstPages[section] ?? 1);
+  const start = starts[index] ?? 0;
+  const length = (starts[index + 1] ?? start + 2 * PAGE_CHARS) - start;
+  return page - 1 + Math.min(0.999, (offset - start) / length);
+}
 
 export function describePlace(
   book: Publication,
@@ -59,6 +70,10 @@ export function describePlace(
     locator,
     page,
     lastPage,
+    pagesBefore: pagesBefore(book, first.unit.section, first.start + span.start),
+    pagesThrough: atSectionEnd ? lastPage : pagesBefore(book, section, last.start + span.end),
+    quote: excerpt(first.map.text, firstWords(first.map.text, span.start)),
+    inNotes: !book.item(first.unit.section).linear,
     chapter,
     chapterEndPage,
     screensLeft: screensHere + Math.ceil(pagesBeyond / Math.max(pagesPerScreen, 0.05)),
@@ -81,6 +96,22 @@ export function describePassage(
     locator: at.locator,
     ...excerpt(at.text, at.span),
     page: book.pageAt(at.section, offset),
+    pagesBefore: pagesBefore(book, at.section, offset),
     chapter: contents.around(at.section, { start: offset, end: offset }).chapter?.title ?? '',
   };
 }
+
+export const bookText = (book: Publication, contents: Contents): BookText => ({
+  count: book.outline.spine.length,
+  piece: (section) => book.text(section),
+  async passage(section, span) {
+    const { text } = await book.text(section);
+    return describePassage(book, contents, {
+      section,
+      base: 0,
+      text,
+      span,
+      locator: textLocator(section, span),
+    });
+  },
+});

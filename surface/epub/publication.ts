@@ -1,5 +1,6 @@
 import type { Remote } from 'comlink';
 import { firstPages } from '@/domain/pages';
+import type { BookFile } from '../book-file';
 import { once, pause } from '../load';
 import { countUpTo } from '../reading/text-map';
 import { searchable, type Searchable } from '../reading/text-search';
@@ -15,7 +16,7 @@ import type { Container } from './unpack/container';
 const MAX_HELD_PARTS = 40;
 const INDEXING_PAUSE_MS = 8;
 
-const openContainer = async (file: () => Promise<Blob>): Promise<Remote<Container>> =>
+const openContainer = async (file: () => Promise<BookFile>): Promise<Remote<Container>> =>
   (await worker()).openEpub(await file());
 
 function remembered<Key, Value>(
@@ -47,7 +48,7 @@ export class Publication {
     sectionLengths: number[],
     private readonly index: IndexStore,
     /** Each opening brings its own, since a file's URL lasts only until the file is replaced. */
-    public file: () => Promise<Blob>,
+    public file: () => Promise<BookFile>,
     private opened: Remote<Container> | undefined,
   ) {
     this.firstPages = firstPages(sectionLengths);
@@ -58,7 +59,7 @@ export class Publication {
 
   static async open(
     id: string,
-    file: () => Promise<Blob>,
+    file: () => Promise<BookFile>,
     sectionLengths: number[],
     index: IndexStore,
   ): Promise<Publication> {

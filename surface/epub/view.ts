@@ -1,16 +1,7 @@
-import type {
-  ContentsEntry,
-  Marks,
-  Opening,
-  Passage,
-  Place,
-  Presentation,
-  Sentence,
-  Step,
-  Target,
-} from '@protocol';
+import type { ContentsEntry, Marks, Opening, Place, Presentation, Sentence, Step, Target } from '@protocol';
 import {
   isOutsideLink,
+  type BookText,
   type BookView,
   type Selected,
   type Tap,
@@ -19,7 +10,6 @@ import {
 } from '../reading/book-view';
 import { boundsOf, drawingsOf, type Pointer } from '../reading/mark-layer';
 import { sentencesFrom } from '../reading/passages';
-import { search } from '../reading/text-search';
 import type { Zoom } from '../reading/zoom';
 import type { Contents } from './contents';
 import type { Frame } from './frame';
@@ -35,7 +25,7 @@ import {
 import { leadsToNote, readNote } from './notes';
 import { Pager } from './pager';
 import { resolveLink } from './paths';
-import { describePassage, describePlace } from './place';
+import { bookText, describePassage, describePlace } from './place';
 import type { Publication } from './publication';
 import { LINK } from './sanitise';
 import type { Screen, ScreenPool } from './screens';
@@ -170,18 +160,8 @@ export class EpubView implements BookView {
     for (const frame of this.leaf.frames) frame.document.getSelection()?.removeAllRanges();
   }
 
-  async search(query: string, limit: number): Promise<{ hits: Passage[]; total: number }> {
-    const texts = await Promise.all(this.book.outline.spine.map((_, section) => this.book.text(section)));
-    const { hits, total } = search(texts, query, limit);
-    const describe = ({ index: section, ...span }: (typeof hits)[number]) =>
-      describePassage(this.book, this.chapters, {
-        section,
-        base: 0,
-        text: texts[section]?.text ?? '',
-        span,
-        locator: textLocator(section, span),
-      });
-    return { hits: hits.map(describe), total };
+  get text(): BookText {
+    return bookText(this.book, this.chapters);
   }
 
   async sentences(after: string | null): Promise<Sentence[]> {

@@ -1,12 +1,17 @@
-import type { Handlers, importCalls, Inspection } from '@protocol';
+import type { CallInput, CallOutput, Handlers, importCalls, Inspection, Refusal } from '@protocol';
 import { MAX_BOOK_BYTES } from '@/domain/limits';
+import type { BookFile } from '../book-file';
 import { formatOf, loadFormat } from '../formats';
-import { loadBlob } from '../load';
+import { once } from '../load';
+import { openFile } from '../open-file';
+import type { BookText } from '../reading/book-view';
+import { quoteFinder } from '../reading/find-quote';
+import { allPieces } from '../reading/text-search';
 import { refusalOf, RefusedError } from '../refusal';
 import { worker } from '../worker';
 import { prepareCover } from './cover';
 
-async function inspect(file: Blob, fileName: string, password: string | undefined): Promise<Inspection> {
+async function inspect(file: BookFile, fileName: string, password: string | undefined): Promise<Inspection> {
   if (file.size > MAX_BOOK_BYTES) throw new RefusedError('fileTooLarge');
   const format = await formatOf(file);
   const opened = await (await loadFormat(format)).inspect(file, password);
@@ -23,13 +28,27 @@ async function inspect(file: Blob, fileName: string, password: string | undefine
   }
 }
 
+async function locate(text: BookText, quotes: CallInput<'locate'>['quotes']): Promise<CallOutput<'locate'>> {
+  const findings = quotes.map(quoteFinder(await allPieces(text)));
+  return Promise.all(
+    findings.map(async ({ found, index, span }) => ({ found, passage: await text.passage(index, span) })),
+  );
+}
+
+/** Only a refusal is the file's fault. Any other error is ours, and reaches the app as an error. */
+function asRefusal(error: unknown): { refusal: Refusal } {
+  const refusal = refusalOf(error);
+  if (!refusal) throw error;
+  return { refusal };
+}
+
 export const importHandlers: Handlers<keyof typeof importCalls> = {
-  async inspect({ url, fileName, password }) {
-    const file = await loadBlob(url);
-    // Whatever else goes wrong in reading a file that starts like a book, the file is at fault.
-    return inspect(file, fileName, password).catch((error: unknown) => ({
-      refusal: refusalOf(error) ?? 'damaged',
-    }));
+  inspect: async ({ url, fileName, password }) =>
+    inspect(await openFile(url), fileName, password).catch(asRefusal),
+  async locate({ source, quotes }) {
+    const format = await loadFormat(source.format);
+    const file = once(() => openFile(source.url));
+    return format.withText(file, source, (text) => locate(text, quotes)).catch(asRefusal);
   },
-  hash: async ({ url }) => (await worker()).hash(await loadBlob(url)),
+  hash: async ({ url }) => (await worker()).hash(await openFile(url)),
 };

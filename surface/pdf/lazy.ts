@@ -1,10 +1,12 @@
 import type { Format } from '../reading/book-view';
 import { oneLine } from '../reading/passages';
+import { bookText, chapterStarts } from './book-text';
 import { openDocument } from './document';
 import { readOutline } from './outline';
 import { selecting } from './page';
 import css from './pages.css';
 import { paint, WHOLE_PAGE } from './paint';
+import { pageTexts } from './text';
 import { PdfView } from './view';
 
 const COVER_HEIGHT = 600;
@@ -37,6 +39,7 @@ export const pdf: Format = {
           title: NO_TITLE.test(title) ? '' : title,
           authors: field('Author', 'dc:creator'),
           language: field('Language', 'dc:language')[0] ?? null,
+          identifiers: [],
           titleDirection: null,
           authorDirection: null,
           totalPages: opened.numPages,
@@ -52,6 +55,17 @@ export const pdf: Format = {
       },
       close: () => void opened.loadingTask.destroy(),
     };
+  },
+
+  async withText(file, { password }, work) {
+    const opened = await openDocument(await file(), password);
+    try {
+      return await work(
+        bookText(opened.numPages, chapterStarts(await readOutline(opened)), pageTexts(opened)),
+      );
+    } finally {
+      void opened.loadingTask.destroy();
+    }
   },
 
   async open(file, opening, host) {

@@ -12,6 +12,7 @@ import type {
 } from '@protocol';
 import {
   isOutsideLink,
+  type BookText,
   type BookView,
   type Selected,
   type Tap,
@@ -20,10 +21,10 @@ import {
 } from '../reading/book-view';
 import { chapterOn, type ChapterStart } from '../reading/chapters';
 import { boundsOf, drawingsOf, type Pointer } from '../reading/mark-layer';
-import { excerpt, lastLines, sentencesFrom } from '../reading/passages';
+import { excerpt, firstWords, lastLines, sentencesFrom } from '../reading/passages';
 import type { Span } from '../reading/text-map';
-import { search } from '../reading/text-search';
 import type { Zoom } from '../reading/zoom';
+import { bookText, chapterStarts, describePassage, unhyphenated } from './book-text';
 import { cropper } from './crop';
 import type { Layout } from './layout';
 import { pageLocator, parseLocator, rectsLocator, spanLocator } from './locators';
@@ -34,11 +35,9 @@ import { WHOLE_PAGE } from './paint';
 import { Scrolled } from './scrolled';
 import { pageTexts } from './text';
 
-/** A word that the page hyphenates at the end of a line is one word. */
-const unhyphenated = (text: string): string => text.replace(/(?<=\p{Ll})-\n(?=\p{Ll})/gu, '\u00ad\u00ad');
-
 export class PdfView implements BookView {
   readonly direction = 'ltr';
+  readonly text: BookText;
   private readonly starts: ChapterStart[];
   private readonly textOf: ReturnType<typeof pageTexts>;
   private readonly crop: ReturnType<typeof cropper>;
@@ -55,10 +54,9 @@ export class PdfView implements BookView {
     opening: Opening,
     private readonly host: ViewHost,
   ) {
-    this.starts = outline.flatMap(({ id, title, page }) =>
-      page === null ? [] : { id, title, position: page },
-    );
+    this.starts = chapterStarts(outline);
     this.textOf = pageTexts(pdf);
+    this.text = bookText(pdf.numPages, this.starts, this.textOf);
     this.crop = cropper(pdf);
     this.marks = opening.marks;
     this.layout = this.createLayout(opening.presentation);
@@ -73,12 +71,17 @@ export class PdfView implements BookView {
     const [page, lastPage] = [shown[0]?.number ?? this.page, shown.at(-1)?.number ?? this.page];
     const { chapter, next } = chapterOn(this.starts, page, lastPage + 1);
     const chapterEndPage = (next?.position ?? this.pdf.numPages + 1) - 1;
+    const firstText = unhyphenated(shown[0]?.map.text ?? '');
     // A page's last line is mostly its number.
     const text = unhyphenated(shown.at(-1)?.map.text ?? '').replace(/\n\s*\d+\s*$/, '');
     return {
       locator: pageLocator(this.page),
       page,
       lastPage,
+      pagesBefore: page - 1,
+      pagesThrough: lastPage,
+      quote: excerpt(firstText, firstWords(firstText, 0)),
+      inNotes: false,
       chapter,
       chapterEndPage,
       screensLeft: Math.ceil((chapterEndPage - lastPage) / (lastPage - page + 1)),
@@ -179,17 +182,6 @@ export class PdfView implements BookView {
     getSelection()?.removeAllRanges();
   }
 
-  async search(query: string, limit: number): Promise<{ hits: Passage[]; total: number }> {
-    const texts = await Promise.all(
-      Array.from({ length: this.pdf.numPages }, (_, index) => this.textOf(index + 1)),
-    );
-    const { hits, total } = search(texts, query, limit);
-    return {
-      hits: hits.map(({ index, ...span }) => this.passage(index + 1, texts[index]?.text ?? '', span)),
-      total,
-    };
-  }
-
   async sentences(after: string | null): Promise<Sentence[]> {
     const [spoken] = parseLocator(after ?? '');
     let offset = spoken?.span?.end ?? 0;
@@ -223,8 +215,7 @@ export class PdfView implements BookView {
   }
 
   private passage(page: number, text: string, span: Span): Passage {
-    const chapter = chapterOn(this.starts, page, page + 1).chapter?.title ?? '';
-    return { locator: spanLocator(page, span), ...excerpt(unhyphenated(text), span), page, chapter };
+    return describePassage(this.starts, page, text, span);
   }
 
   private selectedSpans(): { page: Page; span: Span }[] {

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
-import { BookFactsSchema } from '@/domain/book';
+import { QuoteSchema } from '@/domain/anchor';
+import { BookFactsSchema, BookFormatSchema } from '@/domain/book';
+import { PassageSchema } from './passage';
 
 export const RefusalSchema = v.picklist([
   'protected',
@@ -17,14 +19,35 @@ export const RefusedSchema = v.object({ refusal: RefusalSchema });
 
 export const InspectionSchema = v.object({
   ...BookFactsSchema.entries,
-  /** The SHA-256 of the file in hex, which is the book's id. */
+  /** The SHA-256 of the file in hex, which is the edition's id. */
   id: v.string(),
   /** A JPEG in base64, at most 600 pixels high. Null when the book has no cover. */
   cover: v.nullable(v.string()),
 });
 export type Inspection = v.InferOutput<typeof InspectionSchema>;
 
+/** A file of the library. */
+export const SourceSchema = v.object({
+  editionId: v.string(),
+  format: BookFormatSchema,
+  url: v.string(),
+  password: v.optional(v.string()),
+  sectionLengths: v.array(v.number()),
+});
+export type Source = v.InferOutput<typeof SourceSchema>;
+
 export const importCalls = {
+  /**
+   * Finds quotes in a file without showing it. `progression` is where each is expected, from 0 to 1. For one that is not
+   * found, the passage is the one at its progression.
+   */
+  locate: {
+    input: v.object({
+      source: SourceSchema,
+      quotes: v.array(v.object({ ...QuoteSchema.entries, progression: v.number() })),
+    }),
+    output: v.union([RefusedSchema, v.array(v.object({ found: v.boolean(), passage: PassageSchema }))]),
+  },
   /** Reads a file without showing it. `url` is a blob URL on the web and a file URL on phones. */
   inspect: {
     input: v.object({ url: v.string(), fileName: v.string(), password: v.optional(v.string()) }),

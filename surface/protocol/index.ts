@@ -1,4 +1,5 @@
 export * from './cards';
 export * from './channel';
 export * from './importing';
+export * from './passage';
 export * from './reading';

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
+import { QuoteSchema } from '@/domain/anchor';
 import { AppearanceSchema } from '@/domain/appearance';
-import { BookFormatSchema } from '@/domain/book';
-import { RefusedSchema } from './importing';
+import { PassageSchema } from './passage';
+import { RefusedSchema, SourceSchema } from './importing';
 
 /** An EPUB CFI, or for a PDF the page with any rectangles on it. Only the surface looks inside one. */
 const Locator = v.string();
@@ -16,6 +17,15 @@ export const PlaceSchema = v.object({
   locator: Locator,
   page: v.number(),
   lastPage: v.number(),
+  /** The number that is printed on the first page shown, where the book has its own. */
+  pageLabel: v.optional(v.nullable(v.string())),
+  /** How many pages lie before the screen's first word and before its end, with the part of a page. */
+  pagesBefore: v.number(),
+  pagesThrough: v.number(),
+  /** The screen's first words, by which it is found again in another edition. */
+  quote: QuoteSchema,
+  /** Whether the screen's first words are in the book's notes. Paging through those never finishes a book. */
+  inNotes: v.boolean(),
   /** Null in a book without contents, and before its first entry. */
   chapter: v.nullable(v.object({ id: v.number(), title: v.string() })),
   /** The chapter's last page, or the book's where there is no chapter. */
@@ -49,17 +59,6 @@ const TargetSchema = v.union([
 ]);
 export type Target = v.InferOutput<typeof TargetSchema>;
 
-/** Some of a book's words, with a little of the text around them. */
-const PassageSchema = v.object({
-  locator: Locator,
-  text: v.string(),
-  before: v.string(),
-  after: v.string(),
-  page: v.number(),
-  chapter: v.string(),
-});
-export type Passage = v.InferOutput<typeof PassageSchema>;
-
 const MarksSchema = v.object({
   highlights: v.array(
     v.object({ id: v.string(), locator: Locator, color: v.string(), hasNote: v.boolean() }),
@@ -77,13 +76,9 @@ const PresentationSchema = v.object({
 export type Presentation = v.InferOutput<typeof PresentationSchema>;
 
 const OpeningSchema = v.object({
-  bookId: v.string(),
-  format: BookFormatSchema,
-  url: v.string(),
+  ...SourceSchema.entries,
   /** Names the page for screen readers. */
   title: v.string(),
-  password: v.optional(v.string()),
-  sectionLengths: v.array(v.number()),
   at: TargetSchema,
   presentation: PresentationSchema,
   marks: MarksSchema,

@@ -9,9 +9,13 @@ import type {
   Presentation,
   Rect,
   Sentence,
+  Source,
   Step,
   Target,
 } from '@protocol';
+import type { BookFile } from '../book-file';
+import type { Span } from './text-map';
+import type { Searchable } from './text-search';
 import type { Zoom } from './zoom';
 import type { BookFacts } from '@/domain/book';
 
@@ -56,6 +60,14 @@ export interface Selected {
   reachesEnd: boolean;
 }
 
+/** All of a book's text, in the pieces that its format has: the sections of an EPUB, or the pages of a PDF. */
+export interface BookText {
+  readonly count: number;
+  piece(index: number): Promise<Searchable>;
+  /** `span` is in the piece's `text`. */
+  passage(index: number, span: Span): Promise<Passage>;
+}
+
 export interface BookView {
   /** The direction in which pages advance. */
   readonly direction: 'ltr' | 'rtl';
@@ -79,7 +91,7 @@ export interface BookView {
   readonly zoom: Zoom | undefined;
   selection(): Selected | null;
   clearSelection(): void;
-  search(query: string, limit: number): Promise<{ hits: Passage[]; total: number }>;
+  readonly text: BookText;
   sentences(after: string | null): Promise<Sentence[]>;
   /** Marks the spoken sentence. True if it had to move there. */
   follow(locator: string | null): Promise<boolean>;
@@ -97,7 +109,13 @@ export interface Inspected {
 }
 
 export interface Format {
-  inspect(file: Blob, password?: string): Promise<Inspected>;
+  inspect(file: BookFile, password?: string): Promise<Inspected>;
   /** `file` is read only when called, so that an indexed book opens without it. */
-  open(file: () => Promise<Blob>, opening: Opening, host: ViewHost): Promise<BookView>;
+  open(file: () => Promise<BookFile>, opening: Opening, host: ViewHost): Promise<BookView>;
+  /** Lends a book's text to some work, without showing the book. */
+  withText<Result>(
+    file: () => Promise<BookFile>,
+    source: Source,
+    work: (text: BookText) => Promise<Result>,
+  ): Promise<Result>;
 }

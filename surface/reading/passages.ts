@@ -2,6 +2,7 @@ import { MAX_LAST_LINES_CHARS } from '@/domain/limits';
 import { BLOCK_BREAK, type Span } from './text-map';
 
 const CONTEXT_CHARS = 60;
+const QUOTE_CHARS = 120;
 /** How far back a sentence that ends on the screen may have begun. */
 const LOOK_BACK_CHARS = 1000;
 const SPOKEN_CHARS = 2500;
@@ -29,6 +30,14 @@ export function excerpt(text: string, { start, end }: Span): { text: string; bef
       : after
     ).trimEnd(),
   };
+}
+
+/** The words from an offset on, enough of them to be found again. */
+export function firstWords(text: string, start: number): Span {
+  const end = start + QUOTE_CHARS;
+  const cut =
+    end < text.length ? (/\s\S{0,20}$|[\ud800-\udbff]$/.exec(text.slice(start, end))?.[0].length ?? 0) : 0;
+  return { start, end: Math.min(text.length, end - cut) };
 }
 
 function sentencesIn(text: string, { start, end }: Span): Span[] {

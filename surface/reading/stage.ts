@@ -3,7 +3,8 @@ import { pageColours } from '@/domain/appearance';
 import { MAX_BOOK_BYTES } from '@/domain/limits';
 import { prepareEpub, previewEpub } from '../epub';
 import { formatOf, loadFormat } from '../formats';
-import { loadBlob, once } from '../load';
+import { once } from '../load';
+import { openFile } from '../open-file';
 import { refusalOf } from '../refusal';
 import type { BookView, Point, ViewHost } from './book-view';
 import { listenToKeys } from './key-input';
@@ -11,6 +12,7 @@ import { selectInView } from './mouse-selection';
 import { showPicture } from './picture';
 import { listenToPointer } from './pointer-input';
 import { listenToSelection } from './selection-input';
+import { allPieces, search } from './text-search';
 import { Turner } from './turner';
 
 const RESIZE_SETTLE_MS = 60;
@@ -104,7 +106,7 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
     preview: ({ url }) =>
       turner.enqueue(async () => {
         close();
-        const file = await loadBlob(url);
+        const file = await openFile(url);
         previewed =
           prepared && file.size <= MAX_BOOK_BYTES && (await formatOf(file).catch(() => null)) === 'epub'
             ? await previewEpub(file, prepared, host).catch(() => null)
@@ -124,7 +126,7 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
         const format = await loadFormat(opening.format);
         try {
           const view = await format.open(
-            once(() => loadBlob(opening.url)),
+            once(() => openFile(opening.url)),
             opening,
             host,
           );
@@ -156,7 +158,11 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
         const place = view.place();
         if (place.bookmarks.join() !== before) emit('moved', { place, cause: 'layout' });
       }),
-    search: ({ query, limit }) => openView().search(query, limit),
+    async search({ query, limit }) {
+      const { text } = openView();
+      const { hits, total } = search(await allPieces(text), query, limit);
+      return { hits: await Promise.all(hits.map(({ index, ...span }) => text.passage(index, span))), total };
+    },
     clearSelection: () => ifOpen((view) => view.clearSelection()),
     sentences: ({ after }) => turner.enqueue(() => openView().sentences(after)),
     follow: (locator) =>

@@ -37,6 +37,15 @@ export function searchable(text: string): Searchable {
   return { text, folded: folded.toLowerCase(), points, shifts };
 }
 
+export const allPieces = (text: {
+  count: number;
+  piece(index: number): Promise<Searchable>;
+}): Promise<Searchable[]> => Promise.all(Array.from({ length: text.count }, (_, index) => text.piece(index)));
+
+/** The offset in a text of an offset in its folded form. */
+export const unfolded = ({ points, shifts }: Searchable, offset: number): number =>
+  offset + (shifts[countUpTo(points, offset) - 1] ?? 0);
+
 /** Counts the hits in each text, and finds the first `limit` of them all. */
 export function search(
   texts: Searchable[],
@@ -48,10 +57,11 @@ export function search(
   let total = 0;
   if (needle === '') return { hits, total };
 
-  texts.forEach(({ folded, points, shifts }, index) => {
-    const original = (offset: number) => offset + (shifts[countUpTo(points, offset) - 1] ?? 0);
+  texts.forEach((text, index) => {
+    const { folded } = text;
     for (let at = folded.indexOf(needle); at >= 0; at = folded.indexOf(needle, at + needle.length)) {
-      if (total++ < limit) hits.push({ index, start: original(at), end: original(at + needle.length) });
+      if (total++ < limit)
+        hits.push({ index, start: unfolded(text, at), end: unfolded(text, at + needle.length) });
     }
   });
   return { hits, total };

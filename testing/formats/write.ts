@@ -9,7 +9,7 @@ import { connect, syncRecords } from '@/sync/engine';
 import { logTransport } from '@/sync/log-transport';
 import { memoryFiles, memoryFolder, recordsOf, sha256 } from '@/sync/testing/stand-ins';
 import { writeHistory } from '../reading-history';
-import { bookFields, openTestStore } from '../store';
+import { openTestStore, putBook, spotIn } from '../store';
 
 async function write(folder) {
   mkdirSync(folder);
@@ -18,15 +18,12 @@ async function write(folder) {
   await local.write(`books/${sha256('a book')}.epub`, 'a book');
   await store.write(async (writer) => {
     await writeHistory(writer, { books: 4, highlights: 4, days: 3, today: '2027-01-06' });
-    await writer.seed('book', sha256('a book'), bookFields());
+    await putBook(writer, sha256('a book'));
     await writer.put('label', 'blue', { name: 'იდეა' });
     await writer.put('setting', 'dailyGoal', { value: '20' });
     await writer.put('bookmark', 'bookmark', {
       bookId: sha256('a book'),
-      locator: 'pdf:2',
-      page: 2,
-      chapter: '',
-      text: '',
+      ...spotIn(sha256('a book')),
       createdAt: 1,
     });
     await writer.put('entitlement', 'appStore', { active: true, expiresAt: 1, productId: 'yearly' });

@@ -2,7 +2,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { bookPath } from '@/domain/book-files';
-import { bookFields } from '../store';
+import { bookFields, putBook } from '../store';
 import { openPhoneStore } from './app';
 import { device } from './device';
 import { writeFile } from './files';
@@ -16,6 +16,10 @@ const placeOn = (page) => ({
   locator: String(page),
   page,
   lastPage: page,
+  pagesBefore: page - 1,
+  pagesThrough: page,
+  quote: { before: '', text: `So began page ${page}.`, after: '' },
+  inNotes: false,
   chapter: { id: Math.ceil(page / 7), title: `Chapter ${Math.ceil(page / 7)}` },
   chapterEndPage: Math.ceil(page / 7) * 7,
   screensLeft: 0,
@@ -54,8 +58,6 @@ export const findPage = (page) => screen.findByText(`${page} / ${BOOK.totalPages
 export async function addBookToPhone(fields = {}) {
   const store = await openPhoneStore();
   writeFile(Paths.document, `reader/${bookPath(BOOK)}`, 'a book');
-  await store.write((writer) =>
-    writer.put('book', BOOK.id, { ...BOOK, status: 'reading', openedAt: 1, ...fields }),
-  );
+  await store.write((writer) => putBook(writer, BOOK.id, { title: BOOK.title, openedAt: 1, ...fields }));
   return store;
 }

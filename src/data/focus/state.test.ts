@@ -1,7 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
 import { openTestStore } from '@testing/store';
+import { startTally } from '@testing/tally';
 import { HOUR_MS, MINUTE_MS } from '@/domain/duration';
 import { decode } from '../codec';
+import { saveSession } from '../stats/sessions';
 import { mergeRecords } from '../sync/incoming';
 import { endFocus, endFocusIfOver, getFocusState, startFocus } from './state';
 
@@ -15,16 +17,15 @@ const start = (plannedMinutes) =>
   );
 const returnAfter = (ms) => store.write((writer) => endFocusIfOver(writer, START + ms));
 const stopAfter = (ms) => store.write((writer) => endFocus(writer, START + ms));
-const turnAfter = (ms) =>
-  store.write((writer) =>
-    writer.put('position', 'book', {
-      locator: '',
-      page: 2,
-      chapter: '',
-      lastLines: '',
-      updatedAt: START + ms,
-    }),
-  );
+const readUntil = (device, ms) => {
+  const tally = startTally({ page: 1, lastPage: 1 }, START + ms - MINUTE_MS);
+  tally.advance({ page: 2, lastPage: 2 }, START + ms);
+  return device.write(async (writer) => {
+    await saveSession(writer, `until ${ms}`, { id: 'book', layout: 'flowing' }, tally.session);
+    return writer.stamped('session', `until ${ms}`);
+  });
+};
+const turnAfter = (ms) => readUntil(store, ms);
 const records = async () =>
   (await store.db.selectFrom('focusSession').selectAll().execute()).map((row) => decode('focusSession', row));
 const minutesCredited = async () => (await records()).map(({ start, end }) => (end - start) / MINUTE_MS);
@@ -61,12 +62,38 @@ it.each([
   expect(await minutesCredited()).toEqual([credited]);
 });
 
+it('credits one that was left running with nothing that another device read later', async () => {
+  await start(null);
+  await turnAfter(20 * MINUTE_MS);
+  await mergeRecords(store, [await readUntil(await openTestStore({ deviceId: 'tablet' }), 7 * HOUR_MS)]);
+  await returnAfter(9 * HOUR_MS);
+  expect(await minutesCredited()).toEqual([20]);
+});
+
+it('credits one that the computer slept through, though a page is turned on waking', async () => {
+  await start(null);
+  const tally = startTally({ page: 1, lastPage: 1 }, START);
+  for (const [index, ms] of [3 * MINUTE_MS, 20 * MINUTE_MS, 9 * HOUR_MS].entries())
+    tally.advance({ page: index + 2, lastPage: index + 2 }, START + ms);
+  for (const [index, session] of tally.sessions.entries())
+    await store.write((writer) =>
+      saveSession(writer, `s${index}`, { id: 'book', layout: 'flowing' }, session),
+    );
+  await returnAfter(9 * HOUR_MS);
+  expect(await minutesCredited()).toEqual([20]);
+});
+
 it('tells the pages read here during it, without those that sync brought meanwhile', async () => {
   const read = (device, id, pages) =>
     device.write(async (writer) => {
       const slices = [{ day: '2027-03-09', hour: 23, pages, ms: MINUTE_MS }];
       const times = { start: START, end: START + MINUTE_MS, pacedPages: 0, pacedMs: 0 };
-      await writer.put('session', id, { bookId: 'book', format: 'epub', pagesRead: pages, slices, ...times });
+      await saveSession(
+        writer,
+        id,
+        { id: 'book', layout: 'flowing' },
+        { pagesRead: pages, slices, ...times },
+      );
       return writer.stamped('session', id);
     });
   await read(store, 'here', 2);

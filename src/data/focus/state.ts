@@ -6,15 +6,13 @@ import {
   creditedUntil,
   FocusStateSchema,
   isOver,
-  type Focus,
   type FocusPlan,
   type FocusState,
 } from '@/domain/focus';
 import { addTime } from '@/domain/slices';
 import { getMeta, setMeta } from '../meta';
 import { query } from '../query';
-import type { Db } from '../schema';
-import { getPagesReadOn } from '../stats/sessions';
+import { getLastTurnOn, getPagesReadOn } from '../stats/sessions';
 import type { Writer } from '../writer';
 
 const KEY = 'focus';
@@ -30,21 +28,12 @@ async function setFocusState(writer: Writer, state: FocusState): Promise<void> {
   writer.touch('meta');
 }
 
-async function lastTurnDuring(db: Db, focus: Focus): Promise<number | null> {
-  const row = await db
-    .selectFrom('position')
-    .select((eb) => eb.fn.max<number | null>('updatedAt').as('at'))
-    .where('updatedAt', '<=', focus.endsAt)
-    .executeTakeFirstOrThrow();
-  return row.at;
-}
-
 /** Ends the running Focus, if there is one, and records it. */
 export async function endFocus(writer: Writer, now: number): Promise<void> {
   const focus = await getFocusState(writer.db);
   if (focus.status !== 'running') return;
   const { bookId, plannedMinutes, startedAt: start } = focus;
-  const end = creditedUntil(focus, now, await lastTurnDuring(writer.db, focus));
+  const end = creditedUntil(focus, now, await getLastTurnOn(writer.db, writer.deviceId, focus.endsAt));
   const slices = addTime([], start, end);
   await writer.put('focusSession', focus.id, { bookId, start, end, plannedMinutes, slices });
 

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { AnchorSchema } from '@/domain/anchor';
 import { MAX_LABEL_NAME_CHARS } from '@/domain/limits';
 import type { Entity } from '../entity';
 
@@ -13,16 +14,13 @@ export const highlightEntities = {
   highlight: {
     fields: {
       bookId: v.string(),
-      locator: v.string(),
-      page: v.number(),
-      chapter: v.string(),
-      text: v.string(),
-      before: v.string(),
-      after: v.string(),
+      ...AnchorSchema.entries,
       labelId: v.string(),
       note: v.string(),
       /** The stamps of the notes that this one replaced, so that sync can tell an edit from a conflict. */
       noteReplaces: v.array(v.string()),
+      /** For a word that was kept from a dictionary, and otherwise empty. */
+      meaning: v.optional(v.string(), ''),
       createdAt: v.number(),
     },
   },

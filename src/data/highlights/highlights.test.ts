@@ -15,7 +15,7 @@ async function storeWithHighlights() {
         writer,
         text,
         'b',
-        { locator: '', page: 1, chapter: '', text, before: '', after: '' },
+        { locator: '', page: 1, pagesBefore: 0, chapter: '', text, before: '', after: '' },
         'blue',
         0,
       );

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Marks, Passage } from '@protocol';
+import { pagesBefore } from '@/domain/anchor';
 import { fold } from '@/domain/fold';
 import { knownLabel, LABEL_COLOURS } from '@/domain/labels';
 import { decode } from '../codec';
@@ -10,7 +11,7 @@ import type { Writer } from '../writer';
 export type Highlight = Stored<'highlight'>;
 export type ListedHighlight = Pick<
   Highlight,
-  'id' | 'bookId' | 'locator' | 'page' | 'chapter' | 'text' | 'note' | 'labelId'
+  'id' | 'bookId' | 'locator' | 'page' | 'pageLabel' | 'pagesBefore' | 'chapter' | 'text' | 'note' | 'labelId'
 > & { title: string; author: string };
 
 export interface HighlightFilter {
@@ -23,6 +24,7 @@ export interface HighlightFilter {
 const INDEXED_CHARS = 3;
 const INDEX_BATCH = 500;
 
+/** The same words have one highlight: marking them again changes its colour. Gives the highlight's id. */
 export async function addHighlight(
   writer: Writer,
   id: string,
@@ -30,15 +32,29 @@ export async function addHighlight(
   passage: Passage,
   labelId: string,
   now: number,
-): Promise<void> {
-  await writer.put('highlight', id, {
-    ...passage,
-    bookId,
-    labelId,
-    note: '',
-    noteReplaces: [],
-    createdAt: now,
-  });
+): Promise<string> {
+  const editionId = (await writer.get('book', bookId))?.editionId ?? null;
+  const same = await writer.db
+    .selectFrom('highlight')
+    .select('id')
+    .where('bookId', '=', bookId)
+    .where('deleted', '=', (eb) => eb.lit(0))
+    .where('page', '=', passage.page)
+    .where('text', '=', passage.text)
+    .where((eb) => eb.or([eb('locator', '=', passage.locator), eb('pagesBefore', '=', passage.pagesBefore)]))
+    .executeTakeFirst();
+  if (same) await writer.update('highlight', same.id, { labelId });
+  else
+    await writer.put('highlight', id, {
+      ...passage,
+      editionId,
+      bookId,
+      labelId,
+      note: '',
+      noteReplaces: [],
+      createdAt: now,
+    });
+  return same?.id ?? id;
 }
 
 export const getHighlight = query(['highlight'], async (db, id: string): Promise<Highlight | null> => {
@@ -52,25 +68,25 @@ export const getHighlight = query(['highlight'], async (db, id: string): Promise
 });
 
 /** What the surface draws in a book. */
-export const getMarks = query(['highlight', 'bookmark'], async (db, bookId: string): Promise<Marks> => {
-  const [highlights, bookmarks] = await Promise.all([
-    sql<Highlight>`SELECT id, locator, labelId, note FROM highlight WHERE bookId = ${bookId} AND deleted = 0`.execute(
-      db,
-    ),
-    sql<
-      Marks['bookmarks'][number]
-    >`SELECT id, locator FROM bookmark WHERE bookId = ${bookId} AND deleted = 0`.execute(db),
-  ]);
-  return {
-    highlights: highlights.rows.map(({ id, locator, labelId, note }) => ({
-      id,
-      locator,
-      color: LABEL_COLOURS[knownLabel(labelId)],
-      hasNote: note !== '',
-    })),
-    bookmarks: bookmarks.rows,
-  };
-});
+export const getMarks = query(
+  ['highlight', 'bookmark', 'book'],
+  async (db, bookId: string): Promise<Marks> => {
+    const placed = sql`bookId = ${bookId} AND deleted = 0 AND locator != '' AND editionId = (SELECT editionId FROM book WHERE id = ${bookId})`;
+    const [highlights, bookmarks] = await Promise.all([
+      sql<Highlight>`SELECT id, locator, labelId, note FROM highlight WHERE ${placed}`.execute(db),
+      sql<Marks['bookmarks'][number]>`SELECT id, locator FROM bookmark WHERE ${placed}`.execute(db),
+    ]);
+    return {
+      highlights: highlights.rows.map(({ id, locator, labelId, note }) => ({
+        id,
+        locator,
+        color: LABEL_COLOURS[knownLabel(labelId)],
+        hasNote: note !== '',
+      })),
+      bookmarks: bookmarks.rows,
+    };
+  },
+);
 
 /** Grouped by book, and in each book in the order of its pages. A search gives the newest that match. */
 export const findHighlights = query(
@@ -95,21 +111,23 @@ export const findHighlights = query(
           ]
         : [
             'book CROSS JOIN highlight ON book.id = bookId',
-            'book.openedAt DESC, book.rowid DESC, page, createdAt',
+            'book.openedStamp DESC, book.rowid DESC, page, pagesBefore, createdAt',
           ];
     const { rows } = await sql<ListedHighlight>`
-    SELECT highlight.id, bookId, locator, page, chapter, text, note, labelId, title, author FROM ${sql.raw(from)}
+    SELECT highlight.id, bookId, locator, page, pageLabel, pagesBefore, chapter, text, note, labelId, title, author FROM ${sql.raw(from)}
     WHERE ${sql.join(conditions, sql` AND `)} ORDER BY ${sql.raw(order)} LIMIT ${limit}`.execute(db);
     if (words.length === 0) return rows;
     const books = [...new Set(rows.map(({ bookId }) => bookId))];
-    return rows.sort((a, b) => books.indexOf(a.bookId) - books.indexOf(b.bookId) || a.page - b.page);
+    return rows.sort(
+      (a, b) => books.indexOf(a.bookId) - books.indexOf(b.bookId) || pagesBefore(a) - pagesBefore(b),
+    );
   },
 );
 
 export const getHighlightedBooks = query(['highlight', 'book'], async (db) => {
   const { rows } = await sql<{ id: string; title: string }>`
     SELECT id, title FROM book WHERE deleted = 0 AND EXISTS (SELECT 1 FROM highlight WHERE bookId = book.id AND deleted = 0)
-    ORDER BY openedAt DESC`.execute(db);
+    ORDER BY openedStamp DESC`.execute(db);
   return rows;
 });
 

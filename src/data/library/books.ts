@@ -1,10 +1,29 @@
-import type { BookFacts } from '@/domain/book';
+import type { EditionFile } from '@/domain/book-files';
 import { decode } from '../codec';
 import { query } from '../query';
-import type { Db, Stored } from '../schema';
+import { getReading, startReading, statusOf, type Reading, type Status } from '../reading/readings';
+import type { Db, Row, Stored } from '../schema';
+import { updateUndoably, type Undo } from '../undo';
 import type { Writer } from '../writer';
 
-export type Book = Stored<'book'>;
+export type Edition = Stored<'edition'>;
+
+export interface Book extends Stored<'book'> {
+  /** Null when the book has no file. */
+  edition: Edition | null;
+  /** The latest reading, and the status that follows from it. */
+  reading: Reading | null;
+  status: Status;
+  /** Of the edition, or of the paper book. 0 where neither is known. */
+  totalPages: number;
+  mainEndPage: number;
+}
+
+/** A book that can be opened. */
+export type BookWithFile = Book & { edition: Edition };
+export const hasFile = (book: Book): book is BookWithFile => book.edition !== null;
+
+const BOOK_TABLES = ['book', 'edition', 'reading'] as const;
 
 const books = (db: Db) =>
   db
@@ -12,77 +31,81 @@ const books = (db: Db) =>
     .selectAll()
     .where('deleted', '=', (eb) => eb.lit(0));
 
-export const getBook = query(['book'], async (db, id: string): Promise<Book | null> => {
-  const row = await books(db).where('id', '=', id).executeTakeFirst();
-  return row ? decode('book', row) : null;
-});
+export async function getEdition(db: Db, id: string | null): Promise<Edition | null> {
+  const row = id && (await db.selectFrom('edition').selectAll().where('id', '=', id).executeTakeFirst());
+  return row ? decode('edition', row) : null;
+}
 
-/** The book opened last. */
-export const getCurrentBook = query(['book'], async (db): Promise<Book | null> => {
-  const row = await books(db)
-    .where('openedAt', 'is not', null)
-    .orderBy('openedAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return row ? decode('book', row) : null;
-});
+async function bookFrom(db: Db, row: Row<'book'> | undefined): Promise<Book | null> {
+  if (!row) return null;
+  const [edition, reading] = await Promise.all([getEdition(db, row.editionId), getReading(db, row.id)]);
+  const paperPages = row.paperPages ?? 0;
+  return {
+    ...decode('book', row),
+    edition,
+    reading,
+    status: statusOf(reading),
+    totalPages: edition?.totalPages ?? paperPages,
+    mainEndPage: edition?.mainEndPage ?? paperPages,
+  };
+}
 
-/** Makes a book the current one, and starts it if it was not being read. */
+export const getBook = query(BOOK_TABLES, async (db, id: string) =>
+  bookFrom(db, await books(db).where('id', '=', id).executeTakeFirst()),
+);
+
+/** The book opened last, in the order of stamps, so that a wrong clock can't keep one current. */
+export const getCurrentBook = query(BOOK_TABLES, async (db) =>
+  bookFrom(
+    db,
+    await books(db)
+      .where('openedStamp', 'is not', null)
+      .orderBy('openedStamp', 'desc')
+      .limit(1)
+      .executeTakeFirst(),
+  ),
+);
+
+/** Makes a book the current one, and begins its first reading. A book that is being read leaves Want to read. */
 export async function markOpened(writer: Writer, id: string, now: number): Promise<void> {
-  const book = await writer.get('book', id);
+  await startReading(writer, id, now);
+  const book = await getBook(writer.db, id);
   if (!book) return;
-  const starts = book.status === 'none' || book.status === 'want';
-  await writer.update('book', id, { openedAt: now, ...(starts && { status: 'reading', startedAt: now }) });
+  // Only a value that changes gets a new stamp.
+  const openedAt = now === book.openedAt ? now + 1 : now;
+  await writer.update('book', id, { openedAt, wanted: book.wanted && book.status !== 'reading' });
 }
 
-/** Adds a book, or brings back one that was deleted. A correction made on any device beats what its file says. */
-export async function addBook(
-  writer: Writer,
-  { id, authors, ...facts }: BookFacts & { id: string },
-  now: number,
-): Promise<void> {
-  if (await writer.get('book', id)) return;
-  const unread = { status: 'none', addedAt: now, openedAt: null, startedAt: null, finishedAt: null } as const;
-  await writer.seed('book', id, {
-    ...facts,
-    ...unread,
-    author: authors.join(', '),
-    gutenbergId: null,
-    deletedWith: [],
-  });
-}
+export const setWanted = (writer: Writer, id: string, wanted: boolean): Promise<Undo> =>
+  updateUndoably(writer, 'book', id, { wanted });
 
-/** Its reading sessions and the record of having finished it stay, for Stats. */
-export async function deleteBook(writer: Writer, id: string): Promise<void> {
-  for (const entity of ['highlight', 'bookmark', 'shelfBook'] as const) {
-    const rows = await writer.db
-      .selectFrom(entity)
-      .select('id')
-      .where('bookId', '=', id)
-      .where('deleted', '=', 0)
-      .execute();
-    for (const row of rows) await writer.remove(entity, row.id);
-  }
-  await writer.remove('position', id);
-  const known = await writer.db.selectFrom('highlight').select('id').where('bookId', '=', id).execute();
-  await writer.update('book', id, { openedAt: null, deletedWith: known.map((row) => row.id) });
-  await writer.remove('book', id);
-}
-
-export async function liveBookIds(db: Db): Promise<Set<string>> {
-  return new Set(
-    (await db.selectFrom('book').select('id').where('deleted', '=', 0).execute()).map(({ id }) => id),
-  );
+export interface BookFiles extends Pick<Book, 'id' | 'title' | 'coverId' | 'wanted' | 'openedAt'> {
+  edition: (EditionFile & Pick<Edition, 'fileBytes'>) | null;
 }
 
 /** What sync and backups need to know of every book, the ones opened last first. */
-export function listBookFiles(
-  db: Db,
-): Promise<Pick<Book, 'id' | 'format' | 'coverColor' | 'status' | 'openedAt'>[]> {
-  return db
+export async function listBookFiles(db: Db): Promise<BookFiles[]> {
+  const rows = await db
     .selectFrom('book')
-    .select(['id', 'format', 'coverColor', 'status', 'openedAt'])
-    .where('deleted', '=', 0)
-    .orderBy('openedAt', 'desc')
+    .leftJoin('edition', 'edition.id', 'book.editionId')
+    .select(['book.id', 'title', 'coverId', 'wanted', 'openedAt', 'editionId', 'format', 'fileBytes'])
+    .where('book.deleted', '=', 0)
+    .orderBy('openedStamp', 'desc')
     .execute();
+  return rows.map(({ editionId, format, fileBytes, wanted, ...book }) => ({
+    ...book,
+    wanted: wanted === 1,
+    edition: editionId && format ? { id: editionId, format, fileBytes: fileBytes ?? 0 } : null,
+  }));
+}
+
+/** The ids of the editions and covers of all books that are not deleted. */
+export async function liveFileIds(db: Db): Promise<Set<string>> {
+  const rows = await db
+    .selectFrom('book')
+    .leftJoin('edition', 'edition.bookId', 'book.id')
+    .select(['editionId', 'coverId', 'edition.id'])
+    .where('book.deleted', '=', 0)
+    .execute();
+  return new Set(rows.flatMap(Object.values).filter(Boolean));
 }

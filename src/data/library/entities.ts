@@ -3,29 +3,52 @@ import { BookFactsSchema } from '@/domain/book';
 import { MAX_SHELF_NAME_CHARS } from '@/domain/limits';
 import type { Entity } from '../entity';
 
-const { authors: _authors, ...facts } = BookFactsSchema.entries;
+const facts = BookFactsSchema.entries;
 const time = v.number();
+/** It becomes the name of a file. */
+const FileId = v.pipe(v.string(), v.regex(/^[\w-]+$/));
 
 export const libraryEntities = {
-  /** Its id is the SHA-256 of its file. It has a cover exactly when it has a `coverColor`. */
+  /** Its id is the SHA-256 of its first file, or random for a book that began without one. */
   book: {
     fields: {
-      ...facts,
+      title: facts.title,
       author: v.string(),
+      titleDirection: facts.titleDirection,
+      authorDirection: facts.authorDirection,
+      language: facts.language,
+      /** Names the cover's file, which never changes. Null with `coverColor` when the book has no cover. */
+      coverId: v.nullable(FileId),
+      coverColor: facts.coverColor,
+      /** The edition that is read. Null when the book has no file. */
+      editionId: v.nullable(FileId),
+      /** The length of a book that is read on paper. */
+      paperPages: v.optional(v.nullable(v.number()), null),
       gutenbergId: v.nullable(v.number()),
-      status: v.picklist(['none', 'want', 'reading', 'finished']),
+      wanted: v.boolean(),
       addedAt: time,
-      /** The book opened last is the current one. */
+      /** The book whose `openedAt` has the latest stamp is the current one. */
       openedAt: v.nullable(time),
-      /** When this reading of it began. */
-      startedAt: v.nullable(time),
-      finishedAt: v.nullable(time),
+      /** Readings of a lower rank are from before the book was deleted and imported again. They only count in Stats. */
+      firstRank: v.optional(v.number(), 0),
       /** The highlights that were known when it was last deleted. Any other brings the book back. */
       deletedWith: v.array(v.string()),
+      /** The records that its last deletion removed, as `entity:id`. They come back with it. */
+      removedWith: v.optional(v.array(v.string()), []),
     },
   },
-  /** One for each time that a book was finished, so that a reread keeps the earlier dates. */
-  finish: { fields: { bookId: v.string(), startedAt: v.nullable(time), finishedAt: time, day: v.string() } },
+  /** One file of a book. Its id is the file's SHA-256. */
+  edition: {
+    fields: {
+      bookId: v.string(),
+      format: facts.format,
+      identifiers: v.optional(facts.identifiers, []),
+      fileBytes: facts.fileBytes,
+      totalPages: facts.totalPages,
+      mainEndPage: facts.mainEndPage,
+      sectionLengths: facts.sectionLengths,
+    },
+  },
   shelf: {
     fields: {
       name: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_SHELF_NAME_CHARS)),

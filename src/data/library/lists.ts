@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import * as v from 'valibot';
 import { query } from '../query';
+import { JOIN_POSITION } from '../reading/positions';
+import { JOIN_READING, STATUS, STATUSES } from '../reading/readings';
 import type { Db } from '../schema';
 import { libraryEntities } from './entities';
 
@@ -11,13 +13,15 @@ export const ListedBookSchema = v.object({
     'author',
     'titleDirection',
     'authorDirection',
+    'coverId',
     'coverColor',
-    'status',
-    'mainEndPage',
+    'editionId',
     'addedAt',
     'openedAt',
   ]).entries,
   id: v.string(),
+  status: v.picklist(STATUSES),
+  mainEndPage: v.number(),
   page: v.nullable(v.number()),
 });
 export type ListedBook = v.InferOutput<typeof ListedBookSchema>;
@@ -29,21 +33,26 @@ export type BuiltInList = (typeof BUILT_IN_LISTS)[number];
 export const NO_LIMIT = -1;
 
 // These are written out, with literals that the partial indexes match, since they run at every launch.
-const COLUMNS = `book.id, title, author, titleDirection, authorDirection, coverColor, status, mainEndPage, addedAt, openedAt,
-  (SELECT page FROM position WHERE position.id = book.id AND position.deleted = 0) AS page`;
+const COLUMNS = `book.id, title, author, titleDirection, authorDirection, coverId, coverColor, book.editionId, addedAt,
+  openedAt, ${STATUS} AS status, coalesce(mainEndPage, paperPages, 0) AS mainEndPage, position.page`;
+const JOINS = `LEFT JOIN edition ON edition.id = book.editionId ${JOIN_READING} ${JOIN_POSITION}`;
+const BOOKS = `book ${JOINS} WHERE book.deleted = 0`;
 
 const LISTS: Record<BuiltInList, string> = {
-  recent: 'AND openedAt IS NOT NULL ORDER BY openedAt DESC',
-  want: "AND status = 'want' ORDER BY addedAt DESC",
-  finished: "AND status = 'finished' ORDER BY finishedAt DESC",
-  all: 'ORDER BY addedAt DESC',
+  recent: `${BOOKS} AND openedStamp IS NOT NULL ORDER BY openedStamp DESC`,
+  want: `${BOOKS} AND wanted = 1 ORDER BY addedAt DESC`,
+  finished: `reading AS finish CROSS JOIN book ON book.id = finish.bookId ${JOINS}
+    WHERE finish.deleted = 0 AND finish.outcome = 'finished' AND book.deleted = 0 AND reading.id = finish.id
+    ORDER BY finish.endedAt DESC`,
+  all: `${BOOKS} ORDER BY addedAt DESC`,
 };
+export const LIST_TABLES = ['book', 'edition', 'reading', 'position'] as const;
 
 export const getList = query(
-  ['book', 'position'],
+  LIST_TABLES,
   async (db, list: BuiltInList, limit: number): Promise<ListedBook[]> => {
     return (
-      await sql<ListedBook>`SELECT ${sql.raw(COLUMNS)} FROM book WHERE deleted = 0 ${sql.raw(LISTS[list])} LIMIT ${limit}`.execute(
+      await sql<ListedBook>`SELECT ${sql.raw(COLUMNS)} FROM ${sql.raw(LISTS[list])} LIMIT ${limit}`.execute(
         db,
       )
     ).rows;
@@ -51,10 +60,10 @@ export const getList = query(
 );
 
 export const getShelfBooks = query(
-  ['book', 'position', 'shelfBook'],
+  [...LIST_TABLES, 'shelfBook'],
   async (db: Db, shelfId: string, limit: number): Promise<ListedBook[]> => {
     const { rows } = await sql<ListedBook>`
-    SELECT ${sql.raw(COLUMNS)} FROM shelfBook CROSS JOIN book ON book.id = bookId
+    SELECT ${sql.raw(COLUMNS)} FROM shelfBook CROSS JOIN book ON book.id = shelfBook.bookId ${sql.raw(JOINS)}
     WHERE shelfId = ${shelfId} AND shelfBook.deleted = 0 AND book.deleted = 0 ORDER BY sortKey, shelfBook.id LIMIT ${limit}`.execute(
       db,
     );
@@ -73,6 +82,9 @@ export const getClassicsOwned = query(['book'], async (db): Promise<Record<numbe
   return Object.fromEntries(rows.map(({ gutenbergId, id }) => [gutenbergId, id]));
 });
 
-export const getBooksNamed = query(['book'], (db, ids: string[]) =>
-  db.selectFrom('book').select(['id', 'title', 'status']).where('id', 'in', ids).execute(),
-);
+export const getBooksNamed = query(['book', 'reading'], async (db, ids: string[]) => {
+  const { rows } = await sql<Pick<ListedBook, 'id' | 'title' | 'status'> & { wanted: number }>`
+    SELECT book.id, title, wanted, ${sql.raw(STATUS)} AS status FROM book ${sql.raw(JOIN_READING)}
+    WHERE book.id IN (${sql.join(ids)})`.execute(db);
+  return rows.map((row) => ({ ...row, wanted: row.wanted === 1 }));
+});

@@ -6,9 +6,13 @@ import { focus } from './005-focus';
 import { stats } from './006-stats';
 import { subscription } from './007-subscription';
 import { sync } from './008-sync';
+import { editions } from './009-editions';
+import { focusHabit } from './010-focus-habit';
+import { libraryDetails } from './011-library-details';
+import type { Migration } from './migration';
 
-/** Each is a list of statements. A released migration never changes: add the next one. */
-export const migrations: string[][] = [
+/** A released migration never changes: add the next one. */
+export const migrations: Migration[] = [
   settings,
   library,
   reading,
@@ -17,4 +21,7 @@ export const migrations: string[][] = [
   stats,
   subscription,
   sync,
+  editions,
+  focusHabit,
+  libraryDetails,
 ];

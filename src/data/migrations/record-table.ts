@@ -12,3 +12,6 @@ export function recordTable(name: string, columns: string): string[] {
     `CREATE INDEX "${name}Unsent" ON "${name}" (unsent) WHERE unsent IS NOT NULL`,
   ];
 }
+
+export const addColumns = (table: string, columns: string[]): string[] =>
+  columns.map((column) => `ALTER TABLE "${table}" ADD COLUMN ${column}`);

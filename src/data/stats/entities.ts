@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { BookFormatSchema } from '@/domain/book';
-import { SliceSchema } from '@/domain/slices';
+import { LAYOUTS } from '@/domain/pages';
+import { SessionSchema } from '@/domain/sitting/session';
 import type { Entity } from '../entity';
 
 declare module '../schema' {
@@ -16,13 +16,9 @@ export const statsEntities = {
     atomic: true,
     fields: {
       bookId: v.string(),
-      format: BookFormatSchema,
-      start: v.number(),
-      end: v.number(),
-      pagesRead: v.number(),
-      pacedPages: v.number(),
-      pacedMs: v.number(),
-      slices: v.array(SliceSchema),
+      layout: v.picklist(LAYOUTS),
+      deviceId: v.string(),
+      ...SessionSchema.entries,
     },
   },
 } satisfies Record<string, Entity>;

@@ -1,73 +1,111 @@
-import type { BookFormat } from '@/domain/book';
 import { addDays, dateOn, dayOf, type Day } from '@/domain/calendar';
+import { DAY_MS } from '@/domain/duration';
 import { msPerPage, PACE_DAYS, pagesPerDay, SPEED_SESSIONS } from '@/domain/pace';
-import type { Slice } from '@/domain/slices';
-import type { Tally } from '@/domain/tracker';
+import type { Layout } from '@/domain/pages';
+import type { Session } from '@/domain/sitting';
 import { decode } from '../codec';
+import { getBook } from '../library/books';
 import { query } from '../query';
 import type { Db } from '../schema';
 import type { Writer } from '../writer';
 
 export async function saveSession(
   writer: Writer,
-  book: { id: string; format: BookFormat },
-  tally: Tally,
+  id: string,
+  book: { id: string; layout: Layout },
+  session: Session,
 ): Promise<void> {
-  if (tally.slices.length === 0) return;
-  await writer.put('session', tally.id, { ...tally, bookId: book.id, format: book.format });
+  if (session.slices.length === 0) return;
+  await writer.put('session', id, {
+    ...session,
+    bookId: book.id,
+    layout: book.layout,
+    deviceId: writer.deviceId,
+  });
 }
 
-/** How long the reader takes for a page of this format. */
-export const getMsPerPage = query(['session'], async (db, format: BookFormat): Promise<number> => {
+/** How long the reader takes for a page of this kind. A session needs two pages that were really read to count. */
+export const getMsPerPage = query(['session'], async (db, layout: Layout): Promise<number> => {
   const sessions = await db
     .selectFrom('session')
     .select(['pacedPages', 'pacedMs'])
-    .where('format', '=', format)
-    .where('pacedPages', '>', (eb) => eb.lit(0))
+    .where('layout', '=', layout)
+    .where('pacedPages', '>', (eb) => eb.lit(1))
     .orderBy('start', 'desc')
     .limit(SPEED_SESSIONS)
     .execute();
   return msPerPage(sessions);
 });
 
+async function sessionsSince(db: Db, bookId: string, time: number): Promise<Session[]> {
+  const rows = await db
+    .selectFrom('session')
+    .selectAll()
+    .where('bookId', '=', bookId)
+    .where('end', '>=', time)
+    .execute();
+  return rows.map((row) => decode('session', row));
+}
+
 /** A book's pages a day in this reading of it, or null when none were read lately. */
 export const getPace = query(
-  ['session', 'book'],
+  ['session', 'book', 'reading'],
   async (db, bookId: string, today: Day): Promise<number | null> => {
-    const book = await db.selectFrom('book').select('startedAt').where('id', '=', bookId).executeTakeFirst();
-    if (!book?.startedAt) return null;
+    const startedAt = (await getBook(db, bookId))?.reading?.startedAt;
+    if (!startedAt) return null;
     // Two days more than the pace covers, for sessions read in other time zones.
     const earliest = dateOn(addDays(today, -PACE_DAYS - 2)).getTime();
-    const rows = await db
-      .selectFrom('session')
-      .selectAll()
-      .where('bookId', '=', bookId)
-      .where('end', '>=', Math.max(earliest, book.startedAt))
-      .execute();
-    const slices: Slice[] = rows.flatMap((row) => decode('session', row).slices);
-    return pagesPerDay(slices, dayOf(book.startedAt), today);
+    const sessions = await sessionsSince(db, bookId, Math.max(earliest, startedAt));
+    return pagesPerDay(
+      sessions.flatMap(({ slices }) => slices),
+      dayOf(startedAt),
+      today,
+    );
   },
 );
 
-/** All the pages and time that went into a book. */
+/** All the pages and time that went into a book since it was last imported. */
 export const getBookTotals = query(
-  ['session'],
+  ['session', 'book'],
   async (db, bookId: string): Promise<{ pages: number; ms: number }> => {
-    const rows = await db.selectFrom('session').selectAll().where('bookId', '=', bookId).execute();
-    const slices = rows.flatMap((row) => decode('session', row).slices);
-    return slices.reduce((sum, slice) => ({ pages: sum.pages + slice.pages, ms: sum.ms + slice.ms }), {
-      pages: 0,
-      ms: 0,
-    });
+    const book = await getBook(db, bookId);
+    const sessions = await sessionsSince(db, bookId, book?.firstRank ? book.addedAt : 0);
+    return sessions
+      .flatMap(({ slices }) => slices)
+      .reduce((sum, slice) => ({ pages: sum.pages + slice.pages, ms: sum.ms + slice.ms }), {
+        pages: 0,
+        ms: 0,
+      });
   },
 );
 
-/** Every page ever read on one device. The difference between two readings of it is the pages read in between. */
+/** The pages of a book that have been counted today, on any device. */
+export async function getCountedPages(db: Db, bookId: string, now: number): Promise<Record<Day, number[]>> {
+  const today = dayOf(now);
+  const sessions = await sessionsSince(db, bookId, now - 2 * DAY_MS);
+  return { [today]: sessions.flatMap(({ pagesByDay }) => pagesByDay[today] ?? []) };
+}
+
+/** Every page ever read on one device. The difference between two of these sums is the pages read in between. */
 export async function getPagesReadOn(db: Db, deviceId: string): Promise<number> {
   const row = await db
     .selectFrom('session')
     .select((eb) => eb.fn.sum<number | null>('pagesRead').as('pages'))
-    .where('stamps', 'like', `%-${deviceId}"%`)
+    .where('deviceId', '=', deviceId)
     .executeTakeFirstOrThrow();
   return row.pages ?? 0;
+}
+
+/** When a device last turned forward in a session that had begun by a time, but no later than that time. */
+export async function getLastTurnOn(db: Db, deviceId: string, until: number): Promise<number | null> {
+  const row = await db
+    .selectFrom('session')
+    .select('lastTurnAt')
+    .where('deviceId', '=', deviceId)
+    .where('start', '<=', until)
+    .where('lastTurnAt', 'is not', null)
+    .orderBy('start', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.lastTurnAt ? Math.min(row.lastTurnAt, until) : null;
 }

@@ -2,15 +2,15 @@ import * as fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
 import { minutesFor } from '@/domain/pace';
 import { periodOf } from '@/domain/period';
-import { ReadingTracker } from '@/domain/tracker';
 import { openTestStore } from '@testing/store';
+import { startTally } from '@testing/tally';
 import { getMsPerPage, getPagesReadOn, saveSession } from './sessions';
 import { getStreaks } from './streak';
 import { getReport } from './totals';
 
 const SECOND = 1000;
 const DAY = 86_400_000;
-const BOOK = { id: 'book', format: 'epub' };
+const BOOK = { id: 'book', layout: 'flowing' };
 const ZONES = [
   'Europe/Berlin',
   'America/Los_Angeles',
@@ -33,6 +33,12 @@ afterAll(() => (homeZone ? (process.env.TZ = homeZone) : delete process.env.TZ))
 let ids = 0;
 const newId = () => `session ${ids++}`;
 const page = (number) => ({ page: number, lastPage: number });
+
+const save = (store, id, { sessions }) =>
+  store.write(async (writer) => {
+    for (const [index, session] of sessions.entries())
+      await saveSession(writer, `${id}-${index}`, BOOK, session);
+  });
 
 /** The independent count: second by second, with Intl telling the local time. */
 function tallyByHand() {
@@ -77,14 +83,15 @@ it('matches an independent count across midnight, daylight saving and changes of
       for (const { zone, gapHours, seconds } of sittings) {
         process.env.TZ = zone;
         now += gapHours * 3600 * SECOND;
-        const tracker = new ReadingTracker(page(1), now, newId);
+        const id = newId();
+        const tally = startTally(page(1), now);
         for (const [index, dwell] of seconds.entries()) {
           for (let second = 0; second < Math.min(dwell, 240); second++)
             expected.add(zone, now + second * SECOND, 'readingMs', SECOND);
           now += dwell * SECOND;
           if (dwell >= 2) expected.add(zone, now, 'pages', 1);
-          tracker.advance(page(index + 2), now);
-          await store.write((writer) => saveSession(writer, BOOK, tracker.tally));
+          tally.advance(page(index + 2), now);
+          await save(store, id, tally);
         }
       }
 
@@ -112,24 +119,24 @@ async function readWith(habits) {
   const store = await openTestStore();
   let now = Date.parse('2027-01-06T10:00Z');
   for (let sitting = 0; sitting < 3; sitting++) {
-    const tracker = new ReadingTracker(page(1), now, newId);
+    const tally = startTally(page(1), now);
     for (const [index, { screens, flips, idles }] of habits.entries()) {
       const number = index + 1;
-      for (let flip = 1; flip <= flips; flip++) tracker.advance(page(number + flip), (now += 400));
-      if (idles) now += 3600 * SECOND;
-      if (flips > 0 || idles) tracker.jump(page(number), (now += 400));
+      for (let flip = 1; flip <= flips; flip++) tally.advance(page(number + flip), (now += 400));
+      if (flips > 0) tally.moveTo(page(number), (now += 400));
+      if (idles && index > 2) tally.moveTo(page(number), (now += 3600 * SECOND));
       // A larger text size spreads the page over more screens.
-      tracker.reflow(page(number), now);
+      tally.reflow(page(number), now);
       for (let screen = 1; screen <= screens; screen++) {
-        tracker.advance(page(screen === screens ? number + 1 : number), (now += (60 * SECOND) / screens));
+        tally.advance(page(screen === screens ? number + 1 : number), (now += (60 * SECOND) / screens));
       }
     }
-    await store.write((writer) => saveSession(writer, BOOK, tracker.tally));
+    await save(store, newId(), tally);
     now += DAY;
   }
   return {
     pages: await getPagesReadOn(store.db, store.deviceId),
-    minutesLeft: minutesFor(100, await getMsPerPage(store.db, 'epub')),
+    minutesLeft: minutesFor(100, await getMsPerPage(store.db, 'flowing')),
   };
 }
 
@@ -147,13 +154,17 @@ it('gives the same pages and time left whatever the flipping, idling and text si
   );
 });
 
-it('keeps the speeds of EPUB and PDF apart, skips empty sessions, and looks at the last ten', async () => {
+it('keeps the speeds of flowing and fixed pages apart, skips sessions of less than two pages, and looks at the last ten', async () => {
   const store = await openTestStore();
-  const sessions = [...Array(10).fill([5, 500]), ...Array(10).fill([5, 20]), ...Array(10).fill([0, 0])];
+  const sessions = [
+    ...Array(10).fill([5, 500]),
+    ...Array(10).fill([5, 20]),
+    ...Array(10).fill([0, 0]),
+    ...Array(10).fill([1, 11]),
+  ];
   for (const [start, [pacedPages, seconds]] of sessions.entries()) {
     const slices = [{ day: '2027-01-06', hour: 9, pages: pacedPages, ms: 1 }];
     const tally = {
-      id: newId(),
       start,
       end: start,
       pagesRead: pacedPages,
@@ -161,9 +172,9 @@ it('keeps the speeds of EPUB and PDF apart, skips empty sessions, and looks at t
       pacedMs: pacedPages * seconds * SECOND,
       slices,
     };
-    await store.write((writer) => saveSession(writer, BOOK, tally));
+    await store.write((writer) => saveSession(writer, newId(), BOOK, tally));
   }
-  expect([await getMsPerPage(store.db, 'epub'), await getMsPerPage(store.db, 'pdf')]).toEqual([
+  expect([await getMsPerPage(store.db, 'flowing'), await getMsPerPage(store.db, 'fixed')]).toEqual([
     20_000, 90_000,
   ]);
 });

@@ -37,6 +37,7 @@ export interface FinishedBook {
   id: string;
   title: string;
   author: string;
+  coverId: string | null;
   coverColor: string | null;
   deleted: number;
 }
@@ -44,13 +45,24 @@ export interface FinishedBook {
 /** A book that was deleted since is still a book that was read. */
 function getFinishedBooks(db: Db, { first, last }: Period): Promise<FinishedBook[]> {
   return db
-    .selectFrom('finish')
-    .innerJoin('book', 'book.id', 'finish.bookId')
-    .select(['finish.id as finishId', 'day', 'book.id', 'title', 'author', 'coverColor', 'book.deleted'])
-    .where('finish.deleted', '=', 0)
-    .where('day', '>=', first)
-    .where('day', '<=', last)
-    .orderBy('finish.finishedAt', 'desc')
+    .selectFrom('reading')
+    .innerJoin('book', 'book.id', 'reading.bookId')
+    .select([
+      'reading.id as finishId',
+      'endDay as day',
+      'book.id',
+      'title',
+      'author',
+      'coverId',
+      'coverColor',
+      'book.deleted',
+    ])
+    .where('reading.deleted', '=', 0)
+    .where('outcome', '=', 'finished')
+    .where('endDay', '>=', first)
+    .where('endDay', '<=', last)
+    .orderBy('endedAt', 'desc')
+    .$narrowType<{ day: Day }>()
     .execute();
 }
 
@@ -67,7 +79,7 @@ export interface Report {
 
 /** All that Stats shows of a period. */
 export const getReport = query(
-  ['session', 'focusSession', 'finish', 'book'],
+  ['session', 'focusSession', 'reading', 'book'],
   async (db, period: CalendarPeriod, weekStart: number): Promise<Report> => {
     const before = periodOf(period.unit, period.first, weekStart, -1);
     const span = {
@@ -80,10 +92,11 @@ export const getReport = query(
       getFinishedBooks(db, period),
       db.selectFrom('hourTotal').select('day').orderBy('day').limit(1).executeTakeFirst(),
       db
-        .selectFrom('finish')
-        .select('day')
+        .selectFrom('reading')
+        .select('endDay as day')
         .where('deleted', '=', 0)
-        .orderBy('day')
+        .where('outcome', '=', 'finished')
+        .orderBy('endedAt')
         .limit(1)
         .executeTakeFirst(),
     ]);
@@ -93,7 +106,7 @@ export const getReport = query(
       days,
       hours,
       finished,
-      firstDay: [first?.day, firstFinish?.day].sort()[0] ?? null,
+      firstDay: [first?.day, firstFinish?.day ?? undefined].sort()[0] ?? null,
     };
   },
 );

@@ -1,31 +1,16 @@
 import { sql } from 'kysely';
-import * as v from 'valibot';
 import { deletesUnseenNote, mergeFields, noteConflict } from '@/domain/merge';
 import { keyOf, type StampedRecord } from '@/domain/record';
 import { toStampedRecord } from '../codec';
-import { entities, type EntityName, type Row } from '../schema';
+import { reviveBook } from '../library/deletion';
+import { asReadable } from '../readable';
+import type { EntityName, Row } from '../schema';
 import type { Store } from '../store';
 import type { Writer } from '../writer';
 import { ENTITY_NAMES, RESEND } from './tables';
 
 /** Few enough that a page turn never waits long behind one transaction. */
 const BATCH_RECORDS = 100;
-/** A book's id becomes the name of its file. */
-const BOOK_ID = /^[\w-]+$/;
-
-const SCHEMAS = new Map<string, v.GenericSchema>(
-  ENTITY_NAMES.map((name) => [name, v.looseObject({ ...entities[name].fields, deleted: v.boolean() })]),
-);
-
-function isReadable({ entity, id, fields, stamps }: StampedRecord): boolean {
-  const schema = SCHEMAS.get(entity);
-  return (
-    schema !== undefined &&
-    v.is(schema, fields) &&
-    Object.keys(fields).every((field) => field in stamps) &&
-    (entity !== 'book' || BOOK_ID.test(id))
-  );
-}
 
 async function keepForeign({ db }: Writer, record: StampedRecord, send: boolean): Promise<void> {
   const id = keyOf(record);
@@ -43,7 +28,8 @@ async function rescueNote(writer: Writer, local: StampedRecord, incoming: Stampe
   if (conflict) await writer.update('highlight', local.id, conflict);
   if (!deletesUnseenNote(local, incoming)) return conflict !== null;
   await writer.revive('highlight', local.id);
-  await writer.revive('book', String(local.fields.bookId));
+  const bookId = String(local.fields.bookId);
+  if (!(await writer.get('book', bookId))) await reviveBook(writer, bookId);
   return true;
 }
 
@@ -81,7 +67,7 @@ async function reviveBooks(writer: Writer, records: StampedRecord[]): Promise<vo
     SELECT id FROM book WHERE id IN (${sql.join(ids)}) AND deleted = 1 AND EXISTS (
       SELECT 1 FROM highlight WHERE bookId = book.id AND highlight.deleted = 0 AND highlight.id NOT IN (SELECT value FROM json_each(deletedWith))
     )`.execute(writer.db);
-  for (const { id } of rows) await writer.revive('book', id);
+  for (const { id } of rows) await reviveBook(writer, id);
 }
 
 /** Merges records from elsewhere into the store. With `send`, as for a backup, they also go on to the other devices. */
@@ -92,9 +78,11 @@ export async function mergeRecords(
 ): Promise<void> {
   for (let start = 0; start < records.length; start += BATCH_RECORDS) {
     const batch = records.slice(start, start + BATCH_RECORDS);
-    const readable = batch.filter(isReadable);
+    const read = batch.map(asReadable);
+    const readable = read.filter((record) => record !== null);
     await store.write(async (writer) => {
-      for (const record of batch) if (!readable.includes(record)) await keepForeign(writer, record, send);
+      for (const [index, record] of batch.entries())
+        if (!read[index]) await keepForeign(writer, record, send);
       for (const entity of ENTITY_NAMES) {
         const own = readable.filter((record) => record.entity === entity);
         if (own.length > 0) await mergeEntity(writer, entity, own, send);

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import type { TableName } from '@/data/schema';
 import { startAnalytics, type AnalyticsEvent } from '@/platform/analytics';
 import { useDeviceSetting } from '@/platform/device-settings';
+import { useCelebrated } from '../finishing';
 import { useStore } from '../live';
 import { navigation } from '../routes';
 import { analyticsEnabled } from './consent';
@@ -14,7 +15,6 @@ const BY_SCREEN: Record<string, AnalyticsEvent> = {
 };
 const BY_TABLE: Partial<Record<TableName, AnalyticsEvent>> = {
   highlight: 'highlight_saved',
-  finish: 'book_finished',
   focusSession: 'focus_ended',
 };
 
@@ -30,6 +30,7 @@ export function AnalyticsLayer(): null {
     const stops = [
       navigation.addListener('state', () => track(BY_SCREEN[navigation.getCurrentRoute()?.name ?? ''])),
       store.subscribe(({ tables, remote }) => remote || tables.forEach((table) => track(BY_TABLE[table]))),
+      useCelebrated.subscribe(({ finish }) => finish && track('book_finished')),
       analytics.stop,
     ];
     return () => stops.forEach((stop) => stop());

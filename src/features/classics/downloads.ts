@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import * as v from 'valibot';
 import { create } from 'zustand';
-import { setWanted } from '@/data/library/status';
+import { setWanted } from '@/data/library/books';
 import type { Store } from '@/data/store';
 import { backoffMs } from '@/domain/backoff';
 import { SECOND_MS } from '@/domain/duration';

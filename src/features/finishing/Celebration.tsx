@@ -2,23 +2,22 @@ import { Suspense, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getBook } from '@/data/library/books';
 import { getList } from '@/data/library/lists';
-import { undoFinish } from '@/data/library/status';
 import { dayOf, daysBetween } from '@/domain/calendar';
 import { useTranslation } from '@/i18n';
 import { BookCover, BookHeading, Button, Sheet, space, Text, Touchable, useReducedMotion } from '@/ui';
 import { Confetti } from '@/ui/animated';
 import { useLive, useSave } from '../live';
 import { navigation, openBook, openTab } from '../routes';
-import { celebrate, useCelebrated } from './state';
+import { celebrate, useCelebrated, type Finish } from './state';
 
 const SUGGESTIONS = 3;
 
 export function CelebrationLayer(): ReactNode {
-  const { bookId } = useCelebrated();
-  return bookId && <Celebration bookId={bookId} />;
+  const { finish } = useCelebrated();
+  return finish && <Celebration {...finish} />;
 }
 
-function Celebration({ bookId }: { bookId: string }): ReactNode {
+function Celebration({ bookId, undo }: Finish): ReactNode {
   const { t } = useTranslation();
   const save = useSave();
   const still = useReducedMotion();
@@ -26,8 +25,8 @@ function Celebration({ bookId }: { bookId: string }): ReactNode {
   const wanted = useLive(getList, 'want', SUGGESTIONS);
   if (!book || !wanted) return null;
 
-  const days =
-    book.startedAt && book.finishedAt ? daysBetween(dayOf(book.startedAt), dayOf(book.finishedAt)) + 1 : null;
+  const { startedAt, endedAt } = book.reading ?? {};
+  const days = startedAt && endedAt ? daysBetween(dayOf(startedAt), dayOf(endedAt)) + 1 : null;
   const leaveFor = (go: () => unknown) => () => {
     celebrate(null);
     go();
@@ -53,11 +52,7 @@ function Celebration({ bookId }: { bookId: string }): ReactNode {
       footer={
         <>
           <Button kind="primary" label={t('library.finished.pickNext')} onPress={pickNext} />
-          <Button
-            kind="plain"
-            label={t('library.finished.undo')}
-            onPress={leaveFor(() => save((writer) => undoFinish(writer, bookId)))}
-          />
+          <Button kind="plain" label={t('library.finished.undo')} onPress={leaveFor(() => save(undo))} />
         </>
       }
     >

@@ -1,6 +1,6 @@
 import type { Feature } from '../feature';
 import { CelebrationLayer } from './Celebration';
 
-export { celebrate } from './state';
+export { celebrate, useCelebrated } from './state';
 
 export const finishing: Feature = { layer: () => CelebrationLayer };

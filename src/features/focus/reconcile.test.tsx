@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { putPosition } from '@testing/store';
 import { Platform } from 'react-native';
 import { openPhoneStore } from '@testing/phone/app';
 import { addBookToPhone, BOOK } from '@testing/phone/book';
@@ -90,7 +91,7 @@ it('never leaves a block or an alert behind, nor an activity after the next laun
 it('fits the longest title and last lines into a Live Activity', async () => {
   const store = await freshPhone({ title: 'წიგნი'.repeat(400) });
   await store.write(async (writer) => {
-    await writer.put('position', BOOK.id, {
+    await putPosition(writer, BOOK.id, {
       locator: '',
       page: 1,
       chapter: '',

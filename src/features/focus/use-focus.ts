@@ -7,6 +7,7 @@ import { SECOND_MS } from '@/domain/duration';
 import type { Focus, Outlook } from '@/domain/focus';
 import { blocking } from '@/platform/blocking';
 import { newId } from '@/platform/ids';
+import { layoutOf } from '@/domain/pages';
 import { useLive, useSave } from '../live';
 import { askForNotices } from './notice-access';
 import { deepSetting } from './preferences';
@@ -38,7 +39,7 @@ export function useFocusNow({ startedAt }: Focus): number {
 
 /** Undefined while the reader's speed loads. */
 export function useOutlook({ book, place }: InBook): Outlook | undefined {
-  const pageMs = useLive(getMsPerPage, book.format);
+  const pageMs = useLive(getMsPerPage, layoutOf(book.edition));
   if (pageMs === undefined) return undefined;
   return {
     page: place.page,

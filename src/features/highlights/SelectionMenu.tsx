@@ -43,8 +43,12 @@ export function SelectionMenu({ bookId, passage, rect, onDone }: SelectionMenuPr
   );
 
   async function highlight(labelId: LabelId, withNote = false): Promise<void> {
-    const id = newId();
-    if (await save((writer) => addHighlight(writer, id, bookId, passage, labelId, Date.now())))
+    let id = newId();
+    if (
+      await save(
+        async (writer) => (id = await addHighlight(writer, id, bookId, passage, labelId, Date.now())),
+      )
+    )
       onDone(withNote ? id : undefined);
   }
 

@@ -1,4 +1,4 @@
-import { liveBookIds } from '@/data/library/books';
+import { liveFileIds } from '@/data/library/books';
 import type { Store } from '@/data/store';
 import { BOOKS_FOLDER, COVERS_FOLDER, INCOMING_FOLDER } from '@/domain/book-files';
 import { files } from '@/platform/files';
@@ -23,7 +23,7 @@ export function sweepFiles(store: Store): Promise<unknown> {
       const found = await Promise.all(
         folders.map(async (folder) => (await files.list(folder)).map((name) => ({ folder, name }))),
       );
-      const ids = await liveBookIds(store.db);
+      const ids = await liveFileIds(store.db);
       for (const { folder, name } of found.flat())
         if (!ids.has(name.split('.')[0] ?? '')) await files.remove(`${folder}/${name}`);
     })

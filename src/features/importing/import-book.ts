@@ -1,5 +1,5 @@
 import { base64 } from '@scure/base';
-import { addBook } from '@/data/library/books';
+import { addBook, getBookOfFile } from '@/data/library/adding';
 import type { Store } from '@/data/store';
 import type { Writer } from '@/data/writer';
 import { bookPath, coverPath } from '@/domain/book-files';
@@ -9,6 +9,7 @@ import { files, isStorageFull } from '@/platform/files';
 import { bookSurface, withSurfaceAccess } from '@/platform/surface';
 import type { Failure } from '../refusal-text';
 import { sweepFiles, whileAdding } from './file-lock';
+import { passwords } from './passwords';
 import { showPreview } from './preview';
 
 export type Imported = { bookId: string; isNew: boolean } | { failure: Failure };
@@ -19,9 +20,6 @@ interface ImportOptions {
   /** More to write in the transaction that adds the book. */
   alongside?(writer: Writer, bookId: string): Promise<void>;
 }
-
-/** The passwords of locked PDFs, by book. They are never stored. */
-export const passwords = new Map<string, string>();
 
 /** Adds a file to the library. Its record is written last, so a book is there whole or not at all. */
 export async function importBook(
@@ -46,10 +44,10 @@ export async function importBook(
     ]);
     if (password) passwords.set(id, password);
     return store.write(async (writer) => {
-      const isNew = !(await writer.get('book', id));
-      await addBook(writer, found, Date.now());
-      await alongside?.(writer, id);
-      return { bookId: id, isNew };
+      const isNew = !(await getBookOfFile(writer.db, id));
+      const bookId = await addBook(writer, found, Date.now());
+      await alongside?.(writer, bookId);
+      return { bookId, isNew };
     });
   }
 

@@ -2,7 +2,9 @@ import type { Feature } from '../feature';
 import { ImportLayer } from './ImportLayer';
 
 export { sweepFiles } from './file-lock';
-export { importBook, passwords } from './import-book';
+export { importBook } from './import-book';
+export { passwords } from './passwords';
+export { locateAnchors, placeMarks, sourceOf } from './place-anchors';
 export { PasswordSheet } from './PasswordSheet';
 export { endPreview, usePreview } from './preview';
 export { pickAndImport } from './queue';

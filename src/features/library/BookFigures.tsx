@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Book } from '@/data/library/books';
-import { getFinishes } from '@/data/library/status';
 import { getPosition } from '@/data/reading/positions';
+import { getReadings } from '@/data/reading/readings';
 import { getBookTotals, getPace } from '@/data/stats/sessions';
 import { MINUTE_MS } from '@/domain/duration';
 import { finishDay, pagesLeft, progress } from '@/domain/pace';
@@ -17,7 +17,7 @@ export function BookFigures({ book }: { book: Book }): ReactNode {
   const page = useLive(getPosition, book.id)?.page ?? 1;
   const pace = useLive(getPace, book.id, today) ?? null;
   const totals = useLive(getBookTotals, book.id);
-  const finishes = useLive(getFinishes, book.id);
+  const finishes = useLive(getReadings, book.id)?.filter(({ outcome }) => outcome === 'finished');
   const minutesLeft = useMinutesLeft(book, page) ?? 0;
   const finished = book.status === 'finished';
   const finish = finishDay(pagesLeft(page, book.mainEndPage), pace, today);
@@ -42,8 +42,8 @@ export function BookFigures({ book }: { book: Book }): ReactNode {
       {!finished && finish && (
         <Row label={t('library.detail.finish')} value={format.date(finish, 'dayYear')} />
       )}
-      {finishes?.map(({ id, day }) => (
-        <Row key={id} label={t('library.lists.finished')} value={format.date(day, 'dayYear')} />
+      {finishes?.map(({ id, endDay }) => (
+        <Row key={id} label={t('library.lists.finished')} value={format.date(endDay ?? today, 'dayYear')} />
       ))}
     </Section>
   );

@@ -2,7 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { getBook } from '@/data/library/books';
-import { readAgain } from '@/data/library/status';
+import { readAgain } from '@/data/reading/readings';
 import { useTranslation } from '@/i18n';
 import { BookHeading, Button, Card, EmptyState, IconButton, Screen } from '@/ui';
 import { BookTypeface } from '../appearance';
@@ -53,7 +53,7 @@ export function BookScreen({
           <BookFigures book={book} />
           <Shelving books={[book]} title={t('library.shelves.title')} />
           <BookHighlights bookId={bookId} />
-          {book.format === 'epub' && <BookTypeface bookId={bookId} />}
+          {book.edition?.format === 'epub' && <BookTypeface bookId={bookId} />}
           <Card>
             <DeleteRow bookIds={[bookId]} onDeleted={() => navigation.goBack()} />
           </Card>

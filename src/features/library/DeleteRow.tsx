@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { deleteBook } from '@/data/library/books';
+import { deleteBook } from '@/data/library/deletion';
 import { useTranslation } from '@/i18n';
 import { Confirm, Row } from '@/ui';
 import { sweepFiles } from '../importing';

@@ -3,18 +3,18 @@ import BookHeart from 'lucide-react-native/icons/book-heart';
 import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import type { Book } from '@/data/library/books';
+import { setWanted, type Book } from '@/data/library/books';
 import { getShelves, getShelvesHolding, setShelved } from '@/data/library/shelves';
-import { finishBook, setWanted, undoFinish } from '@/data/library/status';
-import type { Writer } from '@/data/writer';
+import { endReading, resumeReading } from '@/data/reading/readings';
 import { useTranslation } from '@/i18n';
 import { CheckRow, Row, Section } from '@/ui';
 import { celebrate } from '../finishing';
 import { useLive, useSave } from '../live';
 import { ShelfNameSheet } from './ShelfNameSheet';
+import { useUndoableTick } from './use-undoable-tick';
 
 interface ShelvingProps {
-  books: Pick<Book, 'id' | 'status'>[];
+  books: Pick<Book, 'id' | 'status' | 'wanted'>[];
   title?: string;
   /** A celebration is about to open. */
   onFinish?(): void;
@@ -28,19 +28,17 @@ export function Shelving({ books, title, onFinish }: ShelvingProps): ReactNode {
   const shelves = useLive(getShelves);
   const holding = useLive(getShelvesHolding, ids);
   const [naming, setNaming] = useState(false);
-  const all = (status: Book['status']) => books.every((book) => book.status === status);
-  const each = (change: (writer: Writer, id: string) => Promise<void>) =>
-    save(async (writer) => {
-      for (const id of ids) await change(writer, id);
-    });
+  const tickWanted = useUndoableTick(ids, setWanted);
+  const tickFinished = useUndoableTick(ids, (writer, id, finished) =>
+    finished ? endReading(writer, id, 'finished', Date.now()) : resumeReading(writer, id, 'finished'),
+  );
 
   async function setFinished(finished: boolean): Promise<void> {
-    const saved = await each((writer, id) =>
-      finished ? finishBook(writer, id, Date.now()) : undoFinish(writer, id),
-    );
-    if (!saved || !finished || ids.length !== 1) return;
+    const undo = await tickFinished(finished);
+    const [bookId] = ids;
+    if (!undo || !finished || !bookId || ids.length > 1) return;
     onFinish?.();
-    celebrate(ids[0] ?? null);
+    celebrate({ bookId, undo });
   }
 
   return (
@@ -48,13 +46,13 @@ export function Shelving({ books, title, onFinish }: ShelvingProps): ReactNode {
       <CheckRow
         glyph={BookHeart}
         label={t('library.lists.want')}
-        on={all('want')}
-        onChange={(on) => each((writer, id) => setWanted(writer, id, on))}
+        on={books.every(({ wanted }) => wanted)}
+        onChange={tickWanted}
       />
       <CheckRow
         glyph={BookCheck}
         label={t('library.lists.finished')}
-        on={all('finished')}
+        on={books.every(({ status }) => status === 'finished')}
         onChange={setFinished}
       />
       {shelves?.map(({ id, name }) => (

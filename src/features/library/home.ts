@@ -2,13 +2,14 @@
 import type { QueryClient } from '@tanstack/react-query';
 import * as v from 'valibot';
 import { getCurrentBook } from '@/data/library/books';
-import { BUILT_IN_LISTS, getList, getShelfBooks, ListedBookSchema } from '@/data/library/lists';
+import { BUILT_IN_LISTS, getList, getShelfBooks, LIST_TABLES, ListedBookSchema } from '@/data/library/lists';
 import { getShelves } from '@/data/library/shelves';
 import { query } from '@/data/query';
 import { getPosition } from '@/data/reading/positions';
 import type { Db } from '@/data/schema';
 import { getMsPerPage } from '@/data/stats/sessions';
 import type { Store } from '@/data/store';
+import { layoutOf } from '@/domain/pages';
 import { deviceSetting } from '@/platform/device-settings';
 import { liveOptions } from '../live';
 
@@ -30,7 +31,10 @@ const lastHome = deviceSetting('home', v.nullable(HomeSchema), null);
 async function getCurrent(db: Db): Promise<Current | null> {
   const book = await getCurrentBook(db);
   if (!book) return null;
-  const [position, pageMs] = await Promise.all([getPosition(db, book.id), getMsPerPage(db, book.format)]);
+  const [position, pageMs] = await Promise.all([
+    getPosition(db, book.id),
+    getMsPerPage(db, layoutOf(book.edition)),
+  ]);
   return {
     book: v.parse(ListedBookSchema, { ...book, page: position?.page ?? null }),
     lastLines: position?.lastLines ?? '',
@@ -41,25 +45,22 @@ async function getCurrent(db: Db): Promise<Current | null> {
 export const isEmpty = (home: Home): boolean => home.lists.every((list) => list.books.length === 0);
 
 /** All of it is one result, so that it is drawn once and does not jump as its parts arrive. */
-export const getHome = query(
-  ['book', 'position', 'shelf', 'shelfBook', 'session'],
-  async (db): Promise<Home> => {
-    const [current, lists, shelves] = await Promise.all([
-      getCurrent(db),
+export const getHome = query([...LIST_TABLES, 'shelf', 'shelfBook', 'session'], async (db): Promise<Home> => {
+  const [current, lists, shelves] = await Promise.all([
+    getCurrent(db),
+    Promise.all(
+      BUILT_IN_LISTS.map(async (list) => ({ list, books: await getList(db, list, BOOKS_PER_ROW) })),
+    ),
+    getShelves(db).then((all) =>
       Promise.all(
-        BUILT_IN_LISTS.map(async (list) => ({ list, books: await getList(db, list, BOOKS_PER_ROW) })),
+        all.map(async ({ id, name }) => ({ id, name, books: await getShelfBooks(db, id, BOOKS_PER_ROW) })),
       ),
-      getShelves(db).then((all) =>
-        Promise.all(
-          all.map(async ({ id, name }) => ({ id, name, books: await getShelfBooks(db, id, BOOKS_PER_ROW) })),
-        ),
-      ),
-    ]);
-    const home = { current, lists, shelves };
-    lastHome.set(isEmpty(home) ? null : home);
-    return home;
-  },
-);
+    ),
+  ]);
+  const home = { current, lists, shelves };
+  lastHome.set(isEmpty(home) ? null : home);
+  return home;
+});
 
 export const hasHomeCopy = (): boolean => lastHome.get() !== null;
 

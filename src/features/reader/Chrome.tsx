@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useStore as useStateOf } from 'zustand';
-import type { Book } from '@/data/library/books';
+import type { BookWithFile } from '@/data/library/books';
 import { watchKeys } from '@/platform/keys';
 import { bookSurface } from '@/platform/surface';
 import { AppearanceSheet, type AppearanceControl } from '../appearance';
@@ -20,7 +20,7 @@ import { usePresence } from './use-presence';
 import { useSurfaceEvent } from './use-surface-event';
 
 interface ChromeProps {
-  book: Book;
+  book: BookWithFile;
   reading: Reading;
   control: AppearanceControl;
 }
@@ -41,7 +41,7 @@ export function Chrome({ book, reading, control }: ChromeProps): ReactNode {
   const [speaking, setSpeaking] = useState(false);
   const [pictured, setPictured] = useState(false);
   const [selecting, setSelecting] = useState(false);
-  const toggleBookmark = useBookmarkToggle(book.id, reading);
+  const toggleBookmark = useBookmarkToggle(book, reading);
   usePresence(reading, speaking);
 
   const close = () => setSheet(null);
@@ -100,7 +100,9 @@ export function Chrome({ book, reading, control }: ChromeProps): ReactNode {
       <PageSheets bookId={book.id} reading={reading} />
       {sheet === 'contents' && <ContentsSheet book={book} reading={reading} onClose={close} />}
       {sheet === 'search' && <SearchSheet reading={reading} onClose={close} />}
-      {sheet === 'appearance' && <AppearanceSheet format={book.format} control={control} onClose={close} />}
+      {sheet === 'appearance' && (
+        <AppearanceSheet format={book.edition.format} control={control} onClose={close} />
+      )}
       {sheet === 'focus' && <FocusSheetHere book={book} reading={reading} onClose={close} />}
       {sheet === 'shortcuts' && <ShortcutsSheet onClose={close} />}
     </>

@@ -58,8 +58,8 @@ export function Margins({ book, reading, theme, onControls }: MarginsProps): Rea
   const { t } = useTranslation();
   const format = useFormat();
   const insets = useSafeAreaInsets();
-  const { place, back } = useStateOf(reading.state);
-  const minutes = useMinutesLeft(book, place?.page ?? 1);
+  const { place, back, movedTo } = useStateOf(reading.state);
+  const minutes = useMinutesLeft(book, movedTo?.page ?? 1);
   if (!place) return null;
 
   const { page, lastPage, screensLeft } = place;

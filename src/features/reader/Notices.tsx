@@ -21,7 +21,7 @@ interface NoticesProps {
 /** What floats over the foot of the page without taking it away. */
 export function Notices({ book, reading, lifted, children }: NoticesProps): ReactNode {
   const { t } = useTranslation();
-  const { place, elsewhere, recap, offersFinish } = useStateOf(reading.state);
+  const { place, offer, recap, offersFinish } = useStateOf(reading.state);
   const { setState } = reading.state;
   return (
     <Floating lift={lifted ? TOOLBAR_HEIGHT - 20 : -20}>
@@ -36,17 +36,14 @@ export function Notices({ book, reading, lifted, children }: NoticesProps): Reac
           <Text variant="aside">{recap}</Text>
         </Banner>
       )}
-      {elsewhere && (
+      {offer && (
         <Banner
           floating
           glyph={MonitorSmartphone}
-          title={t('reader.elsewhere.title', { page: elsewhere.page })}
-          onDismiss={() => setState({ elsewhere: null })}
+          title={t('reader.elsewhere.title', { page: offer.page })}
+          onDismiss={() => reading.answerOffer(false)}
         >
-          <Button
-            label={t('reader.elsewhere.go')}
-            onPress={() => reading.jump({ locator: elsewhere.locator })}
-          />
+          <Button label={t('reader.elsewhere.go')} onPress={() => reading.answerOffer(true)} />
         </Banner>
       )}
       {offersFinish && (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore as useStateOf } from 'zustand';
 import type { Presentation } from '@protocol';
 import { getMarks } from '@/data/highlights/highlights';
-import type { Book } from '@/data/library/books';
+import type { BookWithFile } from '@/data/library/books';
 import { pageColours } from '@/domain/appearance';
 import { useTranslation } from '@/i18n';
 import { bookSurface } from '@/platform/surface';
@@ -19,7 +19,7 @@ import { Reading } from './reading';
 import { Fetching, Trouble } from './Trouble';
 
 interface ReaderProps {
-  book: Book;
+  book: BookWithFile;
   look: string | undefined;
   control: AppearanceControl;
   presentation: Presentation;
@@ -31,11 +31,16 @@ interface ReaderProps {
 export function Reader({ book, look, control, presentation, standing }: ReaderProps): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
-  const file = useBookFile(book);
+  const file = useBookFile(book.edition);
   const [reading] = useState(
     () =>
       new Reading(
-        { store, surface: bookSurface, onFinished: () => celebrate(book.id), onFailedSave: reportFailedSave },
+        {
+          store,
+          surface: bookSurface,
+          onFinished: (undo) => celebrate({ bookId: book.id, undo }),
+          onFailedSave: reportFailedSave,
+        },
         book,
       ),
   );
@@ -49,7 +54,7 @@ export function Reader({ book, look, control, presentation, standing }: ReaderPr
   const open = useEffectEvent((from: string) => {
     // A look is made once. Coming back to this screen, or reloading it, shows the position.
     void reading
-      .open({ url: from, presentation, password: passwords.get(book.id) }, look)
+      .open({ url: from, presentation }, look)
       .then(() => look && navigation.setParams({ look: undefined }));
   });
   useLayoutEffect(() => void (url && open(url)), [url, attempt]);
@@ -82,7 +87,7 @@ export function Reader({ book, look, control, presentation, standing }: ReaderPr
           wrong={refusal === 'wrongPassword'}
           answer={(password) => {
             if (password === null) return navigation.goBack();
-            passwords.set(book.id, password);
+            passwords.set(book.edition.id, password);
             retry();
           }}
         />

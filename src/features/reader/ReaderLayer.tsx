@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getBook, getCurrentBook } from '@/data/library/books';
+import { getBook, getCurrentBook, hasFile } from '@/data/library/books';
 import { getPosition } from '@/data/reading/positions';
 import { pageColours, type Theme } from '@/domain/appearance';
 import { bookPath } from '@/domain/book-files';
@@ -13,7 +13,7 @@ import { useAppearance } from '../appearance';
 import { usePreview } from '../importing';
 import { useLive, useStore } from '../live';
 import { Reader } from './Reader';
-import { openInSurface } from './reading';
+import { openInSurface, targetOf } from './reading';
 import { useRequest } from './request';
 import { Trouble } from './Trouble';
 import { usePresentation } from './use-presentation';
@@ -43,16 +43,16 @@ export function ReaderLayer(): ReactNode {
     async function standBy(): Promise<void> {
       if (!presentation) return;
       await bookSurface.call('prepare', presentation);
-      const url = book?.format === 'epub' ? await files.url(bookPath(book)) : null;
+      const url = book?.edition?.format === 'epub' ? await files.url(bookPath(book.edition)) : null;
       const position = book && (await getPosition(store.db, book.id));
       if (!wanted) return;
       setStanding(null);
-      if (!book || !url) return void (await bookSurface.call('close', null));
+      if (!book || !hasFile(book) || !url) return void (await bookSurface.call('close', null));
       const opened = await openInSurface(
         { store, surface: bookSurface },
         book,
         { url, presentation },
-        position ? { locator: position.locator } : { page: 1 },
+        targetOf(position?.editionId === book.editionId ? position : undefined),
       );
       if (wanted && 'place' in opened) setStanding(book.id);
     }
@@ -65,14 +65,14 @@ export function ReaderLayer(): ReactNode {
 
   const theme = control?.appearance.theme ?? 'paper';
   const paper = { backgroundColor: pageColours(theme).background };
-  const ready = request && book && control && presentation;
+  const ready = request && book && hasFile(book) && control && presentation;
   return (
     <View aria-hidden={hidden} role="main" style={[StyleSheet.absoluteFill, paper, hidden && styles.away]}>
       <SurfaceView surface={bookSurface} label={t('reader.surface')} />
       <ThemeScope scheme={SCHEMES[theme]}>
         {ready && (
           <Reader
-            key={book.id}
+            key={book.edition.id}
             book={book}
             look={request.look}
             control={control}

@@ -1,8 +1,11 @@
+import type { BookWithFile } from '@/data/library/books';
+import { addBookmark } from '@/data/reading/bookmarks';
 import { newId } from '@/platform/ids';
 import { useSave } from '../live';
 import type { Reading } from './reading';
+import { screenOf } from './sitting';
 
-export function useBookmarkToggle(bookId: string, reading: Reading): () => void {
+export function useBookmarkToggle(book: BookWithFile, reading: Reading): () => void {
   const save = useSave();
   return () => {
     const { place } = reading.state.getState();
@@ -10,15 +13,7 @@ export function useBookmarkToggle(bookId: string, reading: Reading): () => void 
     void save(async (writer) => {
       for (const id of place.bookmarks) await writer.remove('bookmark', id);
       if (place.bookmarks.length > 0) return;
-      const { locator, page, lastLines: text } = place;
-      await writer.put('bookmark', newId(), {
-        bookId,
-        locator,
-        page,
-        text,
-        chapter: place.chapter?.title ?? '',
-        createdAt: Date.now(),
-      });
+      await addBookmark(writer, newId(), book.id, screenOf(book.edition.id, place), Date.now());
     });
   };
 }

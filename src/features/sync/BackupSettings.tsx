@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState, type ReactNode } from 'react';
 import { dayOf } from '@/domain/calendar';
-import { NewerFormatError } from '@/domain/record';
+import { NewerFormatError } from '@/domain/record-file';
 import { useFormat, useTranslation } from '@/i18n';
 import { exportFile } from '@/platform/export-file';
 import { pickFiles, readableOf } from '@/platform/file-picker';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { Book } from '@/data/library/books';
+import type { Edition } from '@/data/library/books';
 import { bookPath } from '@/domain/book-files';
 import { files } from '@/platform/files';
 import { useSync } from './state';
@@ -11,7 +11,7 @@ type BookFile =
   | { state: 'missing'; retry(): void };
 
 /** A book's file, fetched from the reader's cloud if it is not on this device. */
-export function useBookFile({ id, format, fileBytes }: Book): BookFile {
+export function useBookFile({ id, format, fileBytes }: Edition): BookFile {
   const runner = useSync((state) => state.runner);
   const [file, setFile] = useState<BookFile>({ state: 'looking' });
 

@@ -133,4 +133,12 @@ export async function openDevice(deviceId, remote, now = undefined) {
   return Object.assign(device, { sync: () => syncRecords(store, device.transport) });
 }
 
-export const passage = (text) => ({ locator: 'pdf:1', page: 1, chapter: '', text, before: '', after: '' });
+export const passage = (text) => ({
+  locator: 'pdf:1',
+  page: 1,
+  pagesBefore: 0,
+  chapter: '',
+  text,
+  before: '',
+  after: '',
+});

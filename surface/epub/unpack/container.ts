@@ -117,6 +117,7 @@ export async function openContainer(file: Blob): Promise<Container> {
       return {
         ...book.describe(),
         language: layout.language,
+        identifiers: [...new Set(book.identifiers().filter(Boolean))],
         sectionLengths,
         totalPages: (firstPages(sectionLengths).at(-1) ?? 1) - 1,
         mainEndPage: findMainEnd(layout.spine, measures, backMatter),

@@ -1,0 +1,118 @@
+/** How files become books, or editions of books. */
+import type { BookFacts } from '@/domain/book';
+import { gutenbergIdOf, looksLikeSameBook, type Likeness } from '@/domain/same-book';
+import type { Db, Input } from '../schema';
+import type { Writer } from '../writer';
+import { getBook, getEdition, type Book } from './books';
+
+/** What a file says of itself, with its SHA-256. */
+export type FileFacts = BookFacts & { id: string };
+
+const coverOf = ({ id, coverColor }: FileFacts) => ({ coverId: coverColor && id, coverColor });
+
+const BLANK_BOOK = {
+  titleDirection: null,
+  authorDirection: null,
+  language: null,
+  coverId: null,
+  coverColor: null,
+  editionId: null,
+  gutenbergId: null,
+  wanted: false,
+  openedAt: null,
+  deletedWith: [],
+};
+
+/** The book of the library that a file is or was an edition of. */
+export async function getBookOfFile(db: Db, fileId: string): Promise<Book | null> {
+  const edition = await getEdition(db, fileId);
+  return edition && getBook(db, edition.bookId);
+}
+
+/** A book of the library that a new file may be another edition of. One without a file comes first. */
+export async function findLookalike(db: Db, facts: FileFacts): Promise<Book | null> {
+  const rows = await db
+    .selectFrom('book')
+    .leftJoin('edition', 'edition.id', 'book.editionId')
+    .select(['book.id', 'title', 'author', 'gutenbergId', 'identifiers'])
+    .where('book.deleted', '=', 0)
+    .orderBy((eb) => eb('editionId', 'is not', null))
+    .orderBy('openedStamp', 'desc')
+    .execute();
+  const file: Likeness = {
+    ...facts,
+    author: facts.authors.join(', '),
+    gutenbergId: gutenbergIdOf(facts.identifiers),
+  };
+  const match = rows.find((row) =>
+    looksLikeSameBook(file, { ...row, identifiers: JSON.parse(row.identifiers ?? '[]') }),
+  );
+  return match ? getBook(db, match.id) : null;
+}
+
+async function addEdition(writer: Writer, bookId: string, facts: FileFacts): Promise<void> {
+  await writer.seed('edition', facts.id, { ...facts, bookId });
+  await writer.update('edition', facts.id, { bookId });
+}
+
+/** The id for a file's own book. It is the file's, unless that book has since moved on to another edition. */
+async function idForBook(writer: Writer, fileId: string): Promise<string> {
+  let id = fileId;
+  while (await writer.get('book', id)) id += '-again';
+  return id;
+}
+
+/**
+ * Adds a file as a book of its own, and gives its id. A correction made on any device beats what the file says. A book
+ * that was deleted comes back fresh and unread.
+ */
+export async function addBook(writer: Writer, facts: FileFacts, now: number): Promise<string> {
+  const known = await getEdition(writer.db, facts.id);
+  const owner = known && (await writer.stamped('book', known.bookId));
+  if (owner && !owner.fields.deleted && owner.fields.editionId === facts.id) return owner.id;
+
+  const id = owner?.fields.deleted ? owner.id : await idForBook(writer, facts.id);
+  const wasDeleted = (await writer.stamped('book', id)) !== null;
+  const fresh = {
+    ...BLANK_BOOK,
+    ...facts,
+    ...coverOf(facts),
+    author: facts.authors.join(', '),
+    editionId: facts.id,
+    gutenbergId: gutenbergIdOf(facts.identifiers),
+    addedAt: now,
+  };
+  await addEdition(writer, id, facts);
+  await writer.seed('book', id, fresh);
+  if (!wasDeleted) return id;
+
+  const { rank } = await writer.db
+    .selectFrom('reading')
+    .select((eb) => eb.fn.max<number | null>('rank').as('rank'))
+    .where('bookId', '=', id)
+    .executeTakeFirstOrThrow();
+  await writer.update('book', id, { ...fresh, deletedWith: undefined, firstRank: (rank ?? 0) + 1 });
+  return id;
+}
+
+/** Adds a book that is read on paper, or of which there are only highlights. */
+export function addBookWithoutFile(
+  writer: Writer,
+  id: string,
+  fields: Pick<Input<'book'>, 'title' | 'author'> & Partial<Input<'book'>>,
+  now: number,
+): Promise<void> {
+  return writer.seed('book', id, { ...BLANK_BOOK, addedAt: now, ...fields });
+}
+
+/** Makes a file the edition that a book is read in. The book takes its cover, unless the reader has chosen one. */
+export async function setEdition(writer: Writer, book: Book, facts: FileFacts): Promise<void> {
+  const takesCover = facts.coverColor !== null && (book.coverId === null || book.coverId === book.editionId);
+  await addEdition(writer, book.id, facts);
+  await writer.update('book', book.id, {
+    editionId: facts.id,
+    language: facts.language ?? book.language,
+    gutenbergId: gutenbergIdOf(facts.identifiers) ?? book.gutenbergId,
+    ...(takesCover && coverOf(facts)),
+  });
+}

@@ -1,0 +1,27 @@
+/** When moving forward finishes a book. */
+
+export interface EndScreen {
+  page: number;
+  lastPage: number;
+  /** Whether nothing follows this screen. */
+  atEnd: boolean;
+  endsChapter: boolean;
+  /** Whether its first words are in the book's notes. */
+  inNotes: boolean;
+}
+
+/**
+ * `lastWords`: the last words of the main text are on screen, with notes or a licence to follow.
+ * `lastScreen`: the book is finished, and its last screen is still being read.
+ * `passed`: the book is finished, and the reader has gone on.
+ */
+export type Ending = 'lastWords' | 'lastScreen' | 'passed' | null;
+
+export function endingOf(from: EndScreen, to: EndScreen, mainEndPage: number): Ending {
+  if (from.inNotes) return null;
+  const inMainText = from.page <= mainEndPage;
+  if (inMainText && to.page > mainEndPage) return 'passed';
+  if (to.atEnd && (inMainText || !to.inNotes)) return 'lastScreen';
+  const showsEnd = to.lastPage > mainEndPage || (to.lastPage === mainEndPage && to.endsChapter);
+  return inMainText && showsEnd ? 'lastWords' : null;
+}

@@ -1,0 +1,2 @@
+export { loadPast, type Past } from './past';
+export { NOTHING_SAVED, Recorder, screenOf, type RecorderHost, type SavedState } from './recorder';
