@@ -3,6 +3,7 @@ import { existsSync, globSync } from 'node:fs';
 import { cp, mkdir, writeFile } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
 import { fingerprintOf, unlessUnchanged } from './fingerprint';
+import { writeHyphenationPatterns } from './hyphenation';
 import { fontFiles } from '../../surface/reading/font-files';
 
 const FOLDER = 'public/surface';
@@ -25,6 +26,7 @@ const SCRIPTS: BuildOptions[] = [
 ];
 
 async function copyAssets(): Promise<void> {
+  await writeHyphenationPatterns(`${FOLDER}/hyphenation`);
   for (const folder of ['cmaps', 'standard_fonts', 'wasm']) {
     // A PDF's own scripts never run, so their engine stays out.
     await cp(`${PDFJS}/${folder}`, `${FOLDER}/pdf/${folder}`, {
@@ -44,7 +46,7 @@ export async function buildSurface({ watch = false } = {}): Promise<void> {
   await cp('surface/index.html', `${FOLDER}/index.html`);
   await unlessUnchanged(
     `${FOLDER}/.fingerprint`,
-    ['package-lock.json', 'surface/reading/font-files.ts'],
+    ['package-lock.json', 'surface/reading/font-files.ts', 'surface/epub/style/languages.ts'],
     copyAssets,
   );
   await Promise.all(
