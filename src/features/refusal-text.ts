@@ -5,7 +5,7 @@ import { i18n } from '@/i18n';
 export type Failure = Refusal | 'storageFull' | 'unreadable';
 
 export const refusalText = (failure: Failure): string =>
-  i18n.t(`library.refusals.${failure}`, {
+  i18n.t(`importing.refusals.${failure}`, {
     megabytes: MAX_BOOK_MEGABYTES,
     gigabytes: MAX_UNPACKED_GIGABYTES,
     entries: MAX_BOOK_ENTRIES,

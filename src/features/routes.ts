@@ -7,6 +7,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `look` is a locator to visit without moving the position. */
   Reader: { bookId: string; look?: string };
+  /** The timer of a book that is read on paper. */
+  Paper: { bookId: string };
   Book: { bookId: string };
   /** All books, or a built-in list. */
   Books: { list: string };

@@ -19,7 +19,7 @@ export function ImportLayer(): ReactNode {
   const store = useStore();
   const { done, total, failures, locked } = useImports();
   const [hovering, setHovering] = useState(false);
-  const progress = t('library.importing.progress', { number: done + 1, total });
+  const progress = t('importing.progress', { number: done + 1, total });
 
   useEffect(
     () => watchIncomingFiles({ receive: (files) => importFiles(store, files), hover: setHovering }),
@@ -39,7 +39,7 @@ export function ImportLayer(): ReactNode {
             problem
             testID="import-error"
             glyph={CircleAlert}
-            title={t('library.importing.failed', { count: failures.length })}
+            title={t('importing.failed', { count: failures.length })}
             onDismiss={() => useImports.setState({ failures: [] })}
           >
             <ScrollView tabIndex={0} style={styles.failures}>
@@ -66,7 +66,7 @@ export function ImportLayer(): ReactNode {
       {hovering && (
         <View style={[StyleSheet.absoluteFill, styles.drop]}>
           <Icon glyph={FileDown} size={48} tone="accent" />
-          <Text variant="title">{t('library.importing.drop')}</Text>
+          <Text variant="title">{t('importing.drop')}</Text>
         </View>
       )}
     </>

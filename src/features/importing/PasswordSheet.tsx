@@ -17,15 +17,15 @@ export function PasswordSheet({ name, wrong, answer }: PasswordSheetProps): Reac
     <Sheet
       title={name}
       onClose={() => answer(null)}
-      footer={<Button kind="primary" label={t('library.password.unlock')} onPress={submit} />}
+      footer={<Button kind="primary" label={t('importing.password.unlock')} onPress={submit} />}
     >
-      <Text tone="quiet">{t('library.refusals.needsPassword')}</Text>
+      <Text tone="quiet">{t('importing.refusals.needsPassword')}</Text>
       <TextField
-        label={t('library.password.field')}
+        label={t('importing.password.field')}
         value={password}
         onChangeText={setPassword}
         onSubmitEditing={submit}
-        error={wrong ? t('library.refusals.wrongPassword') : null}
+        error={wrong ? t('importing.refusals.wrongPassword') : null}
         secureTextEntry
         autoFocus
         autoCapitalize="none"

@@ -79,7 +79,7 @@ export async function importFiles(store: Store, chosen: OutsideFile[]): Promise<
   };
   await Promise.all(Array.from({ length: FILES_AT_ONCE }, work));
   const count = (await Promise.all(endings)).filter((result) => 'isNew' in result && result.isNew).length;
-  if (chosen.length > 1) toast(i18n.t('library.importing.done', { count }));
+  if (chosen.length > 1) toast(i18n.t('importing.done', { count }));
 }
 
 export const pickAndImport = async (store: Store): Promise<void> =>

@@ -5,6 +5,7 @@ import { classics } from './classics';
 import { common } from './common';
 import { focus } from './focus';
 import { highlights } from './highlights';
+import { importing } from './importing';
 import { library } from './library';
 import { onboarding } from './onboarding';
 import { reader } from './reader';
@@ -19,6 +20,7 @@ export const de: Strings = {
   common,
   shell,
   library,
+  importing,
   reader,
   highlights,
   focus,

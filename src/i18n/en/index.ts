@@ -4,6 +4,7 @@ import { classics } from './classics';
 import { common } from './common';
 import { focus } from './focus';
 import { highlights } from './highlights';
+import { importing } from './importing';
 import { library } from './library';
 import { onboarding } from './onboarding';
 import { reader } from './reader';
@@ -18,6 +19,7 @@ export const en = {
   common,
   shell,
   library,
+  importing,
   reader,
   highlights,
   focus,
