@@ -44,6 +44,8 @@ export const AppearanceSchema = v.object({
   originalColours: v.boolean(),
   /** PDF only: cut the empty margins off each page. */
   cropMargins: v.boolean(),
+  /** PDF only: set the pages' text as flowing text. */
+  textView: v.boolean(),
 });
 export type Appearance = v.InferOutput<typeof AppearanceSchema>;
 
@@ -61,6 +63,7 @@ export const DEFAULT_APPEARANCE: Appearance = {
   spread: true,
   originalColours: false,
   cropMargins: false,
+  textView: false,
 };
 
 export interface PageColours {

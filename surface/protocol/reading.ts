@@ -30,6 +30,8 @@ export const PlaceSchema = v.object({
   chapter: v.nullable(v.object({ id: v.number(), title: v.string() })),
   /** The chapter's last page, or the book's where there is no chapter. */
   chapterEndPage: v.number(),
+  /** How many pages lie before the chapter's first word and before its end, counted as `pagesBefore` is. */
+  chapterSpan: v.optional(v.object({ from: v.number(), to: v.number() })),
   /** Screens after this one in the chapter. */
   screensLeft: v.number(),
   /** The last whole sentences on screen. Empty for a picture or a scan. */
@@ -38,8 +40,22 @@ export const PlaceSchema = v.object({
   bookmarks: v.array(v.string()),
   /** Whether nothing follows this screen. */
   atEnd: v.boolean(),
+  /** Whether the page is shown too small to read, and the text view would help. */
+  smallText: v.optional(v.boolean()),
 });
 export type Place = v.InferOutput<typeof PlaceSchema>;
+
+/** What the view can do as it is now. Screens ask this, and never which format a book has. */
+const AbilitiesSchema = v.object({
+  /** Its text is set in the reader's typeface, size and spacing. */
+  reflows: v.boolean(),
+  /** It follows `appearance.textView`. */
+  hasTextView: v.boolean(),
+  /** It follows `appearance.cropMargins` and `appearance.originalColours`. */
+  adjustsPages: v.boolean(),
+  zooms: v.boolean(),
+});
+export type Abilities = v.InferOutput<typeof AbilitiesSchema>;
 
 /** The contents are a flat list in reading order. An entry's id is its index. */
 const ContentsEntrySchema = v.object({
@@ -54,7 +70,8 @@ export type ContentsEntry = v.InferOutput<typeof ContentsEntrySchema>;
 const TargetSchema = v.union([
   /** With `flash`, the located words are marked for a moment. */
   v.object({ locator: Locator, flash: v.optional(v.boolean()) }),
-  v.object({ page: v.number() }),
+  /** With `textStart`, the place where the book's text begins, and the page only if the book marks none. */
+  v.object({ page: v.number(), textStart: v.optional(v.boolean()) }),
   v.object({ chapter: v.number() }),
 ]);
 export type Target = v.InferOutput<typeof TargetSchema>;
@@ -67,11 +84,23 @@ const MarksSchema = v.object({
 });
 export type Marks = v.InferOutput<typeof MarksSchema>;
 
+/** The few words that the surface shows or speaks by itself, in the app's language. */
+const LabelsSchema = v.object({
+  close: v.string(),
+  note: v.string(),
+  goToNote: v.string(),
+  enlarge: v.string(),
+  pageNotDrawn: v.string(),
+  figure: v.string(),
+  page: v.string(),
+});
+
 const PresentationSchema = v.object({
   appearance: AppearanceSchema,
   /** The edges that the app covers with the chapter title, the footer and the device's safe areas. */
   insets: v.object({ top: v.number(), right: v.number(), bottom: v.number(), left: v.number() }),
   reducedMotion: v.boolean(),
+  labels: v.optional(LabelsSchema),
 });
 export type Presentation = v.InferOutput<typeof PresentationSchema>;
 
@@ -88,7 +117,13 @@ export type Opening = v.InferOutput<typeof OpeningSchema>;
 const StepSchema = v.picklist(['forward', 'backward']);
 export type Step = v.InferOutput<typeof StepSchema>;
 
-const SentenceSchema = v.object({ locator: Locator, text: v.string(), language: v.nullable(v.string()) });
+const SentenceSchema = v.object({
+  locator: Locator,
+  text: v.string(),
+  language: v.nullable(v.string()),
+  /** The id of the contents entry that it stands under. */
+  chapter: v.optional(v.nullable(v.number())),
+});
 export type Sentence = v.InferOutput<typeof SentenceSchema>;
 
 const nothing = v.null();
@@ -143,8 +178,10 @@ export const readingEvents = {
   highlightTapped: v.object({ id: v.string(), rect: RectSchema }),
   /** A footnote as plain paragraphs, and where it stands. */
   noteOpened: v.object({ paragraphs: v.array(v.string()), locator: Locator }),
+  /** The reader pressed "Go to note" under a note. */
+  noteFollowed: v.object({ locator: Locator }),
   /** An http, https or mailto link. */
   outsideLinkTapped: v.object({ url: v.string() }),
-  /** A picture is shown enlarged, or no longer. The app hides its title and footer meanwhile. */
+  /** A picture, note or table is shown over the page, or no longer. The app hides its title and footer meanwhile. */
   pictureShown: v.boolean(),
 };

@@ -1,5 +1,6 @@
 /** The one interface behind which EPUB and PDF sit. The stage owns input and motion; a view owns the pages. */
 import type {
+  Abilities,
   ContentsEntry,
   Emit,
   Marks,
@@ -39,6 +40,8 @@ export interface Turn {
   /** Readies both for an animation. A turn without one never calls it. */
   screens(): Promise<{ from: HTMLElement; to: HTMLElement }>;
   commit(): void;
+  /** A step within a zoomed page, which is never animated. */
+  still?: boolean;
 }
 
 export interface Point {
@@ -73,7 +76,15 @@ export interface BookView {
   readonly direction: 'ltr' | 'rtl';
   /** Whether the view is scrolling or zoomed in, so that drags and the wheel are its own. */
   readonly pans: boolean;
+  /** It is asked again after every move and layout. */
+  readonly abilities?: Omit<Abilities, 'zooms'>;
+  /** The numbers that are printed on the pages, in order, where the book has its own. */
+  readonly pageLabels?: string[] | null;
   place(): Place;
+  /** Whether the book's text begins after the screen in view. The first answer may take a while. */
+  beforeText?(): Promise<boolean>;
+  /** The last sentences of the main text before the screen's first word. Empty where there are none. */
+  linesBefore?(): Promise<string>;
   contents(): Promise<ContentsEntry[]>;
   goTo(target: Target): Promise<void>;
   /** Null at either end of the book. */
@@ -89,6 +100,10 @@ export interface BookView {
   tap(tap: Tap): boolean;
   /** Only pages of a fixed size have one. */
   readonly zoom: Zoom | undefined;
+  /** Zooms to the column under a point, or back out. */
+  zoomAt?(point: Point): void;
+  /** The screen's first character, where a selection by keyboard begins. Null on a screen without text. */
+  firstCharacter?(): Range | null;
   selection(): Selected | null;
   clearSelection(): void;
   readonly text: BookText;

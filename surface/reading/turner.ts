@@ -65,7 +65,7 @@ export class Turner {
   }
 
   private async animate(turn: Turn, step: Step): Promise<Motion | null> {
-    if (!this.open) return null;
+    if (!this.open || turn.still) return null;
     const { appearance, reducedMotion } = this.open.presentation;
     if (appearance.turn === 'none' || appearance.flow === 'scroll' || reducedMotion) return null;
     return (this.motion = new Motion(

@@ -3,8 +3,8 @@ import { AppearanceSchema, type Appearance } from '@/domain/appearance';
 import { query } from '../query';
 import type { Writer } from '../writer';
 
-/** The text size stays on the device, so it is not among these. */
-export type SyncedAppearance = Partial<Omit<Appearance, 'size'>>;
+/** The text size and the text view stay on the device, so they are not among these. */
+export type SyncedAppearance = Partial<Omit<Appearance, 'size' | 'textView'>>;
 
 /** Each field is a setting of its own, so that changes on two devices both hold. */
 const prefixOf = (bookId: string | null): string => `appearance:${bookId ?? 'default'}:`;
