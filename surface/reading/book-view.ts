@@ -124,6 +124,8 @@ export interface Inspected {
 }
 
 export interface Format {
+  /** Readies frames and fonts, so that the first book opens at once. */
+  prepare?(host: ViewHost, presentation: Presentation): Promise<void>;
   inspect(file: BookFile, password?: string): Promise<Inspected>;
   /** `file` is read only when called, so that an indexed book opens without it. */
   open(file: () => Promise<BookFile>, opening: Opening, host: ViewHost): Promise<BookView>;
