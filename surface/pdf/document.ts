@@ -11,7 +11,7 @@ import { RefusedError } from '../refusal';
 /** A larger file is read in ranges, as pages need them. */
 const WHOLE_FILE_BYTES = 24 * 1024 * 1024;
 /** Small, since pdf.js keeps every range, and on opening reads one for each page. A picture still comes in one read. */
-const RANGE_BYTES = 8 * 1024;
+const RANGE_BYTES = 4 * 1024;
 /** How pdf.js's worker begins its account of an error in the file. */
 const FAULT_OF_THE_FILE = /^(FormatError|XRef\w+Exception|ParserEOFException|Error: Page index)/;
 const WRONG_PASSWORD = 2;
