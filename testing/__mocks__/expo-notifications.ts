@@ -6,7 +6,7 @@ import { subscribe, system } from '../phone/system';
 const MAX_PENDING_ON_IOS = 64;
 const INEXACT_DELAY_MS = 10 * 60_000;
 
-export const AndroidImportance: StandIn<typeof Real.AndroidImportance> = { DEFAULT: 5, HIGH: 6 };
+export const AndroidImportance: StandIn<typeof Real.AndroidImportance> = { LOW: 4, DEFAULT: 5, HIGH: 6 };
 export const SchedulableTriggerInputTypes: StandIn<typeof Real.SchedulableTriggerInputTypes> = {
   DATE: 'date',
 };
@@ -75,3 +75,12 @@ export const clearLastNotificationResponse: StandIn<typeof Real.clearLastNotific
 export const addNotificationResponseReceivedListener: StandIn<
   typeof Real.addNotificationResponseReceivedListener
 > = (listener) => subscribe(system.tapListeners, listener);
+
+export const setNotificationHandler: typeof Real.setNotificationHandler = (handler) =>
+  void (system.notificationHandler = handler);
+export const getPresentedNotificationsAsync: StandIn<typeof Real.getPresentedNotificationsAsync> = async () =>
+  [...system.presented].map(([identifier, { title, body, data }]) => ({
+    request: { identifier, content: { title, body, data } },
+  }));
+export const dismissNotificationAsync: typeof Real.dismissNotificationAsync = async (id) =>
+  void system.presented.delete(id);

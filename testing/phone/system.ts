@@ -28,6 +28,9 @@ export const system = deviceState(() => ({
   exactAlarms: true,
   pending: new Map<string, Notifications.NotificationRequestInput & { isDue(): boolean }>(),
   delivered: [] as Content[],
+  /** Those that have not been dismissed, by id. */
+  presented: new Map<string, Content>(),
+  notificationHandler: null as Notifications.NotificationHandler | null,
   lastTap: null as Tap | null,
   tapListeners: new Set<(tap: never) => void>(),
 
@@ -48,12 +51,17 @@ export const system = deviceState(() => ({
   shield: null as (ScreenTime.ShieldConfiguration & { actions: ScreenTime.ShieldActions }) | null,
 }));
 
+function deliver(id: string, content: Content) {
+  system.delivered.push(content);
+  system.presented.set(id, content);
+}
+
 export function runActions(actions: ScreenTime.Action[] = []) {
   for (const action of actions) {
     if (action.type === 'resetBlocks') system.blocked = [];
     else if (action.type === 'sendNotification') {
-      const { title, body, userInfo } = action.payload;
-      system.delivered.push({ title, body, data: userInfo });
+      const { identifier = '', title, body, userInfo } = action.payload;
+      deliver(identifier, { title, body, data: userInfo });
     } else throw new Error(`The stand-in has no action ${action.type}`);
   }
 }
@@ -63,7 +71,7 @@ function runDue() {
   for (const [id, request] of system.pending) {
     if (!request.isDue()) continue;
     system.pending.delete(id);
-    if (system.notificationAccess === 'granted') system.delivered.push(request.content);
+    if (system.notificationAccess === 'granted') deliver(id, request.content);
   }
   for (const [id, { goneAt }] of system.ongoing) if (system.uptime >= goneAt) system.ongoing.delete(id);
   system.lateCallbacks.splice(0).forEach((key) => runActions(system.actions.get(key)));

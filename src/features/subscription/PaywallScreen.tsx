@@ -10,8 +10,9 @@ import { entitlementStore, type EntitlementStore } from '@/platform/entitlements
 import { Button, Card, Row, Screen, space, Text, toast } from '@/ui';
 import { useStore } from '../live';
 import { navigation } from '../routes';
-import { acceptEntitlement } from './entitlement';
+import { acceptEntitlement, useEntitlement } from './entitlement';
 import { LegalLinks } from './LegalLinks';
+import { SubscribedRows } from './SubscriptionSettings';
 
 function Offer({ shop }: { shop: EntitlementStore }): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ function Offer({ shop }: { shop: EntitlementStore }): ReactNode {
     await acceptEntitlement(store, answer);
     if (!entitles(answer, Date.now())) return setOutcome('nothing');
     toast(t('subscription.thanks'));
-    navigation.goBack();
+    if (navigation.canGoBack()) navigation.goBack();
   }
 
   return (
@@ -66,6 +67,23 @@ function Offer({ shop }: { shop: EntitlementStore }): ReactNode {
   );
 }
 
+function OfferOrStatus(): ReactNode {
+  const { t } = useTranslation();
+  const entitlement = useEntitlement();
+  if (entitlement === undefined) return null;
+  if (entitlement)
+    return (
+      <Card>
+        <SubscribedRows entitlement={entitlement} />
+      </Card>
+    );
+  return entitlementStore ? (
+    <Offer shop={entitlementStore} />
+  ) : (
+    <Text centred>{t('subscription.elsewhere')}</Text>
+  );
+}
+
 export function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
   return (
@@ -81,11 +99,7 @@ export function PaywallScreen(): ReactNode {
             <Row glyph={MonitorSmartphone} label={t('subscription.perks.devices')} />
           )}
         </Card>
-        {entitlementStore ? (
-          <Offer shop={entitlementStore} />
-        ) : (
-          <Text centred>{t('subscription.elsewhere')}</Text>
-        )}
+        <OfferOrStatus />
         <LegalLinks />
       </View>
     </Screen>

@@ -16,6 +16,13 @@ it('offers no purchase until the store has named its price', async () => {
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
+it('shows a subscriber their subscription in place of the offer', async () => {
+  shop.purchases = [{ productId: 'yearly', purchaseState: 'purchased' }];
+  await launchApp({ url: 'readingfocus://subscription' });
+  await screen.findByText(/^Subscribed until/);
+  expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+});
+
 it.each(['subscription', 'settings'])('links to the terms and the privacy policy from /%s', async (path) => {
   const openURL = jest.spyOn(Linking, 'openURL').mockReset().mockResolvedValue(true);
   await launchApp({ url: `readingfocus://${path}` });
