@@ -68,6 +68,36 @@
       .screen[data-turning='over'] {
         z-index: 2;
       }
+      .strip {
+        position: absolute;
+        overflow: auto;
+        overflow-anchor: none;
+        overscroll-behavior: none;
+        scrollbar-width: none;
+        touch-action: pan-x pan-y;
+        outline: none;
+      }
+      .strip::-webkit-scrollbar {
+        display: none;
+      }
+      .strip-sheet {
+        display: flex;
+        flex-direction: column;
+        transform-origin: 0 0;
+      }
+      .strip.sideways .strip-sheet {
+        flex-direction: row;
+        width: max-content;
+        height: 100%;
+      }
+      .strip-piece {
+        position: relative;
+        flex: none;
+        overflow: clip;
+      }
+      .strip-piece:not(.placed) {
+        visibility: hidden;
+      }
       dialog {
         width: 100%;
         height: 100%;
@@ -82,6 +112,71 @@
       dialog img {
         display: block;
         object-fit: contain;
+      }
+      dialog.excerpt {
+        position: fixed;
+        display: flex;
+        flex-direction: column;
+        box-sizing: border-box;
+        padding: var(--insets);
+        cursor: auto;
+      }
+      dialog.excerpt:not([open]) {
+        visibility: hidden;
+      }
+      dialog.excerpt::backdrop {
+        background: #0007;
+      }
+      dialog.excerpt > div {
+        flex: auto;
+        min-height: 0;
+        margin-top: 22px;
+        overflow: auto;
+        overscroll-behavior: none;
+        outline: none;
+      }
+      dialog.excerpt iframe {
+        display: block;
+        margin: auto;
+        border: 0;
+      }
+      dialog.excerpt footer {
+        display: flex;
+        padding: 8px;
+      }
+      dialog.excerpt button {
+        min-width: 44px;
+        min-height: 44px;
+        padding: 0 12px;
+        border: 0;
+        border-radius: 10px;
+        background: none;
+        color: var(--link);
+        font:
+          600 16px system-ui,
+          sans-serif;
+        cursor: pointer;
+      }
+      dialog.excerpt button:is(:hover, :active) {
+        background: #8882;
+      }
+      dialog.excerpt button:last-child {
+        margin-left: auto;
+      }
+      dialog.note {
+        width: fit-content;
+        height: fit-content;
+        max-height: 80%;
+        margin-bottom: 0;
+        border-radius: 16px 16px 0 0;
+        box-shadow: 0 0 0 1px #8884;
+      }
+      @media (min-width: 700px) and (min-height: 500px) {
+        dialog.note {
+          margin-bottom: auto;
+          padding: 0;
+          border-radius: 16px;
+        }
       }
     </style>
   </head>

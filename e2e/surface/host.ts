@@ -12,7 +12,7 @@ const SCRIPT = `
   const surface = createAppEnd((message) => frame.contentWindow.postMessage(message));
   addEventListener('message', (event) => surface.receive(event.data));
   const events = [];
-  for (const name of ['moved', 'reachedEnd', 'centreTapped', 'selected', 'highlightTapped', 'noteOpened', 'outsideLinkTapped', 'pictureShown']) {
+  for (const name of ['moved', 'reachedEnd', 'centreTapped', 'selected', 'highlightTapped', 'noteFollowed', 'outsideLinkTapped', 'pictureShown']) {
     surface.on(name, (data) => events.push({ name, data }));
   }
   frame.src = '/surface/index.html';
@@ -121,7 +121,7 @@ export function drive(host, evaluate) {
             }
           }
         }
-        return text.replace(/\s+/g, ' ').trim();
+        return text.replaceAll('\u00ad', '').replace(/\s+/g, ' ').trim();
       }),
   };
   return driver;

@@ -1,5 +1,6 @@
 /** EPUB canonical fragment identifiers: https://www.w3.org/TR/epubcfi/ */
 import { collapse, parse } from 'foliate-js/epubcfi.js';
+import { offsetInBook, offsetOnScreen } from './style/hyphenation';
 
 /** Steps down from a section's body: even for an element, odd for text. Text is followed by an offset. */
 export type Path = number[];
@@ -67,7 +68,7 @@ export class Paths {
 
   of(node: Node, offset = 0): Path {
     const isText = node.nodeType === Node.TEXT_NODE;
-    const path = isText ? [offset] : [];
+    const path = isText ? [offsetInBook(node, offset)] : [];
     for (let child = node; child !== this.body && child.parentNode; child = child.parentNode) {
       path.unshift(
         2 * elementsBefore(child) +
@@ -86,7 +87,10 @@ export class Paths {
       if (step % 2 === 1) {
         const text = step === 1 ? element.firstChild : element.children[(step - 3) / 2]?.nextSibling;
         if (text?.nodeType === Node.TEXT_NODE)
-          return { node: text, offset: Math.min(path[index + 1] ?? 0, (text as Text).length) };
+          return {
+            node: text,
+            offset: Math.min(offsetOnScreen(text, path[index + 1] ?? 0, true), (text as Text).length),
+          };
       }
       const child = element.children[Math.ceil(step / 2) - 1];
       if (!child) return { node: element, offset: step > 2 ? element.childNodes.length : 0 };

@@ -1,16 +1,24 @@
 import type { ContentsEntry } from '@protocol';
+import { once } from '../load';
 import { chapterOn, type ChapterStart } from '../reading/chapters';
-import type { Span } from '../reading/text-map';
+import type { TextPoint } from './flow-source';
 import type { NavEntry } from './outline';
 import type { Publication } from './publication';
+import { findTextStart } from './text-start';
 
 /** More than any section's length, so that a section and an offset make one number. */
 const SECTION_SPAN = 2 ** 32;
 
+const pointAt = (position: number): TextPoint => ({
+  section: Math.floor(position / SECTION_SPAN),
+  offset: position % SECTION_SPAN,
+});
+
 export class Contents {
+  readonly textStart = once(() => findTextStart(this.book, this.entries));
   private readonly sections: number[];
   private starts: ChapterStart[] = [];
-  private startsKnow = -1;
+  private sectionsKnown = -1;
 
   constructor(
     private readonly book: Publication,
@@ -44,13 +52,13 @@ export class Contents {
     });
   }
 
-  /** The chapter of some text, and where the next one begins. */
+  /** The chapter of some text, where it begins, and where the next one does. */
   around(
-    section: number,
-    { start, end }: Span,
-  ): { chapter: ReturnType<typeof chapterOn>['chapter']; next: { section: number; offset: number } | null } {
-    if (this.startsKnow !== this.book.known.size) {
-      this.startsKnow = this.book.known.size;
+    from: TextPoint,
+    to: TextPoint,
+  ): { chapter: ReturnType<typeof chapterOn>['chapter']; start: TextPoint; next: TextPoint | null } {
+    if (this.sectionsKnown !== this.book.known.size) {
+      this.sectionsKnown = this.book.known.size;
       this.starts = this.entries.flatMap(({ title }, id) => {
         const at = this.sections[id] ?? -1;
         return at < 0 ? [] : { id, title, position: at * SECTION_SPAN + this.offsetOf(id) };
@@ -58,15 +66,18 @@ export class Contents {
     }
     const { chapter, next } = chapterOn(
       this.starts,
-      section * SECTION_SPAN + start,
-      section * SECTION_SPAN + end,
+      from.section * SECTION_SPAN + from.offset,
+      to.section * SECTION_SPAN + to.offset,
     );
     return {
       chapter,
-      next: next
-        ? { section: Math.floor(next.position / SECTION_SPAN), offset: next.position % SECTION_SPAN }
-        : null,
+      start: pointAt(this.starts.find(({ id }) => id === chapter?.id)?.position ?? 0),
+      next: next ? pointAt(next.position) : null,
     };
+  }
+
+  chapterAt(point: TextPoint): ReturnType<typeof chapterOn>['chapter'] {
+    return this.around(point, point).chapter;
   }
 
   private offsetOf(id: number): number {

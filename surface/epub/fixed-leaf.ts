@@ -5,7 +5,7 @@ import type { Frame } from './frame';
 import type { Leaf } from './leaf';
 import type { Outline, SpineItem } from './outline';
 import type { Publication } from './publication';
-import { FIXED_CSS, ZOOMED } from './reader-css';
+import { FIXED_CSS, PANS } from './style/reader-css';
 
 const FALLBACK_SIZE: Size = { width: 600, height: 900 };
 
@@ -26,6 +26,26 @@ export function pairPages({ spine, direction }: Outline, twoPages: boolean): num
   return groups;
 }
 
+/** Puts a fixed page in a frame, and gives its size. `device` is for a page that asks to fill the screen. */
+export async function fillFixed(
+  frame: Frame,
+  book: Publication,
+  section: number,
+  device: Size,
+): Promise<Size> {
+  await frame.fill(
+    book,
+    { section, part: 0 },
+    { bookCss: await book.css(section), readerCss: () => FIXED_CSS },
+  );
+  const picture = frame.document.querySelector('img');
+  const pictured = picture?.naturalWidth
+    ? { width: picture.naturalWidth, height: picture.naturalHeight }
+    : FALLBACK_SIZE;
+  const { viewport } = await book.section(section);
+  return viewport === 'device' ? device : (viewport ?? pictured);
+}
+
 export async function layOutFixed(
   frames: [Frame, ...Frame[]],
   book: Publication,
@@ -34,18 +54,12 @@ export async function layOutFixed(
 ): Promise<Leaf> {
   const area = pageArea(presentation);
   const sizes = await Promise.all(
-    frames.map(async (frame, index) => {
-      const section = sections[index] ?? 0;
-      await frame.fill(book, { section, part: 0 }, await book.css(section), FIXED_CSS, async () => {});
-      const picture = frame.document.querySelector('img');
-      const pictured = picture?.naturalWidth
-        ? { width: picture.naturalWidth, height: picture.naturalHeight }
-        : FALLBACK_SIZE;
-      const { viewport } = await book.section(section);
-      return viewport === 'device'
-        ? { width: area.width / frames.length, height: area.height }
-        : (viewport ?? pictured);
-    }),
+    frames.map((frame, index) =>
+      fillFixed(frame, book, sections[index] ?? 0, {
+        width: area.width / frames.length,
+        height: area.height,
+      }),
+    ),
   );
   const fromLeft = <Item>(items: Item[]) => (book.outline.direction === 'rtl' ? [...items].reverse() : items);
   const item = book.item(sections[0] ?? 0);
@@ -62,7 +76,7 @@ export async function layOutFixed(
     boxes.forEach(({ x, y, width }, index) => {
       const size = sizes[index] ?? FALLBACK_SIZE;
       frames[index]?.setBox({ x: x * level, y: y * level, ...size }, (level * width) / size.width);
-      frames[index]?.document.documentElement.toggleAttribute(ZOOMED, level > 1);
+      frames[index]?.document.documentElement.toggleAttribute(PANS, level > 1);
     });
     screen.classList.toggle('zoomed', level > 1);
     // The pages keep clear of the app's header and footer, and can be scrolled out from under them.
@@ -74,18 +88,15 @@ export async function layOutFixed(
 
   return {
     frames,
-    scrolls: false,
     zoom: new Zoom(screen, arrange),
     position: 0,
-    lastPosition: 0,
     screenCount: 1,
+    entry: () => 0,
     after: () => null,
     show() {},
     settle: () => null,
-    span: () => ({ start: 0, end: frames.at(-1)?.map.text.length ?? 0 }),
+    span: ({ map }) => ({ start: 0, end: map.text.length }),
     firstSpot: () => frames[0].document.body,
     positionOf: () => 0,
-    shows: () => true,
-    screensUntil: () => 0,
   };
 }

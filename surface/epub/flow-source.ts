@@ -22,6 +22,8 @@ export interface TextPoint {
 
 export interface FlowView extends BookView {
   shown(): { from: TextPoint; to: TextPoint };
+  /** Asks the source for its sections again, and keeps the place. */
+  reload(): Promise<void>;
 }
 
 export type OpenFlow = (

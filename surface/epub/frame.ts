@@ -3,22 +3,33 @@ import type { Point } from '../reading/book-view';
 import { MarkLayer } from '../reading/mark-layer';
 import { TextMap } from '../reading/text-map';
 import { Paths } from './cfi';
-import { BOOK_URL } from './css-links';
 import { mapText } from './map-text';
-import { EPUB, parseXhtml } from './parse';
+import { parseXhtml } from './parse';
 import type { Publication } from './publication';
 import { FILE } from './sanitise';
+import { BOOK_URL, type Sheet } from './style/css-links';
+import { copyWithoutHyphens } from './style/hyphenation';
 
 /** WebKit fires no listeners in a frame without `allow-scripts`, so it is the policy that keeps scripts from running. */
 const SANDBOX = 'allow-same-origin allow-scripts';
 const POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src blob: data:; font-src blob: data:; media-src blob: data:; form-action 'none'; base-uri 'none'";
-const BLANK = `<!doctype html><meta http-equiv="Content-Security-Policy" content="${POLICY}"><style></style><style></style>`;
+const BLANK = `<!doctype html><meta http-equiv="Content-Security-Policy" content="${POLICY}"><style></style>`;
 
 /** A part of a section. */
 export interface Unit {
   section: number;
   part: number;
+}
+
+export interface Filling {
+  bookCss: Sheet[];
+  /** The reader's own rules, which may depend on the part's markup. */
+  readerCss(markup: string): string;
+  /** Runs while the pictures load. */
+  prepare?(text: string): Promise<unknown>;
+  /** Takes out of the part what is to be shown, where that is not all of it. */
+  excerpt?(body: Element): Element;
 }
 
 /** An iframe that shows one part after another without ever navigating. */
@@ -34,6 +45,7 @@ export class Frame {
   private urls: string[] = [];
   private cssSource = '';
   private cssUrls: string[] = [];
+  private readonly readerSheet: HTMLStyleElement;
 
   private constructor(readonly element: HTMLIFrameElement) {
     this.document = element.contentDocument as Document;
@@ -41,8 +53,11 @@ export class Frame {
     this.paths = new Paths(this.document.body);
     this.marks = new MarkLayer(this.document);
     this.document.documentElement.append(this.marks.element);
+    this.readerSheet = this.document.querySelector('style') as HTMLStyleElement;
+    copyWithoutHyphens(this.document);
   }
 
+  /** `parent` has to stay in the document meanwhile. */
   static async create(parent: HTMLElement): Promise<Frame> {
     const element = Object.assign(document.createElement('iframe'), { srcdoc: BLANK });
     element.setAttribute('sandbox', SANDBOX);
@@ -54,20 +69,19 @@ export class Frame {
   async fill(
     book: Publication,
     unit: Unit,
-    bookCss: string,
-    readerCss: string,
-    prepare: (text: string) => Promise<void>,
+    { bookCss, readerCss, prepare, excerpt }: Filling,
   ): Promise<void> {
     const [section, markup] = await Promise.all([
       book.section(unit.section),
       book.markup(unit.section, unit.part),
     ]);
-    const body = this.document.adoptNode(parseXhtml(markup).documentElement);
+    const whole = parseXhtml(markup).documentElement;
+    const body = this.document.adoptNode(excerpt?.(whole) ?? whole);
     const { origin, start } = section.parts[unit.part] ?? { origin: [], start: 0 };
     const map = mapText(body);
     const stale = this.urls;
     this.urls = [];
-    await Promise.all([this.attachFiles(book, body), this.setBookCss(book, bookCss), prepare(map.text)]);
+    await Promise.all([this.attachFiles(book, body), this.setBookCss(book, bookCss), prepare?.(map.text)]);
 
     // What the last part left would stretch this one, or keep it scrolled out of view.
     this.marks.draw([], { dark: false, behind: true });
@@ -77,7 +91,8 @@ export class Frame {
     const root = this.document.documentElement;
     for (const name of root.getAttributeNames()) root.removeAttribute(name);
     for (const [name, value] of section.rootAttributes) root.setAttribute(name, value);
-    this.setSheet(1, readerCss);
+    const rules = readerCss(markup);
+    if (this.readerSheet.textContent !== rules) this.readerSheet.textContent = rules;
     this.document.body.replaceWith(body);
     stale.forEach((url) => URL.revokeObjectURL(url));
     Object.assign(this, { unit, start, map, paths: new Paths(body, origin) });
@@ -88,6 +103,12 @@ export class Frame {
     if (this.cssUrls.length === 0) return;
     this.document.body.getBoundingClientRect();
     await this.document.fonts.ready;
+  }
+
+  /** For a frame that will not be used again. */
+  destroy(): void {
+    this.element.remove();
+    for (const url of [...this.urls, ...this.cssUrls]) URL.revokeObjectURL(url);
   }
 
   setBox({ x, y, width, height }: Rect, scale = 1): void {
@@ -114,11 +135,6 @@ export class Frame {
     return { box, scale: box.width / this.element.offsetWidth };
   }
 
-  private setSheet(index: number, css: string): void {
-    const sheet = this.document.head.querySelectorAll('style')[index];
-    if (sheet && sheet.textContent !== css) sheet.textContent = css;
-  }
-
   private async urlOf(book: Publication, path: string, owner: string[]): Promise<string> {
     const blob = await book.blob(path);
     const url = blob ? URL.createObjectURL(blob) : 'data:,';
@@ -126,32 +142,58 @@ export class Frame {
     return url;
   }
 
-  private async setBookCss(book: Publication, css: string): Promise<void> {
-    if (this.cssSource === book.id + css) return;
-    this.cssUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
+  private async withUrls(book: Publication, css: string, owner: string[]): Promise<string> {
     const paths = [...new Set(Array.from(css.matchAll(BOOK_URL), ([, path = '']) => path))];
-    const urls = await Promise.all(
-      paths.map((path) => this.urlOf(book, decodeURIComponent(path), this.cssUrls)),
+    const urls = await Promise.all(paths.map((path) => this.urlOf(book, decodeURIComponent(path), owner)));
+    return css.replace(BOOK_URL, (_, path: string) => urls[paths.indexOf(path)] ?? '');
+  }
+
+  private async setBookCss(book: Publication, sheets: Sheet[]): Promise<void> {
+    const source = book.id + JSON.stringify(sheets);
+    if (this.cssSource === source) return;
+    this.cssSource = '';
+    this.cssUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
+    const elements = await Promise.all(
+      sheets.map(async ({ css, media }) =>
+        Object.assign(this.document.createElement('style'), {
+          media,
+          textContent: await this.withUrls(book, css, this.cssUrls),
+        }),
+      ),
     );
-    this.setSheet(
-      0,
-      `@namespace epub "${EPUB}";\n${css.replace(BOOK_URL, (_, path: string) => `url("${urls[paths.indexOf(path)]}")`)}`,
-    );
-    this.cssSource = book.id + css;
+    while (this.readerSheet.previousElementSibling?.localName === 'style')
+      this.readerSheet.previousElementSibling.remove();
+    this.readerSheet.before(...elements);
+    this.cssSource = source;
   }
 
   private async attachFiles(book: Publication, body: Element): Promise<void> {
-    const showing = [...body.querySelectorAll(`[${FILE}]`)].map(async (element) => {
-      const url = await this.urlOf(book, element.getAttribute(FILE) ?? '', this.urls);
-      const isImage = element.localName === 'img';
-      // Its size has to be known before the text flows around it.
-      const loaded =
-        isImage &&
-        new Promise((done) => ['load', 'error'].forEach((name) => element.addEventListener(name, done)));
-      element.setAttribute('ownerSVGElement' in element ? 'href' : 'src', url);
-      await loaded;
+    const styled = [body, ...body.querySelectorAll('[style*="book:"]')].map(async (element) => {
+      const css = element.getAttribute('style');
+      if (css) element.setAttribute('style', await this.withUrls(book, css, this.urls));
     });
-    await Promise.all(showing);
+    const showing = [...body.querySelectorAll(`[${FILE}]`)].map(async (element) => {
+      const source = this.urlOf(book, element.getAttribute(FILE) ?? '', this.urls);
+      const [width, height] = ['width', 'height'].map((name) => Number(element.getAttribute(name)));
+      if (element.localName !== 'img')
+        return element.setAttribute('ownerSVGElement' in element ? 'href' : 'src', await source);
+      // A picture's size has to be known before the text flows around it. A generated book states it, and draws late.
+      const late = book.generated && width && height;
+      await load(element, late ? placeholder(width, height) : await source);
+      if (late) source.then((url) => load(element, url)).catch(console.error);
+    });
+    await Promise.all([...styled, ...showing]);
     body.querySelectorAll<HTMLMediaElement>('audio, video').forEach((media) => media.load());
   }
+}
+
+const placeholder = (width: number, height: number): string =>
+  `data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"/>`;
+
+/** A picture that can't be drawn shows its description. */
+function load(image: Element, url: string): Promise<unknown> {
+  return new Promise((done) => {
+    for (const name of ['load', 'error']) image.addEventListener(name, done);
+    image.setAttribute('src', url);
+  });
 }

@@ -2,7 +2,7 @@
 import { createStore, get, promisifyRequest, setMany, update } from 'idb-keyval';
 
 /** Raise it whenever the shape or the making of anything in the index changes. */
-const VERSION = 2;
+const VERSION = 3;
 const MAX_BOOKS = 12;
 const BOOKS_KEY = 'books';
 
@@ -55,6 +55,7 @@ export class IndexStore {
     try {
       return this.bookId === null ? undefined : await work();
     } catch {
+      // Whatever is missing from the index is read from the file.
       return undefined;
     }
   }

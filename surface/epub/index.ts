@@ -1,11 +1,12 @@
 import { releaseProxy } from 'comlink';
-import type { Presentation } from '@protocol';
+import type { Presentation, Target } from '@protocol';
 import type { BookFile } from '../book-file';
 import { pause } from '../load';
 import type { BookView, Format, ViewHost } from '../reading/book-view';
 import { loadTypeface } from '../reading/typefaces';
 import { worker } from '../worker';
 import { Contents } from './contents';
+import type { FlowSource, FlowView, OpenFlow } from './flow-source';
 import type { Frame } from './frame';
 import { IndexStore } from './index-store';
 import { bookText } from './place';
@@ -20,6 +21,7 @@ let pool: ScreenPool | undefined;
 /** The book opened last stays at hand, since it is nearly always the next to be opened. */
 let latest: { book: Publication; contents: Contents } | undefined;
 let openings = 0;
+let generations = 0;
 
 async function prepareFrame(
   creating: Promise<Frame>,
@@ -49,11 +51,30 @@ export async function previewEpub(
     host,
   );
   await view.goTo({ locator: '' });
-  view.rest();
+  view.pause();
   return view;
 }
 
+/** Each reading of a source has an id of its own, so that no screen that was laid out from an earlier one is used. */
+const generate = (source: FlowSource): Publication => Publication.of(source, `${source.id} ${++generations}`);
+
+export const openFlow: OpenFlow = async (source, opening, host) => {
+  const book = generate(source);
+  const view = new EpubView(book, new Contents(book, []), (pool ??= new ScreenPool(host)), opening, host);
+  await show(view, opening.at);
+  return Object.assign(view, { reload: () => view.layOutAgain(generate(source)) }) satisfies FlowView;
+};
+
+async function show(view: EpubView, target: Target): Promise<void> {
+  await view.goTo(target).catch((error: unknown) => {
+    view.close();
+    throw error;
+  });
+}
+
 export const epub: Format = {
+  prepare: prepareEpub,
+
   async inspect(file) {
     const container = await (await worker()).openEpub(file);
     return {
@@ -83,12 +104,9 @@ export const epub: Format = {
       latest = { book, contents: await Contents.of(book) };
     }
     const { book, contents } = latest;
-    book.file = file;
+    book.useFile(file);
     const view = new EpubView(book, contents, pool, opening, host);
-    await view.goTo(opening.at).catch((error: unknown) => {
-      view.close();
-      throw error;
-    });
+    await show(view, opening.at);
     const number = ++openings;
     pause(INDEXING_DELAY_MS)
       .then(() => book.indexAll(() => number === openings))

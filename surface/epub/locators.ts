@@ -2,10 +2,11 @@
 import type { Target } from '@protocol';
 import { countUpTo, type Span } from '../reading/text-map';
 import { comparePaths, formatCfi, parseCfi, type Path } from './cfi';
-import type { Frame, Unit } from './frame';
-import type { Leaf, Spot } from './leaf';
-import type { Link } from './paths';
+import type { Contents } from './contents';
+import type { Frame } from './frame';
+import type { Destination, Layout } from './layout';
 import type { Publication } from './publication';
+import type { Spot } from './ruler';
 
 const TEXT_LOCATOR = /^text:(\d+):(\d+):(\d+)$/;
 
@@ -17,13 +18,7 @@ export function parseTextLocator(locator: string): { section: number; span: Span
   return section === undefined ? null : { section, span: { start, end } };
 }
 
-/** A part, and the way to find a place in it once it is laid out. */
-export interface Destination {
-  unit: Unit;
-  position(leaf: Leaf, frame: Frame): number;
-}
-
-const startOf = (section: number): Destination => ({ unit: { section, part: 0 }, position: () => 0 });
+const startOf = (section: number): Destination => ({ unit: { section, part: 0 } });
 
 function parse(
   book: Publication,
@@ -51,7 +46,8 @@ export function findInFrame(
       start: Math.max(0, found.span.start - frame.start),
       end: Math.min(map.text.length, found.span.end - frame.start),
     };
-    return span.start < span.end ? { span, spot: span.start } : null;
+    const isPointHere = found.span.start === found.span.end && span.start === span.end;
+    return span.start < span.end || isPointHere ? { span, spot: span.start } : null;
   }
   const [first, last] = [partOf(book, unit.section, found.start), partOf(book, unit.section, found.end)];
   if (first > unit.part || last < unit.part) return null;
@@ -62,16 +58,21 @@ export function findInFrame(
   return { span: { start, end }, spot: isElement ? (from.node as Element) : start };
 }
 
-export function isInView(book: Publication, leaf: Leaf, locator: string): boolean {
-  return leaf.frames.some((frame) => {
+export function isInView(book: Publication, layout: Layout, locator: string): boolean {
+  return layout.shown().some(({ frame }) => {
     const found = findInFrame(book, frame, locator);
-    return found !== null && leaf.shows(found.spot);
+    return found !== null && layout.shows(frame, found.spot);
   });
 }
 
 export function locatorOf(book: Publication, frame: Frame, place: Spot | Span): string {
   const { unit, paths, map } = frame;
   const span = typeof place === 'number' ? { start: place, end: place } : place;
+  if (book.generated) {
+    const { start, end } =
+      'nodeType' in span ? { start: map.offsetOf(span, 0), end: map.offsetOf(span, 0) } : span;
+    return textLocator(unit.section, { start: frame.start + start, end: frame.start + end });
+  }
   const range = 'nodeType' in span ? null : map.range(span);
   const start = range
     ? paths.of(range.startContainer, range.startOffset)
@@ -95,9 +96,7 @@ async function atOffset(book: Publication, section: number, offset: number): Pro
       offset,
     ) - 1,
   );
-  return offset === 0
-    ? startOf(section)
-    : { unit: { section, part }, position: (leaf, frame) => leaf.positionOf(offset - frame.start) };
+  return offset === 0 ? startOf(section) : { unit: { section, part }, spot: (frame) => offset - frame.start };
 }
 
 export const elementNamed = (root: ParentNode, name: string): Element | null =>
@@ -112,7 +111,7 @@ export async function linkDestination(
   if (!anchor) return startOf(section);
   return {
     unit: { section, part: anchor.part },
-    position: (leaf, frame) => leaf.positionOf(elementNamed(frame.document, fragment) ?? 0),
+    spot: (frame) => elementNamed(frame.document, fragment),
   };
 }
 
@@ -120,9 +119,11 @@ export async function linkDestination(
 export async function destinationOf(
   book: Publication,
   target: Target,
-  contents: { link: Link | null }[],
+  contents: Contents,
 ): Promise<Destination> {
   if ('page' in target) {
+    const start = target.textStart && (await contents.textStart());
+    if (start) return atOffset(book, start.section, start.offset);
     const section =
       Math.min(book.outline.spine.length, Math.max(1, countUpTo(book.firstPages, target.page))) - 1;
     const { pageStarts } = await book.section(section);
@@ -133,15 +134,16 @@ export async function destinationOf(
     );
   }
   if ('chapter' in target) {
-    const link = contents[target.chapter]?.link ?? null;
+    const link = contents.entries[target.chapter]?.link ?? null;
     return linkDestination(book, book.sectionOf(link) ?? 0, link?.fragment ?? '');
   }
+
   const found = parse(book, target.locator);
   if (!found) return startOf(0);
   if ('span' in found) return atOffset(book, found.section, found.span.start);
   await book.section(found.section);
   return {
     unit: { section: found.section, part: partOf(book, found.section, found.start) },
-    position: (leaf, frame) => leaf.positionOf(findInFrame(book, frame, target.locator)?.spot ?? 0),
+    spot: (frame) => findInFrame(book, frame, target.locator)?.spot,
   };
 }

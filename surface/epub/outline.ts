@@ -22,6 +22,10 @@ export interface NavEntry {
 export interface Outline {
   spine: SpineItem[];
   contents: NavEntry[];
+  /** Where the landmarks or the guide say that the text begins. */
+  textStart?: Link;
+  /** Where they, or the contents, put the notes at the book's end. */
+  notes?: Link[];
   direction: 'ltr' | 'rtl' | null;
   language: string | null;
 }

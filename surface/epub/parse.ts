@@ -6,6 +6,10 @@ export const EPUB = 'http://www.idpf.org/2007/ops';
 const VOID_TAGS = /^(area|base|br|col|embed|hr|img|input|link|meta|param|source|track|wbr)$/i;
 const FORBIDDEN_IN_XML = /[\0-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]/g;
 
+/** An element's `epub:type` and role. */
+export const kindOf = (element: Element): string =>
+  `${element.getAttributeNS(EPUB, 'type')} ${element.getAttribute('role')}`;
+
 export const parseXhtml = (markup: string): Document =>
   new DOMParser().parseFromString(markup, 'application/xhtml+xml');
 

@@ -1,87 +1,116 @@
 import type { Marks, Passage, Place } from '@protocol';
-import { PAGE_CHARS } from '@/domain/pages';
 import type { BookText } from '../reading/book-view';
 import { excerpt, firstWords, lastLines } from '../reading/passages';
 import type { Span } from '../reading/text-map';
 import type { Contents } from './contents';
-import type { Unit } from './frame';
-import type { Leaf } from './leaf';
+import type { TextPoint } from './flow-source';
+import { isLastPart, type Layout, type Shown } from './layout';
 import { isInView, textLocator } from './locators';
 import type { Publication } from './publication';
+import { LICENCE_ID } from './visible-text';
 
-export const isLastPart = (book: Publication, { section, part }: Unit): boolean =>
-  part + 1 >= (book.known.get(section)?.parts.length ?? 1);
+/** A screen that holds less than this much of a page is not typical of its chapter. */
+const MIN_SCREEN_PAGES = 0.15;
 
 /** How many pages lie before an offset, with the part of its own page. */
-function pagesBefore(book: Publication, section: number, offset: number): number {
+function pagesBefore(book: Publication, { section, offset }: TextPoint): number {
   const page = book.pageAt(section, offset);
-  const starts = book.known.get(section)?.pageStarts ?? [];
+  const { pageStarts = [], length = 0 } = book.known.get(section) ?? {};
   const index = page - (book.firstPages[section] ?? 1);
-  const start = starts[index] ?? 0;
-  const length = (starts[index + 1] ?? start + 2 * PAGE_CHARS) - start;
-  return page - 1 + Math.min(0.999, (offset - start) / length);
+  const start = pageStarts[index] ?? 0;
+  const end = page < book.lastPageOf(section) ? (pageStarts[index + 1] ?? length) : length;
+  return page - 1 + Math.min(0.999, (offset - start) / Math.max(1, end - start));
+}
+
+function isInNotes(book: Publication, { section, offset }: TextPoint): boolean {
+  const { notes = [], anchors } = book.known.get(section) ?? {};
+  const marked = (book.outline.notes ?? []).filter((link) => book.sectionOf(link) === section);
+  const licence = anchors?.get(LICENCE_ID)?.offset ?? Infinity;
+  return (
+    !book.item(section).linear ||
+    notes.some(({ start, end }) => start <= offset && offset < end) ||
+    (offset < licence && marked.some(({ fragment }) => offset >= (anchors?.get(fragment)?.offset ?? 0)))
+  );
+}
+
+export function pointsOf(shown: [Shown, ...Shown[]]): { from: TextPoint; to: TextPoint } {
+  const [first] = shown;
+  const last = shown.at(-1) ?? first;
+  return {
+    from: { section: first.frame.unit.section, offset: first.frame.start + first.span.start },
+    to: { section: last.frame.unit.section, offset: last.frame.start + last.span.end },
+  };
+}
+
+const isBefore = (a: TextPoint, b: TextPoint): boolean => (a.section - b.section || a.offset - b.offset) < 0;
+
+/** Exact at the chapter's last screen, and before it reckoned from how much this screen holds. */
+function screensLeft(
+  book: Publication,
+  last: Shown,
+  screen: ReturnType<typeof pointsOf>,
+  next: TextPoint | null,
+): number {
+  const end = next ? pagesBefore(book, next) : book.lastPageOf(book.outline.spine.length - 1);
+  const finishesSection = last.toEnd && isLastPart(book, last.frame.unit);
+  const through = finishesSection ? book.lastPageOf(screen.to.section) : pagesBefore(book, screen.to);
+  const textBetween =
+    next?.section === screen.to.section
+      ? last.frame.map.text.slice(last.span.end, next.offset - last.frame.start)
+      : 'any';
+  if (through >= end || (!last.toEnd && !textBetween.trim())) return 0;
+  return Math.ceil((end - through) / Math.max(MIN_SCREEN_PAGES, through - pagesBefore(book, screen.from)));
 }
 
 export function describePlace(
   book: Publication,
   contents: Contents,
-  leaf: Leaf,
+  layout: Layout,
   locator: string,
   marks: Marks,
 ): Place {
-  const [first] = leaf.frames;
-  const last = leaf.frames.at(-1) ?? first;
-  const { section } = last.unit;
-  const span = leaf.span();
-  const atLeafEnd = leaf.after('forward') === null;
-  const atSectionEnd = atLeafEnd && isLastPart(book, last.unit);
-  const { chapter, next } = contents.around(section, {
-    start: last.start + span.start,
-    end: last.start + span.end,
-  });
+  const shown = layout.shown();
+  const [first] = shown;
+  const last = shown.at(-1) ?? first;
+  const { from, to } = pointsOf(shown);
+  const atSectionEnd = last.toEnd && isLastPart(book, last.frame.unit);
+  const lastSection = book.outline.spine.length - 1;
+  const atEnd = atSectionEnd && to.section === lastSection;
+  // A chapter that is only coming into a scroll from below is not yet the one being read.
+  const { chapter, start, next } = contents.around(from, layout.pans && !atEnd ? from : to);
 
-  const page = book.pageAt(first.unit.section, first.start + span.start);
+  const page = book.pageAt(from.section, from.offset);
   const lastPage = atSectionEnd
-    ? book.lastPageOf(section)
-    : Math.max(page, book.pageAt(section, last.start + span.end - 1));
+    ? book.lastPageOf(to.section)
+    : Math.max(page, book.pageAt(to.section, to.offset - 1));
   const endPage = !next
-    ? book.lastPageOf(book.outline.spine.length - 1)
+    ? book.lastPageOf(lastSection)
     : next.offset > 0
       ? book.pageAt(next.section, next.offset - 1)
       : book.lastPageOf(next.section - 1);
-  const chapterEndPage = Math.max(lastPage, endPage);
-
-  // Screens are counted in the part that is laid out, and beyond it reckoned from how much they hold here.
-  const endsHere = next?.section === section && next.offset < last.start + last.map.text.length;
-  const screensHere = leaf.screensUntil(
-    endsHere
-      ? leaf.positionOf(last.map.text.slice(0, next.offset - last.start).trimEnd().length - 1)
-      : leaf.lastPosition,
-  );
-  const pagesBeyond = endsHere
-    ? 0
-    : Math.max(0, chapterEndPage - book.pageAt(section, last.start + last.map.text.length));
-  const screenChars = Math.max(span.end - span.start, PAGE_CHARS / 3);
-  const pagesPerScreen = book.item(section).fixed
-    ? leaf.frames.length
-    : (leaf.lastPosition > 0 ? last.map.text.length / (leaf.screenCount - 0.5) : screenChars) / PAGE_CHARS;
+  const withText =
+    shown.findLast(({ frame, span }) => frame.map.text.slice(span.start, span.end).trim()) ?? last;
 
   return {
     locator,
     page,
     lastPage,
-    pagesBefore: pagesBefore(book, first.unit.section, first.start + span.start),
-    pagesThrough: atSectionEnd ? lastPage : pagesBefore(book, section, last.start + span.end),
-    quote: excerpt(first.map.text, firstWords(first.map.text, span.start)),
-    inNotes: !book.item(first.unit.section).linear,
+    pagesBefore: pagesBefore(book, from),
+    pagesThrough: atSectionEnd ? lastPage : pagesBefore(book, to),
+    quote: excerpt(first.frame.map.text, firstWords(first.frame.map.text, first.span.start)),
+    inNotes: isInNotes(book, from),
     chapter,
-    chapterEndPage,
-    screensLeft: screensHere + Math.ceil(pagesBeyond / Math.max(pagesPerScreen, 0.05)),
-    lastLines: lastLines(last.map.text, span),
+    chapterSpan: {
+      from: pagesBefore(book, start),
+      to: next ? pagesBefore(book, next) : book.lastPageOf(lastSection),
+    },
+    chapterEndPage: Math.max(page, endPage),
+    screensLeft: next && isBefore(next, to) ? 0 : screensLeft(book, last, { from, to }, next),
+    lastLines: lastLines(withText.frame.map.text, withText.span),
     bookmarks: marks.bookmarks
-      .filter((bookmark) => isInView(book, leaf, bookmark.locator))
+      .filter((bookmark) => isInView(book, layout, bookmark.locator))
       .map(({ id }) => id),
-    atEnd: atSectionEnd && section === book.outline.spine.length - 1,
+    atEnd,
   };
 }
 
@@ -91,13 +120,13 @@ export function describePassage(
   contents: Contents,
   at: { section: number; base: number; text: string; span: Span; locator: string },
 ): Passage {
-  const offset = at.base + at.span.start;
+  const point = { section: at.section, offset: at.base + at.span.start };
   return {
     locator: at.locator,
     ...excerpt(at.text, at.span),
-    page: book.pageAt(at.section, offset),
-    pagesBefore: pagesBefore(book, at.section, offset),
-    chapter: contents.around(at.section, { start: offset, end: offset }).chapter?.title ?? '',
+    page: book.pageAt(point.section, point.offset),
+    pagesBefore: pagesBefore(book, point),
+    chapter: contents.chapterAt(point)?.title ?? '',
   };
 }
 

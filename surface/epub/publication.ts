@@ -1,23 +1,29 @@
-import type { Remote } from 'comlink';
 import { firstPages } from '@/domain/pages';
 import type { BookFile } from '../book-file';
-import { once, pause } from '../load';
+import { pause } from '../load';
 import { countUpTo } from '../reading/text-map';
 import { searchable, type Searchable } from '../reading/text-search';
+import { refusalOf, RefusedError } from '../refusal';
 import { worker } from '../worker';
-import { flattenCss } from './css-links';
-import type { IndexStore } from './index-store';
+import type { FlowSource } from './flow-source';
+import { IndexStore } from './index-store';
 import type { Outline, SpineItem } from './outline';
 import { pathKey, type Link } from './paths';
 import { buildSection, pictureMarkup, type Section } from './section';
+import { withImports, type Sheet } from './style/css-links';
+import { adaptSheets, withEpubPrefix } from './style/publisher-css';
 import type { Container } from './unpack/container';
 
 /** How many parts' markup is held in memory. The rest is in the index. */
 const MAX_HELD_PARTS = 40;
 const INDEXING_PAUSE_MS = 8;
 
-const openContainer = async (file: () => Promise<BookFile>): Promise<Remote<Container>> =>
-  (await worker()).openEpub(await file());
+/** How many sections' adapted styles are held. Most books give all their sections the same. */
+const MAX_HELD_STYLES = 8;
+
+type Files = Pick<Container, 'text' | 'blob'>;
+
+const openContainer = async (file: () => Promise<BookFile>) => (await worker()).openEpub(await file());
 
 function remembered<Key, Value>(
   cache: Map<Key, Promise<Value>>,
@@ -40,16 +46,17 @@ export class Publication {
   private readonly held = new Map<string, string>();
   private readonly texts = new Map<number, Promise<Searchable>>();
   private readonly styles = new Map<string, Promise<string>>();
-  private readonly container = once(async () => (this.opened ??= await openContainer(this.file)));
+  private readonly sheets = new Map<string, Promise<Sheet[]>>();
 
   private constructor(
     readonly id: string,
     readonly outline: Outline,
     sectionLengths: number[],
     private readonly index: IndexStore,
-    /** Each opening brings its own, since a file's URL lasts only until the file is replaced. */
-    public file: () => Promise<BookFile>,
-    private opened: Remote<Container> | undefined,
+    private openFiles: () => Promise<Files>,
+    private files: Promise<Files> | undefined,
+    /** Whether it is no EPUB, but made up by a `FlowSource`. */
+    readonly generated = false,
   ) {
     this.firstPages = firstPages(sectionLengths);
     this.byPath = new Map(
@@ -67,7 +74,38 @@ export class Publication {
     const container = stored ? undefined : await openContainer(file);
     const outline = (await container?.outline()) ?? (stored as Outline);
     void index.touch().then(() => (stored ? undefined : index.set({ outline })));
-    return new Publication(id, outline, sectionLengths, index, file, container);
+    return new Publication(
+      id,
+      outline,
+      sectionLengths,
+      index,
+      () => openContainer(file),
+      container && Promise.resolve(container),
+    );
+  }
+
+  static of(source: FlowSource, id: string): Publication {
+    const spine = Array.from({ length: source.sectionCount }, (_, section): SpineItem => ({
+      path: String(section),
+      kind: 'document',
+      step: 2 * (section + 1),
+      linear: true,
+      fixed: false,
+      side: null,
+      spreads: false,
+    }));
+    const { direction, language } = source;
+    const files: Files = {
+      text: (path) => source.section(Number(path)),
+      blob: (path) => source.file(`/${path}`),
+    };
+    const outline = { spine, contents: [], direction, language };
+    return new Publication(id, outline, [], new IndexStore(null), async () => files, undefined, true);
+  }
+
+  /** Each opening brings its own, since a file's URL lasts only until the file is replaced. */
+  useFile(file: () => Promise<BookFile>): void {
+    this.openFiles = () => openContainer(file);
   }
 
   /** The first section that a link's file stands for. */
@@ -111,25 +149,29 @@ export class Publication {
     });
   }
 
-  /** A section's styles as one sheet. */
-  async css(number: number): Promise<string> {
-    const read = (path: string) =>
-      remembered(this.styles, path, async () => {
-        const stored = await this.index.get<string>(`style/${path}`);
-        const css = stored ?? (await (await this.container()).text(path)) ?? '';
-        if (stored === undefined) void this.index.set({ [`style/${path}`]: css });
-        return css;
-      });
-    const sheets = (await this.section(number)).styles.map(async (style) =>
-      'css' in style
-        ? flattenCss(style.css, this.item(number).path, read)
-        : flattenCss(await read(style.path), style.path, read),
-    );
-    return (await Promise.all(sheets)).join('\n');
+  /** A section's stylesheets, adapted to the reader unless its layout is fixed. */
+  async css(number: number): Promise<Sheet[]> {
+    const { path: base, fixed } = this.item(number);
+    const { styles } = await this.section(number);
+    const key = JSON.stringify([styles, fixed, base.slice(0, base.lastIndexOf('/') + 1)]);
+    for (const old of [...this.sheets.keys()].slice(0, -MAX_HELD_STYLES)) this.sheets.delete(old);
+    return remembered(this.sheets, key, async () => {
+      const read = (path: string) => this.stylesheet(path);
+      const nested = styles.map(async (style) =>
+        'css' in style
+          ? withImports({ css: style.css, media: '' }, base, read)
+          : withImports({ css: await read(style.path), media: '' }, style.path, read),
+      );
+      const sheets = (await Promise.all(nested)).flat();
+      const sources = sheets.map(({ css }) => css);
+      const adapted = fixed ? sources.map(withEpubPrefix) : adaptSheets(sources);
+      return sheets.map(({ media }, index) => ({ media, css: adapted[index] ?? '' }));
+    });
   }
 
-  async blob(path: string): Promise<Blob | null> {
-    return (await this.container()).blob(path);
+  /** Null for a picture or font that is missing or damaged, which is no reason to withhold the text. */
+  blob(path: string): Promise<Blob | null> {
+    return this.read((files) => files.blob(path));
   }
 
   /** The page of an offset. It is exact once the section is known. */
@@ -153,12 +195,33 @@ export class Publication {
     }
   }
 
+  private stylesheet(path: string): Promise<string> {
+    const reading = remembered(this.styles, path, async () => {
+      const stored = await this.index.get<string>(`style/${path}`);
+      const css = stored ?? (await this.read((files) => files.text(path))) ?? '';
+      if (stored === undefined) void this.index.set({ [`style/${path}`]: css });
+      return css;
+    });
+    // The text can be read without a stylesheet that is damaged.
+    return reading.catch((error: unknown) => (refusalOf(error) ? '' : Promise.reject(error)));
+  }
+
+  /** After a failure the file is opened anew, since it may have been repaired. */
+  private async read<Value>(from: (files: Files) => Promise<Value>): Promise<Value> {
+    try {
+      return await from(await (this.files ??= this.openFiles()));
+    } catch (error) {
+      this.files = undefined;
+      throw error;
+    }
+  }
+
   private async build(number: number): Promise<ReturnType<typeof buildSection>> {
     const item = this.item(number);
-    const built = buildSection(
-      item,
-      item.kind === 'image' ? pictureMarkup(item) : ((await (await this.container()).text(item.path)) ?? ''),
-    );
+    const source =
+      item.kind === 'image' ? pictureMarkup(item) : await this.read((files) => files.text(item.path));
+    if (source === null) throw new RefusedError('damaged');
+    const built = buildSection(item, source);
     const parts = built.markup.map((markup, part) => [`markup/${number}/${part}`, markup] as const);
     for (const key of [...this.held.keys()].slice(0, -MAX_HELD_PARTS)) this.held.delete(key);
     for (const [key, markup] of parts) this.held.set(key, markup);

@@ -2,7 +2,7 @@
  * Takes from a section whatever could run, load or navigate. An element is replaced and never removed, so that
  * CFIs still count right. The frame's policy forbids the same things a second time.
  */
-import { anchorCss } from './css-links';
+import { anchorCss } from './style/css-links';
 import { EPUB, XHTML } from './parse';
 import { resolveLink } from './paths';
 import { localName } from './visible-text';
@@ -27,7 +27,7 @@ const UNWRAPPED: Record<string, string> = {
   button: 'span',
 };
 const DROPPED =
-  /^(on.*|srcset|srcdoc|poster|data|action|formaction|ping|background|bgcolor|color|face|text|target|download|autofocus|autoplay|contenteditable|popover|is|base|manifest|loading|xmlns(:.*)?|data-book-.*)$/;
+  /^(on.*|srcset|srcdoc|poster|data|action|formaction|ping|background|bgcolor|color|face|text|target|download|autofocus|autoplay|contenteditable|popover|is|base|manifest|loading|xmlns(:.*)?|data-(book|reader)-.*)$/;
 const SAFE_NAME = /^[a-z_][\w.-]*$/i;
 const PICTURE = /\.(jpe?g|png|gif|webp|avif|svg)$/i;
 
@@ -59,7 +59,7 @@ function cleanAttributes(element: Element, base: string, restyle: (css: string) 
   for (const attribute of [...element.attributes]) {
     const name = localName(attribute.name);
     if (name === 'href' || name === 'src') disarmReference(element, attribute, base);
-    else if (name === 'style') attribute.value = restyle(anchorCss(attribute.value, base));
+    else if (name === 'style') attribute.value = restyle(anchorCss(attribute.value, base).css);
     else if (DROPPED.test(name) || DROPPED.test(attribute.name)) element.removeAttributeNode(attribute);
     else if (!SAFE_NAME.test(attribute.localName)) {
       // The HTML parser knows no namespaces.

@@ -20,11 +20,10 @@ interface Slot {
 
 /** A few screens whose iframes are used again and again, from one book to the next too. */
 export class ScreenPool {
-  /** Told when the browser has scrolled a frame. */
-  onScroll: (frame: Frame) => void = () => {};
   /** The one that was asked for last comes last. */
   private readonly slots: Slot[];
-  private current: HTMLElement | null = null;
+  private current: Screen | null = null;
+  private onScroll = (): void => {};
 
   constructor(private readonly host: ViewHost) {
     this.slots = Array.from({ length: POOL_SIZE }, () => ({
@@ -48,7 +47,7 @@ export class ScreenPool {
   ): Promise<Screen> {
     const slot =
       this.slots.find((each) => each.key === key) ??
-      (this.slots.find((each) => each.element !== this.current) as Slot);
+      (this.slots.find((each) => each.element !== this.current?.element) as Slot);
     this.slots.push(...this.slots.splice(this.slots.indexOf(slot), 1));
     if (slot.key === key && slot.screen) return slot.screen;
 
@@ -67,19 +66,31 @@ export class ScreenPool {
     return screen;
   }
 
-  show(screen: Screen | null): void {
-    if (screen?.element === this.current) return;
-    const hadFocus = this.current?.contains(document.activeElement);
-    this.current?.classList.remove('current');
-    this.current = screen?.element ?? null;
-    this.current?.classList.add('current');
+  /** `onScroll` is told when the browser has scrolled one of its frames. */
+  show(screen: Screen | null, onScroll: () => void): void {
+    const before = this.current?.element;
+    this.current = screen;
+    this.onScroll = onScroll;
+    if (screen?.element === before) return;
+    const hadFocus = before?.contains(document.activeElement);
+    before?.classList.remove('current');
+    screen?.element.classList.add('current');
     if (hadFocus) (screen?.leaf.frames[0].window ?? window).focus();
+  }
+
+  /** Does nothing if another has been shown since. */
+  hide(screen: Screen): void {
+    if (screen === this.current) this.show(null, () => {});
   }
 
   private frame(slot: Slot, index: number): Promise<Frame> {
     return (slot.frames[index] ??= Frame.create(slot.element).then((frame) => {
       this.host.listenTo(frame.element);
-      frame.window.addEventListener('scroll', () => this.onScroll(frame), { passive: true });
+      frame.window.addEventListener(
+        'scroll',
+        () => this.current?.leaf.frames.includes(frame) && this.onScroll(),
+        { passive: true },
+      );
       return frame;
     }));
   }

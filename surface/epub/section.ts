@@ -1,20 +1,22 @@
 import { escapeAttribute } from 'entities';
-import { PAGE_CHARS } from '@/domain/pages';
 import type { Size } from '../reading/area';
 import { oneLine } from '../reading/passages';
+import type { Span } from '../reading/text-map';
 import { Paths, type Path } from './cfi';
 import { mapText } from './map-text';
 import type { SpineItem } from './outline';
-import { parseSection, XHTML } from './parse';
+import { kindOf, parseSection, XHTML } from './parse';
 import { resolveLink } from './paths';
-import { adaptCss } from './publisher-css';
 import { sanitise } from './sanitise';
-import { chooseCuts, copyPart, mayStartPart, type Cut } from './split';
+import { chooseCuts, copyPart, mayStartPart, partLongRunsOfLines, type Cut } from './split';
+import { adaptDeclarations } from './style/publisher-css';
+import { holdsNotes, VisibleCount } from './visible-text';
 
 /** What is known of a section once it has been read. Offsets are in its text map. */
 export interface Section {
   heading: string;
   bodyStep: number;
+  fromGutenberg: boolean;
   rootAttributes: [name: string, value: string][];
   styles: ({ path: string } | { css: string })[];
   /** Of a fixed page, which may ask for the device's. */
@@ -23,6 +25,8 @@ export interface Section {
   length: number;
   /** Where each of its pages begins. */
   pageStarts: number[];
+  /** What it marks as a collection of notes. */
+  notes: Span[];
   anchors: Map<string, { part: number; offset: number }>;
 }
 
@@ -35,17 +39,7 @@ export interface BuiltSection {
 
 function findPageStarts(text: string): number[] {
   const starts = [0];
-  let visible = 0;
-  let gap = false;
-  for (let index = 0; index < text.length; index++) {
-    const code = text.charCodeAt(index);
-    if (code <= 32 || code === 0x2029) gap = true;
-    else {
-      visible += gap && visible > 0 ? 2 : 1;
-      gap = false;
-      if (visible > starts.length * PAGE_CHARS) starts.push(index);
-    }
-  }
+  new VisibleCount().add(text, (index) => starts.push(index));
   return starts;
 }
 
@@ -92,6 +86,14 @@ export function pictureMarkup({ path }: SpineItem): string {
   return `<html xmlns="${XHTML}"><head/><body><img alt="" style="display: block; width: 100vw" src="${escapeAttribute(href)}"/></body></html>`;
 }
 
+/** A drawing shrinks to the page only if it has a view box, and calibre's covers ask to be stretched. */
+function keepProportions(svg: Element): void {
+  const size = ['width', 'height'].map((name) => Number(svg.getAttribute(name)?.replace('px', '')));
+  const boxed = svg.getAttributeNames().some((name) => name.toLowerCase() === 'viewbox');
+  if (!boxed && size.every((length) => length > 0)) svg.setAttribute('viewBox', `0 0 ${size.join(' ')}`);
+  if (svg.querySelector('image')) svg.removeAttribute('preserveAspectRatio');
+}
+
 export function buildSection(item: SpineItem, source: string): BuiltSection {
   const parsed = parseSection(source);
   const styles = findStyles(parsed, item.path);
@@ -107,11 +109,21 @@ export function buildSection(item: SpineItem, source: string): BuiltSection {
     );
     body.append(root);
   }
-  sanitise(body, item.path, item.fixed ? String : adaptCss);
+  const adapted = new Map<string, string>();
+  sanitise(body, item.path, (css) => {
+    if (!adapted.has(css)) adapted.set(css, item.fixed ? css : adaptDeclarations(css));
+    return adapted.get(css) ?? '';
+  });
+  if (!item.fixed) {
+    partLongRunsOfLines(body);
+    body.querySelectorAll('svg:not(svg svg)').forEach(keepProportions);
+  }
 
   const named: [name: string, element: Element, nodesBefore: number][] = [];
   const starters: [element: Element, nodesBefore: number][] = [];
+  const notes = holdsNotes(kindOf(body)) ? [body] : [];
   const map = mapText(body, (element, nodesBefore) => {
+    if (element.hasAttributes() && holdsNotes(kindOf(element))) notes.push(element as HTMLElement);
     for (const name of [element.id, element.localName === 'a' && element.getAttribute('name')])
       if (name) named.push([name, element, nodesBefore]);
     if (mayStartPart(element)) starters.push([element, nodesBefore]);
@@ -138,6 +150,9 @@ export function buildSection(item: SpineItem, source: string): BuiltSection {
       (body.querySelector('h1, h2, h3') ?? parsed.querySelector('title'))?.textContent ?? '',
     ).trim(),
     bodyStep,
+    fromGutenberg:
+      styles.some((style) => 'path' in style && style.path.endsWith('pgepub.css')) ||
+      parsed.querySelector('meta[name="generator"][content*="Project Gutenberg"]') !== null,
     rootAttributes: Object.entries({
       lang: language,
       dir: root.getAttribute('dir'),
@@ -151,6 +166,10 @@ export function buildSection(item: SpineItem, source: string): BuiltSection {
     ],
     length: map.text.length,
     pageStarts: findPageStarts(map.text),
+    notes: notes.map((element) => ({
+      start: map.offsetOf(element, 0),
+      end: map.offsetOf(element, element.childNodes.length),
+    })),
     anchors: new Map(
       named
         .reverse()

@@ -1,49 +1,41 @@
 import type { ContentsEntry, Marks, Opening, Place, Presentation, Sentence, Step, Target } from '@protocol';
-import {
-  isOutsideLink,
-  type BookText,
-  type BookView,
-  type Selected,
-  type Tap,
-  type Turn,
-  type ViewHost,
-} from '../reading/book-view';
+import type { BookText, BookView, Selected, Tap, Turn, ViewHost } from '../reading/book-view';
 import { boundsOf, drawingsOf, type Pointer } from '../reading/mark-layer';
-import { sentencesFrom } from '../reading/passages';
+import { lastLines, sentencesFrom } from '../reading/passages';
 import type { Zoom } from '../reading/zoom';
 import type { Contents } from './contents';
+import type { TextPoint } from './flow-source';
 import type { Frame } from './frame';
-import {
-  destinationOf,
-  findInFrame,
-  isInView,
-  linkDestination,
-  locatorOf,
-  parseTextLocator,
-  textLocator,
-} from './locators';
-import { leadsToNote, readNote } from './notes';
-import { Pager } from './pager';
-import { resolveLink } from './paths';
-import { bookText, describePassage, describePlace } from './place';
+import type { Destination, Layout, LayoutHost } from './layout';
+import { destinationOf, findInFrame, isInView, locatorOf, parseTextLocator, textLocator } from './locators';
+import { layoutKey } from './page-shape';
+import { Paged } from './paged';
+import { bookText, describePassage, describePlace, pointsOf } from './place';
 import type { Publication } from './publication';
-import { LINK } from './sanitise';
-import type { Screen, ScreenPool } from './screens';
+import type { ScreenPool } from './screens';
+import { Scrolled } from './scrolled';
+import { actOnTap } from './taps';
 
-const SCROLL_SETTLE_MS = 100;
-const MIN_PICTURE_SIZE = 64;
+/** The lines before a place are looked for past this many sections without text. */
+const MAX_SECTIONS_BACK = 4;
+
+function isPoint(locator: string): boolean {
+  const span = parseTextLocator(locator)?.span;
+  return span ? span.start === span.end : /^epubcfi\([^,]*$/.test(locator);
+}
 
 export class EpubView implements BookView {
   readonly direction: 'ltr' | 'rtl';
-  private readonly pager: Pager;
+  private layout: Layout;
+  private layoutKey: string;
   private presentation: Presentation;
   private marks: Marks;
   private pointer: Pointer | null = null;
-  private dressed = new WeakSet<Screen>();
-  private scrolling = 0;
+  private marked = new WeakSet<Element>();
+  private keptLocator: string | undefined;
 
   constructor(
-    private readonly book: Publication,
+    private book: Publication,
     private readonly chapters: Contents,
     private readonly pool: ScreenPool,
     private readonly opening: Pick<Opening, 'title' | 'presentation' | 'marks'>,
@@ -53,57 +45,90 @@ export class EpubView implements BookView {
     this.direction = direction ?? (/^(ar|he|fa|ur|yi)\b/.test(language ?? '') ? 'rtl' : 'ltr');
     this.presentation = opening.presentation;
     this.marks = opening.marks;
-    this.pager = new Pager(book, pool, opening.presentation, (screen) => this.dress(screen));
-    pool.onScroll = (frame) => {
-      if (!this.pager.screen?.leaf.frames.includes(frame)) return;
-      clearTimeout(this.scrolling);
-      if (this.pans) this.scrolling = window.setTimeout(() => this.settle(), SCROLL_SETTLE_MS);
-      else this.settle();
-    };
+    this.layoutKey = layoutKey(opening.presentation);
+    this.layout = this.createLayout();
   }
 
   get pans(): boolean {
-    return this.leaf.scrolls || (this.zoom?.level ?? 1) > 1;
+    return this.layout.pans;
   }
 
   get zoom(): Zoom | undefined {
-    return this.pager.screen?.leaf.zoom;
+    return this.layout.zoom;
+  }
+
+  get abilities(): BookView['abilities'] {
+    return {
+      reflows: this.book.outline.spine.some(({ fixed }) => !fixed),
+      hasTextView: false,
+      adjustsPages: false,
+    };
+  }
+
+  get text(): BookText {
+    return bookText(this.book, this.chapters);
   }
 
   place(): Place {
-    return describePlace(this.book, this.chapters, this.leaf, this.pager.locator, this.marks);
+    return describePlace(this.book, this.chapters, this.layout, this.locator, this.marks);
+  }
+
+  shown(): { from: TextPoint; to: TextPoint } {
+    return pointsOf(this.layout.shown());
   }
 
   contents(): Promise<ContentsEntry[]> {
     return this.chapters.list();
   }
 
-  async goTo(target: Target): Promise<void> {
-    const flashed = 'locator' in target && target.flash ? target.locator : null;
-    // A point stays as it was given, so that opening a book never moves its place.
-    const kept = 'locator' in target && /^epubcfi\([^,]*$/.test(target.locator) ? target.locator : undefined;
-    await this.pager.go(await destinationOf(this.book, target, this.chapters.entries), kept);
-    if (flashed) this.point({ locator: flashed, fades: true });
+  async beforeText(): Promise<boolean> {
+    const start = await this.chapters.textStart();
+    const { to } = this.shown();
+    if (!start || start.section !== to.section) return (start?.section ?? 0) > to.section;
+    return start.offset > 0 && start.offset >= to.offset;
   }
 
-  async beginTurn(step: Step): Promise<Turn | null> {
-    this.settle();
-    this.zoom?.reset();
-    return this.pager.beginTurn(step);
+  async linesBefore(): Promise<string> {
+    const { from } = this.shown();
+    for (let section = from.section; section >= 0 && section > from.section - MAX_SECTIONS_BACK; section--) {
+      const { text } = await this.book.text(section);
+      const lines = lastLines(text, { start: 0, end: section === from.section ? from.offset : text.length });
+      if (lines && this.book.item(section).linear) return lines;
+    }
+    return '';
+  }
+
+  firstCharacter(): Range | null {
+    for (const { frame, span } of this.layout.shown()) {
+      const index = frame.map.text.slice(span.start, span.end).search(/\S/);
+      if (index >= 0) return frame.map.range({ start: span.start + index, end: span.start + index + 1 });
+    }
+    return null;
+  }
+
+  async goTo(target: Target): Promise<void> {
+    const locator = 'locator' in target ? target.locator : '';
+    await this.go(await destinationOf(this.book, target, this.chapters));
+    // A point stays as it was given, so that opening a book never moves its place.
+    if (isPoint(locator) && (this.book.generated || !parseTextLocator(locator))) this.keptLocator = locator;
+    if ('locator' in target && target.flash) this.point({ locator, fades: true });
+  }
+
+  beginTurn(step: Step): Promise<Turn | null> {
+    return this.layout.beginTurn(step);
   }
 
   atLimit(step: Step): boolean {
-    this.settle();
-    return this.zoom?.atLimit(step) ?? this.leaf.after(step) === null;
+    return this.layout.atLimit(step);
   }
 
   carriesSelection(): boolean {
-    return !this.pans && this.leaf.after('forward') !== null;
+    return !this.pans && !this.layout.shown()[0].toEnd;
   }
 
   async present(presentation: Presentation): Promise<void> {
     this.presentation = presentation;
-    if (this.pager.present(presentation)) await this.goTo({ locator: this.pager.locator });
+    if (layoutKey(presentation) !== this.layoutKey) await this.layOutAgain();
   }
 
   mark(marks: Marks): void {
@@ -111,31 +136,17 @@ export class EpubView implements BookView {
     this.redraw();
   }
 
-  tap({ target, atEdge, ...point }: Tap): boolean {
-    const frame = this.leaf.frames.find((each) => each.document === target.ownerDocument);
-    if (!frame) return false;
-    const link = target.closest(`[${LINK}]`);
-    const highlight = frame.marks.highlightAt(frame.fromSurface(point));
-    const picture = target.closest('img');
-    // On a cover or a plate, the middle has to stay the way to the toolbar.
-    const inMiddle =
-      Math.abs(point.y / innerHeight - 0.5) < 0.15 && typeof this.leaf.firstSpot() !== 'number';
-    if (link) this.followLink(frame, link).catch(console.error);
-    else if (highlight)
-      this.host.emit('highlightTapped', { id: highlight.id, rect: { ...point, width: 0, height: 0 } });
-    else if (picture && !atEdge && !inMiddle && picture.width >= MIN_PICTURE_SIZE)
-      this.host.enlargePicture(picture.src, picture.alt);
-    else return target.closest('audio, video, summary') !== null;
-    return true;
+  tap(tap: Tap): boolean {
+    const { book, layout, host, presentation } = this;
+    return actOnTap(tap, { book, layout, host, presentation, go: (destination) => this.go(destination) });
   }
 
   selection(): Selected | null {
-    for (const frame of this.leaf.frames) {
+    for (const { frame, span: shown } of this.layout.shown()) {
       const selection = frame.document.getSelection();
       const span = selection?.type === 'Range' ? frame.map.spanOf(selection.getRangeAt(0)) : null;
       if (!span || span.start >= span.end) continue;
       const { map, unit, start } = frame;
-      const shown = this.leaf.frames.length > 1 ? span : this.leaf.span();
       const rects = map.rects({
         start: Math.max(span.start, shown.start),
         end: Math.min(span.end, shown.end),
@@ -157,19 +168,15 @@ export class EpubView implements BookView {
   }
 
   clearSelection(): void {
-    for (const frame of this.leaf.frames) frame.document.getSelection()?.removeAllRanges();
-  }
-
-  get text(): BookText {
-    return bookText(this.book, this.chapters);
+    for (const frame of this.layout.frames()) frame.document.getSelection()?.removeAllRanges();
   }
 
   async sentences(after: string | null): Promise<Sentence[]> {
-    const [frame] = this.leaf.frames;
     const spoken = parseTextLocator(after ?? '');
-    let offset = spoken?.span.end ?? frame.start + this.leaf.span().start;
+    const { from } = this.shown();
+    let offset = spoken?.span.end ?? from.offset;
     for (
-      let section = spoken?.section ?? frame.unit.section;
+      let section = spoken?.section ?? from.section;
       section < this.book.outline.spine.length;
       section++, offset = 0
     ) {
@@ -178,45 +185,74 @@ export class EpubView implements BookView {
         this.book.outline.language;
       const found = sentencesFrom((await this.book.text(section)).text, offset);
       if (found.length > 0)
-        return found.map((span) => ({ locator: textLocator(section, span), text: span.text, language }));
+        return found.map((span) => ({
+          locator: textLocator(section, span),
+          text: span.text,
+          language,
+          chapter: this.chapters.chapterAt({ section, offset: span.start })?.id ?? null,
+        }));
     }
     return [];
   }
 
   async follow(locator: string | null): Promise<boolean> {
-    const moves = locator !== null && !isInView(this.book, this.leaf, locator);
+    const moves = locator !== null && !isInView(this.book, this.layout, locator);
     if (moves) await this.goTo({ locator });
     this.point(locator ? { locator, fades: false } : null);
     return moves;
   }
 
   focus(): void {
-    this.leaf.frames[0].window.focus();
+    this.layout.shown()[0].frame.window.focus();
   }
 
   /** Stops the work that it does while idle. */
-  rest(): void {
-    clearTimeout(this.scrolling);
-    this.pager.rest();
+  pause(): void {
+    this.layout.pause();
   }
 
   close(): void {
-    this.rest();
-    this.zoom?.reset();
-    if (this.pager.screen) this.clearSelection();
-    this.pool.onScroll = () => {};
-    this.pool.show(null);
+    this.clearSelection();
+    this.layout.destroy();
   }
 
-  private get leaf(): Screen['leaf'] {
-    return this.pager.screen.leaf;
+  /** The old layout stays on screen until the new one is ready, and for good if that fails. */
+  async layOutAgain(book = this.book): Promise<void> {
+    const { locator, layout: before } = this;
+    const key = layoutKey(this.presentation);
+    const hadFocus = this.host.element.contains(document.activeElement);
+    before.pause();
+    const layout = this.createLayout(book);
+    await layout.go(await destinationOf(book, { locator }, this.chapters));
+    [this.book, this.layout, this.layoutKey, this.keptLocator] = [book, layout, key, locator];
+    before.destroy();
+    if (hadFocus) this.focus();
   }
 
-  private settle(): void {
-    const step = this.leaf.settle();
-    if (!step) return;
-    this.pager.arrive(this.pager.screen, this.leaf.position);
-    this.host.emit('moved', { place: this.place(), cause: step });
+  /** Where the reader is. It changes only when they move, so that no number of new layouts can shift it. */
+  private get locator(): string {
+    return (this.keptLocator ??= locatorOf(this.book, this.layout.shown()[0].frame, this.layout.firstSpot()));
+  }
+
+  private async go(destination: Destination): Promise<void> {
+    await this.layout.go(destination);
+    this.keptLocator = undefined;
+  }
+
+  private createLayout(book = this.book): Layout {
+    const host: LayoutHost = {
+      book,
+      presentation: this.presentation,
+      willShow: (frame) => this.drawMarks(book, frame),
+      moved: (step) => {
+        this.keptLocator = undefined;
+        if (step) this.host.emit('moved', { place: this.place(), cause: step });
+      },
+      failed: console.error,
+    };
+    return this.presentation.appearance.flow === 'scroll'
+      ? new Scrolled(host, this.host)
+      : new Paged(host, this.pool);
   }
 
   private point(pointer: Pointer | null): void {
@@ -226,36 +262,22 @@ export class EpubView implements BookView {
   }
 
   private redraw(): void {
-    this.dressed = new WeakSet();
-    this.dress(this.pager.screen);
+    this.marked = new WeakSet();
+    for (const frame of this.layout.frames()) this.drawMarks(this.book, frame);
   }
 
-  private dress(screen: Screen): void {
-    if (this.dressed.has(screen)) return;
-    this.dressed.add(screen);
-    for (const frame of screen.leaf.frames) {
-      const { fixed } = this.book.item(frame.unit.section);
-      const rectsOf = (locator: string) => {
-        const found = findInFrame(this.book, frame, locator);
-        return found ? frame.map.rects(found.span).map((rect) => frame.inDocument(rect)) : [];
-      };
-      frame.element.title = frame.document.title = this.opening.title;
-      frame.marks.draw(drawingsOf(this.marks, this.pointer, rectsOf), {
-        dark: !fixed && this.presentation.appearance.theme === 'night',
-        behind: !fixed,
-      });
-    }
-  }
-
-  private async followLink(frame: Frame, element: Element): Promise<void> {
-    const href = element.getAttribute(LINK) ?? '';
-    if (isOutsideLink(href)) return this.host.emit('outsideLinkTapped', { url: href });
-    const link = resolveLink(href, this.book.item(frame.unit.section).path);
-    const section = href.startsWith('#') ? frame.unit.section : this.book.sectionOf(link);
-    if (!link || section === undefined) return;
-    const note =
-      link.fragment && leadsToNote(element) ? await readNote(this.book, section, link.fragment) : null;
-    if (note) return this.host.emit('noteOpened', note);
-    await this.host.jump(async () => this.pager.go(await linkDestination(this.book, section, link.fragment)));
+  private drawMarks(book: Publication, frame: Frame): void {
+    if (this.marked.has(frame.document.body)) return;
+    this.marked.add(frame.document.body);
+    const { fixed } = book.item(frame.unit.section);
+    const rectsOf = (locator: string) => {
+      const found = findInFrame(book, frame, locator);
+      return found ? frame.map.rects(found.span).map((rect) => frame.inDocument(rect)) : [];
+    };
+    frame.element.title = frame.document.title = this.opening.title;
+    frame.marks.draw(drawingsOf(this.marks, this.pointer, rectsOf), {
+      dark: !fixed && this.presentation.appearance.theme === 'night',
+      behind: !fixed,
+    });
   }
 }

@@ -1,12 +1,13 @@
 import type { ParentNode } from 'domhandler';
 import type { BookFacts } from '@/domain/book';
 import { firstPages } from '@/domain/pages';
-import { RefusedError } from '../../refusal';
+import type { BookFile } from '../../book-file';
+import { refusalOf, RefusedError } from '../../refusal';
 import type { Outline } from '../outline';
 import { resolveLink, type Link } from '../paths';
 import { readEncryption } from './encryption';
 import { findMainEnd, measure, type Measure } from './measure';
-import { readBackMatter, readNav, readNcx } from './navigation';
+import { BACK_MATTER, closingNotes, NOTES, readLandmarks, readNav, readNcx } from './navigation';
 import { IMAGE_NAME, Package } from './package';
 import { attribute, decodeText, named, parseXml, textOf } from './xml';
 import { openZip, type Zip } from './zip';
@@ -18,9 +19,15 @@ export interface Container {
   /** Reads every section, so it also proves that the text is whole. */
   facts(): Promise<Omit<BookFacts, 'format' | 'coverColor' | 'fileBytes'>>;
   cover(): Promise<Blob | null>;
-  /** Null when the book has no such file, or it is damaged. */
+  /** Null when the book has no such file. It fails when the file can't be read. */
   text(path: string): Promise<string | null>;
+  /** Null when the book has no such file, or it is damaged. */
   blob(path: string): Promise<Blob | null>;
+}
+
+/** For a file that the book can do without. A failure that is not the book's fault is passed on. */
+function unlessDamaged(error: unknown): undefined {
+  if (!refusalOf(error)) throw error;
 }
 
 const shortest = (paths: string[]) => paths.sort((a, b) => a.length - b.length)[0];
@@ -40,13 +47,13 @@ async function findPackage(zip: Zip): Promise<{ root: string; path: string }> {
   return { root, path };
 }
 
-export async function openContainer(file: Blob): Promise<Container> {
+export async function openContainer(file: BookFile): Promise<Container> {
   const zip = await openZip(file);
   const { root, path: packagePath } = await findPackage(zip);
   const find = (path: string) => zip.find(path) ?? zip.find(root + path);
   const text = async (path: string) => decodeText(await zip.read(path));
   const optionalXml = async (path: string | null | undefined): Promise<ParentNode | undefined> =>
-    path ? text(path).then(parseXml, () => undefined) : undefined;
+    path ? text(path).then(parseXml, unlessDamaged) : undefined;
 
   const book = new Package(parseXml(await text(packagePath)), packagePath, zip);
   const deobfuscate = readEncryption(
@@ -73,12 +80,29 @@ export async function openContainer(file: Blob): Promise<Container> {
   const ncx = contents.length === 0 && (await optionalXml(ncxPath));
   if (ncx) contents = readNcx(ncx, ncxPath);
   const exact = (link: Link): Link => ({ ...link, path: find(link.path) ?? link.path });
+  const landmarks = (types: string[]): Link[] =>
+    [
+      ...(nav ? readLandmarks(nav, navPath, types) : []),
+      ...readLandmarks(book.document, packagePath, types),
+    ].map(exact);
+  const notes = [...landmarks(NOTES), ...closingNotes(contents).map(exact)];
+
+  /** The picture on the page that is named as the cover, or on a first page that holds nothing else. */
+  async function pictureOfCoverPage(): Promise<string | null> {
+    const [marked] = landmarks(['cover']);
+    const path = marked?.path ?? layout.spine[0]?.path ?? '';
+    if (IMAGE_NAME.test(path)) return find(path);
+    const page = await optionalXml(path);
+    const [picture] = named(page, 'img', 'image');
+    if (!picture || (!marked && textOf(named(page, 'body')[0]))) return null;
+    return find(resolveLink(attribute(picture, 'src') || attribute(picture, 'href'), path)?.path ?? '');
+  }
 
   const types = new Map(book.manifest.map((item) => [item.path, item.type]));
   const fallbacks = book.imageFallbacks();
   async function blob(wanted: string): Promise<Blob | null> {
     const path = fallbacks.get(find(wanted))?.path ?? find(wanted);
-    const bytes = path && (await zip.read(path).catch(() => null));
+    const bytes = path && (await zip.read(path).catch(unlessDamaged));
     if (!bytes) return null;
     await deobfuscate(path, bytes);
     // Browsers tell every other kind of picture by its bytes.
@@ -88,7 +112,7 @@ export async function openContainer(file: Blob): Promise<Container> {
   /** An SVG that is drawn as a picture loads nothing, so what it shows of the book's files has to be inside it. */
   async function selfContained(path: string): Promise<Blob | null> {
     if (!/\.svg$/i.test(path)) return blob(path);
-    let markup = await text(path).catch(() => '');
+    let markup = (await text(path).catch(unlessDamaged)) ?? '';
     for (const [reference, href = ''] of markup.matchAll(/href="([^"#]+\.(?:jpe?g|png|gif|webp))"/gi)) {
       const picture = await blob(resolveLink(href, path)?.path ?? '');
       if (picture)
@@ -100,13 +124,12 @@ export async function openContainer(file: Blob): Promise<Container> {
   return {
     outline: () => ({
       ...layout,
+      notes,
+      textStart: landmarks(['bodymatter', 'text', 'start'])[0],
       contents: contents.map((entry) => ({ ...entry, link: entry.link && exact(entry.link) })),
     }),
     async facts() {
-      const backMatter = [
-        ...(nav ? readBackMatter(nav, navPath) : []),
-        ...readBackMatter(book.document, packagePath),
-      ].map(exact);
+      const backMatter = [...landmarks(BACK_MATTER), ...notes];
       const ids = backMatter.map((link) => link.fragment);
       const measures: Measure[] = [];
       for (const item of layout.spine) {
@@ -126,10 +149,11 @@ export async function openContainer(file: Blob): Promise<Container> {
     async cover() {
       const path =
         book.declaredCover()?.path ??
-        shortest(zip.paths.filter((name) => IMAGE_NAME.test(name) && COVER_NAME.test(name)));
+        shortest(zip.paths.filter((name) => IMAGE_NAME.test(name) && COVER_NAME.test(name))) ??
+        (await pictureOfCoverPage());
       return path ? selfContained(path) : null;
     },
-    text: async (path) => text(find(path) ?? path).catch(() => null),
+    text: async (path) => (find(path) ? text(find(path) ?? path) : null),
     blob: (path) => selfContained(find(path) ?? path),
   };
 }

@@ -4,16 +4,13 @@ import { resolveLink, type Link } from '../paths';
 import { localName } from '../visible-text';
 import { attribute, childrenOf, named, textOf, tokens } from './xml';
 
-const BACK_MATTER = [
-  'backmatter',
-  'endnotes',
-  'rearnotes',
-  'notes',
-  'index',
-  'bibliography',
-  'glossary',
-  'colophon',
-];
+export const NOTES = ['endnotes', 'rearnotes', 'notes'];
+export const BACK_MATTER = ['backmatter', 'index', 'bibliography', 'glossary', 'colophon'];
+
+const NOTES_TITLE =
+  /^\W*((end|foot) ?)?notes?( (on|to) .*)?\W*$|^\W*(anmerkungen|fußnoten|endnoten|notas|შენიშვნები|примечания)\W*$/i;
+const AFTER_NOTES_TITLE =
+  /licen[sc]e|index|register|bibliograph|glossar|acknowledg|about the|copyright|colophon|transcriber/i;
 
 const navOfType = (document: ParentNode, type: string) =>
   named(document, 'nav').find((nav) =>
@@ -61,9 +58,21 @@ export function readNcx(document: ParentNode, path: string): NavEntry[] {
   }));
 }
 
-/** Where the landmarks of a navigation document, or the guide of a package, put what follows the main text. */
-export function readBackMatter(document: ParentNode, path: string): Link[] {
+/** Where the landmarks of a navigation document, or the guide of a package, put any of these kinds of content. */
+export function readLandmarks(document: ParentNode, path: string, types: string[]): Link[] {
   return [...named(navOfType(document, 'landmarks'), 'a'), ...named(named(document, 'guide')[0], 'reference')]
-    .filter((mark) => tokens(mark, 'type').some((type) => BACK_MATTER.includes(type)))
+    .filter((mark) => tokens(mark, 'type').some((type) => types.includes(type)))
     .flatMap((mark) => linkOf(attribute(mark, 'href'), path) ?? []);
+}
+
+/** The entries of the contents that are notes, and that nothing of the main text follows. */
+export function closingNotes(contents: NavEntry[]): Link[] {
+  const top = Math.min(...contents.filter(({ title }) => NOTES_TITLE.test(title)).map(({ depth }) => depth));
+  const outer = contents.filter(({ depth }) => depth <= top);
+  const lastOfText = outer.findLastIndex(
+    ({ title }) => !NOTES_TITLE.test(title) && !AFTER_NOTES_TITLE.test(title),
+  );
+  return outer
+    .slice(lastOfText + 1)
+    .flatMap(({ title, link }) => (link && NOTES_TITLE.test(title) ? link : []));
 }

@@ -1,0 +1,92 @@
+/** Mends what no stylesheet can, since it depends on what an element holds. It runs before the first layout. */
+import { XHTML } from '../parse';
+import { force, NEVER_HYPHENATED } from './reader-css';
+
+/** A run up to this long, such as a number with its unit, may stay unbroken. */
+const MAX_UNBROKEN_CHARS = 16;
+/** An inline box with more text than this may be longer than a page. */
+const MAX_INLINE_BOX_CHARS = 120;
+const RIGHT_TO_LEFT_LETTERS = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/g;
+const BLOCK_FORMS: Record<string, string> = {
+  'inline-block': 'block',
+  'inline-table': 'table',
+  'inline-flex': 'flex',
+  'inline-grid': 'grid',
+};
+
+/** The nearest box around some text. */
+export interface TextBlock {
+  element: HTMLElement;
+  style: CSSStyleDeclaration;
+  nodes: Text[];
+}
+
+/** The computed style of each HTML element of a body, and of the body. */
+export type Styles = Map<HTMLElement, CSSStyleDeclaration>;
+
+export function stylesOf(body: HTMLElement): Styles {
+  const view = body.ownerDocument.defaultView as Window;
+  const elements = [body, ...body.querySelectorAll<HTMLElement>(':not(br)')];
+  return new Map(
+    elements.filter((each) => each.namespaceURI === XHTML).map((each) => [each, view.getComputedStyle(each)]),
+  );
+}
+
+export function textBlocksOf(nodes: Text[], styles: Styles): TextBlock[] {
+  const blocks = new Map<Element | null, TextBlock | null>([[null, null]]);
+  const found: TextBlock[] = [];
+  function blockOf(element: HTMLElement | null): TextBlock | null {
+    let block = blocks.get(element);
+    if (block !== undefined || !element) return block ?? null;
+    const style = styles.get(element);
+    const display = style?.display ?? 'none';
+    if (!style || display === 'none') block = null;
+    else if (['inline', 'contents', 'ruby'].includes(display)) block = blockOf(element.parentElement);
+    else found.push((block = { element, style, nodes: [] }));
+    blocks.set(element, block);
+    return block;
+  }
+  for (const node of nodes) if (/\S/.test(node.data)) blockOf(node.parentElement)?.nodes.push(node);
+  return found;
+}
+
+/** Lets long text wrap and run over pages where the book had it in one piece. */
+export function letTextFlow(styles: Styles): void {
+  const changes: [HTMLElement, Record<string, string>][] = [];
+  for (const [element, { display, whiteSpace }] of styles) {
+    const blockForm = BLOCK_FORMS[display];
+    if (blockForm && element.textContent.length > MAX_INLINE_BOX_CHARS) {
+      const centred = styles.get(element.parentElement as HTMLElement)?.textAlign === 'center';
+      changes.push([
+        element,
+        { display: blockForm, ...(centred && { 'inline-size': 'fit-content', 'margin-inline': 'auto' }) },
+      ]);
+    }
+    if ((whiteSpace === 'nowrap' || whiteSpace === 'pre') && element.textContent.length > MAX_UNBROKEN_CHARS)
+      changes.push([element, { 'white-space': whiteSpace === 'pre' ? 'pre-wrap' : 'normal' }]);
+  }
+  for (const [element, properties] of changes) force(element, properties);
+}
+
+export function isRightToLeft(text: string): boolean {
+  const letters = text.match(RIGHT_TO_LEFT_LETTERS)?.length ?? 0;
+  return letters > 0 && letters > (text.match(/\p{L}/gu)?.length ?? 0) / 2;
+}
+
+/** For a section in a script that runs right to left, which does not say so: each block goes by its own letters. */
+export function directBlocks(blocks: TextBlock[]): void {
+  for (const { element, nodes } of blocks) {
+    const text = nodes.map(({ data }) => data).join('');
+    if (/\p{L}/u.test(text) && element.localName !== 'body' && !element.closest('body [dir]'))
+      element.dir = isRightToLeft(text) ? 'rtl' : 'ltr';
+  }
+}
+
+/** The text that may be hyphenated. Centred lines are titles and captions, and stay whole. */
+export function proseOf(blocks: TextBlock[]): Text[] {
+  const centred = new Set(blocks.filter(({ style }) => style.textAlign.endsWith('center')));
+  for (const { element } of centred) force(element, { '-webkit-hyphens': 'manual', hyphens: 'manual' });
+  return blocks
+    .flatMap((block) => (centred.has(block) ? [] : block.nodes))
+    .filter((node) => !node.parentElement?.closest(NEVER_HYPHENATED));
+}

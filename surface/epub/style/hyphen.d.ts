@@ -1,0 +1,6 @@
+declare module 'hyphen' {
+  export default function createHyphenator(
+    patterns: unknown,
+    options: { html: boolean },
+  ): (text: string) => string;
+}
