@@ -1,0 +1,40 @@
+import type { dictionary as english } from '../en/dictionary';
+
+export const dictionary: typeof english = {
+  say: 'Wort vorlesen',
+  noVoice: 'Dieses Gerät hat keine Stimme, die es vorlesen kann',
+  keep: 'Merken',
+  kept: '„{{word}}“ steht bei deinen Markierungen',
+  wiktionary: 'In Wiktionary öffnen',
+  kinds: { noun: 'Substantiv', verb: 'Verb', adjective: 'Adjektiv', adverb: 'Adverb' },
+  allSenses: 'Alle Bedeutungen anzeigen',
+  notFound: 'Kein Wörterbuch auf diesem Gerät kennt dieses Wort.',
+  none: 'Für die Sprache dieses Buchs ({{language}}) gibt es noch kein Wörterbuch.',
+  unreadable: '{{name}} konnte nicht gelesen werden. Füge es in den Einstellungen erneut hinzu.',
+  notFetched:
+    'Das englische Wörterbuch ist noch nicht auf diesem Gerät. Verbinde dich einmal, dann geht es auch offline.',
+  title: 'Wörterbücher',
+  builtIn: 'Englisch, eingebaut',
+  credit: 'WordNet 3.1, © 2011 Princeton University',
+  add: 'Wörterbuch hinzufügen',
+  help: 'Wähle alle Dateien eines Wörterbuchs auf einmal oder sein Archiv. StarDict hat .ifo, .idx und .dict.dz; dictd hat .index und .dict.dz. FreeDict bietet beide für viele Sprachen an. Wörterbücher bleiben auf diesem Gerät.',
+  adding: 'Das Wörterbuch wird gelesen',
+  entries_one: '{{count, number}} Eintrag',
+  entries_other: '{{count, number}} Einträge',
+  added: '{{name}} wurde hinzugefügt',
+  usedFor: 'Für Bücher auf',
+  anyLanguage: 'Jede Sprache',
+  remove: 'Entfernen',
+  removeTitle: '{{name}} entfernen?',
+  removeHelp: 'Gemerkte Wörter bleiben bei deinen Markierungen.',
+  refused: 'Das Wörterbuch wurde nicht hinzugefügt',
+  reasons: {
+    notADictionary: '{{file}} ist kein Wörterbuch im Format StarDict oder dictd.',
+    incomplete: '{{file}} fehlt. Wähle alle Dateien des Wörterbuchs auf einmal.',
+    damaged: '{{file}} ist beschädigt oder unvollständig. Lade die Datei erneut herunter.',
+    tooLarge: '{{file}} überschreitet die Grenze von {{limit}} MB.',
+    packed:
+      '{{file}} ist so gepackt, dass es sich hier nicht öffnen lässt. Entpacke es zuerst und wähle die Dateien darin.',
+    unexpected: '{{file}} konnte nicht gelesen werden: {{cause}}',
+  },
+};

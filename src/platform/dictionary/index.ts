@@ -1,0 +1,1 @@
+export { readPiece, unxz } from './dictionary';
