@@ -5,6 +5,8 @@ import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import type { Query } from '@/data/query';
 import type { Store } from '@/data/store';
 import type { Writer } from '@/data/writer';
+import { MINUTE_MS } from '@/domain/duration';
+import { messageOf } from '@/domain/error-message';
 import { i18n } from '@/i18n';
 import { isStorageFull } from '@/platform/files';
 import { toast } from '@/ui';
@@ -76,10 +78,27 @@ export function useLiveSteady<Args extends unknown[], Result>(
   return useStoreQuery(query, args, true);
 }
 
+/** The cause of a failure, for the reader. One that has no words of its own is quoted. */
+export const failureText = (error: unknown): string =>
+  isStorageFull(error)
+    ? i18n.t('common.storageFull')
+    : `${i18n.t('common.notSavedHelp')} (${messageOf(error)})`;
+
 export function reportFailedSave(error: unknown): void {
   console.error(error);
-  const message = i18n.t(isStorageFull(error) ? 'common.storageFull' : 'common.notSavedHelp');
-  toast(i18n.t('common.notSaved'), { message, problem: true });
+  toast(i18n.t('common.notSaved'), { message: failureText(error), problem: true });
+}
+
+/** Failures that follow each other this closely are one. */
+const SAME_FAILURE_MS = 15 * MINUTE_MS;
+let autosaveFailedAt = -Infinity;
+
+/** For what is saved without being asked for, such as each page turn: the reader is told once, and not at every turn. */
+export function reportFailedAutosave(error: unknown): void {
+  const told = Date.now() - autosaveFailedAt < SAME_FAILURE_MS;
+  autosaveFailedAt = Date.now();
+  if (told) console.error(error);
+  else reportFailedSave(error);
 }
 
 /** Writes in one transaction and tells the reader if that fails. Resolves to whether it was saved. */

@@ -1,10 +1,5 @@
-import {
-  CommonActions,
-  DefaultTheme,
-  NavigationContainer,
-  type NavigationState,
-} from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
+import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LaunchRoute } from '@/features/feature';
 import { navigation } from '@/features/routes';
@@ -45,19 +40,12 @@ function sectionOf(state: NavigationState | undefined): string {
   return SECTIONS[over?.name ?? ''] ?? tabs?.state?.routes[tabs.state.index ?? 0]?.name ?? 'Library';
 }
 
-/** `launchRoute` is undefined until it is known, and the Library shows meanwhile. */
-export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null | undefined }): ReactNode {
-  const [guessed] = useState(launchRoute === undefined);
+export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }): ReactNode {
   const palette = usePalette();
   const wide = useWide();
   const still = useReducedMotion() || wide;
   const [state, setState] = useState<NavigationState>();
   const immersive = isImmersive(state?.routes[state.index]?.name);
-  const isReady = state !== undefined;
-  useEffect(() => {
-    if (guessed && isReady && launchRoute && navigation.getCurrentRoute()?.name === 'Library')
-      navigation.dispatch(CommonActions.navigate(launchRoute.name, launchRoute.params));
-  }, [guessed, isReady, launchRoute]);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -102,7 +90,7 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null | u
         <Box style={styles.fill} aria-hidden={state?.routes[state.index]?.name === 'Reader'}>
           {stack}
         </Box>
-        {state && launchRoute !== undefined && <Layers immersive={immersive} />}
+        {state && <Layers immersive={immersive} />}
       </Box>
     </NavigationContainer>
   );

@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { createStore as createState, type StoreApi } from 'zustand';
 import { createStore, type Store } from '@/data/store';
 import type { LaunchRoute } from '@/features/feature';
-import { hasHomeCopy, loadHome, recallHome } from '@/features/library';
+import { loadHome } from '@/features/library';
 import { DatabaseUnavailableError, openDatabase, type OpenOptions } from '@/platform/database';
 import { deviceId } from '@/platform/device-id';
 import { isStorageFull } from '@/platform/files';
@@ -15,8 +15,7 @@ import type { Cause } from './Trouble';
 interface Running {
   store: Store;
   queries: QueryClient;
-  /** Undefined while the Library is shown ahead of the database. */
-  route: LaunchRoute | null | undefined;
+  route: LaunchRoute | null;
   onDrawn?(): void;
 }
 
@@ -25,26 +24,17 @@ async function findLaunchRoute(store: Store): Promise<LaunchRoute | null> {
   return routes.find(Boolean) ?? null;
 }
 
-/** Shows the app as early as it can, and again once the database has said which screen comes first. */
 async function open(options: OpenOptions, show: (running: Running) => void): Promise<void> {
   const byLink = await launchedByLink();
-  const ahead = !byLink && hasHomeCopy();
-  let onDrawn = () => {};
-  // Where the Library can be drawn without the database, opening that would only take the processor from it.
-  const connecting = new Promise<void>((resolve) => (ahead ? (onDrawn = resolve) : resolve())).then(() =>
-    openDatabase(options),
-  );
+  const connecting = openDatabase(options);
   const [id] = await Promise.all([deviceId(), loadFonts()]).catch(async (error: unknown) => {
     // At an insecure address no id can be made, and it is the database that knows why.
-    onDrawn();
     await (await connecting).close();
     throw error;
   });
   const store = createStore(connecting, id);
   const queries = new QueryClient();
   followStore(store, queries);
-  recallHome(store, queries);
-  if (ahead) show({ store, queries, route: undefined, onDrawn });
 
   await store.ready;
   const route = byLink ? null : await findLaunchRoute(store);
