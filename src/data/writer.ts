@@ -2,7 +2,7 @@
 import { CompiledQuery } from 'kysely';
 import * as v from 'valibot';
 import type { StampedRecord } from '@/domain/record';
-import type { Stamp } from '@/domain/stamp';
+import { ABSENT_STAMP, isEdit, seedAfter, type Stamp } from '@/domain/stamp';
 import { decode, toRow, toStampedRecord } from './codec';
 import type { Entity } from './entity';
 import {
@@ -99,6 +99,26 @@ export class Writer {
     this.clock.witness(stamp);
     const stamps = Object.fromEntries(Object.keys(fields).map((field) => [field, stamp]));
     await this.restamp(entity, { entity, id, fields, stamps }, { deleted: false });
+  }
+
+  /** Changes the fields that nobody has chosen, so that an edit on any device still beats them. Tells whether any changed. */
+  async suggest<Name extends EntityName>(
+    entity: Name,
+    id: string,
+    fields: Partial<Fields<Name>>,
+  ): Promise<boolean> {
+    const known = await this.stamped(entity, id);
+    if (!known) return false;
+    const stampOf = (field: string) => known.stamps[field] || ABSENT_STAMP;
+    const changed = Object.entries(checked(entity, fields)).filter(
+      ([field, value]) => !isEdit(stampOf(field)) && !same(known.fields[field], value),
+    );
+    for (const [field, value] of changed) {
+      known.stamps[field] = seedAfter(stampOf(field), this.deviceId);
+      known.fields[field] = value;
+    }
+    if (changed.length > 0) await this.save(entity, known, this.clock.next());
+    return changed.length > 0;
   }
 
   /** Leaves a tombstone. */

@@ -26,18 +26,17 @@ export function gutenbergIdOf(identifiers: string[]): number | null {
   return id ? Number(id) : null;
 }
 
-function shareIdentifier(a: Likeness, b: Likeness): boolean {
-  if (a.gutenbergId !== null && a.gutenbergId === b.gutenbergId) return true;
-  const theirs = b.identifiers.map(plainIdentifier);
-  return a.identifiers
-    .map(plainIdentifier)
-    .some((id) => id.length >= MIN_IDENTIFIER_CHARS && !PLACEHOLDER.test(id) && theirs.includes(id));
-}
-
 /** "Austen, Jane" and "Jane Austen" are one author. */
 const authorKey = (author: string): string => wordsOf(author).sort().join(' ');
 
-export function looksLikeSameBook(a: Likeness, b: Likeness): boolean {
-  const sameTitle = wordsOf(a.title).join(' ') === wordsOf(b.title).join(' ');
-  return (sameTitle && authorKey(a.author) === authorKey(b.author)) || shareIdentifier(a, b);
+/** Gives the test of whether a book shares an identifier, or title and author, with a file. */
+export function likenessTest(file: Likeness): (book: Likeness) => boolean {
+  const [title, author] = [wordsOf(file.title).join(' '), authorKey(file.author)];
+  const identifiers = file.identifiers
+    .map(plainIdentifier)
+    .filter((id) => id.length >= MIN_IDENTIFIER_CHARS && !PLACEHOLDER.test(id));
+  return (book) =>
+    (file.gutenbergId !== null && file.gutenbergId === book.gutenbergId) ||
+    (identifiers.length > 0 && book.identifiers.some((id) => identifiers.includes(plainIdentifier(id)))) ||
+    (wordsOf(book.title).join(' ') === title && authorKey(book.author) === author);
 }

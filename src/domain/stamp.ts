@@ -36,6 +36,13 @@ export const STAMP_PATTERN = /^[\da-f]{12}-[\da-f]{4}-[\w-]+$/;
 
 export const deviceOf = (stamp: Stamp): string => stamp.slice(TIME_DIGITS + COUNTER_DIGITS + 2);
 
+/** Whether somebody chose the value that has this stamp. */
+export const isEdit = (stamp: Stamp): boolean =>
+  timeOf(stamp) > SEED_CEILING || stamp.split('-')[1] !== '0000';
+
+/** Beats this stamp of a value that nobody chose, and still loses to every edit. */
+export const seedAfter = (stamp: Stamp, deviceId: string): Stamp => format(timeOf(stamp) + 1, 0, deviceId);
+
 export function nextStamp(latest: Stamp, now: number, deviceId: string): Stamp {
   const [time = 0, counter = 0] = latest.split('-', 2).map((part) => parseInt(part, 16));
   const wallTime = Math.min(Math.floor(now), MAX_TIME);

@@ -7,6 +7,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** `look` is a locator to visit without moving the position. */
   Reader: { bookId: string; look?: string };
+  /** Starts a Focus in the book to read, and gives way to it. */
+  Focus: { minutes?: string } | undefined;
   /** The timer of a book that is read on paper. */
   Paper: { bookId: string };
   Book: { bookId: string };
@@ -15,7 +17,7 @@ export type StackRoutes = {
   Shelves: undefined;
   Shelf: { shelfId: string };
   Labels: undefined;
-  Classics: { shelf?: string; language?: string } | undefined;
+  Classics: { shelf?: string; language?: string; query?: string } | undefined;
   Dictionaries: undefined;
   Classic: { id: string };
   Card: undefined;

@@ -58,6 +58,7 @@ export async function prepareCover(picture: Blob): Promise<{ cover: string; cove
       ),
     };
   } catch {
+    // The book gets a typographic cover instead.
     return null;
   } finally {
     URL.revokeObjectURL(image.src);

@@ -1,4 +1,4 @@
-import type { CallInput, CallOutput, Handlers, importCalls, Inspection, Refusal } from '@protocol';
+import type { CallInput, CallOutput, Handlers, importCalls, Inspection } from '@protocol';
 import { MAX_BOOK_BYTES } from '@/domain/limits';
 import type { BookFile } from '../book-file';
 import { formatOf, loadFormat } from '../formats';
@@ -7,8 +7,10 @@ import { openFile } from '../open-file';
 import type { BookText } from '../reading/book-view';
 import { quoteFinder } from '../reading/find-quote';
 import { allPieces } from '../reading/text-search';
-import { refusalOf, RefusedError } from '../refusal';
+import { RefusedError } from '../refusal';
 import { worker } from '../worker';
+import { asRefusal } from './as-refusal';
+import { convertHandlers, refuseOther } from './converting';
 import { prepareCover } from './cover';
 
 async function inspect(file: BookFile, fileName: string, password: string | undefined): Promise<Inspection> {
@@ -21,7 +23,8 @@ async function inspect(file: BookFile, fileName: string, password: string | unde
       opened.facts(),
       worker().then((jobs) => jobs.hash(file)),
     ]);
-    const title = facts.title || fileName.replace(/\.(epub|pdf|zip)$/i, '') || fileName;
+    const title =
+      facts.title || fileName.replace(/\.(epub|pdf|mobi|azw3?|prc|fb2|cbz|zip)(\.zip)?$/i, '') || fileName;
     return { ...facts, id, format, title, fileBytes: file.size, cover: null, coverColor: null, ...cover };
   } finally {
     opened.close();
@@ -35,20 +38,18 @@ async function locate(text: BookText, quotes: CallInput<'locate'>['quotes']): Pr
   );
 }
 
-/** Only a refusal is the file's fault. Any other error is ours, and reaches the app as an error. */
-function asRefusal(error: unknown): { refusal: Refusal } {
-  const refusal = refusalOf(error);
-  if (!refusal) throw error;
-  return { refusal };
-}
-
 export const importHandlers: Handlers<keyof typeof importCalls> = {
-  inspect: async ({ url, fileName, password }) =>
-    inspect(await openFile(url), fileName, password).catch(asRefusal),
+  ...convertHandlers,
+  async inspect({ url, fileName, password }) {
+    const file = await openFile(url);
+    const found = await inspect(file, fileName, password).catch(asRefusal);
+    return 'refusal' in found && found.refusal === 'unsupported' ? refuseOther(file) : found;
+  },
   async locate({ source, quotes }) {
     const format = await loadFormat(source.format);
     const file = once(() => openFile(source.url));
     return format.withText(file, source, (text) => locate(text, quotes)).catch(asRefusal);
   },
+  cover: async ({ url }) => prepareCover(new Blob([await (await openFile(url)).arrayBuffer()])),
   hash: async ({ url }) => (await worker()).hash(await openFile(url)),
 };

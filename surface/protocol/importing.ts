@@ -17,6 +17,10 @@ export type Refusal = v.InferOutput<typeof RefusalSchema>;
 
 export const RefusedSchema = v.object({ refusal: RefusalSchema });
 
+const OtherFormatSchema = v.picklist(['MOBI', 'AZW3', 'FB2', 'CBZ']);
+/** A format that the library does not hold, and that can be converted to EPUB. */
+export type OtherFormat = v.InferOutput<typeof OtherFormatSchema>;
+
 export const InspectionSchema = v.object({
   ...BookFactsSchema.entries,
   /** The SHA-256 of the file in hex, which is the edition's id. */
@@ -51,7 +55,22 @@ export const importCalls = {
   /** Reads a file without showing it. `url` is a blob URL on the web and a file URL on phones. */
   inspect: {
     input: v.object({ url: v.string(), fileName: v.string(), password: v.optional(v.string()) }),
-    output: v.union([RefusedSchema, InspectionSchema]),
+    output: v.union([
+      v.object({ ...RefusedSchema.entries, otherFormat: v.optional(OtherFormatSchema) }),
+      InspectionSchema,
+    ]),
+  },
+  /** Makes an EPUB, which `readConverted` then gives. `sourceId` is the SHA-256 of the file that it was made from. */
+  convert: {
+    input: v.object({ url: v.string() }),
+    output: v.union([RefusedSchema, v.object({ sourceId: v.string(), bytes: v.number() })]),
+  },
+  /** A piece of the last conversion in base64, since a book is too much for one message over a WebView's bridge. */
+  readConverted: { input: v.object({ start: v.number(), end: v.number() }), output: v.string() },
+  /** Makes a cover of a picture, as a JPEG in base64. Null for a file that is no picture. */
+  cover: {
+    input: v.object({ url: v.string() }),
+    output: v.nullable(v.object({ cover: v.string(), coverColor: v.string() })),
   },
   /** The SHA-256 of a file in hex. */
   hash: { input: v.object({ url: v.string() }), output: v.string() },

@@ -1,6 +1,6 @@
 /** How files become books, or editions of books. */
 import type { BookFacts } from '@/domain/book';
-import { gutenbergIdOf, looksLikeSameBook, type Likeness } from '@/domain/same-book';
+import { gutenbergIdOf, likenessTest, type Likeness } from '@/domain/same-book';
 import type { Db, Input } from '../schema';
 import type { Writer } from '../writer';
 import { getBook, getEdition, type Book } from './books';
@@ -29,6 +29,16 @@ export async function getBookOfFile(db: Db, fileId: string): Promise<Book | null
   return edition && getBook(db, edition.bookId);
 }
 
+const likenessOf = (facts: FileFacts): Likeness => ({
+  ...facts,
+  author: facts.authors.join(', '),
+  gutenbergId: gutenbergIdOf(facts.identifiers),
+});
+
+export const looksLike = (book: Book, facts: FileFacts): boolean =>
+  book.editionId === facts.id ||
+  likenessTest(likenessOf(facts))({ ...book, identifiers: book.edition?.identifiers ?? [] });
+
 /** A book of the library that a new file may be another edition of. One without a file comes first. */
 export async function findLookalike(db: Db, facts: FileFacts): Promise<Book | null> {
   const rows = await db
@@ -39,14 +49,8 @@ export async function findLookalike(db: Db, facts: FileFacts): Promise<Book | nu
     .orderBy((eb) => eb('editionId', 'is not', null))
     .orderBy('openedStamp', 'desc')
     .execute();
-  const file: Likeness = {
-    ...facts,
-    author: facts.authors.join(', '),
-    gutenbergId: gutenbergIdOf(facts.identifiers),
-  };
-  const match = rows.find((row) =>
-    looksLikeSameBook(file, { ...row, identifiers: JSON.parse(row.identifiers ?? '[]') }),
-  );
+  const isAlike = likenessTest(likenessOf(facts));
+  const match = rows.find((row) => isAlike({ ...row, identifiers: JSON.parse(row.identifiers ?? '[]') }));
   return match ? getBook(db, match.id) : null;
 }
 
@@ -64,14 +68,19 @@ async function idForBook(writer: Writer, fileId: string): Promise<string> {
 
 /**
  * Adds a file as a book of its own, and gives its id. A correction made on any device beats what the file says. A book
- * that was deleted comes back fresh and unread.
+ * that was deleted comes back fresh and unread. `firstFileId` is the hash of the file that this one was converted from.
  */
-export async function addBook(writer: Writer, facts: FileFacts, now: number): Promise<string> {
+export async function addBook(
+  writer: Writer,
+  facts: FileFacts,
+  now: number,
+  firstFileId = facts.id,
+): Promise<string> {
   const known = await getEdition(writer.db, facts.id);
   const owner = known && (await writer.stamped('book', known.bookId));
   if (owner && !owner.fields.deleted && owner.fields.editionId === facts.id) return owner.id;
 
-  const id = owner?.fields.deleted ? owner.id : await idForBook(writer, facts.id);
+  const id = owner?.fields.deleted ? owner.id : await idForBook(writer, firstFileId);
   const wasDeleted = (await writer.stamped('book', id)) !== null;
   const fresh = {
     ...BLANK_BOOK,

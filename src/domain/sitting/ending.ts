@@ -20,7 +20,9 @@ export type Ending = 'lastWords' | 'lastScreen' | 'passed' | null;
 export function endingOf(from: EndScreen, to: EndScreen, mainEndPage: number): Ending {
   if (from.inNotes) return null;
   const inMainText = from.page <= mainEndPage;
-  if (inMainText && to.page > mainEndPage) return 'passed';
+  // Notes usually begin in the middle of the main text's last page.
+  const entersNotes = to.inNotes && to.page === mainEndPage;
+  if (inMainText && (to.page > mainEndPage || entersNotes)) return 'passed';
   if (to.atEnd && (inMainText || !to.inNotes)) return 'lastScreen';
   const showsEnd = to.lastPage > mainEndPage || (to.lastPage === mainEndPage && to.endsChapter);
   return inMainText && showsEnd ? 'lastWords' : null;

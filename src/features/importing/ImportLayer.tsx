@@ -1,15 +1,17 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { watchIncomingFiles } from '@/platform/incoming-files';
 import { Banner, Floating, Icon, makeStyles, ProgressBar, radius, space, Text } from '@/ui';
 import { useStore } from '../live';
-import { refusalText } from '../refusal-text';
+import { navigation } from '../routes';
+import { EditionSheet } from './EditionSheet';
 import { sweepFiles } from './file-lock';
+import { NotAddedBanner } from './NotAddedBanner';
 import { PasswordSheet } from './PasswordSheet';
-import { importFiles, useImports } from './queue';
+import { useQuestions } from './questions';
+import { beginImports, importFiles, useImports } from './queue';
 
 const SWEEP_DELAY_MS = 4000;
 
@@ -17,12 +19,20 @@ export function ImportLayer(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const store = useStore();
-  const { done, total, failures, locked } = useImports();
+  const { done, total, notAdded } = useImports();
+  const { questions } = useQuestions();
+  const [question] = questions;
   const [hovering, setHovering] = useState(false);
   const progress = t('importing.progress', { number: done + 1, total });
 
+  useEffect(() => beginImports(store), [store]);
   useEffect(
-    () => watchIncomingFiles({ receive: (files) => importFiles(store, files), hover: setHovering }),
+    () =>
+      watchIncomingFiles({
+        receive: (files) => importFiles(store, files),
+        hover: setHovering,
+        startFocus: () => navigation.navigate('Focus'),
+      }),
     [store],
   );
   useEffect(() => {
@@ -33,36 +43,28 @@ export function ImportLayer(): ReactNode {
   return (
     <>
       <Floating>
-        {failures.length > 0 && (
-          <Banner
-            floating
-            problem
-            testID="import-error"
-            glyph={CircleAlert}
-            title={t('importing.failed', { count: failures.length })}
-            onDismiss={() => useImports.setState({ failures: [] })}
-          >
-            <ScrollView tabIndex={0} style={styles.failures}>
-              {failures.map(({ name, failure }, index) => (
-                <View key={index} style={styles.failure}>
-                  <Text variant="label" numberOfLines={1}>
-                    {name}
-                  </Text>
-                  <Text variant="small" tone="quiet">
-                    {refusalText(failure)}
-                  </Text>
-                </View>
-              ))}
-            </ScrollView>
-          </Banner>
-        )}
+        {notAdded.length > 0 && <NotAddedBanner notAdded={notAdded} />}
         {total > 0 && (
           <Banner floating testID="import-progress" glyph={FileDown} title={progress}>
             <ProgressBar label={progress} share={(done + 0.5) / total} />
           </Banner>
         )}
       </Floating>
-      {locked[0] && <PasswordSheet key={locked[0].name} {...locked[0]} />}
+      {question?.kind === 'password' && (
+        <PasswordSheet
+          key={question.id}
+          name={question.fileName}
+          wrong={question.wrong}
+          answer={(password) => question.answer(password === null ? null : { password })}
+        />
+      )}
+      {question?.kind === 'edition' && (
+        <EditionSheet
+          key={question.id}
+          question={question}
+          waiting={questions.filter(({ kind }) => kind === 'edition')}
+        />
+      )}
       {hovering && (
         <View style={[StyleSheet.absoluteFill, styles.drop]}>
           <Icon glyph={FileDown} size={48} tone="accent" />
@@ -74,8 +76,6 @@ export function ImportLayer(): ReactNode {
 }
 
 const useStyles = makeStyles((palette) => ({
-  failures: { maxHeight: 220 },
-  failure: { paddingVertical: space.xs },
   drop: {
     margin: space.m,
     alignItems: 'center',

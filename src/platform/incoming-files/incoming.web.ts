@@ -1,13 +1,15 @@
 import { outsideFile } from '../file-picker/outside-file.web';
+import { droppedFiles } from './dropped.web';
 import type { WatchIncomingFiles } from './types';
 
 declare global {
   /** An installed app gets the files that were opened in the file manager from here. */
   var launchQueue:
-    { setConsumer(consume: (launch: { files: FileSystemFileHandle[] }) => void): void } | undefined;
+    | { setConsumer(consume: (launch: { files: FileSystemFileHandle[]; targetURL?: string }) => void): void }
+    | undefined;
 }
 
-export const watchIncomingFiles: WatchIncomingFiles = ({ receive, hover }) => {
+export const watchIncomingFiles: WatchIncomingFiles = ({ receive, hover, startFocus }) => {
   const watching = new AbortController();
   const on = (name: 'dragover' | 'dragleave' | 'drop', act: (event: DragEvent) => void) =>
     addEventListener(
@@ -23,10 +25,11 @@ export const watchIncomingFiles: WatchIncomingFiles = ({ receive, hover }) => {
   on('dragleave', (event) => event.relatedTarget === null && hover(false));
   on('drop', (event) => {
     hover(false);
-    void receive(Array.from(event.dataTransfer?.files ?? [], outsideFile));
+    if (event.dataTransfer) void droppedFiles(event.dataTransfer).then(receive);
   });
-  globalThis.launchQueue?.setConsumer(async ({ files }) =>
-    receive(await Promise.all(files.map(async (file) => outsideFile(await file.getFile())))),
-  );
+  globalThis.launchQueue?.setConsumer(async ({ files, targetURL }) => {
+    if (targetURL && new URL(targetURL).pathname === '/focus') startFocus();
+    await receive(await Promise.all(files.map(async (file) => outsideFile(await file.getFile()))));
+  });
   return () => watching.abort();
 };

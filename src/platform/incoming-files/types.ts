@@ -5,6 +5,8 @@ export interface IncomingListener {
   receive(files: OutsideFile[]): Promise<void>;
   /** Files are being dragged over the window, or no longer. */
   hover(over: boolean): void;
+  /** The installed app's shortcut to a Focus was used while its window was open. */
+  startFocus(): void;
 }
 
 /** Hears of files that are shared with the app, opened in it, or dropped on it. Returns the way to stop. */

@@ -1,0 +1,47 @@
+/** What an import has to ask the reader. A question holds up only its own file. */
+import { create } from 'zustand';
+import type { Book } from '@/data/library/books';
+
+export interface PasswordQuestion {
+  kind: 'password';
+  wrong: boolean;
+}
+
+/** The file looks like another edition of `book`, or was picked for it and does not. */
+export interface EditionQuestion {
+  kind: 'edition';
+  book: Book;
+  file: { title: string; totalPages: number };
+  looksAlike: boolean;
+}
+
+export interface Answers {
+  password?: string;
+  /** The id of the book that takes the file as its edition, or null to keep both. */
+  editionOf?: string | null;
+}
+
+export type Question = PasswordQuestion | EditionQuestion;
+export type OpenQuestion = Question & {
+  id: number;
+  fileName: string;
+  /** Null when the reader gives up. */
+  answer(answers: Answers | null): void;
+};
+
+export const useQuestions = create<{ questions: OpenQuestion[] }>(() => ({ questions: [] }));
+
+let lastId = 0;
+
+export function ask(question: Question, fileName: string): Promise<Answers | null> {
+  const id = ++lastId;
+  return new Promise((resolve) => {
+    const answer = (answers: Answers | null) => {
+      useQuestions.setState(({ questions }) => ({ questions: questions.filter((other) => other.id !== id) }));
+      resolve(answers);
+    };
+    useQuestions.setState(({ questions }) => ({
+      questions: [...questions, { ...question, id, fileName, answer }],
+    }));
+  });
+}
