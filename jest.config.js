@@ -3,6 +3,7 @@ const project = (platform, other) => {
   const { passWithNoTests: _pass, watchPlugins: _plugins, snapshotResolver: _snapshots, ...preset } = require(
     `jest-expo/${platform}/jest-preset`,
   );
+  const [reactNativeSetup, ...expoSetup] = preset.setupFiles;
   return {
     ...preset,
     displayName: platform,
@@ -22,7 +23,13 @@ const project = (platform, other) => {
       '^@protocol$': '<rootDir>/surface/protocol/index.ts',
       '^@testing/(.*)$': '<rootDir>/testing/$1',
     },
-    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    testEnvironment: '<rootDir>/testing/phone/environment.js',
+    setupFiles: [
+      reactNativeSetup,
+      '<rootDir>/testing/phone/globals.ts',
+      ...expoSetup,
+      'react-native-gesture-handler/jestSetup',
+    ],
     setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'],
   };
 };

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import type * as Real from 'expo-widgets';
 import type { StandIn } from '../phone/stand-in';
 import { system, type Activity } from '../phone/system';

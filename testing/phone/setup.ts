@@ -1,6 +1,8 @@
 import { configure } from '@testing-library/react-native';
 import { resetDevice } from './device';
 import { resetFiles } from './files';
+import './native-fetch';
+import './native-files';
 
 jest.mock(
   'react-native-safe-area-context',
