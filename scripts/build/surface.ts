@@ -2,6 +2,7 @@ import { context, type BuildOptions } from 'esbuild';
 import { existsSync, globSync } from 'node:fs';
 import { cp, mkdir, writeFile } from 'node:fs/promises';
 import { basename, dirname } from 'node:path';
+import { englishWords } from './english-words';
 import { fingerprintOf, unlessUnchanged } from './fingerprint';
 import { writeHyphenationPatterns } from './hyphenation';
 import { fontFiles } from '../../surface/reading/font-files';
@@ -34,6 +35,7 @@ async function copyAssets(): Promise<void> {
       filter: (path) => !/quickjs|nowasm/i.test(path),
     });
   }
+  await writeFile(`${FOLDER}/pdf/english.txt`, englishWords());
   for (const { id, file } of fontFiles()) {
     const source = `node_modules/@fontsource/${id}/files/${file}`;
     if (!existsSync(source)) throw new Error(`There is no font file ${source}`);
@@ -46,7 +48,12 @@ export async function buildSurface({ watch = false } = {}): Promise<void> {
   await cp('surface/index.html', `${FOLDER}/index.html`);
   await unlessUnchanged(
     `${FOLDER}/.fingerprint`,
-    ['package-lock.json', 'surface/reading/font-files.ts', 'surface/epub/style/languages.ts'],
+    [
+      'package-lock.json',
+      'scripts/build/english-words.ts',
+      'surface/reading/font-files.ts',
+      'surface/epub/style/languages.ts',
+    ],
     copyAssets,
   );
   await Promise.all(
