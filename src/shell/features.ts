@@ -2,6 +2,7 @@ import { analytics } from '@/features/analytics';
 import { appearance } from '@/features/appearance';
 import { cards } from '@/features/cards';
 import { classics } from '@/features/classics';
+import { dictionary } from '@/features/dictionary';
 import type { Feature, ScreenDefinition } from '@/features/feature';
 import { finishing } from '@/features/finishing';
 import { focus } from '@/features/focus';
@@ -21,6 +22,7 @@ import { sync } from '@/features/sync';
 export const FEATURES: Feature[] = [
   onboarding,
   appearance,
+  dictionary,
   reader,
   library,
   finishing,

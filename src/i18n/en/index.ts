@@ -2,6 +2,7 @@ import { analytics } from './analytics';
 import { cards } from './cards';
 import { classics } from './classics';
 import { common } from './common';
+import { dictionary } from './dictionary';
 import { focus } from './focus';
 import { highlights } from './highlights';
 import { importing } from './importing';
@@ -27,6 +28,7 @@ export const en = {
   onboarding,
   stats,
   classics,
+  dictionary,
   cards,
   subscription,
   analytics,

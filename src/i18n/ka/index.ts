@@ -3,6 +3,7 @@ import { analytics } from './analytics';
 import { cards } from './cards';
 import { classics } from './classics';
 import { common } from './common';
+import { dictionary } from './dictionary';
 import { focus } from './focus';
 import { highlights } from './highlights';
 import { importing } from './importing';
@@ -28,6 +29,7 @@ export const ka: Strings = {
   onboarding,
   stats,
   classics,
+  dictionary,
   cards,
   subscription,
   analytics,
