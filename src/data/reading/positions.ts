@@ -13,8 +13,6 @@ export type Position = Stored<'position'> & { stamp: Stamp };
 export const JOIN_POSITION = `LEFT JOIN position ON position.id = (
   SELECT id FROM position WHERE bookId = book.id AND deleted = 0 ORDER BY stamp DESC LIMIT 1)`;
 
-export const positionId = (bookId: string, deviceId: string): string => `${bookId}:${deviceId}`;
-
 /** The position of every device in a book, the latest first. */
 export async function getPositions(db: Db, bookId: string): Promise<Position[]> {
   const rows = await db
@@ -41,7 +39,7 @@ export function savePosition(
   seen: Stamp[],
   now: number,
 ): Promise<void> {
-  return writer.put('position', positionId(bookId, writer.deviceId), {
+  return writer.put('position', `${bookId}:${writer.deviceId}`, {
     ...spot,
     bookId,
     seen,

@@ -6,7 +6,7 @@
 import * as v from 'valibot';
 import type { Day } from '../calendar';
 import { charsOnPage, layoutOf, PAGE_CHARS } from '../pages';
-import { covers, type Stamp } from '../stamp';
+import { covers, deviceOf, type Stamp } from '../stamp';
 import { endingOf, type Ending, type EndScreen } from './ending';
 import {
   DevicePositionSchema,
@@ -41,6 +41,7 @@ export type Memory = v.InferOutput<typeof MemorySchema>;
 export const NO_MEMORY: Memory = { way: NO_WAY_BACK, offer: null, seen: [], pageTimes: [] };
 
 export interface Sitting {
+  deviceId: string;
   edition: { mainEndPage: number; sectionLengths: number[] };
   screen: Screen;
   position: Spot;
@@ -64,11 +65,12 @@ export type SittingEvent =
   /** The reader tried to go on from the last screen. */
   | { type: 'reachedEnd'; now: number }
   | { type: 'attended'; attended: boolean; now: number }
-  /** Sync changed the book's positions. `own` is the stamp of this device's. */
-  | { type: 'synced'; positions: DevicePosition[]; own: Stamp | null }
+  /** Sync changed the book's positions. */
+  | { type: 'synced'; positions: DevicePosition[] }
   | { type: 'offerAnswered' };
 
 export interface Opening {
+  deviceId: string;
   edition: Sitting['edition'];
   screen: Screen;
   /** Whether the book opened at a highlight or the like, and not at its position. */
@@ -105,31 +107,48 @@ const startOf = ({ editionId }: Screen): Spot =>
     lastLines: '',
   });
 
-export function beginSitting({
-  edition,
-  screen,
-  looking,
-  positions,
-  memory,
-  countedBefore,
-  now,
-}: Opening): Sitting {
+/**
+ * An offer of this device's own place outlives that place's record, which the next turn here writes over. It stands
+ * until it is answered here, or another device has seen it.
+ */
+function ownOffer({ deviceId, memory: { offer }, positions }: Opening, here: Spot): DevicePosition | null {
+  if (!offer || deviceOf(offer.stamp) !== deviceId || offer.page <= here.page) return null;
+  const others = positions.filter(({ stamp }) => deviceOf(stamp) !== deviceId);
+  return covers(
+    others.flatMap(({ seen }) => seen),
+    offer.stamp,
+  )
+    ? null
+    : offer;
+}
+
+/** An offer that gives way to another without an answer is kept among the recent places. */
+function withOffer(sitting: Sitting, offer: DevicePosition | null): Sitting {
+  const { offer: before, way, position } = sitting;
+  const lost = before && before.page > Math.max(position.page, offer?.page ?? 0);
+  return { ...sitting, offer, way: lost ? keepPlace(way, spotOf(before)) : way };
+}
+
+export function beginSitting(opening: Opening): Sitting {
+  const { deviceId, edition, screen, looking, positions, memory, countedBefore, now } = opening;
   const latest = latestPosition(positions);
   const position = latest ? spotOf(latest) : looking ? startOf(screen) : spotOf(screen);
   const seen = latest ? seenWith(memory.seen, latest) : memory.seen;
   const { origin } = memory.way;
-  return {
+  const sitting: Sitting = {
+    deviceId,
     edition,
     screen,
     position,
     moves: 0,
     look: looking && !shows(screen, position) ? screen : null,
     way: { ...memory.way, origin: origin && origin.page !== position.page ? origin : null },
-    offer: furthestUnseen([...positions, ...(memory.offer ? [memory.offer] : [])], seen, position),
+    offer: memory.offer,
     seen,
     tally: beginTally(screen, now, { pageTimes: memory.pageTimes, countedBefore }),
     ending: null,
   };
+  return withOffer(sitting, furthestUnseen(positions, seen, position) ?? ownOffer(opening, position));
 }
 
 export const memoryOf = ({ way, offer, seen, tally }: Sitting): Memory => ({
@@ -167,11 +186,11 @@ function moveForward(sitting: Sitting, to: Screen, now: number): Sitting {
   const { tally, readPage } = advance(sitting.tally, to, now, (page) => charsOn(sitting, page));
   const next = { ...sitting, screen: to, tally };
   if (look && !shows(to, position) && !(readPage && screensBetween(look, to) >= LOOK_SCREENS)) return next;
-  const wayNow = !look
-    ? turn(way, Math.min(1, screensBetween(from, to)))
-    : shows(to, position)
-      ? way
-      : turn(jumpFrom({ ...way, origin: null }, position), 1);
+  const leaves = look && !shows(to, position);
+  const wayNow = turn(
+    leaves ? jumpFrom({ ...way, origin: null }, position) : way,
+    Math.min(1, screensBetween(from, to)),
+  );
   return { ...moveHere(next, wayNow), ending: endingOf(from, to, edition.mainEndPage) };
 }
 
@@ -207,13 +226,16 @@ function reachEnd(sitting: Sitting, now: number): Sitting {
 }
 
 /** A position that is later than this device's is offered wherever it lies, and any other if it lies further on. */
-function hearOf(sitting: Sitting, positions: DevicePosition[], own: Stamp | null): Sitting {
-  const { seen, position, screen } = sitting;
-  const others = positions.filter(({ stamp }) => stamp !== own);
-  const later = latestPosition(others.filter(({ stamp }) => stamp > (own ?? '') && !covers(seen, stamp)));
+function hearOf(sitting: Sitting, positions: DevicePosition[]): Sitting {
+  const { deviceId, seen, position, screen } = sitting;
+  const own = positions.find(({ stamp }) => deviceOf(stamp) === deviceId);
+  const others = positions.filter((other) => other !== own);
+  const later = latestPosition(
+    others.filter(({ stamp }) => stamp > (own?.stamp ?? '') && !covers(seen, stamp)),
+  );
   const offer = furthestUnseen(others, seen, position) ?? later ?? sitting.offer;
-  if (!offer || !shows(screen, offer)) return { ...sitting, offer };
-  return { ...sitting, offer: null, seen: seenWith(seen, offer) };
+  if (!offer || !shows(screen, offer)) return withOffer(sitting, offer);
+  return { ...withOffer(sitting, null), seen: seenWith(seen, offer) };
 }
 
 export function nextSitting(sitting: Sitting, event: SittingEvent): Sitting {
@@ -225,7 +247,7 @@ export function nextSitting(sitting: Sitting, event: SittingEvent): Sitting {
     case 'attended':
       return { ...sitting, tally: setAway(sitting.tally, !event.attended, event.now) };
     case 'synced':
-      return hearOf(sitting, event.positions, event.own);
+      return hearOf(sitting, event.positions);
     case 'offerAnswered':
       return answerOffer(sitting);
   }

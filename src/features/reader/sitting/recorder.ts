@@ -2,7 +2,7 @@
 import type { Place } from '@protocol';
 import { markOpened, type BookWithFile } from '@/data/library/books';
 import { setMeta } from '@/data/meta';
-import { positionId, saveMemory, savePosition } from '@/data/reading/positions';
+import { saveMemory, savePosition } from '@/data/reading/positions';
 import { endReading, resumeReading } from '@/data/reading/readings';
 import { saveSession } from '@/data/stats/sessions';
 import type { Store } from '@/data/store';
@@ -88,6 +88,7 @@ export class Recorder {
     const { edition } = book;
     this.sitting = beginSitting({
       ...past,
+      deviceId: host.store.deviceId,
       edition,
       screen: screenOf(edition.id, place),
       looking,
@@ -165,10 +166,7 @@ export class Recorder {
   }
 
   private async hearOfPositions(): Promise<void> {
-    const { store } = this.host;
-    const positions = await loadPositions(store, this.book);
-    const own = positions.find(({ id }) => id === positionId(this.book.id, store.deviceId))?.stamp ?? null;
-    this.apply({ type: 'synced', positions, own });
+    this.apply({ type: 'synced', positions: await loadPositions(this.host.store, this.book) });
     await this.save();
   }
 
