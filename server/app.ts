@@ -55,6 +55,12 @@ export function createApp({ webDir, host, catalog, shelf }: Parts): Express {
     (_, response) => void response.set('Cache-Control', 'no-store').json(catalog.status),
   );
 
+  app.get('/classics/:id.json', async (request, response) => {
+    const id = Number(request.params.id);
+    if (!catalog.edition.ids.has(id)) return refuse(response, 404, 'The catalogue has no such book.');
+    const details = await catalog.edition.details?.get(id);
+    response.set('Cache-Control', 'no-cache').json(details ?? { summary: '', subjects: [] });
+  });
   app.get('/classics/:file', async (request, response) => {
     const id = Number(/^([1-9]\d*)\.epub$/.exec(request.params.file)?.[1]);
     if (!catalog.edition.ids.has(id)) return refuse(response, 404, 'The catalogue has no such book.');

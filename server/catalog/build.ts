@@ -1,16 +1,21 @@
 import { createReadStream } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, open as openFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createInflateRaw } from 'node:zlib';
 import { extract } from 'tar-stream';
-import { formatCatalog, type CatalogEntry } from '@/domain/catalog/entry';
+import { authorKey, formatCatalog, type CatalogEntry } from '@/domain/catalog/entry';
+import { describe } from './describe';
+import { detailsPathFor, formatDetails } from './details';
+import { markEditions } from './editions';
 import { readRdf } from './read-rdf';
 
 const ZIP_SIGNATURE = 0x04034b50;
 const ZIP_HEADER_BYTES = 30;
 const PROGRESS_RECORDS = 5000;
+/** The subjects of all books would make the catalogue two thirds larger. */
+const BOOKS_WITH_SUBJECTS = 6000;
 
 async function open(source: string): Promise<AsyncIterable<Uint8Array>> {
   if (!/^https?:/.test(source)) return createReadStream(source);
@@ -34,29 +39,60 @@ async function* skipZipHeader(chunks: AsyncIterable<Uint8Array>): AsyncIterable<
   }
 }
 
-/** Streams the RDF archive at a URL or path into a catalogue file. A failure leaves the old file as it was. */
+/** Sorts the entries, marks editions, and drops what the catalogue has no room for. */
+function arrange(entries: CatalogEntry[]): CatalogEntry[] {
+  entries.sort((a, b) => b.popularity - a.popularity || a.id - b.id);
+  markEditions(entries);
+  const seen = new Set<string>();
+  entries.forEach((entry, rank) => {
+    if (rank >= BOOKS_WITH_SUBJECTS || !entry.subjects?.length) delete entry.subjects;
+    for (const author of entry.authors) {
+      if (seen.has(authorKey(author))) delete author.aliases;
+      seen.add(authorKey(author));
+    }
+  });
+  return entries;
+}
+
+/**
+ * Streams the RDF archive at a URL or path into a catalogue file, with the details in a file beside it.
+ * A failure leaves the old files as they were.
+ */
 export async function buildCatalog(
   source: string,
   path: string,
   report: (records: number) => void,
 ): Promise<number> {
+  const draftOf = (file: string) => `${file}.${process.pid}.part`;
+  const paths = [detailsPathFor(path), path];
+  await mkdir(dirname(path), { recursive: true });
+  const detailsFile = await openFile(draftOf(detailsPathFor(path)), 'w');
   const entries: CatalogEntry[] = [];
   const tar = extract();
-  const collect = async () => {
+
+  async function collect(): Promise<void> {
     let records = 0;
     for await (const file of tar) {
       const xml = await text(file);
-      const entry = /\/\d+\/[^/]*\.rdf$/.test(file.header.name) && readRdf(xml);
-      if (entry) entries.push(entry);
       if (++records % PROGRESS_RECORDS === 0) report(records);
+      const record = /\/\d+\/[^/]*\.rdf$/.test(file.header.name) && readRdf(xml);
+      if (!record) continue;
+      const { entry, details } = describe(record);
+      entries.push({ ...entry, subjects: details.subjects });
+      if (details.summary || details.subjects.length > 0)
+        await detailsFile.appendFile(formatDetails(entry.id, details));
     }
-  };
-  await Promise.all([pipeline(skipZipHeader(await open(source)), createInflateRaw(), tar), collect()]);
-  if (entries.length === 0) throw new Error('The archive holds no books');
+  }
 
-  await mkdir(dirname(path), { recursive: true });
-  const draft = `${path}.${process.pid}.part`;
-  await writeFile(draft, formatCatalog(entries.sort((a, b) => b.popularity - a.popularity || a.id - b.id)));
-  await rename(draft, path);
-  return entries.length;
+  try {
+    await Promise.all([pipeline(skipZipHeader(await open(source)), createInflateRaw(), tar), collect()]);
+    if (entries.length === 0) throw new Error('The archive holds no books');
+    await writeFile(draftOf(path), formatCatalog(arrange(entries)));
+    await detailsFile.close();
+    for (const file of paths) await rename(draftOf(file), file);
+    return entries.length;
+  } finally {
+    await detailsFile.close();
+    for (const file of paths) await rm(draftOf(file), { force: true });
+  }
 }

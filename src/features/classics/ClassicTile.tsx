@@ -1,43 +1,64 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { getClassicsOwned } from '@/data/library/lists';
 import { authorsOf, type CatalogEntry } from '@/domain/catalog/entry';
+import type { CatalogIndex } from '@/domain/catalog/search';
 import { useTranslation } from '@/i18n';
 import { BookCover, ProgressBar, space, Text, Touchable } from '@/ui';
-import { navigation } from '../routes';
-import { useDownloads } from './downloads';
+import { useLive } from '../live';
+import { shareOf, useDownloads } from './downloads';
+import { pushScreen } from './open';
+import { useReadingTime } from './use-reading-time';
 
-export const ClassicTile = memo(function ClassicTile({
-  entry,
-  width,
-  owned,
-}: {
+interface TileProps {
   entry: CatalogEntry;
   width: number;
-  owned: boolean;
-}): ReactNode {
+  time: string | null;
+  /** The id of the work's edition that is in the library. */
+  ownedId: number | undefined;
+  testID: string;
+}
+
+const ClassicTile = memo(function ClassicTile({ entry, width, time, ownedId, testID }: TileProps): ReactNode {
   const { t } = useTranslation();
   const download = useDownloads((downloads) => downloads[entry.id]);
   const author = authorsOf(entry);
   const failed = download && 'failure' in download;
   return (
     <Touchable
-      testID="classic"
+      testID={testID}
       feedback="fade"
-      onPress={() => navigation.navigate('Classic', { id: String(entry.id) })}
+      onPress={() => pushScreen('Classic', { id: String(ownedId ?? entry.id) })}
       style={{ width, gap: space.s }}
     >
       <BookCover book={{ title: entry.title, author }} width={width} />
-      {download && 'share' in download && (
-        <ProgressBar label={t('classics.downloading')} share={download.share} />
+      {download && 'bytes' in download && (
+        <ProgressBar label={t('classics.downloading')} share={shareOf(download)} />
       )}
       <View>
         <Text variant="label" numberOfLines={2}>
           {entry.title}
         </Text>
-        <Text variant="caption" tone={failed ? 'danger' : owned ? 'accent' : 'quiet'} numberOfLines={1}>
-          {failed ? t('classics.failed') : owned ? t('classics.owned') : author}
+        <Text variant="caption" tone="quiet" numberOfLines={1}>
+          {author}
+        </Text>
+        <Text variant="caption" tone={failed ? 'danger' : ownedId ? 'accent' : 'quiet'} numberOfLines={2}>
+          {failed ? t('classics.failed') : ownedId ? t('classics.owned') : time}
         </Text>
       </View>
     </Touchable>
   );
 });
+
+/** Draws tiles that share one reading of the library and of the reader's speed. */
+export function useTiles(
+  index: CatalogIndex | undefined,
+  testID: string,
+): (entry: CatalogEntry, width: number) => ReactElement {
+  const owned = useLive(getClassicsOwned);
+  const timeOf = useReadingTime();
+  return function tile(entry, width) {
+    const ownedId = (index?.editionsOf(entry) ?? [entry]).find(({ id }) => owned?.[id])?.id;
+    return <ClassicTile key={entry.id} {...{ entry, width, ownedId, testID }} time={timeOf(entry)} />;
+  };
+}

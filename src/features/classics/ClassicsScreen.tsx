@@ -1,96 +1,123 @@
 import Languages from 'lucide-react-native/icons/languages';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { getClassicsOwned } from '@/data/library/lists';
+import { LENGTHS, ofLength, onShelf, SHELVES, type Filter, type Length } from '@/domain/catalog/shelves';
 import { STARTER_CATALOG } from '@/domain/catalog/starter';
-import { useFormat, useTranslation } from '@/i18n';
-import {
-  Banner,
-  Chip,
-  ChoiceSheet,
-  EmptyState,
-  Grid,
-  Icon,
-  Screen,
-  SearchField,
-  space,
-  Text,
-  usePalette,
-} from '@/ui';
-import { useLive } from '../live';
-import { ClassicTile } from './ClassicTile';
-import { languageName } from './language-name';
-import { lastResults, useCatalog, useSearch } from './use-catalog';
+import { useTranslation } from '@/i18n';
+import { Banner, EmptyState, Grid, Screen, SearchField, space, Text, usePalette } from '@/ui';
+import type { ScreenProps } from '../feature';
+import { useTiles } from './ClassicTile';
+import { Filters } from './Filters';
+import { Shelves } from './Shelves';
+import { lastResults, useCatalog, useSearch, type Catalog } from './use-catalog';
+import { usePageMs } from './use-reading-time';
 
-export function ClassicsScreen(): ReactNode {
+/** Shown to a reader in whose language there are no classics. */
+const FALLBACK_LANGUAGE = 'en';
+
+function CatalogNotice({ catalog: { loaded, reachable, building } }: { catalog: Catalog }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  if (!reachable)
+    return (
+      <Banner glyph={WifiOff} title={t('classics.offline.title')} message={t('classics.offline.body')} />
+    );
+  return (
+    loaded?.index.entries.length === STARTER_CATALOG.length && (
+      <Banner
+        glyph={Sparkles}
+        title={t('classics.starter.title')}
+        message={t(building ? 'classics.starter.building' : 'classics.starter.missing')}
+      />
+    )
+  );
+}
+
+/** Browse, and with a shelf among its parameters, all of that shelf. */
+export function ClassicsScreen({ route: { params } }: ScreenProps<'Classics'>): ReactNode {
+  const { t, i18n } = useTranslation();
   const palette = usePalette();
-  const { index, reachable, building } = useCatalog();
-  const [query, setQuery] = useState('');
-  const [language, setLanguage] = useState<string | null>(null);
-  const [choosing, setChoosing] = useState(false);
-  const { entries, more } = useSearch(index, query, language);
-  const owned = useLive(getClassicsOwned);
-  const shown = entries ?? (reachable ? [] : lastResults.get());
-  const isStarter = index?.entries.length === STARTER_CATALOG.length;
+  const catalog = useCatalog();
+  const { loaded, reachable } = catalog;
+  const shelf = SHELVES.find((one) => one === params?.shelf);
+  const [query, setQuery] = useState(params?.query ?? '');
+  const [language, setLanguage] = useState(params?.language ?? null);
+  const [length, setLength] = useState<Length | null>(null);
+  const pageMs = usePageMs();
+  const filters: Filter[] = [
+    ...(shelf ? [onShelf(shelf, pageMs)] : []),
+    ...(length ? [ofLength(length, pageMs)] : []),
+  ];
+  const { entries, more } = useSearch(loaded, {
+    query,
+    language,
+    filter: (entry) => filters.every((filter) => filter(entry)),
+    filterKey: filters.length > 0 && [shelf, length, pageMs],
+  });
+  const tile = useTiles(loaded?.index, 'classic');
+
+  const isSearching = query.trim() !== '';
+  const isFront = !shelf && !length && !isSearching;
+  const lacksOwnLanguage = loaded !== undefined && !loaded.index.byLanguage.has(i18n.language);
+  const isStranded = !loaded && !reachable;
+  const shown = entries ?? (isStranded && isFront ? lastResults.get() : []);
+  const heading = isSearching ? 'results' : isStranded ? 'lastSeen' : 'popular';
+  const absence = isStranded ? 'noCatalog' : loaded?.complete && entries ? 'noMatch' : null;
 
   return (
-    <Screen title={t('shell.classics')} width="page" scrolls={false}>
+    <Screen title={t(shelf ? `classics.shelves.${shelf}` : 'shell.classics')} width="page" scrolls={false}>
       <Grid
         items={shown}
         keyOf={({ id }) => String(id)}
-        render={(entry, width) => (
-          <ClassicTile entry={entry} width={width} owned={Boolean(owned?.[entry.id])} />
-        )}
+        render={tile}
         onEndReached={more}
         header={
           <View style={styles.header}>
             <SearchField label={t('classics.search')} value={query} onChangeText={setQuery} />
-            {!reachable && (
+            <Filters
+              index={loaded?.index}
+              language={language}
+              length={length}
+              onLanguage={setLanguage}
+              onLength={shelf && shelf in LENGTHS ? undefined : setLength}
+            />
+            <CatalogNotice catalog={catalog} />
+            {isFront && lacksOwnLanguage && !language && (
               <Banner
-                glyph={WifiOff}
-                title={t('classics.offline.title')}
-                message={t('classics.offline.body')}
+                glyph={Languages}
+                title={t('classics.noneInLanguage.title')}
+                message={t('classics.noneInLanguage.body')}
               />
             )}
-            {reachable && isStarter && (
-              <Banner
-                glyph={Sparkles}
-                title={t('classics.starter.title')}
-                message={t(building ? 'classics.starter.building' : 'classics.starter.missing')}
+            {isFront && loaded && (
+              <Shelves
+                loaded={loaded}
+                language={language ?? (lacksOwnLanguage ? FALLBACK_LANGUAGE : i18n.language)}
               />
             )}
-            <View style={styles.heading}>
-              <Text variant="heading" level={2}>
-                {t(query.trim() ? 'classics.results' : 'classics.popular')}
+            {shown.length > 0 && (
+              <Text variant="heading" level={2} style={styles.heading}>
+                {t(`classics.${heading}`)}
               </Text>
-              <Chip
-                label={language ? languageName(language) : t('classics.allLanguages')}
-                leading={<Icon glyph={Languages} size={16} />}
-                disabled={!index}
-                onPress={() => setChoosing(true)}
-              />
-            </View>
+            )}
           </View>
         }
         empty={
-          entries ? (
+          absence ? (
             <EmptyState
               glyph={SearchX}
-              title={t('classics.noMatch.title')}
-              message={t('classics.noMatch.body')}
+              title={t(`classics.${absence}.title`)}
+              message={t(`classics.${absence}.body`)}
             />
-          ) : reachable ? (
+          ) : (
             <ActivityIndicator
               aria-label={t('classics.loading')}
               color={palette.accent}
               style={styles.note}
             />
-          ) : null
+          )
         }
         footer={
           <Text variant="caption" tone="quiet" centred style={styles.note}>
@@ -98,32 +125,12 @@ export function ClassicsScreen(): ReactNode {
           </Text>
         }
       />
-      {choosing && index && (
-        <ChoiceSheet
-          title={t('classics.language')}
-          value={language}
-          onChange={setLanguage}
-          onClose={() => setChoosing(false)}
-          options={[
-            { value: null, label: t('classics.allLanguages') },
-            ...[...index.languageCounts]
-              .sort((a, b) => b[1] - a[1])
-              .map(([value, count]) => ({ value, label: languageName(value), detail: format.number(count) })),
-          ]}
-        />
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.m, marginBottom: -space.s },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.s,
-  },
+  header: { gap: space.s, marginBottom: -space.s },
+  heading: { marginTop: space.s },
   note: { paddingTop: space.xxl },
 });

@@ -6,7 +6,13 @@ import type { Store } from '@/data/store';
 import { backoffMs } from '@/domain/backoff';
 import { SECOND_MS } from '@/domain/duration';
 import { i18n } from '@/i18n';
-import { createDownload, RefusedDownloadError, SERVER_URL, type Download } from '@/platform/classics';
+import {
+  createDownload,
+  RefusedDownloadError,
+  SERVER_URL,
+  type Download,
+  type Progress,
+} from '@/platform/classics';
 import { deviceSetting } from '@/platform/device-settings';
 import type { OutsideFile } from '@/platform/file-picker';
 import { watchOnline } from '@/platform/network';
@@ -26,7 +32,13 @@ type Order = v.InferOutput<typeof OrderSchema>;
 const pending = deviceSetting('classics.pending', v.array(OrderSchema), []);
 
 export type DownloadState =
-  { share: number; waiting: boolean; cancel(): void } | { failure: string; order: Order };
+  (Progress & { waiting: boolean; cancel(): void }) | { failure: string; order: Order };
+
+type Report = (progress: Progress, waiting: boolean) => void;
+
+const NOT_BEGUN: Progress = { bytes: 0, total: 0 };
+
+export const shareOf = ({ bytes, total }: Progress): number => (total ? bytes / total : 0);
 
 export const useDownloads = create<Record<number, DownloadState | undefined>>(() => ({}));
 
@@ -50,18 +62,19 @@ function waitToRetry(failures: number, signal: AbortSignal): Promise<void> {
 async function fetchWhole(
   download: Download,
   signal: AbortSignal,
-  report: (share: number, waiting: boolean) => void,
+  report: Report,
 ): Promise<OutsideFile | null> {
-  let [failures, reached] = [0, 0];
+  let [failures, reached] = [0, NOT_BEGUN];
   while (!signal.aborted) {
     try {
-      return await download.attempt((share) => {
+      return await download.attempt((progress) => {
         failures = 0;
-        report((reached = share), false);
+        report((reached = progress), false);
       }, signal);
     } catch (error) {
       if (error instanceof RefusedDownloadError) throw error;
       if (signal.aborted) break;
+      // Any other failure is the connection's, and the reader sees that the download waits for one.
       report(reached, true);
       await waitToRetry(++failures, signal);
     }
@@ -74,7 +87,7 @@ async function fulfil(
   store: Store,
   { id, title, wanted }: Order,
   signal: AbortSignal,
-  report: (share: number, waiting: boolean) => void,
+  report: Report,
 ): Promise<string | null> {
   const download = createDownload(`${id}.epub`, `${SERVER_URL}/classics/${id}.epub`);
   for (let copy = 1; ; copy++) {
@@ -109,10 +122,10 @@ export async function startDownload(store: Store, order: Order): Promise<void> {
   if ('cancel' in (useDownloads.getState()[id] ?? {})) return;
   const others = () => pending.get().filter((other) => other.id !== id);
   const cancelling = new AbortController();
-  const report = (share: number, waiting: boolean) =>
-    useDownloads.setState({ [id]: { share, waiting, cancel: () => cancelling.abort() } });
+  const report: Report = (progress, waiting) =>
+    useDownloads.setState({ [id]: { ...progress, waiting, cancel: () => cancelling.abort() } });
   pending.set([...others(), order]);
-  report(0, false);
+  report(NOT_BEGUN, false);
 
   const failure = await fulfil(store, order, cancelling.signal, report);
   pending.set(others());

@@ -40,7 +40,7 @@ export const createDownload: CreateDownload = (id, url) => {
         running
           .progress(({ bytesDownloaded, bytesTotal }) => {
             watch();
-            onProgress(bytesTotal > 0 ? bytesDownloaded / bytesTotal : 0);
+            onProgress({ bytes: bytesDownloaded, total: Math.max(0, bytesTotal) });
           })
           .done(() => resolve())
           .error(({ error, errorCode }) => {

@@ -34,7 +34,7 @@ export const createDownload: CreateDownload = (name, url) => {
           stall = setTimeout(abort, STALL_MS);
           got.chunks.push(chunk.value);
           got.bytes += chunk.value.length;
-          onProgress(got.total ? got.bytes / got.total : 0);
+          onProgress({ bytes: got.bytes, total: got.total });
         }
         return outsideFile(new File(got.chunks, name));
       } finally {

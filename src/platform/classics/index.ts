@@ -1,3 +1,3 @@
-export { readCatalogText, SERVER_URL } from './catalog';
+export { IS_CATALOG_BUNDLED, readCatalogText, SERVER_URL } from './catalog';
 export { createDownload } from './download';
-export { RefusedDownloadError, type Download } from './types';
+export { RefusedDownloadError, type Download, type Progress } from './types';

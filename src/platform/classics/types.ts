@@ -13,9 +13,15 @@ export class RefusedDownloadError extends Error {
   }
 }
 
+export interface Progress {
+  bytes: number;
+  /** 0 where the server did not say. */
+  total: number;
+}
+
 export interface Download {
   /** Goes on from the byte that the last attempt reached. Rejects when it is cut, stalls or is aborted. */
-  attempt(onProgress: (share: number) => void, signal: AbortSignal): Promise<OutsideFile>;
+  attempt(onProgress: (progress: Progress) => void, signal: AbortSignal): Promise<OutsideFile>;
   /** Drops what has arrived. */
   discard(): Promise<void>;
 }
