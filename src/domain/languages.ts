@@ -31,3 +31,8 @@ export function languageNamedIn(...names: string[]): string | null {
 
 /** A language in its own words, which its readers know whatever the app's language is. */
 export const languageName = (code: string): string => ISO6391.getNativeName(code) || code;
+
+/** The languages that have dictionaries to be had, by their own names. */
+export const LANGUAGES: string[] = [...new Set(LONG_CODES.split(' ').map((pair) => pair.slice(-2)))].sort(
+  (a, b) => (languageName(a).toLowerCase() < languageName(b).toLowerCase() ? -1 : 1),
+);

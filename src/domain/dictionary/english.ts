@@ -1,4 +1,7 @@
-export type Kind = 'noun' | 'verb' | 'adjective' | 'adverb';
+const KINDS = ['noun', 'verb', 'adjective', 'adverb'] as const;
+export type Kind = (typeof KINDS)[number];
+
+export const isKind = (label: string): label is Kind => KINDS.some((kind) => kind === label);
 
 /** An ending, and what stood in its place. Those in -eth and -est are the old forms of verbs. */
 const ENDINGS: [Kind, string][] = [

@@ -1,7 +1,7 @@
 /** Checks the files of StarDict and dictd dictionaries, and makes of each the two files that a look-up reads. */
 import { strFromU8 } from 'fflate';
-import * as v from 'valibot';
 import { languageNamedIn, languageOf } from '../languages';
+import type { AddedDictionary } from './added-dictionary';
 import { placeOf } from './article';
 import { dictdPointers, NAME_WORD } from './dictd';
 import { isDictzip, openArticles, readableBytes } from './dictzip';
@@ -9,17 +9,6 @@ import { DictionaryRefusal, parsing } from './refusal';
 import { readIfo, stardictPointers } from './stardict';
 import { gunzipped, type NamedBytes } from './unpack';
 import { pointersFor, WordIndexWriter } from './word-index';
-
-export const AddedDictionarySchema = v.object({
-  id: v.string(),
-  name: v.string(),
-  /** That of its headwords. Null for a dictionary that is tried in every book. */
-  language: v.nullable(v.string()),
-  words: v.number(),
-  /** StarDict's `sametypesequence`, which may be empty. Null for dictd. */
-  fieldTypes: v.nullable(v.string()),
-});
-export type AddedDictionary = v.InferOutput<typeof AddedDictionarySchema>;
 
 /** A dictionary's files by their extension, and the name that they share. */
 export interface FileSet {

@@ -1,3 +1,15 @@
+import { termOf } from '@/domain/dictionary/selection';
 import type { Feature } from '../feature';
+import { DictionariesScreen, DictionarySettings } from './DictionariesScreen';
 
-export const dictionary: Feature = {};
+export { sentenceOf } from '@/domain/dictionary/selection';
+export { DefinitionSheet } from './DefinitionSheet';
+export { FirstSense } from './FirstSense';
+export { KeptWord } from './KeptWord';
+
+export const canLookUp = (selected: string): boolean => termOf(selected) !== '';
+
+export const dictionary: Feature = {
+  screens: { Dictionaries: { path: 'settings/dictionaries', component: () => DictionariesScreen } },
+  settings: () => DictionarySettings,
+};

@@ -5,7 +5,7 @@ export const dictionary: typeof english = {
   noVoice: 'Dieses Gerät hat keine Stimme, die es vorlesen kann',
   keep: 'Merken',
   kept: '„{{word}}“ steht bei deinen Markierungen',
-  wiktionary: 'In Wiktionary öffnen',
+  wiktionary: 'Wiktionary',
   kinds: { noun: 'Substantiv', verb: 'Verb', adjective: 'Adjektiv', adverb: 'Adverb' },
   allSenses: 'Alle Bedeutungen anzeigen',
   notFound: 'Kein Wörterbuch auf diesem Gerät kennt dieses Wort.',

@@ -3,7 +3,7 @@ export const dictionary = {
   noVoice: 'This device has no voice that can say it',
   keep: 'Keep',
   kept: '“{{word}}” is among your highlights',
-  wiktionary: 'Open in Wiktionary',
+  wiktionary: 'Wiktionary',
   kinds: { noun: 'noun', verb: 'verb', adjective: 'adjective', adverb: 'adverb' },
   allSenses: 'Show all senses',
   notFound: 'No dictionary on this device has this word.',

@@ -1,10 +1,10 @@
 import { strFromU8 } from 'fflate';
+import type { AddedDictionary } from './added-dictionary';
 import { keyOf, type Article } from './article';
 import { readArticle } from './article-text';
 import type { Readable } from './dictzip';
 import { englishStems, withoutApostrophe } from './english';
 import { compoundEnds, germanStems } from './german';
-import type { AddedDictionary } from './prepare';
 import { stardictText } from './stardict';
 import { pointersFor, type Pointer } from './word-index';
 
