@@ -4,7 +4,6 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, Linking, StyleSheet, View } from 'react-native';
 import type { Passage } from '@protocol';
-import { keepWord } from '@/data/highlights/kept-words';
 import type { Sense } from '@/domain/dictionary/article';
 import { termOf } from '@/domain/dictionary/selection';
 import { languageName } from '@/domain/languages';
@@ -16,6 +15,7 @@ import { useFocusRunning } from '../focus';
 import { useSave } from '../live';
 import { AddDictionary } from './AddDictionary';
 import { ArticleView } from './ArticleView';
+import { keepWord } from './keep-word';
 import { firstArticle, useDefinition, type Definition } from './use-definition';
 
 interface DefinitionSheetProps {

@@ -1,6 +1,6 @@
 import type { Passage } from '@protocol';
-import type { Writer } from '../writer';
-import { addHighlight } from './highlights';
+import type { Writer } from '@/data/writer';
+import { addHighlight } from '@/data/highlights/highlights';
 
 const MAX_MEANING_CHARS = 500;
 
