@@ -9,7 +9,8 @@ const EXAMPLE = /^["“„«]/;
 const CROSS_REFERENCE = /^(see( also)?|synonyms?|antonyms?|syn|note):/i;
 const PRONUNCIATION = /(^|\s)\/[^/]+\/(?=[\s,]|$),?/g;
 /** FreeDict's grammar labels, such as "<neut, n, sg>". */
-const LABEL = /\s*<([a-z][a-z, .+]*)>/g;
+const LABEL =
+  /\s*<(p?n|v[ti]?|ad[jv]|sg|pl|masc|fem|neut|prep|conj|pron|art|int|num|trans|intr|refl|acc|dat|gen)\b[^<>]*>/g;
 const KINDS: [RegExp, string][] = [
   [/\b(n|noun|pl)\b/, 'noun'],
   [/\b(v|verb|vt|vi)\b/, 'verb'],

@@ -102,6 +102,7 @@ async function fulfil(
       });
       file.release?.();
       if ('bookId' in result) return (toast(i18n.t('classics.added', { title })), null);
+      if (result.failure === 'declined') return null;
       if (copy === COPIES || result.failure === 'storageFull')
         return refusalText(result.failure === 'unsupported' ? 'damaged' : result.failure);
     } catch (error) {
