@@ -15,11 +15,13 @@ import {
 } from '@/platform/classics';
 import { deviceSetting } from '@/platform/device-settings';
 import type { OutsideFile } from '@/platform/file-picker';
+import { isStorageFull } from '@/platform/files';
 import { watchOnline } from '@/platform/network';
 import { toast } from '@/ui';
 import { importBook } from '../importing';
 import { useStore } from '../live';
 import { refusalText } from '../refusal-text';
+import { isShowing } from './open';
 
 const MAX_BACKOFF_MS = 30 * SECOND_MS;
 /** A file that arrives damaged is fetched once more before the reader is told. */
@@ -106,13 +108,13 @@ async function fulfil(
       if (copy === COPIES || result.failure === 'storageFull')
         return refusalText(result.failure === 'unsupported' ? 'damaged' : result.failure);
     } catch (error) {
-      return i18n.t(
-        error instanceof RefusedDownloadError && error.status === 404
-          ? 'classics.reasons.unknown'
-          : 'classics.reasons.mirror',
-      );
+      if (error instanceof RefusedDownloadError)
+        return i18n.t(error.status === 404 ? 'classics.reasons.unknown' : 'classics.reasons.mirror');
+      console.error(error);
+      return refusalText(isStorageFull(error) ? 'storageFull' : 'unreadable');
     } finally {
-      await download.discard();
+      // What can't be removed now is removed with the next download of this book.
+      await download.discard().catch(console.warn);
     }
   }
 }
@@ -131,6 +133,8 @@ export async function startDownload(store: Store, order: Order): Promise<void> {
   const failure = await fulfil(store, order, cancelling.signal, report);
   pending.set(others());
   useDownloads.setState({ [id]: failure === null ? undefined : { failure, order } });
+  if (failure !== null && !isShowing('Classic', { id: String(id) }))
+    toast(i18n.t('classics.failed'), { message: `${order.title}: ${failure}`, problem: true });
 }
 
 /** Takes up the downloads that the last run of the app left unfinished. */
