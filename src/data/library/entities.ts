@@ -1,7 +1,21 @@
 import * as v from 'valibot';
-import { BookFactsSchema } from '@/domain/book';
+import { BookDetailsSchema, BookFactsSchema } from '@/domain/book';
 import { MAX_SHELF_NAME_CHARS } from '@/domain/limits';
 import type { Entity } from '../entity';
+
+declare module '../schema' {
+  interface LocalTables {
+    /** What books are sorted and searched by. Triggers mark a row as stale, and `indexBooks` renews it. */
+    bookIndex: {
+      bookId: string;
+      titleKey: string;
+      authorKey: string;
+      seriesKey: string;
+      folded: string;
+      stale: number;
+    };
+  }
+}
 
 const facts = BookFactsSchema.entries;
 const time = v.number();
@@ -17,6 +31,9 @@ export const libraryEntities = {
       titleDirection: facts.titleDirection,
       authorDirection: facts.authorDirection,
       language: facts.language,
+      ...BookDetailsSchema.entries,
+      /** The edition that the details were last read from. */
+      detailsFrom: v.optional(v.nullable(FileId), null),
       /** Names the cover's file, which never changes. Null with `coverColor` when the book has no cover. */
       coverId: v.nullable(FileId),
       coverColor: facts.coverColor,

@@ -16,6 +16,9 @@ export const ListedBookSchema = v.object({
     'coverId',
     'coverColor',
     'editionId',
+    'paperPages',
+    'series',
+    'seriesNumber',
     'addedAt',
     'openedAt',
   ]).entries,
@@ -33,15 +36,16 @@ export type BuiltInList = (typeof BUILT_IN_LISTS)[number];
 export const NO_LIMIT = -1;
 
 // These are written out, with literals that the partial indexes match, since they run at every launch.
-const COLUMNS = `book.id, title, author, titleDirection, authorDirection, coverId, coverColor, book.editionId, addedAt,
-  openedAt, ${STATUS} AS status, coalesce(mainEndPage, paperPages, 0) AS mainEndPage, position.page`;
-const JOINS = `LEFT JOIN edition ON edition.id = book.editionId ${JOIN_READING} ${JOIN_POSITION}`;
-const BOOKS = `book ${JOINS} WHERE book.deleted = 0`;
+export const LISTED_COLUMNS = `book.id, title, author, titleDirection, authorDirection, coverId, coverColor,
+  book.editionId, paperPages, series, seriesNumber, addedAt, openedAt,
+  ${STATUS} AS status, coalesce(mainEndPage, paperPages, 0) AS mainEndPage, position.page`;
+export const LISTED_JOINS = `LEFT JOIN edition ON edition.id = book.editionId ${JOIN_READING} ${JOIN_POSITION}`;
+const BOOKS = `book ${LISTED_JOINS} WHERE book.deleted = 0`;
 
 const LISTS: Record<BuiltInList, string> = {
   recent: `${BOOKS} AND openedStamp IS NOT NULL ORDER BY openedStamp DESC`,
   want: `${BOOKS} AND wanted = 1 ORDER BY addedAt DESC`,
-  finished: `reading AS finish CROSS JOIN book ON book.id = finish.bookId ${JOINS}
+  finished: `reading AS finish CROSS JOIN book ON book.id = finish.bookId ${LISTED_JOINS}
     WHERE finish.deleted = 0 AND finish.outcome = 'finished' AND book.deleted = 0 AND reading.id = finish.id
     ORDER BY finish.endedAt DESC`,
   all: `${BOOKS} ORDER BY addedAt DESC`,
@@ -52,7 +56,7 @@ export const getList = query(
   LIST_TABLES,
   async (db, list: BuiltInList, limit: number): Promise<ListedBook[]> => {
     return (
-      await sql<ListedBook>`SELECT ${sql.raw(COLUMNS)} FROM ${sql.raw(LISTS[list])} LIMIT ${limit}`.execute(
+      await sql<ListedBook>`SELECT ${sql.raw(LISTED_COLUMNS)} FROM ${sql.raw(LISTS[list])} LIMIT ${limit}`.execute(
         db,
       )
     ).rows;
@@ -63,7 +67,7 @@ export const getShelfBooks = query(
   [...LIST_TABLES, 'shelfBook'],
   async (db: Db, shelfId: string, limit: number): Promise<ListedBook[]> => {
     const { rows } = await sql<ListedBook>`
-    SELECT ${sql.raw(COLUMNS)} FROM shelfBook CROSS JOIN book ON book.id = shelfBook.bookId ${sql.raw(JOINS)}
+    SELECT ${sql.raw(LISTED_COLUMNS)} FROM shelfBook CROSS JOIN book ON book.id = shelfBook.bookId ${sql.raw(LISTED_JOINS)}
     WHERE shelfId = ${shelfId} AND shelfBook.deleted = 0 AND book.deleted = 0 ORDER BY sortKey, shelfBook.id LIMIT ${limit}`.execute(
       db,
     );

@@ -38,6 +38,18 @@ const placings = (db: Db, shelfId: string) =>
     .orderBy('id')
     .execute();
 
+/** Two names with one key are the same name to a reader. */
+export const shelfKey = (name: string): string => name.normalize().toLowerCase().trim().replace(/\s+/g, ' ');
+
+/** Renames a shelf, or makes it. False, with nothing changed, if another has that name. */
+export async function nameShelf(writer: Writer, id: string, name: string): Promise<boolean> {
+  const shelves = await getShelves(writer.db);
+  if (shelves.some((other) => other.id !== id && shelfKey(other.name) === shelfKey(name))) return false;
+  if (shelves.some((shelf) => shelf.id === id)) await writer.update('shelf', id, { name });
+  else await createShelf(writer, id, name);
+  return true;
+}
+
 export async function createShelf(writer: Writer, id: string, name: string): Promise<void> {
   await writer.put('shelf', id, {
     name,

@@ -1,6 +1,7 @@
 import type { Feature } from '../feature';
 import { BookScreen } from './BookScreen';
 import { BooksScreen } from './BooksScreen';
+import { LibraryLayer } from './LibraryLayer';
 import { LibraryScreen } from './LibraryScreen';
 import { ShelfScreen } from './ShelfScreen';
 import { ShelvesScreen } from './ShelvesScreen';
@@ -15,4 +16,5 @@ export const library: Feature = {
     Shelves: { path: 'shelves', component: () => ShelvesScreen },
     Shelf: { path: 'shelf/:shelfId', component: () => ShelfScreen },
   },
+  layer: () => LibraryLayer,
 };

@@ -1,7 +1,9 @@
 import type { Element, ParentNode } from 'domhandler';
+import { gutenbergIdOf } from '@/domain/same-book';
 import type { Outline, SpineItem } from '../outline';
 import { resolveLink } from '../paths';
 import { localName } from '../visible-text';
+import { asDirection, describeBook, type Description } from './metadata';
 import { attribute, childrenOf, named, textOf, tokens } from './xml';
 import type { Zip } from './zip';
 
@@ -18,9 +20,6 @@ export interface ManifestItem {
   properties: string[];
   fallback: string;
 }
-
-type Direction = 'ltr' | 'rtl' | null;
-const asDirection = (value: string): Direction => (value === 'ltr' || value === 'rtl' ? value : null);
 
 /** The package document: https://www.w3.org/TR/epub-33/#sec-package-doc */
 export class Package {
@@ -67,17 +66,8 @@ export class Package {
     );
   }
 
-  describe(): { title: string; titleDirection: Direction; authors: string[]; authorDirection: Direction } {
-    const [title] = named(named(this.document, 'metadata')[0], 'title').filter(textOf);
-    const creators = named(named(this.document, 'metadata')[0], 'creator').filter(textOf);
-    const stated = (element: Element | undefined) =>
-      asDirection(attribute(element, 'dir') || attribute(named(this.document, 'package')[0], 'dir'));
-    return {
-      title: textOf(title),
-      titleDirection: stated(title),
-      authors: creators.map(textOf),
-      authorDirection: stated(creators[0]),
-    };
+  describe(): Description {
+    return describeBook(this.document);
   }
 
   layout(fixedByDisplayOptions: boolean): Omit<Outline, 'contents'> {
@@ -112,6 +102,12 @@ export class Package {
       images.find((item) => item.properties.includes('cover-image')) ??
       images.find((item) => id && (item.id === id || item.path?.endsWith(`/${id}`) || item.path === id))
     );
+  }
+
+  /** Project Gutenberg makes a pattern in loud colours for each book that has no cover, and names it by its number. */
+  isGeneratedCover(path: string): boolean {
+    const [, hashPrefix, number] = /(?:^|\/)(\d{8,}_)?(\d+)-cover\.png$/.exec(path) ?? [];
+    return hashPrefix !== undefined || Number(number) === gutenbergIdOf(this.identifiers());
   }
 
   /** The unique identifier first. */
