@@ -125,6 +125,8 @@ function checkScreen(part, report) {
         report(thing.picture ? 'distorted' : 'broken', thing);
       if (thing.picture?.naturalWidth === 0 && thing.picture.src.startsWith('blob:'))
         report('not drawn', thing);
+      // The box of a word with ruby includes what the ruby overhangs.
+      if (thing.parent.closest('ruby')) continue;
       const over = inks.find((ink) => ink.order !== order && shown.some((box) => crosses(box, ink.box)));
       if (over) report(`printed over "${over.thing.text}"`, thing);
       inks.push(...shown.map((box) => ({ box, thing, order })));
@@ -137,6 +139,7 @@ function checkScreen(part, report) {
   const backgrounds = [...part.page.querySelectorAll('body, div, math, audio, video, summary')].filter(
     (element) =>
       (!element.matches('body, div') || view.getComputedStyle(element).backgroundImage !== 'none') &&
+      (element !== part.body || screen.x + screen.y === 0) &&
       crosses(element.getBoundingClientRect(), new DOMRect(0, 0, screen.width, screen.height)),
   );
   return inks.length + backgrounds.length;

@@ -1,6 +1,7 @@
 /** Text that is not an EPUB, shown through the EPUB's paginator. Its locators are `text:section:start:end`. */
 import type { Opening } from '@protocol';
 import type { BookView, ViewHost } from '../reading/book-view';
+import type { Pointer } from '../reading/mark-layer';
 
 export interface FlowSource {
   id: string;
@@ -22,6 +23,8 @@ export interface TextPoint {
 
 export interface FlowView extends BookView {
   shown(): { from: TextPoint; to: TextPoint };
+  /** Marks the spoken sentence, or flashes some words, without moving. */
+  point(pointer: Pointer | null): void;
   /** Asks the source for its sections again, and keeps the place. */
   reload(): Promise<void>;
 }

@@ -3,7 +3,7 @@ import { elementNamed } from './locators';
 import { kindOf, parseXhtml } from './parse';
 import type { Publication } from './publication';
 import { LINK } from './sanitise';
-import { copyPart } from './split';
+import { splitOff } from './split';
 import { force, HEADINGS } from './style/reader-css';
 
 const NOTE_MARK = /^[[({]?(\d{1,4}|[a-z]|[*†‡§]+)[\])}]?$/i;
@@ -58,7 +58,7 @@ function blocksOfNote(body: Element, fragment: string): Element[] {
   return blocks;
 }
 
-/** A copy of the body with only these blocks, which follow each other, shown whatever the book says. */
+/** Cuts a body down to these blocks, which follow each other, and shows them whatever the book says. */
 export function excerptOf(body: Element, blocks: Element[]): Element {
   for (let element: Element | null | undefined = blocks[0]; element; element = element.parentElement) {
     element.removeAttribute('hidden');
@@ -75,7 +75,8 @@ export function excerptOf(body: Element, blocks: Element[]): Element {
   }
   const end = body.ownerDocument.createElement('span');
   blocks.at(-1)?.after(end);
-  const copy = copyPart(body, blocks[0], end);
+  splitOff(body, end);
+  const copy = blocks[0] ? splitOff(body, blocks[0]) : body;
   for (const link of copy.querySelectorAll(`[${LINK}]`)) if (/^\s*↩/.test(link.textContent)) link.remove();
   return copy;
 }

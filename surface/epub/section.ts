@@ -8,7 +8,7 @@ import type { SpineItem } from './outline';
 import { kindOf, parseSection, XHTML } from './parse';
 import { resolveLink } from './paths';
 import { sanitise } from './sanitise';
-import { chooseCuts, copyPart, mayStartPart, partLongRunsOfLines, type Cut } from './split';
+import { chooseCuts, mayStartPart, partLongRunsOfLines, splitOff, type Cut } from './split';
 import { adaptDeclarations } from './style/publisher-css';
 import { holdsNotes, VisibleCount } from './visible-text';
 
@@ -123,10 +123,11 @@ export function buildSection(item: SpineItem, source: string): BuiltSection {
   const starters: [element: Element, nodesBefore: number][] = [];
   const notes = holdsNotes(kindOf(body)) ? [body] : [];
   const map = mapText(body, (element, nodesBefore) => {
-    if (element.hasAttributes() && holdsNotes(kindOf(element))) notes.push(element as HTMLElement);
+    if (holdsNotes(kindOf(element))) notes.push(element as HTMLElement);
+    if (mayStartPart(element)) starters.push([element, nodesBefore]);
+    if (!element.hasAttributes()) return;
     for (const name of [element.id, element.localName === 'a' && element.getAttribute('name')])
       if (name) named.push([name, element, nodesBefore]);
-    if (mayStartPart(element)) starters.push([element, nodesBefore]);
   });
   const offsetOf = (nodesBefore: number) => map.starts[nodesBefore] ?? map.text.length;
   const cuts: Cut[] = item.fixed
@@ -180,8 +181,9 @@ export function buildSection(item: SpineItem, source: string): BuiltSection {
     ),
   };
   const serializer = new XMLSerializer();
-  const markup = section.parts.map((_, part) =>
-    serializer.serializeToString(copyPart(body, cuts[part - 1]?.element, cuts[part]?.element)),
-  );
+  const later = [...cuts]
+    .reverse()
+    .map(({ element }) => serializer.serializeToString(splitOff(body, element)));
+  const markup = [serializer.serializeToString(body), ...later.reverse()];
   return { section, markup, text: map.text };
 }

@@ -78,7 +78,8 @@ function cutsInTables(candidates: Cut[]): Cut[] {
     rows.set(cut.element.parentElement, siblings);
     siblings.push(cut);
   }
-  return [...rows.values()].flatMap((siblings) => {
+  return [...rows].flatMap(([group, siblings]) => {
+    const hasSpans = group?.querySelector('[rowspan]');
     const cuts: Cut[] = [];
     let [last, spannedTo] = [0, 0];
     for (const [index, cut] of siblings.length > 2 * TABLE_PART_ROWS ? siblings.entries() : []) {
@@ -90,7 +91,7 @@ function cutsInTables(candidates: Cut[]): Cut[] {
         cuts.push(cut);
         last = index;
       }
-      for (const cell of cut.element.querySelectorAll('[rowspan]'))
+      for (const cell of hasSpans ? cut.element.querySelectorAll('[rowspan]') : [])
         spannedTo = Math.max(spannedTo, index + (Number(cell.getAttribute('rowspan')) || 1));
     }
     return cuts;
@@ -121,19 +122,17 @@ export function chooseCuts(candidates: Cut[], length: number): Cut[] {
     .map((cut) => ({ ...cut, element: outermost(cut.element) }));
 }
 
-/** A copy of the body with only what lies from one cut to the next, inside all its wrappers. */
-export function copyPart(body: Element, from: Element | undefined, to: Element | undefined): Element {
-  if (!from && !to) return body;
-  const range = body.ownerDocument.createRange();
-  range.selectNodeContents(body);
-  if (from) range.setStartBefore(from);
-  if (to) range.setEndBefore(to);
-
-  let content: Node = range.cloneContents();
-  for (let wrapper = range.commonAncestorContainer; ; wrapper = wrapper.parentNode ?? body) {
+/** Moves an element and all that follows it out of the body, into a copy of the body and of the wrappers between. */
+export function splitOff(body: Element, from: Element): Element {
+  let [moved, next]: [Node | null, Node | null] = [null, from];
+  for (let wrapper = from.parentElement ?? body; ; wrapper = wrapper.parentElement ?? body) {
     const copy = wrapper.cloneNode() as Element;
-    copy.append(content);
+    if (moved) copy.append(moved);
+    for (let node = next; node; node = next) {
+      next = node.nextSibling;
+      copy.appendChild(node);
+    }
     if (wrapper === body) return copy;
-    content = copy;
+    [moved, next] = [copy, wrapper.nextSibling];
   }
 }

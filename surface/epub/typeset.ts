@@ -159,7 +159,7 @@ export async function typeset(
   await frame.ownFontsLoaded();
 
   const pitch = shape.columns ? shape.line + shape.margins : vertical ? shape.box.height : shape.box.width;
-  fitToPage(
+  await fitToPage(
     body,
     blocks,
     { vertical, line: shape.line, pitch, textSize: appearance.size },

@@ -111,7 +111,11 @@ export class EpubView implements BookView {
     await this.go(await destinationOf(this.book, target, this.chapters));
     // A point stays as it was given, so that opening a book never moves its place.
     if (isPoint(locator) && (this.book.generated || !parseTextLocator(locator))) this.keptLocator = locator;
-    if ('locator' in target && target.flash) this.point({ locator, fades: true });
+    if ('locator' in target && target.flash) this.flash(locator);
+  }
+
+  flash(locator: string): void {
+    this.point({ locator, fades: true });
   }
 
   beginTurn(step: Step): Promise<Turn | null> {
@@ -255,7 +259,7 @@ export class EpubView implements BookView {
       : new Paged(host, this.pool);
   }
 
-  private point(pointer: Pointer | null): void {
+  point(pointer: Pointer | null): void {
     this.pointer = pointer;
     this.redraw();
     if (pointer?.fades) this.pointer = null;

@@ -1,5 +1,5 @@
 /** What counts as a book's text, for the count at import and for the page on screen alike. */
-import { pagesIn } from '@/domain/pages';
+import { PAGE_CHARS, pagesIn } from '@/domain/pages';
 
 const PARAGRAPH_SEPARATOR = 0x2029;
 
@@ -23,14 +23,17 @@ export class VisibleCount {
 
   /** `onPage` hears where in the text each further page begins. */
   add(text: string, onPage?: (index: number) => void): void {
+    let pageEnd = pagesIn(this.length) * PAGE_CHARS;
     for (let index = 0; index < text.length; index++) {
       const code = text.charCodeAt(index);
       if (code <= 32 || code === PARAGRAPH_SEPARATOR) this.gap = true;
       else {
-        const before = this.length;
-        this.length += this.gap && before > 0 ? 2 : 1;
+        this.length += this.gap && this.length > 0 ? 2 : 1;
         this.gap = false;
-        if (onPage && pagesIn(this.length) > pagesIn(before)) onPage(index);
+        if (this.length > pageEnd) {
+          onPage?.(index);
+          pageEnd += PAGE_CHARS;
+        }
       }
     }
   }

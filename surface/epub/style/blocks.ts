@@ -6,6 +6,7 @@ import { force, NEVER_HYPHENATED } from './reader-css';
 const MAX_UNBROKEN_CHARS = 16;
 /** An inline box with more text than this may be longer than a page. */
 const MAX_INLINE_BOX_CHARS = 120;
+const MAX_VERSE_CHARS = 100;
 const RIGHT_TO_LEFT_LETTERS = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/g;
 const BLOCK_FORMS: Record<string, string> = {
   'inline-block': 'block',
@@ -82,11 +83,17 @@ export function directBlocks(blocks: TextBlock[]): void {
   }
 }
 
-/** The text that may be hyphenated. Centred lines are titles and captions, and stay whole. */
+/** Whether a block is short lines between breaks: verse, a list or an address. */
+export function isVerse({ element }: TextBlock): boolean {
+  const breaks = element.querySelectorAll(':scope > br, :scope > * > br, :scope > div:empty').length;
+  return breaks > 0 && element.textContent.length / (breaks + 1) <= MAX_VERSE_CHARS;
+}
+
+/** The text that may be hyphenated. Verse stays whole, and so do centred lines, which are titles and captions. */
 export function proseOf(blocks: TextBlock[]): Text[] {
-  const centred = new Set(blocks.filter(({ style }) => style.textAlign.endsWith('center')));
-  for (const { element } of centred) force(element, { '-webkit-hyphens': 'manual', hyphens: 'manual' });
+  const whole = new Set(blocks.filter((block) => block.style.textAlign.endsWith('center') || isVerse(block)));
+  for (const { element } of whole) force(element, { '-webkit-hyphens': 'manual', hyphens: 'manual' });
   return blocks
-    .flatMap((block) => (centred.has(block) ? [] : block.nodes))
+    .flatMap((block) => (whole.has(block) ? [] : block.nodes))
     .filter((node) => !node.parentElement?.closest(NEVER_HYPHENATED));
 }

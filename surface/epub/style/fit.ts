@@ -1,11 +1,15 @@
 /** After the first layout: brings back what reaches out of the page. Most parts need nothing, and are laid out once. */
 import type { TextBlock } from './blocks';
 import { fitFormulas } from './formulas';
-import { force } from './reader-css';
+import { hyphenate } from './hyphenation';
+import { force, HEADINGS } from './reader-css';
 import { fitTables } from './tables';
 
 /** Text may hang this far into the margin, in pixels. */
 const OVERHANG = 8;
+const MAX_TITLE_CHARS = 300;
+/** A title shrinks to no less than this share of the text's size. */
+const MIN_TITLE_SHARE = 0.85;
 
 export interface Measure {
   vertical: boolean;
@@ -20,7 +24,7 @@ const lengthOf = (element: Element, vertical: boolean): number =>
   vertical ? element.scrollHeight : element.scrollWidth;
 
 function roomIn(element: Element, vertical: boolean): number {
-  const style = (element.ownerDocument.defaultView as Window).getComputedStyle(element);
+  const style = styleOf(element);
   const size = vertical ? element.clientHeight : element.clientWidth;
   if (size === 0 && element.parentElement) return roomIn(element.parentElement, vertical);
   return size - parseFloat(style.paddingInlineStart) - parseFloat(style.paddingInlineEnd);
@@ -40,74 +44,74 @@ function strays({ element, style }: TextBlock, { vertical, line, pitch }: Measur
 
 /** Gives a block the whole line. */
 function widen(block: HTMLElement): void {
-  const view = block.ownerDocument.defaultView as Window;
   force(block, { 'text-indent': 0 });
   for (
     let element = block;
     element.parentElement && element.localName !== 'body';
     element = element.parentElement
   ) {
-    const { display } = view.getComputedStyle(element);
+    const { display } = styleOf(element);
     force(element, { 'margin-inline': 0, 'inline-size': 'auto', 'max-inline-size': '100%', float: 'none' });
     if (!element.matches('ul, ol')) force(element, { 'padding-inline': 0 });
     if (/flex|grid/.test(display)) force(element, { display: 'block' });
   }
 }
 
-function fitBlocks(blocks: TextBlock[], measure: Measure): void {
-  const { vertical, line, textSize } = measure;
-  const widened = new Set<Element>();
-  let unfit = blocks;
-  for (let tries = 0; tries < 4 && unfit.length > 0; tries++) {
-    const measured = unfit.flatMap((block) => {
-      const { element, style } = block;
-      const box = vertical ? element.clientHeight : element.clientWidth;
-      const length = lengthOf(element, vertical);
-      const outside = !widened.has(element) && strays(block, measure);
-      // Hanging punctuation and ruby reach a little past the box.
-      if (!outside && length <= box + (vertical ? textSize : OVERHANG / 2)) return [];
-      const largest = [style, ...block.nodes.map((node) => styleAround(node))].map(({ fontSize }) =>
-        parseFloat(fontSize),
-      );
-      return {
-        block,
-        outside,
-        share: box / length,
-        cramped: roomIn(element, vertical) < 0.9 * line,
-        size: parseFloat(style.fontSize),
-        largest: Math.max(...largest),
-      };
-    });
-    for (const { block, outside, share, cramped, size, largest } of measured) {
-      const { element } = block;
-      const isTitle = largest > 1.05 * textSize || element.closest('h1, h2, h3, h4, h5, h6');
-      if ((outside || cramped) && !widened.has(element)) {
-        widened.add(element);
-        widen(element);
-      } else if (isTitle && tries < 3 && largest * share > 0.6 * textSize) {
-        // Sizes inside it may be in rems, and would not follow.
-        const inner = [...element.querySelectorAll('*')].map(
-          (each) => [each, parseFloat(styleAround(each).fontSize)] as const,
-        );
-        for (const [each, own] of [[element, size] as const, ...inner])
-          force(each, { 'font-size': own * share * 0.97 });
-      } else
-        force(element, {
-          'overflow-wrap': 'anywhere',
-          'white-space': block.style.whiteSpace === 'nowrap' ? 'normal' : block.style.whiteSpace,
-        });
-    }
-    unfit = measured.map(({ block }) => block).filter(({ element }) => !element.style.overflowWrap);
-  }
+const styleOf = (element: Element): CSSStyleDeclaration =>
+  (element.ownerDocument.defaultView as Window).getComputedStyle(element);
+
+/** How much of a block's longest line fits its box. Hanging punctuation and ruby reach a little past it. */
+function shareThatFits({ element }: TextBlock, { vertical, textSize }: Measure): number {
+  const box = vertical ? element.clientHeight : element.clientWidth;
+  const length = lengthOf(element, vertical);
+  return length <= box + (vertical ? textSize : OVERHANG / 2) ? 1 : box / length;
 }
 
-function styleAround(node: Node): CSSStyleDeclaration {
-  const element = node.nodeType === Node.ELEMENT_NODE ? (node as Element) : node.parentElement;
-  return (node.ownerDocument?.defaultView as Window).getComputedStyle(element as Element);
+/** The smaller sizes for a title, and for each thing in it. None for ordinary text. */
+function shrunk(block: TextBlock, measure: Measure): [Element, number][] {
+  const { element } = block;
+  const sizes = [element, ...element.querySelectorAll('*')].map(
+    (each) => [each, parseFloat(styleOf(each).fontSize)] as const,
+  );
+  const largest = sizes.reduce((most, [, size]) => Math.max(most, size), 0);
+  const isTitle =
+    element.closest(HEADINGS) ||
+    (largest > 1.05 * measure.textSize && element.textContent.length < MAX_TITLE_CHARS);
+  const share = Math.max(
+    0.97 * shareThatFits(block, measure),
+    (MIN_TITLE_SHARE * measure.textSize) / largest,
+  );
+  return isTitle && share < 1 ? sizes.map(([each, size]) => [each, size * share]) : [];
+}
+
+/** Each remedy is tried on what the milder ones have left. All is measured before anything is changed. */
+async function fitBlocks(blocks: TextBlock[], measure: Measure): Promise<void> {
+  const overflows = (block: TextBlock) => shareThatFits(block, measure) < 1;
+  let unfit = blocks.filter((block) => overflows(block) || strays(block, measure));
+  const cramped = unfit.filter(
+    (block) => strays(block, measure) || roomIn(block.element, measure.vertical) < 0.9 * measure.line,
+  );
+  for (const { element } of cramped) widen(element);
+
+  unfit = unfit.filter(overflows);
+  for (const [element, size] of unfit.flatMap((block) => shrunk(block, measure)))
+    force(element, { 'font-size': size });
+
+  // A word that is longer than a line is hyphenated even where no other is.
+  unfit = unfit.filter(overflows);
+  for (const { element } of unfit) force(element, { '-webkit-hyphens': 'auto', hyphens: 'auto' });
+  await hyphenate(unfit.flatMap(({ element, nodes }) => (element.closest('pre') ? [] : nodes)));
+
+  for (const { element } of unfit.filter(overflows)) force(element, { 'overflow-wrap': 'anywhere' });
 }
 
 /** `label` says that a table can be enlarged. */
-export function fitToPage(body: HTMLElement, blocks: TextBlock[], measure: Measure, label: string): void {
+export async function fitToPage(
+  body: HTMLElement,
+  blocks: TextBlock[],
+  measure: Measure,
+  label: string,
+): Promise<void> {
   const { vertical, line, textSize } = measure;
   if (!vertical) fitFormulas([...body.querySelectorAll('math')], line);
   fitTables(body, {
@@ -116,7 +120,7 @@ export function fitToPage(body: HTMLElement, blocks: TextBlock[], measure: Measu
     textSize,
     label,
   });
-  fitBlocks(
+  await fitBlocks(
     blocks.filter(({ element }) => !element.closest('table')),
     measure,
   );

@@ -1,9 +1,7 @@
 /** Project Gutenberg's books were styled for a wide browser window. This sets them as a printed book is set. */
-import type { TextBlock } from './blocks';
+import { isVerse, type TextBlock } from './blocks';
 import { force, HEADINGS } from './reader-css';
 
-/** Lines shorter than this between their breaks are verse, a list or an address. */
-const MAX_VERSE_CHARS = 100;
 /** In ems. A gap this large above a paragraph marks a new scene. */
 const SCENE_GAP = 1.9;
 const INDENT = '1.3em';
@@ -23,12 +21,14 @@ export const gutenbergCss = (ownTypeface: boolean): string => `
   :is(#pg-header, #pg-footer) :is(div, p) { margin-inline: 0 !important; text-indent: 0 !important; font-size: inherit !important; }
   :is(#pg-header, #pg-footer) h2 { font-size: 1.1rem !important; }`;
 
-function isProse({ element, style }: TextBlock): boolean {
-  const lines = element.querySelectorAll('br, div').length + 1;
+const startsAtEdge = ({ style }: TextBlock): boolean =>
+  ['start', 'left', 'justify'].includes(style.textAlign) && parseFloat(style.textIndent) >= 0;
+
+function isProse(block: TextBlock): boolean {
+  const { element, style } = block;
   return (
-    ['start', 'left', 'justify'].includes(style.textAlign) &&
-    (lines === 1 || element.textContent.length / lines > MAX_VERSE_CHARS) &&
-    parseFloat(style.textIndent) >= 0 &&
+    startsAtEdge(block) &&
+    !isVerse(block) &&
     parseFloat(style.marginLeft) === 0 &&
     !/drama|poem|verse|stanza|line|toc|note/i.test(
       `${element.className} ${element.parentElement?.className}`,
@@ -51,14 +51,17 @@ export function setParagraphs(blocks: TextBlock[]): void {
     .map((block) => ({
       element: block.element,
       prose: isProse(block),
+      verse: startsAtEdge(block) && isVerse(block) && !block.element.querySelector('div'),
       indented: parseFloat(block.style.textIndent) > 0,
       opensScene: parseFloat(block.style.marginTop) >= SCENE_GAP * parseFloat(block.style.fontSize),
     }));
   const prose = new Set<Element | null>(paragraphs.flatMap((each) => (each.prose ? each.element : [])));
-  for (const { element, indented, opensScene } of paragraphs) {
+  for (const { element, indented, verse, opensScene } of paragraphs) {
     const before = shownBefore(element);
     if (!prose.has(element)) {
       if (indented) force(element, { 'text-indent': 0 });
+      // Where the browser can, the rest of a line that is too long stands indented.
+      if (verse) force(element, { 'text-indent': `${INDENT} hanging each-line` });
     } else if (!prose.has(before) || opensScene) {
       const gap = before && !before.matches(HEADINGS) ? '1em' : 0;
       force(element, { 'text-indent': 0, 'margin-block-start': gap, 'margin-block-end': 0 });

@@ -47,7 +47,11 @@ export async function showBackgrounds(styles: Styles): Promise<void> {
       'break-inside': 'avoid',
     });
     if (isBody)
-      force(element, { 'min-height': 'var(--reader-page-height)', 'background-position': 'center' });
+      force(element, {
+        display: 'flow-root',
+        'min-height': 'var(--reader-page-height)',
+        'background-position': 'center',
+      });
     else if (element.offsetHeight < MAX_ORNAMENT_SIZE / 2) force(element, { height: fitted });
   });
   await Promise.all(showing);

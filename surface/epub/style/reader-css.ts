@@ -74,6 +74,7 @@ export function flowCss(appearance: Appearance, inks: string): string {
     ${HEADINGS} { line-height: 1.25 !important; }
     :where(${HEADINGS}) { break-after: avoid; break-inside: avoid; }
     :where(tr) { break-inside: avoid; }
+    :where(td, th) { padding-inline: 0.25em; }
     :where(sup, sub) { line-height: 0; }
     :where(blockquote, figure) { margin-inline: min(40px, 6%); }
     a[href], a[href] * { color: var(--reader-link) !important; }
