@@ -1,9 +1,13 @@
+const SCRIPTS = '\\.[jt]sx?$';
+
 /** Screens and phone adapters, once as iOS and once as Android. `*.ios.test.tsx` runs only as the first. */
 const project = (platform, other) => {
   const { passWithNoTests: _pass, watchPlugins: _plugins, snapshotResolver: _snapshots, ...preset } = require(
     `jest-expo/${platform}/jest-preset`,
   );
   const [reactNativeSetup, ...expoSetup] = preset.setupFiles;
+  const [babelJest, babelOptions] = preset.transform[SCRIPTS];
+  const babel = [babelJest, { ...babelOptions, plugins: [require.resolve('./testing/phone/babel-import')] }];
   return {
     ...preset,
     displayName: platform,
@@ -12,13 +16,15 @@ const project = (platform, other) => {
     testMatch: ['**/*.test.tsx'],
     testPathIgnorePatterns: [`\\.${other}\\.test\\.tsx$`],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, [SCRIPTS]: babel, '\\.mjs$': babel },
     // Most packages here ship only ES modules. These are large and need no transform.
     transformIgnorePatterns: [
       '/node_modules/(@babel|react|react-reconciler|date-fns|valibot|i18next|pdf-lib)/',
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
+      // It exports these only to `import`.
+      '^@zip.js/zip.js/(lib/.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@protocol$': '<rootDir>/surface/protocol/index.ts',
       '^@testing/(.*)$': '<rootDir>/testing/$1',
