@@ -1,12 +1,11 @@
+import type { OpenFlow } from '../epub/flow-source';
 import type { Format } from '../reading/book-view';
 import { oneLine } from '../reading/passages';
-import { bookText, chapterStarts } from './book-text';
-import { openDocument } from './document';
-import { readOutline } from './outline';
-import { selecting } from './page';
-import css from './pages.css';
+import { PdfBook } from './book';
+import { explainFailure, openDocument } from './document';
+import { selecting } from './page-view/page';
+import css from './page-view/pages.css';
 import { paint, WHOLE_PAGE } from './paint';
-import { pageTexts } from './text';
 import { PdfView } from './view';
 
 const COVER_HEIGHT = 600;
@@ -18,7 +17,8 @@ document.addEventListener('selectionchange', () =>
   document.documentElement.classList.toggle('selecting', selecting()),
 );
 
-export const pdf: Format = {
+/** The paginator is handed in, since this folder is bundled apart and must not bring a second one. */
+export const pdfFormat = (openFlow: OpenFlow): Format => ({
   async inspect(file, password) {
     const opened = await openDocument(file, password);
     return {
@@ -34,7 +34,9 @@ export const pdf: Format = {
         };
         const [title = ''] = field('Title', 'dc:title');
         // A file whose first page can't be found is no book.
-        await opened.getPage(1);
+        await opened.getPage(1).catch((cause: unknown) => {
+ throw explainFailure(cause);
+});
         return {
           title: NO_TITLE.test(title) ? '' : title,
           authors: field('Author', 'dc:creator'),
@@ -48,33 +50,29 @@ export const pdf: Format = {
         };
       },
       async cover() {
-        const canvas = await paint(await opened.getPage(1), WHOLE_PAGE, COVER_HEIGHT, 'print').catch(
-          () => null,
-        );
-        return canvas && new Promise((resolve) => canvas.toBlob(resolve));
+        // A cover is stored and synced in the open, so it would give away what the password protects.
+        if (password) return null;
+        // A first page that can't be drawn gets the typographic cover, and says so when it is read.
+        const painted = await opened
+          .getPage(1)
+          .then((page) => paint(page, WHOLE_PAGE, COVER_HEIGHT, 'print'))
+          .catch(() => null);
+        return painted && new Promise((resolve) => painted.canvas.toBlob(resolve));
       },
       close: () => void opened.loadingTask.destroy(),
     };
   },
 
   async withText(file, { password }, work) {
-    const opened = await openDocument(await file(), password);
-    try {
-      return await work(
-        bookText(opened.numPages, chapterStarts(await readOutline(opened)), pageTexts(opened)),
-      );
-    } finally {
-      void opened.loadingTask.destroy();
-    }
+    const book = await PdfBook.of(await openDocument(await file(), password));
+    return work(book).finally(() => book.close());
   },
 
   async open(file, opening, host) {
-    const opened = await openDocument(await file(), opening.password);
-    const view = new PdfView(opened, await readOutline(opened), opening, host);
-    await view.goTo(opening.at).catch((error: unknown) => {
-      view.close();
-      throw error;
+    const book = await PdfBook.of(await openDocument(await file(), opening.password));
+    return PdfView.open(book, opening, host, openFlow).catch((cause: unknown) => {
+      book.close();
+      throw explainFailure(cause);
     });
-    return view;
   },
-};
+});

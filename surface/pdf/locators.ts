@@ -1,35 +1,44 @@
 /**
- * `pdf:14` is a page. `pdf:14@x,y,w,h;…|15@…` is a highlight, as rectangles in shares of each page's size.
- * `pdf:14#10-25` is a span of a page's text.
+ * What is stored is geometry, in shares of a page's size, so it outlasts any change to how pages are analysed:
+ * `pdf:14` is a page, `pdf:14^x,y` a place on it, and `pdf:14@x,y,w,h;…|15@…` some words, as their lines' rectangles.
+ * `pdf:14#10-25|15#0-8` is a span of the pages' text, for a sentence that is being spoken.
  */
 import type { Rect } from '@protocol';
+import type { Point } from '../reading/book-view';
 import type { Span } from '../reading/text-map';
 
 export interface OnPage {
   page: number;
-  rects: Rect[];
-  span: Span | null;
+  point?: Point;
+  rects?: Rect[];
+  span?: Span;
 }
 
-export const pageLocator = (page: number): string => `pdf:${page}`;
-export const spanLocator = (page: number, { start, end }: Span): string => `pdf:${page}#${start}-${end}`;
+const spell = (...shares: number[]): string => shares.map((share) => Number(share.toFixed(4))).join();
+const numbers = (list: string): number[] => list.split(',').map((number) => Number(number) || 0);
 
-export function rectsLocator(pages: { page: number; rects: Rect[] }[]): string {
-  const spell = ({ x, y, width, height }: Rect) =>
-    [x, y, width, height].map((share) => Number(share.toFixed(4))).join();
-  return `pdf:${pages.map(({ page, rects }) => `${page}@${rects.map(spell).join(';')}`).join('|')}`;
+function spellPart({ page, point, rects, span }: OnPage): string {
+  if (point) return `${page}^${spell(point.x, point.y)}`;
+  if (rects?.length) return `${page}@${rects.map(({ x, y, width, height }) => spell(x, y, width, height)).join(';')}`;
+  return span ? `${page}#${span.start}-${span.end}` : `${page}`;
 }
+
+export const locatorOf = (...parts: OnPage[]): string => `pdf:${parts.map(spellPart).join('|')}`;
 
 export function parseLocator(locator: string): OnPage[] {
   return Array.from(
-    locator.matchAll(/[:|](\d+)(?:@([^|]*)|#(\d+)-(\d+))?/g),
-    ([, page, rects, start, end]) => ({
-      page: Number(page),
-      rects: (rects?.split(';') ?? []).map((rect) => {
-        const [x = 0, y = 0, width = 0, height = 0] = rect.split(',').map(Number);
-        return { x, y, width, height };
-      }),
-      span: start ? { start: Number(start), end: Number(end) } : null,
-    }),
+    locator.matchAll(/(?:^pdf:|\|)(\d+)(?:@([^|]+)|#(\d+)-(\d+)|\^([^|]+))?/g),
+    ([, page, rects, start, end, point]) => {
+      const [x = 0, y = 0] = numbers(point ?? '');
+      return {
+        page: Number(page),
+        point: point ? { x, y } : undefined,
+        rects: rects?.split(';').map((rect) => {
+          const [left = 0, top = 0, width = 0, height = 0] = numbers(rect);
+          return { x: left, y: top, width, height };
+        }),
+        span: start ? { start: Number(start), end: Number(end) } : undefined,
+      };
+    },
   );
 }

@@ -12,6 +12,7 @@ export async function pageOf(pdf: PDFDocumentProxy, destination: unknown): Promi
     ) as [never];
     return (Number.isInteger(target) ? target : await pdf.getPageIndex(target)) + 1;
   } catch {
+    // The entry or link is then shown, and does nothing.
     return null;
   }
 }
@@ -22,6 +23,7 @@ export async function readOutline(pdf: PDFDocumentProxy): Promise<ContentsEntry[
       { title: oneLine(title).trim(), depth, dest },
       ...flatten(children as Outline, depth + 1),
     ]);
+  // A book whose outline is damaged is read as one that has none.
   const entries = flatten((await pdf.getOutline().catch(() => null)) ?? [], 0);
   return Promise.all(
     entries.map(async ({ title, depth, dest }, id) => ({ id, title, depth, page: await pageOf(pdf, dest) })),

@@ -1,7 +1,7 @@
-import { colord } from 'colord';
-import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { Rect } from '@protocol';
-import { pageColours, type Appearance } from '@/domain/appearance';
+
+type OperationsFilter = Parameters<PDFPageProxy['render']>[0]['operationsFilter'];
 
 /** iOS draws no larger canvas. */
 const MAX_CANVAS_PIXELS = 4096 * 4096;
@@ -18,7 +18,7 @@ export async function paint(
   box: Rect,
   height: number,
   intent: 'display' | 'print' = 'display',
-): Promise<HTMLCanvasElement> {
+): Promise<{ canvas: HTMLCanvasElement; complete: boolean }> {
   const size = page.getViewport({ scale: 1 });
   const [boxWidth, boxHeight] = [size.width * box.width, size.height * box.height];
   const scale = Math.min(height / boxHeight, Math.sqrt(MAX_CANVAS_PIXELS / (boxWidth * boxHeight)));
@@ -31,48 +31,15 @@ export async function paint(
     offsetX: -box.x * size.width * scale,
     offsetY: -box.y * size.height * scale,
   });
-  await page.render({ canvas, viewport, intent }).promise;
-  return canvas;
-}
-
-/** Turns white into the theme's paper and black into its ink, by blending, since WebKit's canvas has no filters. */
-export function tint(
-  canvas: HTMLCanvasElement,
-  { theme, contrast, originalColours }: Appearance,
-): HTMLCanvasElement {
-  if (originalColours) return canvas;
-  const context = contextOf(canvas);
-  const blend = (operation: GlobalCompositeOperation, colour: string) => {
-    Object.assign(context, { globalCompositeOperation: operation, fillStyle: colour }).fillRect(
-      0,
-      0,
-      canvas.width,
-      canvas.height,
-    );
+  let imageFailed = false;
+  // pdf.js leaves out an image that it can't decode, and reports nothing.
+  const operationsFilter: OperationsFilter = (index, { fnArray, argsArray }) => {
+    const [id] = fnArray[index] === OPS.paintImageXObject ? (argsArray[index] as [string]) : [];
+    imageFailed ||= id !== undefined && page.objs.has(id) && !page.objs.get(id);
+    return true;
   };
-  context.resetTransform();
-
-  const { background, text } = pageColours(theme, contrast);
-  if (theme === 'night') {
-    // Inverting turns red into cyan, so the hues are put back afterwards.
-    const original = Object.assign(document.createElement('canvas'), {
-      width: canvas.width,
-      height: canvas.height,
-    });
-    contextOf(original).drawImage(canvas, 0, 0);
-    blend('difference', '#fff');
-    Object.assign(context, { globalCompositeOperation: 'color' }).drawImage(original, 0, 0);
-    original.width = 0;
-  }
-  const [dark, light] = (theme === 'night' ? [background, text] : [text, background]).map((colour) =>
-    colord(colour).toRgb(),
-  );
-  if (!dark || !light) return canvas;
-  const range = (channel: 'r' | 'g' | 'b') =>
-    (255 * (light[channel] - dark[channel])) / (255 - dark[channel]);
-  blend('multiply', colord({ r: range('r'), g: range('g'), b: range('b') }).toHex());
-  blend('screen', colord(dark).toHex());
-  return canvas;
+  await page.render({ canvas, viewport, intent, operationsFilter }).promise;
+  return { canvas, complete: !imageFailed };
 }
 
 /** Moves a drawing to a canvas that can't be drawn on, which the browser need not copy again for each frame. */

@@ -1,137 +1,124 @@
-import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type {
-  ContentsEntry,
-  Marks,
-  Opening,
-  Passage,
-  Place,
-  Presentation,
-  Sentence,
-  Step,
-  Target,
-} from '@protocol';
-import {
-  isOutsideLink,
-  type BookText,
-  type BookView,
-  type Selected,
-  type Tap,
-  type Turn,
-  type ViewHost,
-} from '../reading/book-view';
-import { chapterOn, type ChapterStart } from '../reading/chapters';
-import { boundsOf, drawingsOf, type Pointer } from '../reading/mark-layer';
-import { excerpt, firstWords, lastLines, sentencesFrom } from '../reading/passages';
-import type { Span } from '../reading/text-map';
+import type { ContentsEntry, Marks, Opening, Place, Presentation, Sentence, Step, Target } from '@protocol';
+import type { OpenFlow } from '../epub/flow-source';
+import type { BookView, Point, Selected, Tap, Turn, ViewHost } from '../reading/book-view';
+import type { Pointer } from '../reading/mark-layer';
 import type { Zoom } from '../reading/zoom';
-import { bookText, chapterStarts, describePassage, unhyphenated } from './book-text';
-import { cropper } from './crop';
-import type { Layout } from './layout';
-import { pageLocator, parseLocator, rectsLocator, spanLocator } from './locators';
-import { pageOf } from './outline';
-import { Page } from './page';
-import { Paged } from './paged';
-import { WHOLE_PAGE } from './paint';
-import { Scrolled } from './scrolled';
-import { pageTexts } from './text';
+import type { PdfBook } from './book';
+import { spanOf } from './geometry';
+import { locatorOf, parseLocator, type OnPage } from './locators';
+import type { Mode, ModeContext } from './mode';
+import { PageMode } from './page-view/page-mode';
+import { describePlace } from './place';
+import { sentencesAt } from './prose';
+import { TextMode } from './text-view/text-mode';
 
+/** How many letters are marked for a moment, to show where the reader was in the other view. */
+const CUE_LETTERS = 40;
+
+/** A PDF, as pages or as flowing text. The place, the marks and the text are the same in both. */
 export class PdfView implements BookView {
-  readonly direction = 'ltr';
-  readonly text: BookText;
-  private readonly starts: ChapterStart[];
-  private readonly textOf: ReturnType<typeof pageTexts>;
-  private readonly crop: ReturnType<typeof cropper>;
-  private layout: Layout;
-  private layoutKey = '';
+  private readonly context: ModeContext;
+  private mode!: Mode;
   private marks: Marks;
   private pointer: Pointer | null = null;
-  /** The page that the reader went to, which a spread must not turn into its neighbour. */
-  private page = 1;
+  /** Where the reader is. It changes only when they move, so that no new layout or change of view can shift it. */
+  private at: OnPage;
 
-  constructor(
-    private readonly pdf: PDFDocumentProxy,
-    private readonly outline: ContentsEntry[],
+  private constructor(
+    readonly text: PdfBook,
     opening: Opening,
-    private readonly host: ViewHost,
+    host: ViewHost,
+    private readonly openFlow: OpenFlow,
   ) {
-    this.starts = chapterStarts(outline);
-    this.textOf = pageTexts(pdf);
-    this.text = bookText(pdf.numPages, this.starts, this.textOf);
-    this.crop = cropper(pdf);
     this.marks = opening.marks;
-    this.layout = this.createLayout(opening.presentation);
+    this.at = this.resolve(opening.at);
+    this.context = {
+      book: text,
+      host,
+      opening,
+      moved: (cause) => {
+        this.at = this.mode.shown().start;
+        host.emit('moved', { place: this.place(), cause });
+      },
+      followLink: (page) => void host.jump(() => this.goTo({ page })),
+    };
+  }
+
+  static async open(book: PdfBook, opening: Opening, host: ViewHost, openFlow: OpenFlow): Promise<PdfView> {
+    const view = new PdfView(book, opening, host, openFlow);
+    await view.openMode(opening.presentation);
+    view.arrive(opening.at);
+    return view;
+  }
+
+  get pageLabels(): string[] | null {
+    return this.text.labels;
+  }
+
+  get direction(): BookView['direction'] {
+    return this.mode.direction;
   }
 
   get pans(): boolean {
-    return this.layout.pans;
+    return this.mode.pans;
+  }
+
+  get zoom(): Zoom | undefined {
+    return this.mode.zoom;
+  }
+
+  zoomAt(point: Point): void {
+    this.mode.zoomAt?.(point);
   }
 
   place(): Place {
-    const shown = this.layout.shown();
-    const [page, lastPage] = [shown[0]?.number ?? this.page, shown.at(-1)?.number ?? this.page];
-    const { chapter, next } = chapterOn(this.starts, page, lastPage + 1);
-    const chapterEndPage = (next?.position ?? this.pdf.numPages + 1) - 1;
-    const firstText = unhyphenated(shown[0]?.map.text ?? '');
-    // A page's last line is mostly its number.
-    const text = unhyphenated(shown.at(-1)?.map.text ?? '').replace(/\n\s*\d+\s*$/, '');
+    const isInView = ({ locator }: { locator: string }) => parseLocator(locator).some((at) => this.mode.shows(at));
     return {
-      locator: pageLocator(this.page),
-      page,
-      lastPage,
-      pagesBefore: page - 1,
-      pagesThrough: lastPage,
-      quote: excerpt(firstText, firstWords(firstText, 0)),
-      inNotes: false,
-      chapter,
-      chapterEndPage,
-      screensLeft: Math.ceil((chapterEndPage - lastPage) / (lastPage - page + 1)),
-      lastLines: lastLines(`${text} …`, { start: 0, end: text.length }),
-      bookmarks: this.marks.bookmarks
-        .filter(({ locator }) => parseLocator(locator).some((at) => at.page >= page && at.page <= lastPage))
-        .map(({ id }) => id),
-      atEnd: lastPage === this.pdf.numPages,
+      ...describePlace(this.text, this.mode.shown(), this.mode instanceof TextMode ? this.at.page : null),
+      locator: locatorOf(this.at),
+      bookmarks: this.marks.bookmarks.filter(isInView).map(({ id }) => id),
     };
   }
 
   async contents(): Promise<ContentsEntry[]> {
-    return this.outline;
+    return this.text.outline;
   }
 
   async goTo(target: Target): Promise<void> {
-    const page =
-      'page' in target
-        ? target.page
-        : 'chapter' in target
-          ? this.outline[target.chapter]?.page
-          : parseLocator(target.locator)[0]?.page;
-    this.page = Math.min(this.pdf.numPages, Math.max(1, page ?? 1));
-    await this.layout.goTo(this.page);
-    if ('locator' in target && target.flash) this.point({ locator: target.locator, fades: true });
+    const at = this.resolve(target);
+    await this.mode.goTo(at);
+    this.at = at;
+    this.arrive(target);
   }
 
   async beginTurn(step: Step): Promise<Turn | null> {
-    const turn = await this.layout.beginTurn(step);
-    return turn && { screens: turn.screens, commit: () => (turn.commit(), this.arrive()) };
+    const turn = await this.mode.beginTurn(step);
+    const commit = () => {
+      turn?.commit();
+      this.at = this.mode.shown().start;
+    };
+    return turn && { ...turn, commit };
   }
 
   atLimit(step: Step): boolean {
-    const { zoom } = this.layout.pane();
-    return zoom.atLimit(step) && (zoom.level === 1 || this.layout instanceof Paged);
+    return this.mode.atLimit(step);
   }
 
   carriesSelection(): boolean {
-    return (
-      !this.pans && this.page < this.pdf.numPages && this.selectedSpans().length <= this.layout.shown().length
-    );
+    return this.mode.carriesSelection();
   }
 
   async present(presentation: Presentation): Promise<void> {
-    if (keyOf(presentation) === this.layoutKey) return;
-    const before = this.layout;
-    const layout = this.createLayout(presentation);
-    await layout.goTo(this.page);
-    this.layout = layout;
-    before.destroy();
+    const before = this.mode;
+    if (presentation.appearance.textView === before instanceof TextMode) return before.present(presentation, this.at);
+    before.clearSelection();
+    await this.openMode(presentation);
+    before.close();
+    const page = await this.text.texts.of(this.at.page);
+    const { start } = spanOf(page, this.at);
+    const end = page.text.indexOf(' ', start + CUE_LETTERS);
+    const isPlain = this.at.page === 1 && start === 0;
+    if (!isPlain) this.point({ locator: locatorOf({ page: page.number, span: { start, end: Math.max(start, end) } }), fades: true });
   }
 
   mark(marks: Marks): void {
@@ -139,144 +126,74 @@ export class PdfView implements BookView {
     this.point(this.pointer);
   }
 
-  tap({ target, x, y }: Tap): boolean {
-    const page = this.layout.loaded().find(({ element }) => element.contains(target));
-    const link = page?.links.get(target);
-    const highlight = page?.marks.highlightAt({ x: x - page.origin.x, y: y - page.origin.y });
-    if (link?.url && isOutsideLink(link.url)) this.host.emit('outsideLinkTapped', { url: link.url });
-    else if (link?.dest)
-      void pageOf(this.pdf, link.dest).then((to) =>
-        to === null ? undefined : this.host.jump(() => this.goTo({ page: to })),
-      );
-    else if (highlight)
-      this.host.emit('highlightTapped', { id: highlight.id, rect: { x, y, width: 0, height: 0 } });
-    else return false;
-    return true;
-  }
-
-  get zoom(): Zoom {
-    return this.layout.pane().zoom;
+  tap(tap: Tap): boolean {
+    return this.mode.tap(tap);
   }
 
   selection(): Selected | null {
-    const spans = this.selectedSpans();
-    const [first, last] = [spans[0], spans.at(-1)];
-    if (!first || !last) return null;
-    const pieces = spans.map(({ page, span }) => this.passage(page.number, page.map.text, span));
-    const shown = this.layout.shown();
-    return {
-      passage: {
-        ...this.passage(first.page.number, first.page.map.text, first.span),
-        text: pieces.map(({ text }) => text).join(' '),
-        after: pieces.at(-1)?.after ?? '',
-        locator: rectsLocator(
-          spans.map(({ page, span }) => ({ page: page.number, rects: page.sharesOf(span) })),
-        ),
-      },
-      rect: boundsOf(spans.flatMap(({ page, span }) => (shown.includes(page) ? page.map.rects(span) : []))),
-      reachesEnd: last.page === shown.at(-1) && /^\W*\d*\s*$/.test(last.page.map.text.slice(last.span.end)),
-    };
+    const selected = this.mode.selection();
+    const [first, ...others] = selected?.spans ?? [];
+    if (!selected || !first) return null;
+    return { passage: this.text.passageOf([first, ...others]), rect: selected.rect, reachesEnd: selected.reachesEnd };
   }
 
   clearSelection(): void {
-    getSelection()?.removeAllRanges();
+    this.mode.clearSelection();
   }
 
-  async sentences(after: string | null): Promise<Sentence[]> {
-    const [spoken] = parseLocator(after ?? '');
-    let offset = spoken?.span?.end ?? 0;
-    for (let page = spoken?.page ?? this.page; page <= this.pdf.numPages; page++, offset = 0) {
-      const found = sentencesFrom(unhyphenated((await this.textOf(page)).text), offset);
-      if (found.length > 0)
-        return found.map((span) => ({ locator: spanLocator(page, span), text: span.text, language: null }));
-    }
-    return [];
+  sentences(after: string | null): Promise<Sentence[]> {
+    const spoken = parseLocator(after ?? '').at(-1);
+    const [{ page, start }] = this.mode.shown().spans;
+    return sentencesAt(this.text, spoken?.page ?? page.number, spoken ? (spoken.span?.end ?? 0) : start);
   }
 
   async follow(locator: string | null): Promise<boolean> {
     const [at] = parseLocator(locator ?? '');
-    const moves = at !== undefined && !this.layout.shown().some((page) => page.number === at.page);
-    if (moves) await this.goTo({ page: at.page });
+    const moves = at !== undefined && !this.mode.shows(at);
+    if (moves) {
+      await this.mode.goTo(at);
+      this.at = this.mode.shown().start;
+    }
     this.point(locator ? { locator, fades: false } : null);
     return moves;
   }
 
   focus(): void {
-    this.layout.pane().window.focus({ preventScroll: true });
+    this.mode.focus();
   }
 
   close(): void {
-    this.layout.destroy();
-    void this.pdf.loadingTask.destroy();
+    this.mode.close();
+    this.text.close();
   }
 
-  private arrive(): void {
-    this.page = this.layout.shown()[0]?.number ?? this.page;
+  private async openMode(presentation: Presentation): Promise<void> {
+    this.mode = presentation.appearance.textView
+      ? await TextMode.open(this.context, presentation, this.at, this.openFlow)
+      : await PageMode.open(this.context, presentation, this.at);
+    this.point(this.pointer);
   }
 
-  private passage(page: number, text: string, span: Span): Passage {
-    return describePassage(this.starts, page, text, span);
+  /** A target that leads nowhere leads to the nearest page that there is. */
+  private resolve(target: Target): OnPage {
+    const at =
+      'locator' in target
+        ? parseLocator(target.locator)[0]
+        : { page: 'page' in target ? target.page : (this.text.outline[target.chapter]?.page ?? 1) };
+    return { ...at, page: Math.min(this.text.count, Math.max(1, at?.page ?? 1)) };
   }
 
-  private selectedSpans(): { page: Page; span: Span }[] {
-    const selection = getSelection();
-    if (selection?.type !== 'Range') return [];
-    const range = selection.getRangeAt(0);
-    return this.layout
-      .loaded()
-      .map((page) => ({ page, span: page.map.spanOf(range) }))
-      .filter(({ span }) => span.start < span.end);
+  private arrive(target: Target): void {
+    // Words are somewhere on the screen, but the place is its top.
+    if (this.at.rects ?? this.at.span) {
+      const { start } = this.mode.shown();
+      this.at = start.page === this.at.page ? start : { page: this.at.page, point: this.at.rects?.[0] };
+    }
+    if ('locator' in target && target.flash) this.point({ locator: target.locator, fades: true });
   }
 
   private point(pointer: Pointer | null): void {
-    this.pointer = pointer;
-    this.layout.loaded().forEach((page) => this.dress(page));
-    if (pointer?.fades) this.pointer = null;
+    this.pointer = pointer?.fades ? null : pointer;
+    this.mode.draw(this.marks, pointer);
   }
-
-  private dress(page: Page): void {
-    const rectsOf = (locator: string) =>
-      parseLocator(locator)
-        .filter((at) => at.page === page.number)
-        .flatMap(({ rects, span }) => (span ? page.sharesOf(span) : rects))
-        .map((rect) => page.inPixels(rect));
-    page.marks.draw(drawingsOf(this.marks, this.pointer, rectsOf), { dark: page.dark, behind: false });
-  }
-
-  private createLayout(presentation: Presentation): Layout {
-    const { appearance } = presentation;
-    this.layoutKey = keyOf(presentation);
-    return new (appearance.flow === 'scroll' ? Scrolled : Paged)({
-      element: this.host.element,
-      pageCount: this.pdf.numPages,
-      presentation,
-      loadPage: async (number) => {
-        const page = await this.pdf.getPage(number);
-        return new Page(page, appearance.cropMargins ? await this.crop(page) : WHOLE_PAGE, appearance);
-      },
-      dress: (page) => this.dress(page),
-      moved: (cause) => {
-        this.arrive();
-        this.host.emit('moved', { place: this.place(), cause });
-      },
-    });
-  }
-}
-
-/** All that a layout depends on. */
-function keyOf({
-  appearance: { theme, contrast, flow, spread, originalColours, cropMargins },
-  insets,
-}: Presentation): string {
-  return JSON.stringify([
-    theme,
-    contrast,
-    flow,
-    spread,
-    originalColours,
-    cropMargins,
-    insets,
-    innerWidth,
-    innerHeight,
-  ]);
 }

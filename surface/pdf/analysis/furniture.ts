@@ -1,6 +1,6 @@
 /** Running heads and page numbers. */
 import { gapDown, heightOf } from './box';
-import type { Line } from './lines';
+import { isRaised, wordCount, type Line } from './lines';
 import type { Phrase } from './phrases';
 import type { Survey } from './survey';
 import type { Setting } from './types';
@@ -20,6 +20,11 @@ const MAX_ROWS = 3;
 const wording = ({ text }: Line): string => text.toLowerCase().replace(/[\d\s]+/g, '');
 const outerNumbers = ({ text }: Line): number[] =>
   [/^\d{1,4}\b/, /\b\d{1,4}$/].flatMap((pattern) => pattern.exec(text)?.map(Number) ?? []);
+
+const opensNote = (line: Line): boolean =>
+  /^(\d{1,3}|[*†‡])[\p{L}“‘]/u.test(line.text) ||
+  line.glyphs.slice(0, 1).some((glyph) => isRaised(glyph, line)) ||
+  (/^[[(]?(\d{1,3}|[*†‡])/.test(line.text) && line.cells.length < 3 && wordCount(line) > 7);
 
 const depthOf = ({ page }: Survey, side: Side, line: Line): number =>
   side === 'top' ? line.baseline - page.top : page.bottom - line.baseline;
@@ -57,9 +62,8 @@ function isFurniture(page: Survey, others: Survey[], side: Side, index: number, 
   if (PAGE_NUMBER.test(line.text)) return counts || (setOff && !large && index === 0);
   if (large || share > MARGIN_SHARE) return false;
 
-  // Footnotes count up too, and may read alike, but open with their marks and end as sentences do.
-  if (side === 'bottom' && /^(\d{1,3}|[*†‡]) ?\p{L}.*[.)]$/u.test(line.text) && line.cells.length === 1)
-    return false;
+  // Footnotes count up too, and may read alike.
+  if (side === 'bottom' && opensNote(line)) return false;
   const repeats = peers.filter(({ peer }) => wording(peer) === wording(line));
   const shielded = setOff || isFurnitureBlock(page, others, side, index, setting);
   if (!shielded) return false;

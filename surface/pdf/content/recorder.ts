@@ -6,12 +6,13 @@ import { normalizeUnicode, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { common, heightOf, widthOf, type Box } from '../analysis/box';
 import { SOFT_HYPHEN } from '../analysis/hyphens';
 import { UNKNOWN, type Drawing, type Font, type Glyph, type Tag } from '../analysis/types';
-import { describeFont, isOfOneWidth, type PdfFont } from './fonts';
+import { describeFont, isOfOneWidth, texSymbol, type PdfFont } from './fonts';
 
 type Matrix = [number, number, number, number, number, number];
 type Corners = [number, number, number, number];
 
 interface PdfGlyph {
+  originalCharCode: number;
   unicode: string;
   width: number;
   isSpace: boolean;
@@ -230,7 +231,8 @@ export class Recorder {
         x < clip.left - size || x > clip.right + size || y < clip.top - size || y > clip.bottom + size;
       if (isGap || hidden || !(size > 0)) continue;
 
-      const text = characterOf(glyph.unicode);
+      const symbol = font.math ? texSymbol(font, glyph.originalCharCode, glyph.unicode) : null;
+ const text = characterOf(symbol?.text ?? glyph.unicode);
       if (/^[a-z]$/i.test(text)) described.widths.set(text, glyph.width);
       else if (text >= '\u3000' && text < '\ua000') described.widths.set('', 0);
       const [along = 0, across = 0] =
@@ -245,7 +247,7 @@ export class Recorder {
       this.glyphs.push({
         text,
         x: along,
-        baseline: across + (vertical ? 0.3 * size : 0),
+        baseline: across + size * (vertical ? 0.3 : symbol?.hangs ? 0.8 : 0),
         width,
         size,
         turn,

@@ -22,6 +22,7 @@
   overflow: hidden;
   touch-action: none;
   overscroll-behavior: none;
+  overflow-anchor: none;
   scrollbar-width: thin;
   scrollbar-color: #8886 transparent;
   outline: none;
@@ -51,37 +52,40 @@
   z-index: 2;
 }
 
-/* The names below are those that pdf.js gives its text layer. */
-.pdf-text {
-  --scale-round-x: 1px;
-  --scale-round-y: 1px;
+.pdf-message {
   position: absolute;
-  line-height: 1;
+  inset: 40% 10% auto;
+  z-index: 3;
+  margin: 0;
+  padding: 12px;
+  background: var(--page);
+  font:
+    16px/1.4 system-ui,
+    sans-serif;
+  text-align: center;
+}
+
+/* Its lengths are in points of the page, and it is scaled as a whole. */
+.pdf-text {
+  position: absolute;
+  transform: scale(var(--pixels-per-point));
   transform-origin: 0 0;
-}
-.pdf-text[data-main-rotation='90'] {
-  transform: rotate(90deg) translateY(-100%);
-}
-.pdf-text[data-main-rotation='180'] {
-  transform: rotate(180deg) translate(-100%, -100%);
-}
-.pdf-text[data-main-rotation='270'] {
-  transform: rotate(270deg) translateX(-100%);
+  font-kerning: none;
+  font-variant-ligatures: none;
 }
 .pdf-text > * {
+  margin: 0;
+  font: inherit;
+}
+.pdf-text span {
   position: absolute;
   color: transparent;
   white-space: pre;
   cursor: text;
-  font-size: calc(var(--total-scale-factor) * var(--min-font-size, 1) * var(--font-height, 0));
-  transform: rotate(var(--rotate, 0deg)) scaleX(var(--scale-x, 1)) scale(calc(1 / var(--min-font-size, 1)));
   transform-origin: 0 0;
   -webkit-user-select: text;
   user-select: text;
 }
 .pdf-text ::selection {
   background: #e08a4e55;
-}
-.pdf-text br::selection {
-  background: none;
 }

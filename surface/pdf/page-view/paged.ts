@@ -1,10 +1,11 @@
 import type { Step } from '@protocol';
-import { fitPages, pageArea, showsTwoPages } from '../reading/area';
-import { Pane, type Layout, type LayoutHost } from './layout';
+import { fitPages, pageArea, showsTwoPages } from '../../reading/area';
+import type { Layout, LayoutHost } from './layout';
 import { selecting, type Page } from './page';
+import { Pane } from './pane';
 
 /** The text and the neighbours wait until the turn has been drawn and saved. */
-const REST_MS = 80;
+const IDLE_MS = 80;
 
 interface Spread {
   first: number;
@@ -17,7 +18,7 @@ export class Paged implements Layout {
   private readonly ready = new Set<Spread>();
   private readonly perScreen: number;
   private current: Spread | undefined;
-  private resting = 0;
+  private idling = 0;
 
   constructor(private readonly host: LayoutHost) {
     this.perScreen = showsTwoPages(host.presentation) ? 2 : 1;
@@ -40,7 +41,9 @@ export class Paged implements Layout {
   }
 
   async goTo(page: number): Promise<void> {
-    this.arrive(await this.spread(this.firstOf(page)));
+    const spread = await this.spread(this.firstOf(page));
+    spread.pane.zoomTo(this.current?.pane.zoom.level ?? 1);
+    if (spread !== this.current) this.arrive(spread);
     this.showText();
   }
 
@@ -48,6 +51,7 @@ export class Paged implements Layout {
     const first = this.neighbour(step);
     if (first === null) return null;
     const to = await this.spread(first);
+    await to.pane.enter(to.pages, step, this.pane().zoom.level);
     return {
       screens: async () => ({ from: this.pane().screen, to: to.pane.screen }),
       commit: () => this.arrive(to),
@@ -55,7 +59,7 @@ export class Paged implements Layout {
   }
 
   destroy(): void {
-    clearTimeout(this.resting);
+    clearTimeout(this.idling);
     for (const first of this.spreads.keys()) this.drop(first);
   }
 
@@ -82,15 +86,12 @@ export class Paged implements Layout {
     const { pane } = (this.current = spread);
     pane.screen.classList.add('current', ...(before ? [] : ['read']));
     pane.screen.ariaHidden = null;
-    if (before && before.zoom.level !== pane.zoom.level)
-      pane.zoom.by(before.zoom.level / pane.zoom.level, { x: 0, y: 0 });
-    if (before && pane.pans) pane.window.scrollTo(before.window.scrollLeft, 0);
     // A selection that is being carried over needs the text at once, and moving the focus would end its drag.
     if (selecting()) pane.screen.classList.add('read');
     else if (hadFocus) pane.window.focus({ preventScroll: true });
 
-    clearTimeout(this.resting);
-    this.resting = window.setTimeout(() => this.settle(spread).catch(console.error), REST_MS);
+    clearTimeout(this.idling);
+    this.idling = window.setTimeout(() => void this.prepareNeighbours(spread), IDLE_MS);
   }
 
   private showText(): void {
@@ -99,7 +100,7 @@ export class Paged implements Layout {
         spread.pane.screen.classList.toggle('read', spread === this.current);
   }
 
-  private async settle(of: Spread): Promise<void> {
+  private async prepareNeighbours(of: Spread): Promise<void> {
     this.showText();
     for (const step of ['forward', 'backward'] as const) {
       const first = this.neighbour(step);
@@ -122,7 +123,7 @@ export class Paged implements Layout {
       spread.pages.forEach((page) => page.destroy());
       spread.pane.screen.remove();
     };
-    this.spreads.get(first)?.then(remove, () => {});
+    void this.spreads.get(first)?.then(remove);
     this.spreads.delete(first);
   }
 
@@ -149,7 +150,7 @@ export class Paged implements Layout {
       };
       sheet.style.cssText = `width: ${width * zoom - 2 * spare.x}px; height: ${height * zoom - 2 * spare.y}px`;
       boxes.forEach((box, index) => pages[index]?.setBox({ ...box, x: box.x - spare.x, y: box.y - spare.y }));
-      pages.forEach(host.dress);
+      pages.forEach(host.drawMarks);
       return pages;
     };
     const pane = new Pane(host, arrange);
@@ -160,8 +161,8 @@ export class Paged implements Layout {
     later?.pane.screen.before(pane.screen);
     pane.sheet.append(...pages.map((page) => page.element));
     arrange(pane);
-    await Promise.all(pages.flatMap((page) => [page.paint(), page.addText().catch(console.error)]));
-    pages.forEach(host.dress);
+    await Promise.all(pages.flatMap((page) => [page.paint(), page.addText()]));
+    pages.forEach(host.drawMarks);
     const spread = { first, pane, pages };
     this.ready.add(spread);
     return spread;
