@@ -1,5 +1,5 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { ContentsEntry, Passage } from '@protocol';
+import type { ContentsEntry, Passage, Place } from '@protocol';
 import type { BookText } from '../reading/book-view';
 import { chapterOn, type ChapterStart } from '../reading/chapters';
 import { excerpt } from '../reading/passages';
@@ -44,22 +44,33 @@ export class PdfBook implements BookText {
   ) {
     this.count = pdf.numPages;
     this.texts = new PageTexts(pdf);
-    this.starts = outline.flatMap(({ id, title, page }) => (page === null ? [] : { id, title, position: page }));
+    this.starts = outline.flatMap(({ id, title, page }) =>
+      page === null ? [] : { id, title, position: page },
+    );
   }
 
   static async of(pdf: PDFDocumentProxy): Promise<PdfBook> {
     // Damaged labels leave the pages with the numbers of their order.
     const [outline, stated] = await Promise.all([readOutline(pdf), pdf.getPageLabels().catch(() => null)]);
     const labels = stated?.map((label, index) => label.trim() || String(index + 1));
-    return new PdfBook(pdf, outline, labels?.some((label, index) => label !== String(index + 1)) ? labels : null);
+    return new PdfBook(
+      pdf,
+      outline,
+      labels?.some((label, index) => label !== String(index + 1)) ? labels : null,
+    );
   }
 
   labelOf(page: number): string | null {
     return this.labels?.[page - 1] ?? null;
   }
 
+  chapterAt(page: number): Place['chapter'] {
+    return chapterOn(this.starts, page, page + 1).chapter;
+  }
+
   piece(index: number): Promise<Searchable> {
-    const piece = this.searchables.get(index) ?? this.texts.of(index + 1).then(({ text }) => searchable(text));
+    const piece =
+      this.searchables.get(index) ?? this.texts.of(index + 1).then(({ text }) => searchable(text));
     this.searchables.set(index, piece);
     return piece;
   }
@@ -74,14 +85,19 @@ export class PdfBook implements BookText {
     const { number } = first.page;
     const before = first.page.text.slice(0, first.start);
     const words = wordsOf(partsOf(spans));
-    const after = last.page.text.slice(last.end, last.end <= last.page.mainEnd ? last.page.mainEnd : undefined);
+    const after = last.page.text.slice(
+      last.end,
+      last.end <= last.page.mainEnd ? last.page.mainEnd : undefined,
+    );
     return {
       ...excerpt(before + words + after, { start: before.length, end: before.length + words.length }),
-      locator: locatorOf(...spans.map(({ page, ...span }) => ({ page: page.number, rects: rectsOf(page, span) }))),
+      locator: locatorOf(
+        ...spans.map(({ page, ...span }) => ({ page: page.number, rects: rectsOf(page, span) })),
+      ),
       page: number,
       pageLabel: this.labelOf(number),
       pagesBefore: number - 1 + first.start / (first.page.text.length + 1),
-      chapter: chapterOn(this.starts, number, number + 1).chapter?.title ?? '',
+      chapter: this.chapterAt(number)?.title ?? '',
     };
   }
 

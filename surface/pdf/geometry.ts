@@ -55,10 +55,12 @@ function wordsWithin(page: PageText, rects: Rect[]): Span | null {
   const span = spanWithin(page, rects);
   if (!span) return null;
   const exact = rectsOf(page, span).every(
-    ({ x, width }, line) => Math.abs(x - (rects[line]?.x ?? 0)) + Math.abs(width - (rects[line]?.width ?? 0)) < ROUNDING,
+    ({ x, width }, line) =>
+      Math.abs(x - (rects[line]?.x ?? 0)) + Math.abs(width - (rects[line]?.width ?? 0)) < ROUNDING,
   );
   if (exact) return span;
-  const inWord = (offset: number) => WORD_LETTER.test(page.text.charAt(offset - 1)) && WORD_LETTER.test(page.text.charAt(offset));
+  const inWord = (offset: number) =>
+    WORD_LETTER.test(page.text.charAt(offset - 1)) && WORD_LETTER.test(page.text.charAt(offset));
   const nearestBreak = (offset: number, preferred: number) => {
     let distance = 0;
     while (inWord(offset + preferred * distance) && inWord(offset - preferred * distance)) distance++;
@@ -72,20 +74,25 @@ function wordsWithin(page: PageText, rects: Rect[]): Span | null {
 /** The top left corner of the letter or the picture at an offset. */
 export function pointAt(page: PageText, offset: number): Point | undefined {
   const block = blockAt(page, offset);
-  const box = block && isPicture(block) ? block.box : page.letters.slice(offset).find((letter) => letter.box)?.box;
+  const box =
+    block && isPicture(block) ? block.box : page.letters.slice(offset).find((letter) => letter.box)?.box;
   return offset > 0 && box ? { x: box.x, y: box.y } : undefined;
 }
 
 /** The offset of the letter at a point, or else of the first thing to be read below it and to its right. */
 export function offsetAt(page: PageText, { x, y }: Point): number {
   const isThere = (box: Rect | null) => box !== null && Math.abs(box.x - x) + Math.abs(box.y - y) < ROUNDING;
-  const exact = page.blocks.find((block) => isPicture(block) && isThere(block.box))?.start ?? page.letters.findIndex(({ box }) => isThere(box));
+  const exact =
+    page.blocks.find((block) => isPicture(block) && isThere(block.box))?.start ??
+    page.letters.findIndex(({ box }) => isThere(box));
   if (exact >= 0) return exact;
   const isPast = (box: Rect | null) => box !== null && middleOf(box).x >= x && middleOf(box).y >= y;
   const main = page.blocks.filter(({ note }) => note === null);
   for (const block of main) {
     if (isPicture(block) && isPast(block.box)) return block.start;
-    const at = isPicture(block) ? -1 : page.letters.slice(block.start, block.end).findIndex(({ box }) => isPast(box));
+    const at = isPicture(block)
+      ? -1
+      : page.letters.slice(block.start, block.end).findIndex(({ box }) => isPast(box));
     if (at >= 0) return block.start + at;
   }
   return Math.max(0, page.mainEnd - 1);
@@ -117,7 +124,8 @@ export function caretNear(page: PageText, point: Point): { offset: number; dista
       ? down + across / 100 + (column ? away(column).across : 0)
       : across + down / 100;
   });
-  const letter = line && nearest(line.item, (offset) => Math.hypot(...Object.values(away(boxAround(page, [offset])))));
+  const letter =
+    line && nearest(line.item, (offset) => Math.hypot(...Object.values(away(boxAround(page, [offset])))));
   if (!line || !letter) return null;
   const [middle, turn] = [middleOf(boxAround(page, [letter.item])), page.letters[letter.item]?.turn ?? 0];
   const isPast = [point.x > middle.x, point.y > middle.y, point.x < middle.x, point.y < middle.y][turn];

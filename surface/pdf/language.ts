@@ -11,7 +11,10 @@ const SIGNS: Record<string, RegExp> = {
 const ENOUGH_SIGNS = 4;
 
 export function guessLanguage(text: string): string | null {
-  const counts = Object.entries(SIGNS).map(([language, signs]) => ({ language, count: text.match(signs)?.length ?? 0 }));
+  const counts = Object.entries(SIGNS).map(([language, signs]) => ({
+    language,
+    count: text.match(signs)?.length ?? 0,
+  }));
   const [best] = counts.sort((a, b) => b.count - a.count);
   return best && best.count >= ENOUGH_SIGNS ? best.language : null;
 }

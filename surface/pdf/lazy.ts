@@ -35,8 +35,8 @@ export const pdfFormat = (openFlow: OpenFlow): Format => ({
         const [title = ''] = field('Title', 'dc:title');
         // A file whose first page can't be found is no book.
         await opened.getPage(1).catch((cause: unknown) => {
- throw explainFailure(cause);
-});
+          throw explainFailure(cause);
+        });
         return {
           title: NO_TITLE.test(title) ? '' : title,
           authors: field('Author', 'dc:creator'),

@@ -19,7 +19,8 @@ const numbers = (list: string): number[] => list.split(',').map((number) => Numb
 
 function spellPart({ page, point, rects, span }: OnPage): string {
   if (point) return `${page}^${spell(point.x, point.y)}`;
-  if (rects?.length) return `${page}@${rects.map(({ x, y, width, height }) => spell(x, y, width, height)).join(';')}`;
+  if (rects?.length)
+    return `${page}@${rects.map(({ x, y, width, height }) => spell(x, y, width, height)).join(';')}`;
   return span ? `${page}#${span.start}-${span.end}` : `${page}`;
 }
 

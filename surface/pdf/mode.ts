@@ -19,7 +19,7 @@ export interface Shown {
 export interface ModeContext {
   book: PdfBook;
   host: ViewHost;
-  opening: Pick<Opening, 'editionId' | 'title' | 'words'>;
+  opening: Pick<Opening, 'editionId' | 'title'>;
   /** The reader scrolled. */
   moved(step: Step): void;
   /** The reader tapped a link to a page. */
@@ -27,11 +27,21 @@ export interface ModeContext {
 }
 
 /** One of the two ways to show a PDF: as its pages, or as flowing text. */
-export interface Mode
-  extends Pick<
-    BookView,
-    'direction' | 'pans' | 'zoom' | 'zoomAt' | 'beginTurn' | 'atLimit' | 'carriesSelection' | 'tap' | 'clearSelection' | 'focus' | 'close'
-  > {
+export interface Mode extends Pick<
+  BookView,
+  | 'direction'
+  | 'pans'
+  | 'zoom'
+  | 'zoomAt'
+  | 'firstCharacter'
+  | 'beginTurn'
+  | 'atLimit'
+  | 'carriesSelection'
+  | 'tap'
+  | 'clearSelection'
+  | 'focus'
+  | 'close'
+> {
   shown(): Shown;
   /** A place comes to the top where it can, and words come into view. */
   goTo(at: OnPage): Promise<void>;

@@ -27,15 +27,22 @@ export function recent<Value>(limit: number, create: (key: number) => Value): (k
 
 /** Each page's one text, worked out from the page and its neighbours when it is first needed. */
 export class PageTexts {
-  private readonly survey = recent(KEPT_SURVEYS, async (number): Promise<Survey> => survey(await this.read(number)));
+  private readonly survey = recent(KEPT_SURVEYS, async (number): Promise<Survey> =>
+    survey(await this.read(number)),
+  );
 
   constructor(private readonly pdf: PDFDocumentProxy) {}
 
   readonly of = recent(KEPT_TEXTS, async (number): Promise<PageText> => {
-    const near = Array.from({ length: 2 * NEIGHBOUR_PAGES + 1 }, (_, index) => number - NEIGHBOUR_PAGES + index);
+    const near = Array.from(
+      { length: 2 * NEIGHBOUR_PAGES + 1 },
+      (_, index) => number - NEIGHBOUR_PAGES + index,
+    );
     const [page, others, words] = await Promise.all([
       this.survey(number),
-      Promise.all(near.filter((other) => other !== number && other >= 1 && other <= this.pdf.numPages).map(this.survey)),
+      Promise.all(
+        near.filter((other) => other !== number && other >= 1 && other <= this.pdf.numPages).map(this.survey),
+      ),
       // Without the word list, a few more compounds lose their hyphen.
       dictionary().catch(() => undefined),
     ]);
@@ -52,7 +59,13 @@ export class PageTexts {
       return await readContent(page).finally(() => page.cleanup());
     } catch {
       // It becomes one picture. Either view then fails to draw that, and says so in its place.
-      const whole = { kind: 'image', left: 0, top: 0, right: USUAL_PAGE.width, bottom: USUAL_PAGE.height } as const;
+      const whole = {
+        kind: 'image',
+        left: 0,
+        top: 0,
+        right: USUAL_PAGE.width,
+        bottom: USUAL_PAGE.height,
+      } as const;
       return { number, ...USUAL_PAGE, glyphs: [], drawings: [whole] };
     }
   }

@@ -6,7 +6,11 @@ import type { Shown } from './mode';
 import { lastLinesOf } from './prose';
 
 /** `wanted` is the page that the reader went to, which names the screen even if an earlier page's last lines are on it. */
-export function describePlace(book: PdfBook, shown: Shown, wanted: number | null): Omit<Place, 'locator' | 'bookmarks'> {
+export function describePlace(
+  book: PdfBook,
+  shown: Shown,
+  wanted: number | null,
+): Omit<Place, 'locator' | 'bookmarks'> {
   const { spans, pagesBefore, pagesThrough, smallText } = shown;
   const first = spans.find(({ page }) => page.number === wanted) ?? spans[0];
   const [page, lastPage] = [first.page.number, (spans.at(-1) ?? first).page.number];
@@ -22,7 +26,14 @@ export function describePlace(book: PdfBook, shown: Shown, wanted: number | null
     inNotes: false,
     chapter,
     chapterEndPage,
-    screensLeft: Math.max(0, Math.ceil((chapterEndPage - pagesThrough) / Math.max(0.1, pagesThrough - pagesBefore))),
+    chapterSpan: {
+      from: (book.starts.find(({ id }) => id === chapter?.id)?.position ?? 1) - 1,
+      to: chapterEndPage,
+    },
+    screensLeft: Math.max(
+      0,
+      Math.ceil((chapterEndPage - pagesThrough) / Math.max(0.1, pagesThrough - pagesBefore)),
+    ),
     lastLines: lastLinesOf(spans),
     atEnd: pagesThrough >= book.count,
     smallText,

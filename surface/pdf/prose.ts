@@ -14,7 +14,9 @@ import { locatorOf } from './locators';
 function without({ text, blocks, mainEnd }: PageText, isLeftOut: (block: Block) => boolean): string {
   return blocks
     .filter((block) => block.end <= mainEnd)
-    .map((block) => (isLeftOut(block) ? ' '.repeat(block.end - block.start) : text.slice(block.start, block.end)))
+    .map((block) =>
+      isLeftOut(block) ? ' '.repeat(block.end - block.start) : text.slice(block.start, block.end),
+    )
     .join(BLOCK_BREAK);
 }
 
@@ -22,7 +24,10 @@ const isUnspoken = (block: Block): boolean => isPicture(block) && block.box.widt
 
 export function lastLinesOf(shown: PageSpan[]): string {
   for (const { page, start, end } of [...shown].reverse()) {
-    const prose = without(page, (block) => floats(block) || isPicture(block) || block.kind === 'code').trimEnd();
+    const prose = without(
+      page,
+      (block) => floats(block) || isPicture(block) || block.kind === 'code',
+    ).trimEnd();
     // The page's last sentence may go on overleaf.
     const lines = lastLines(`${prose} …`, { start, end: Math.min(end, prose.length) });
     if (lines) return lines;
@@ -35,19 +40,25 @@ export async function sentencesAt(book: PdfBook, number: number, offset: number)
   for (; number <= book.count; number++, offset = 0) {
     const page = await book.texts.of(number);
     const prose = without(page, isUnspoken);
-    const sentences = sentencesFrom(prose, offset).map(({ start, end }): PageSpan[] => [{ page, start, end }]);
+    const sentences = sentencesFrom(prose, offset).map(({ start, end }): PageSpan[] => [
+      { page, start, end },
+    ]);
     const last = sentences.at(-1);
     if (!last) continue;
-    const next = number < book.count && last[0]?.end === prose.trimEnd().length ? await book.texts.of(number + 1) : null;
+    const next =
+      number < book.count && last[0]?.end === prose.trimEnd().length ? await book.texts.of(number + 1) : null;
     if (next && seamOf(page, next) && !/[.!?。]\W*$/.test(prose.slice(-8))) {
       const [rest] = sentencesFrom(without(next, floats), 0);
       if (rest) last.push({ page: next, start: rest.start, end: rest.end });
     }
     const language = guessLanguage(page.text);
     return sentences.map((spans) => ({
-      locator: locatorOf(...spans.map(({ page: { number: on }, start, end }) => ({ page: on, span: { start, end } }))),
+      locator: locatorOf(
+        ...spans.map(({ page: { number: on }, start, end }) => ({ page: on, span: { start, end } })),
+      ),
       text: wordsOf(partsOf(spans)).replace(/[\s\ufffd]+/g, ' '),
       language,
+      chapter: book.chapterAt(number)?.id ?? null,
     }));
   }
   return [];

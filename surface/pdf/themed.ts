@@ -51,7 +51,11 @@ function tint(canvas: HTMLCanvasElement, { theme, contrast }: Appearance): void 
   blend('screen', colord(dark).toHex());
 }
 
-function copyOf(canvas: HTMLCanvasElement, { x, y, width, height }: Rect, size = { width, height }): HTMLCanvasElement {
+function copyOf(
+  canvas: HTMLCanvasElement,
+  { x, y, width, height }: Rect,
+  size = { width, height },
+): HTMLCanvasElement {
   const copy = Object.assign(document.createElement('canvas'), size);
   contextOf(copy).drawImage(canvas, x, y, width, height, 0, 0, size.width, size.height);
   return copy;
@@ -61,28 +65,45 @@ function copyOf(canvas: HTMLCanvasElement, { x, y, width, height }: Rect, size =
 function isPhotograph(canvas: HTMLCanvasElement, part: Rect): boolean {
   const sample = copyOf(canvas, part, { width: SAMPLE_PIXELS, height: SAMPLE_PIXELS });
   const { data } = contextOf(sample).getImageData(0, 0, SAMPLE_PIXELS, SAMPLE_PIXELS);
-  const pixels = Array.from({ length: data.length / 4 }, (_, index) => [...data.subarray(4 * index, 4 * index + 3)]);
+  const pixels = Array.from({ length: data.length / 4 }, (_, index) => [
+    ...data.subarray(4 * index, 4 * index + 3),
+  ]);
   const tones = pixels.map(([, green = 0]) => green);
   const paper = [...tones].sort((a, b) => a - b)[Math.floor(0.7 * tones.length)] ?? 0;
   const shareOf = (count: number) => count / tones.length;
   const paperShare = shareOf(tones.filter((tone) => Math.abs(tone - paper) < PAPER_TONE_RANGE).length);
-  const colouredShare = shareOf(pixels.filter((pixel) => Math.max(...pixel) - Math.min(...pixel) > MIN_COLOURFULNESS).length);
+  const colouredShare = shareOf(
+    pixels.filter((pixel) => Math.max(...pixel) - Math.min(...pixel) > MIN_COLOURFULNESS).length,
+  );
   return paper < MIN_PAPER_TONE || paperShare < MIN_PAPER_SHARE || colouredShare > MIN_COLOURED_SHARE;
 }
 
 /** Where a page's images lie on a canvas that shows a part of it. */
 function imagesOn(canvas: HTMLCanvasElement, part: Rect, { drawings, width, height }: PageContent): Rect[] {
-  const across = (at: number) => Math.round(canvas.width * Math.min(1, Math.max(0, (at / width - part.x) / part.width)));
-  const down = (at: number) => Math.round(canvas.height * Math.min(1, Math.max(0, (at / height - part.y) / part.height)));
+  const across = (at: number) =>
+    Math.round(canvas.width * Math.min(1, Math.max(0, (at / width - part.x) / part.width)));
+  const down = (at: number) =>
+    Math.round(canvas.height * Math.min(1, Math.max(0, (at / height - part.y) / part.height)));
   return drawings
     .filter(({ kind, left, right }) => kind === 'image' && right - left > MIN_PHOTOGRAPH_POINTS)
     .slice(0, MAX_PHOTOGRAPHS)
-    .map(({ left, top, right, bottom }) => ({ x: across(left), y: down(top), width: across(right) - across(left), height: down(bottom) - down(top) }))
+    .map(({ left, top, right, bottom }) => ({
+      x: across(left),
+      y: down(top),
+      width: across(right) - across(left),
+      height: down(bottom) - down(top),
+    }))
     .filter((rect) => rect.width > 0 && rect.height > 0);
 }
 
 /** Draws a part of a page in the theme's colours. Night leaves photographs as they are. */
-export async function paintThemed(book: PdfBook, number: number, part: Rect, height: number, appearance: Appearance): ReturnType<typeof paint> {
+export async function paintThemed(
+  book: PdfBook,
+  number: number,
+  part: Rect,
+  height: number,
+  appearance: Appearance,
+): ReturnType<typeof paint> {
   const inverts = appearance.theme === 'night' && !appearance.originalColours;
   const [painted, content] = await Promise.all([
     book.pdf.getPage(number).then((page) => paint(page, part, height)),

@@ -9,7 +9,7 @@ import { locatorOf, parseLocator, type OnPage } from './locators';
 import type { Mode, ModeContext } from './mode';
 import { PageMode } from './page-view/page-mode';
 import { describePlace } from './place';
-import { sentencesAt } from './prose';
+import { lastLinesOf, sentencesAt } from './prose';
 import { TextMode } from './text-view/text-mode';
 
 /** How many letters are marked for a moment, to show where the reader was in the other view. */
@@ -55,6 +55,11 @@ export class PdfView implements BookView {
     return this.text.labels;
   }
 
+  get abilities(): BookView['abilities'] {
+    const reflows = this.mode instanceof TextMode;
+    return { reflows, hasTextView: true, adjustsPages: !reflows };
+  }
+
   get direction(): BookView['direction'] {
     return this.mode.direction;
   }
@@ -72,12 +77,29 @@ export class PdfView implements BookView {
   }
 
   place(): Place {
-    const isInView = ({ locator }: { locator: string }) => parseLocator(locator).some((at) => this.mode.shows(at));
+    const isInView = ({ locator }: { locator: string }) =>
+      parseLocator(locator).some((at) => this.mode.shows(at));
     return {
       ...describePlace(this.text, this.mode.shown(), this.mode instanceof TextMode ? this.at.page : null),
       locator: locatorOf(this.at),
       bookmarks: this.marks.bookmarks.filter(isInView).map(({ id }) => id),
     };
+  }
+
+  async linesBefore(): Promise<string> {
+    const [{ page, start }] = this.mode.shown().spans;
+    const lines = lastLinesOf([{ page, start: 0, end: start }]);
+    if (lines || page.number === 1) return lines;
+    const before = await this.text.texts.of(page.number - 1);
+    return lastLinesOf([{ page: before, start: 0, end: before.mainEnd }]);
+  }
+
+  firstCharacter(): Range | null {
+    return this.mode.firstCharacter?.() ?? null;
+  }
+
+  flash(locator: string): void {
+    this.point({ locator, fades: true });
   }
 
   async contents(): Promise<ContentsEntry[]> {
@@ -110,7 +132,8 @@ export class PdfView implements BookView {
 
   async present(presentation: Presentation): Promise<void> {
     const before = this.mode;
-    if (presentation.appearance.textView === before instanceof TextMode) return before.present(presentation, this.at);
+    if (presentation.appearance.textView === before instanceof TextMode)
+      return before.present(presentation, this.at);
     before.clearSelection();
     await this.openMode(presentation);
     before.close();
@@ -118,7 +141,7 @@ export class PdfView implements BookView {
     const { start } = spanOf(page, this.at);
     const end = page.text.indexOf(' ', start + CUE_LETTERS);
     const isPlain = this.at.page === 1 && start === 0;
-    if (!isPlain) this.point({ locator: locatorOf({ page: page.number, span: { start, end: Math.max(start, end) } }), fades: true });
+    if (!isPlain) this.flash(locatorOf({ page: page.number, span: { start, end: Math.max(start, end) } }));
   }
 
   mark(marks: Marks): void {
@@ -134,7 +157,11 @@ export class PdfView implements BookView {
     const selected = this.mode.selection();
     const [first, ...others] = selected?.spans ?? [];
     if (!selected || !first) return null;
-    return { passage: this.text.passageOf([first, ...others]), rect: selected.rect, reachesEnd: selected.reachesEnd };
+    return {
+      passage: this.text.passageOf([first, ...others]),
+      rect: selected.rect,
+      reachesEnd: selected.reachesEnd,
+    };
   }
 
   clearSelection(): void {
@@ -189,7 +216,7 @@ export class PdfView implements BookView {
       const { start } = this.mode.shown();
       this.at = start.page === this.at.page ? start : { page: this.at.page, point: this.at.rects?.[0] };
     }
-    if ('locator' in target && target.flash) this.point({ locator: target.locator, fades: true });
+    if ('locator' in target && target.flash) this.flash(target.locator);
   }
 
   private point(pointer: Pointer | null): void {

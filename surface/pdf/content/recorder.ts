@@ -232,7 +232,7 @@ export class Recorder {
       if (isGap || hidden || !(size > 0)) continue;
 
       const symbol = font.math ? texSymbol(font, glyph.originalCharCode, glyph.unicode) : null;
- const text = characterOf(symbol?.text ?? glyph.unicode);
+      const text = characterOf(symbol?.text ?? glyph.unicode);
       if (/^[a-z]$/i.test(text)) described.widths.set(text, glyph.width);
       else if (text >= '\u3000' && text < '\ua000') described.widths.set('', 0);
       const [along = 0, across = 0] =

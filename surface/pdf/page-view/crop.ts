@@ -17,9 +17,7 @@ const inkBox = (page: Promise<PDFPageProxy>): Promise<Rect> =>
 export function cropper(pdf: PDFDocumentProxy): (page: PDFPageProxy) => Promise<Rect> {
   let usual: Promise<Rect[]> | undefined;
   return async (page) => {
-    usual ??= Promise.all(
-      SAMPLE_PAGES.map((share) => inkBox(pdf.getPage(Math.ceil(share * pdf.numPages)))),
-    );
+    usual ??= Promise.all(SAMPLE_PAGES.map((share) => inkBox(pdf.getPage(Math.ceil(share * pdf.numPages)))));
     const [ink, samples] = await Promise.all([inkBox(Promise.resolve(page)), usual]);
     const median = (side: keyof Rect) => samples.map((sample) => sample[side]).sort((a, b) => a - b)[1] ?? 0;
     const span = (start: 'x' | 'y', size: 'width' | 'height') => {

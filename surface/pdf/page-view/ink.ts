@@ -45,6 +45,11 @@ export async function findInk(page: PDFPageProxy): Promise<{ box: Rect; columns:
   const [left, right] = [inColumn.findIndex(Boolean), inColumn.findLastIndex(Boolean) + 1];
   const [top, bottom] = [inRow.findIndex(Boolean), inRow.findLastIndex(Boolean) + 1];
   if (left < 0) return { box: WHOLE_PAGE, columns: [WHOLE_PAGE] };
-  const between = ([from, to]: [number, number]) => ({ x: from / width, y: top / height, width: (to - from) / width, height: (bottom - top) / height });
+  const between = ([from, to]: [number, number]) => ({
+    x: from / width,
+    y: top / height,
+    width: (to - from) / width,
+    height: (bottom - top) / height,
+  });
   return { box: between([left, right]), columns: stretchesOf(inColumn, left, right).map(between) };
 }

@@ -20,13 +20,24 @@ import { listenToSelecting, pageNear, selectedSpans } from './selection';
 const SMALL_TEXT_PIXELS = 13.5;
 const ENOUGH_LETTERS = 200;
 
-const rectsAt = ({ text }: Page, { rects, span }: OnPage): Rect[] => (span && text ? rectsOf(text, span) : (rects ?? []));
+const rectsAt = ({ text }: Page, { rects, span }: OnPage): Rect[] =>
+  span && text ? rectsOf(text, span) : (rects ?? []);
 const share = (value: number): number => Math.min(1, Math.max(0, value));
 
 /** All that a layout depends on. */
 function keyOf({ appearance, insets }: Presentation): string {
   const { theme, contrast, flow, spread, originalColours, cropMargins } = appearance;
-  return JSON.stringify([theme, contrast, flow, spread, originalColours, cropMargins, insets, innerWidth, innerHeight]);
+  return JSON.stringify([
+    theme,
+    contrast,
+    flow,
+    spread,
+    originalColours,
+    cropMargins,
+    insets,
+    innerWidth,
+    innerHeight,
+  ]);
 }
 
 /** A PDF as its pages. */
@@ -74,7 +85,10 @@ export class PageMode implements Mode {
     const parts = pages.map((page) => {
       const [text, seen, { crop }] = [page.text as PageText, page.fromSheet(area), page];
       const whole = { start: 0, end: text.mainEnd };
-      const [from, to] = [seen.y, seen.y + seen.height].map((y) => share((y - crop.y) / crop.height)) as [number, number];
+      const [from, to] = [seen.y, seen.y + seen.height].map((y) => share((y - crop.y) / crop.height)) as [
+        number,
+        number,
+      ];
       const inView = this.pans ? spanWithin(text, [seen], text.mainEnd) : whole;
       const offset = from > 0.5 ? text.mainEnd : 0;
       const span: PageSpan = { page: text, ...(inView ?? { start: offset, end: offset }) };
@@ -86,12 +100,19 @@ export class PageMode implements Mode {
         isBeside: seen.x > crop.x + crop.width || seen.x + seen.width < crop.x,
         before: byText ? pagesBefore(text, span.start) : page.number - 1 + (this.pans ? from : 0),
         through: byText ? pagesBefore(text, span.end) : page.number - 1 + (this.pans && to < 0.99 ? to : 1),
-        isSmall: text.mainEnd > ENOUGH_LETTERS && text.columns.length > 0 && (text.setting.size * page.pixelsPerPoint) / this.zoom.level < SMALL_TEXT_PIXELS,
+        isSmall:
+          text.mainEnd > ENOUGH_LETTERS &&
+          text.columns.length > 0 &&
+          (text.setting.size * page.pixelsPerPoint) / this.zoom.level < SMALL_TEXT_PIXELS,
       };
     });
-    const visible = parts.some(({ isBeside }) => !isBeside) ? parts.filter(({ isBeside }) => !isBeside) : parts;
+    const visible = parts.some(({ isBeside }) => !isBeside)
+      ? parts.filter(({ isBeside }) => !isBeside)
+      : parts;
     const [first, ...others] = visible as [(typeof parts)[number], ...typeof parts];
-    const point = this.pans ? { x: this.zoom.level > 1 ? Math.max(0, first.seen.x) : 0, y: first.seen.y } : undefined;
+    const point = this.pans
+      ? { x: this.zoom.level > 1 ? Math.max(0, first.seen.x) : 0, y: first.seen.y }
+      : undefined;
     return {
       spans: [first.span, ...others.map(({ span }) => span)],
       start: { page: first.span.page.number, point },
@@ -128,7 +149,11 @@ export class PageMode implements Mode {
 
   carriesSelection(): boolean {
     const shown = this.layout.shown();
-    return !this.pans && shown.at(-1)?.number !== this.context.book.count && selectedSpans(this.layout.loaded()).length <= shown.length;
+    return (
+      !this.pans &&
+      shown.at(-1)?.number !== this.context.book.count &&
+      selectedSpans(this.layout.loaded()).length <= shown.length
+    );
   }
 
   async present(presentation: Presentation, at: OnPage): Promise<void> {
@@ -152,12 +177,21 @@ export class PageMode implements Mode {
     const { book, host, followLink } = this.context;
     const page = this.layout.loaded().find(({ element }) => element.contains(target));
     const link = page?.links.get(target);
-    const highlight = page?.marks.highlightAt(page.inPixels({ ...page.fromSurface({ x, y }), width: 0, height: 0 }));
+    const highlight = page?.marks.highlightAt(
+      page.inPixels({ ...page.fromSurface({ x, y }), width: 0, height: 0 }),
+    );
     if (link?.url && isOutsideLink(link.url)) host.emit('outsideLinkTapped', { url: link.url });
     else if (link?.dest) void pageOf(book.pdf, link.dest).then((to) => to !== null && followLink(to));
-    else if (highlight) host.emit('highlightTapped', { id: highlight.id, rect: { x, y, width: 0, height: 0 } });
+    else if (highlight)
+      host.emit('highlightTapped', { id: highlight.id, rect: { x, y, width: 0, height: 0 } });
     else return false;
     return true;
+  }
+
+  firstCharacter(): Range | null {
+    const span = this.shown().spans.find(({ start, end }) => start < end);
+    const page = this.layout.shown().find(({ number }) => number === span?.page.number);
+    return span && page ? page.map.range({ start: span.start, end: span.start + 1 }) : null;
   }
 
   selection(): ReturnType<Mode['selection']> {
@@ -166,10 +200,13 @@ export class PageMode implements Mode {
     if (!last) return null;
     const shown = this.layout.shown();
     const rects = shown.flatMap((page) =>
-      spans.flatMap((span) => (span.page.number === page.number ? rectsOf(span.page, span).map((rect) => page.onSurface(rect)) : [])),
+      spans.flatMap((span) =>
+        span.page.number === page.number ? rectsOf(span.page, span).map((rect) => page.onSurface(rect)) : [],
+      ),
     );
     const { text, mainEnd, number } = last.page;
-    const reachesEnd = number === shown.at(-1)?.number && last.start < mainEnd && /^\W*$/.test(text.slice(last.end, mainEnd));
+    const reachesEnd =
+      number === shown.at(-1)?.number && last.start < mainEnd && /^\W*$/.test(text.slice(last.end, mainEnd));
     return { spans, rect: boundsOf(rects), reachesEnd };
   }
 
@@ -219,7 +256,7 @@ export class PageMode implements Mode {
         // Its painting fails too, and then the page says so.
         const proxy = await book.pdf.getPage(number).catch(() => null);
         const crop = proxy && appearance.cropMargins ? await this.crop(proxy) : WHOLE_PAGE;
-        return new Page(this.context, number, proxy, crop, appearance);
+        return new Page(book, number, proxy, crop, presentation);
       },
       drawMarks: (page) => this.drawMarks(page),
       moved: (step) => layout === this.layout && moved(step),

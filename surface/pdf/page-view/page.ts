@@ -1,12 +1,12 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import type { Rect } from '@protocol';
-import { pageColours, type Appearance } from '@/domain/appearance';
+import type { Presentation, Rect } from '@protocol';
+import { pageColours } from '@/domain/appearance';
 import type { Size } from '../../reading/area';
 import type { Point } from '../../reading/book-view';
 import { MarkLayer } from '../../reading/mark-layer';
 import { TextMap } from '../../reading/text-map';
 import type { PageText } from '../analysis/types';
-import type { ModeContext } from '../mode';
+import type { PdfBook } from '../book';
 import { USUAL_PAGE } from '../page-texts';
 import { freeze } from '../paint';
 import { paintThemed } from '../themed';
@@ -40,11 +40,11 @@ export class Page {
 
   /** `proxy` is null for a page that the file names but does not hold. `crop` is in shares of the page. */
   constructor(
-    private readonly context: ModeContext,
+    private readonly book: PdfBook,
     readonly number: number,
     private readonly proxy: PDFPageProxy | null,
     readonly crop: Rect,
-    private readonly appearance: Appearance,
+    private readonly presentation: Presentation,
   ) {
     const { width, height } = proxy?.getViewport({ scale: 1 }) ?? USUAL_PAGE;
     this.size = { width: width * crop.width, height: height * crop.height };
@@ -53,7 +53,7 @@ export class Page {
   }
 
   get dark(): boolean {
-    return this.appearance.theme === 'night' && !this.appearance.originalColours;
+    return this.presentation.appearance.theme === 'night' && !this.presentation.appearance.originalColours;
   }
 
   get pixelsPerPoint(): number {
@@ -68,7 +68,8 @@ export class Page {
   async columns(): Promise<Rect[]> {
     const hasText = this.text?.blocks.some(({ kind }) => kind !== 'figure');
     // A page that can't be drawn has already said so.
-    if (!hasText && this.proxy && !this.inkColumns) this.inkColumns = (await findInk(this.proxy).catch(() => null))?.columns;
+    if (!hasText && this.proxy && !this.inkColumns)
+      this.inkColumns = (await findInk(this.proxy).catch(() => null))?.columns;
     return this.knownColumns;
   }
 
@@ -84,36 +85,41 @@ export class Page {
   /** Paints it sharp for its present size. The old picture stays until then. */
   async paint(): Promise<void> {
     const painting = ++this.paintings;
-    const { book, opening } = this.context;
+    const { book } = this;
     const height = this.shownBox.height * Math.max(devicePixelRatio, 1.5);
     try {
-      const painted = await paintThemed(book, this.number, this.crop, height, this.appearance);
+      const painted = await paintThemed(book, this.number, this.crop, height, this.presentation.appearance);
       const canvas = await freeze(painted.canvas);
       if (painting !== this.paintings) return;
       this.dropCanvas();
       this.element.prepend((this.canvas = Object.assign(canvas, { ariaHidden: 'true' })));
-      if (!painted.complete) this.say(opening.words.pageNotDrawn);
+      if (!painted.complete) this.say('pageNotDrawn');
     } catch {
       // A page that has a picture at another size keeps it.
-      if (!this.canvas) this.say(opening.words.pageNotDrawn);
+      if (!this.canvas) this.say('pageNotDrawn');
     }
   }
 
   async addText(): Promise<void> {
-    const { book, opening } = this.context;
+    const { book } = this;
     const [text, content] = await Promise.all([book.texts.of(this.number), book.texts.content(this.number)]);
     const layer = createTextLayer(text);
     this.whole.append(layer.element);
     Object.assign(this, { text, map: layer.map });
     // pdf.js reads damaged content as no content, so a blank page can't be told from a lost one.
-    if (content.glyphs.length + content.drawings.length === 0) this.say(opening.words.pageEmpty);
+    if (content.glyphs.length + content.drawings.length === 0) this.say('pageEmpty');
     if (this.proxy) this.links = await addLinks(this.proxy, this.whole);
   }
 
   /** From shares of the page to pixels from its own corner, which is where marks are drawn. */
   inPixels({ x, y, width, height }: Rect): Rect {
     const whole = this.wholeBox;
-    return { x: x * whole.width, y: y * whole.height, width: width * whole.width, height: height * whole.height };
+    return {
+      x: x * whole.width,
+      y: y * whole.height,
+      width: width * whole.width,
+      height: height * whole.height,
+    };
   }
 
   onSheet(shares: Rect): Rect {
@@ -123,7 +129,12 @@ export class Page {
 
   fromSheet({ x, y, width, height }: Rect): Rect {
     const whole = this.wholeBox;
-    return { x: (x - whole.x) / whole.width, y: (y - whole.y) / whole.height, width: width / whole.width, height: height / whole.height };
+    return {
+      x: (x - whole.x) / whole.width,
+      y: (y - whole.y) / whole.height,
+      width: width / whole.width,
+      height: height / whole.height,
+    };
   }
 
   onSurface(shares: Rect): Rect {
@@ -143,11 +154,12 @@ export class Page {
     this.proxy?.cleanup();
   }
 
-  private say(message: string): void {
+  private say(label: 'pageNotDrawn' | 'pageEmpty'): void {
+    const message = this.presentation.labels?.[label];
     if (this.element.querySelector('.pdf-message')) return;
     const element = this.element.appendChild(Object.assign(create('pdf-message'), { textContent: message }));
     element.setAttribute('role', 'note');
-    element.style.color = pageColours(this.appearance.theme).quiet;
+    element.style.color = pageColours(this.presentation.appearance.theme).quiet;
   }
 
   /** WebKit frees a canvas's memory late unless it is emptied. */

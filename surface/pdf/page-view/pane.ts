@@ -86,7 +86,8 @@ export class Pane {
   /** Zooms so that the column under a point of a page fills the window. */
   async zoomToColumn(page: Page, point: Point): Promise<void> {
     const columns = await page.columns();
-    const distance = (column: Rect) => (contains(column, point) ? 0 : Math.hypot(...Object.values(offsetOf(column, point))));
+    const distance = (column: Rect) =>
+      contains(column, point) ? 0 : Math.hypot(...Object.values(offsetOf(column, point)));
     const [column] = [...columns].sort((a, b) => distance(a) - distance(b));
     if (!column) return;
     const spot = { ...point, width: 0, height: 0 };
@@ -115,7 +116,10 @@ export class Pane {
   /** The column that is being read, as far as the window shows it. */
   readingArea(pages: Page[]): Rect {
     const { view } = this;
-    const strips = stripsOf(pages.flatMap((page) => page.knownColumns.map((column) => page.onSheet(column))), view);
+    const strips = stripsOf(
+      pages.flatMap((page) => page.knownColumns.map((column) => page.onSheet(column))),
+      view,
+    );
     const strip = this.zoom.level > 1 ? strips[this.currentStrip(strips)] : undefined;
     if (!strip) return view;
     const x = Math.max(view.x, strip.x - PADDING);
@@ -127,19 +131,29 @@ export class Pane {
     const { view } = this;
     const rect = page.onSheet(part);
     const strips = this.zoom.level > 1 ? await this.strips([page]) : [];
-    const strip = strips.find((each) => rect.x >= each.x - PADDING && rect.x + rect.width <= each.x + each.width + 1 && rect.y < each.y + each.height);
+    const strip = strips.find(
+      (each) =>
+        rect.x >= each.x - PADDING &&
+        rect.x + rect.width <= each.x + each.width + 1 &&
+        rect.y < each.y + each.height,
+    );
     const x = strip ? middleOf(strip).x - view.width / 2 : rect.x - (toTop ? 0 : PADDING);
     this.moveTo({ x, y: rect.y - (toTop ? 0 : REVEAL_SHARE * view.height) });
   }
 
   private async strips(pages: Page[]): Promise<Rect[]> {
     const columns = await Promise.all(pages.map((page) => page.columns()));
-    return stripsOf(pages.flatMap((page, index) => columns[index]?.map((column) => page.onSheet(column)) ?? []), this.view);
+    return stripsOf(
+      pages.flatMap((page, index) => columns[index]?.map((column) => page.onSheet(column)) ?? []),
+      this.view,
+    );
   }
 
   private currentStrip(strips: Rect[]): number {
     const { column } = this;
-    const known = column ? strips.findIndex(({ x, y }) => Math.abs(x - column.x) + Math.abs(y - column.y) < 2) : -1;
+    const known = column
+      ? strips.findIndex(({ x, y }) => Math.abs(x - column.x) + Math.abs(y - column.y) < 2)
+      : -1;
     return known >= 0 ? known : stripInView(strips, this.view);
   }
 

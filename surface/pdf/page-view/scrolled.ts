@@ -64,7 +64,7 @@ export class Scrolled implements Layout {
   async fill(): Promise<boolean> {
     const fill = ++this.fills;
     // Pages may turn out shorter than was assumed, and so bring more of them into view.
-    for (let range = ''; range !== String(this.range()) && fill === this.fills; ) {
+    for (let range = ''; range !== String(this.range()) && fill === this.fills;) {
       range = String(this.range());
       const pages = await Promise.all(this.loadNear());
       if (fill === this.fills) this.inView = pages;
@@ -100,12 +100,14 @@ export class Scrolled implements Layout {
   /** Gives the pages in view, which are loaded first. */
   private loadNear(): Promise<Page>[] {
     const [first, last] = this.range();
-    const between = (from: number, to: number) => Array.from({ length: to - from + 1 }, (_, index) => from + index);
+    const between = (from: number, to: number) =>
+      Array.from({ length: to - from + 1 }, (_, index) => from + index);
     const near = between(Math.max(1, first - 1), Math.min(this.host.pageCount, last + 2));
     for (const number of this.loading.keys()) if (!near.includes(number)) this.drop(number);
     const inView = between(first, last).map((number) => this.load(number));
     void Promise.all(inView).then(() => {
-      if (this.view.screen.isConnected && this.range()[0] === first) near.forEach((number) => void this.load(number));
+      if (this.view.screen.isConnected && this.range()[0] === first)
+        near.forEach((number) => void this.load(number));
     });
     return inView;
   }
@@ -129,7 +131,10 @@ export class Scrolled implements Layout {
     const { number, size } = page;
     const [first] = this.range();
     const top = this.tops[first - 1] ?? 0;
-    this.view.sheet.insertBefore(page.element, this.loaded().find((other) => other.number > number)?.element ?? null);
+    this.view.sheet.insertBefore(
+      page.element,
+      this.loaded().find((other) => other.number > number)?.element ?? null,
+    );
     this.pages.set(number, page);
     this.shapes.set(number, size.height / size.width);
     this.usualShape ||= size.height / size.width;

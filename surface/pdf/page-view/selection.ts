@@ -37,16 +37,26 @@ export function listenToSelecting(layout: () => Layout, signal: AbortSignal): vo
     const caret = page?.text && caretNear(page.text, page.fromSurface({ x, y }));
     const range = caret && page.map.range({ start: caret.offset, end: caret.offset });
     const selection = getSelection();
-    if (range) selection?.[selection.rangeCount > 0 ? 'extend' : 'collapse'](range.startContainer, range.startOffset);
+    if (range)
+      selection?.[selection.rangeCount > 0 ? 'extend' : 'collapse'](range.startContainer, range.startOffset);
   }
 
-  const on = <Name extends keyof DocumentEventMap>(name: Name, act: (event: DocumentEventMap[Name]) => unknown) =>
-    document.addEventListener(name, act, { signal });
+  const on = <Name extends keyof DocumentEventMap>(
+    name: Name,
+    act: (event: DocumentEventMap[Name]) => unknown,
+  ) => document.addEventListener(name, act, { signal });
 
   on('mousedown', (event) => {
     const { window, screen } = layout().pane();
-    const onScrollbar = event.target === window && (event.offsetX >= window.clientWidth || event.offsetY >= window.clientHeight);
-    dragging = event.button === 0 && event.detail === 1 && !event.ctrlKey && !onScrollbar && screen.contains(event.target as Node);
+    const onScrollbar =
+      event.target === window &&
+      (event.offsetX >= window.clientWidth || event.offsetY >= window.clientHeight);
+    dragging =
+      event.button === 0 &&
+      event.detail === 1 &&
+      !event.ctrlKey &&
+      !onScrollbar &&
+      screen.contains(event.target as Node);
     if (!dragging) return;
     event.preventDefault();
     window.focus({ preventScroll: true });

@@ -32,7 +32,10 @@ export function stripInView(strips: Rect[], window: Rect): number {
   const areas = strips.map((strip) => overlap(strip, window));
   const most = Math.max(...areas);
   if (most > 0) return areas.findIndex((area) => area > 0.9 * most);
-  return Math.max(0, strips.findLastIndex(({ y }) => y < window.y));
+  return Math.max(
+    0,
+    strips.findLastIndex(({ y }) => y < window.y),
+  );
 }
 
 /** The top of a strip for a step forward onto it, and its foot for a step back. */
@@ -40,7 +43,11 @@ export function entryOf(strips: Rect[], strip: number, window: Rect, step: Step)
   const { x, y, width, height } = strips[strip] ?? {};
   if (x === undefined || y === undefined || width === undefined || height === undefined) return null;
   const atTop = step === 'forward' || height < window.height;
-  return { strip, x: x + (width - window.width) / 2, y: atTop ? y - PADDING : y + height + PADDING - window.height };
+  return {
+    strip,
+    x: x + (width - window.width) / 2,
+    y: atTop ? y - PADDING : y + height + PADDING - window.height,
+  };
 }
 
 /** Null when there is nothing more in that direction. */
@@ -53,7 +60,8 @@ export function nextStop(strips: Rect[], strip: number, window: Rect, step: Step
     const x = current.x + (current.width - window.width) / 2;
     return { strip, x, y: window.y + way * Math.min(hidden + PADDING, STEP_SHARE * window.height) };
   }
-  const isInView = (other: Rect | undefined) => other && overlap(other, window) >= 0.97 * other.width * other.height;
+  const isInView = (other: Rect | undefined) =>
+    other && overlap(other, window) >= 0.97 * other.width * other.height;
   let next = strip + way;
   while (isInView(strips[next])) next += way;
   return entryOf(strips, next, window, step);

@@ -42,22 +42,40 @@ function fit(page: PageText, offsets: number[]): Piece[] {
   const turn = page.letters[start]?.turn ?? 0;
   const boxOf = (some: number[]) => {
     const { x, y, width, height } = boxAround(page, some);
-    return turned({ left: x * page.width, top: y * page.height, right: (x + width) * page.width, bottom: (y + height) * page.height }, turn);
+    return turned(
+      {
+        left: x * page.width,
+        top: y * page.height,
+        right: (x + width) * page.width,
+        bottom: (y + height) * page.height,
+      },
+      turn,
+    );
   };
   const box = boxOf(offsets);
   const text = page.text.slice(start, end);
   const whole = { start, end, box, turn, wordSpacing: 0 };
-  if (RIGHT_TO_LEFT.test(text)) return [{ ...whole, family: 'serif', stretch: (box.right - box.left) / measure('serif', text) }];
+  if (RIGHT_TO_LEFT.test(text))
+    return [{ ...whole, family: 'serif', stretch: (box.right - box.left) / measure('serif', text) }];
 
   const words: number[][] = [];
-  offsets.forEach((offset, index) => (offsets[index - 1] === offset - 1 ? words.at(-1)?.push(offset) : words.push([offset])));
+  offsets.forEach((offset, index) =>
+    offsets[index - 1] === offset - 1 ? words.at(-1)?.push(offset) : words.push([offset]),
+  );
   const boxes = words.map(boxOf);
   const inked = boxes.reduce((sum, { left, right }) => sum + right - left, 0);
   const spaces = text.length - offsets.length;
   const space = (box.right - box.left - inked) / Math.max(1, spaces);
   const fits = FAMILIES.map((family) => {
-    const set = words.map((word) => word.reduce((sum, offset) => sum + measure(family, page.text.charAt(offset)), 0));
-    const stretch = inked / Math.max(1, set.reduce((sum, width) => sum + width, 0));
+    const set = words.map((word) =>
+      word.reduce((sum, offset) => sum + measure(family, page.text.charAt(offset)), 0),
+    );
+    const stretch =
+      inked /
+      Math.max(
+        1,
+        set.reduce((sum, width) => sum + width, 0),
+      );
     let [x, drift] = [box.left, 0];
     words.forEach((word, index) => {
       drift = Math.max(drift, Math.abs(x - (boxes[index]?.left ?? 0)));
@@ -86,10 +104,14 @@ export function createTextLayer(page: PageText): { element: HTMLElement; map: Te
   const map = new TextMap();
   for (const block of page.blocks) {
     const pieces = linesOf(page, block).flatMap((offsets) => fit(page, offsets));
-    const holder = element.appendChild(document.createElement(block.kind === 'heading' ? `h${block.level}` : 'div'));
+    const holder = element.appendChild(
+      document.createElement(block.kind === 'heading' ? `h${block.level}` : 'div'),
+    );
     for (const piece of pieces) {
       const spaced = page.text[piece.end] === ' ' && !RIGHT_TO_LEFT.test(page.text.charAt(piece.start));
-      const span = holder.appendChild(elementOf(piece, page.text.slice(piece.start, piece.end + Number(spaced))));
+      const span = holder.appendChild(
+        elementOf(piece, page.text.slice(piece.start, piece.end + Number(spaced))),
+      );
       map.text += page.text.slice(map.text.length, piece.start);
       map.add(span.firstChild as Text);
     }

@@ -21,7 +21,8 @@ export async function paragraphStart({ texts }: PdfBook, number: number, offset:
   const block = blockAt(page, mark ? mark.offset - 1 : Math.min(offset, page.mainEnd - 1));
   const isFirst = main.every((other) => floats(other) || other.start >= (block?.start ?? 0));
   const before = isFirst && number > 1 ? await texts.of(number - 1) : null;
-  const open = before && seamOf(before, page) ? blocksOf(before, 'main').findLast((other) => !floats(other)) : null;
+  const open =
+    before && seamOf(before, page) ? blocksOf(before, 'main').findLast((other) => !floats(other)) : null;
   if (open) return { page: number - 1, offset: open.start };
   // A heading stays with its text.
   const above = main.filter((other) => other.start < (block?.start ?? 0)).at(-1);
@@ -39,7 +40,10 @@ export function chooseCuts(pageCount: number, chapterPages: number[], place: Cut
     .flatMap((cut, index) => {
       const pages = (fixed[index + 1]?.page ?? pageCount + 1) - cut.page;
       const count = Math.ceil(pages / MAX_PAGES);
-      const later = Array.from({ length: count - 1 }, (_, step): Cut => ({ page: cut.page + Math.round(((step + 1) * pages) / count), offset: 'heading' }));
+      const later = Array.from({ length: count - 1 }, (_, step): Cut => ({
+        page: cut.page + Math.round(((step + 1) * pages) / count),
+        offset: 'heading',
+      }));
       return [cut, ...later];
     });
 }

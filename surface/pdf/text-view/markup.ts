@@ -1,6 +1,6 @@
 /** Writes a section as XHTML for the paginator, and notes where each of the pages' letters went. */
 import { escapeAttribute, escapeText } from 'entities';
-import type { Opening, Rect } from '@protocol';
+import type { Presentation, Rect } from '@protocol';
 import { wordsOf, type Joined, type Part } from '../analysis/flow';
 import { BULLET } from '../analysis/paragraphs';
 import { UNKNOWN, type PageText } from '../analysis/types';
@@ -52,7 +52,7 @@ class Writer {
 
   constructor(
     private readonly footnotes: Footnote[],
-    private readonly words: Opening['words'],
+    private readonly labels: Presentation['labels'],
   ) {}
 
   blocks(blocks: Gathered['blocks']): this {
@@ -90,7 +90,8 @@ class Writer {
   private part({ page, start, end, glue }: Part): void {
     this.text(glue);
     const marks = page.marks.filter(({ offset }) => offset > start && offset <= end);
-    const styleAt = (offset: number) => (page.text[offset] === UNKNOWN ? `${offset}` : page.letters[offset]?.styles.join());
+    const styleAt = (offset: number) =>
+      page.text[offset] === UNKNOWN ? `${offset}` : page.letters[offset]?.styles.join();
     for (let from = start, to = start + 1; from < end; to++) {
       const here = marks.filter(({ offset }) => offset === to);
       if (to < end && here.length === 0 && styleAt(to) === styleAt(from)) continue;
@@ -99,7 +100,10 @@ class Writer {
       else {
         this.markup += styles.map((style) => `<${style}>`).join('');
         this.run({ page, start: from, end: to }, 'text', page.text.slice(from, to));
-        this.markup += styles.map((style) => `</${style}>`).reverse().join('');
+        this.markup += styles
+          .map((style) => `</${style}>`)
+          .reverse()
+          .join('');
       }
       here.forEach(({ label }) => this.mark(page, label));
       from = to;
@@ -110,9 +114,11 @@ class Writer {
     const note = this.footnotes.find((each) => each.page.number === page.number && each.label === label);
     if (!note) return;
     this.notes.add(note);
-    this.markup += `<sup><a epub:type="noteref" role="doc-noteref" href="#${noteId(note)}">`;
+    const id = noteId(page.number, label);
+    this.markup += `<sup><a id="to-${id}" epub:type="noteref" role="doc-noteref" href="#${id}">`;
     const at = this.text(label);
-    for (const part of note.blocks.flatMap(({ parts }) => parts)) this.runs.push({ ...part, at, length: label.length, kind: 'note' });
+    for (const part of note.blocks.flatMap(({ parts }) => parts))
+      this.runs.push({ ...part, at, length: label.length, kind: 'note' });
     this.markup += '</a></sup>';
   }
 
@@ -121,13 +127,18 @@ class Writer {
     this.markup += '<figure><span class="place" aria-hidden="true">';
     this.run(part, 'picture', '.');
     const isPage = block.box.width * block.box.height >= 1;
-    const name = isPage ? `${this.words.page} ${part.page.number}` : this.words.figure;
+    const name = isPage ? `${this.labels?.page ?? ''} ${part.page.number}` : this.labels?.figure;
     const description = [name, wordsOf([part]).replaceAll(UNKNOWN, '').trim()].filter(Boolean).join(': ');
     this.markup += `</span>${this.image(part.page, block.box, '', description)}</figure>`;
   }
 
   /** It is as large beside the reader's type as it was beside the page's. */
-  private image({ number, width, height, setting, edges }: PageText, box: Rect, className: string, description: string): string {
+  private image(
+    { number, width, height, setting, edges }: PageText,
+    box: Rect,
+    className: string,
+    description: string,
+  ): string {
     const [across, down] = [box.width * width, box.height * height];
     const size = edges.main || setting.font ? `${(across / setting.size).toFixed(2)}em` : '100%';
     return `<img class="${className}" src="${picturePath(number, box)}" alt="${escapeAttribute(description).replaceAll('<', '&lt;')}" width="${Math.ceil(10 * across)}" height="${Math.ceil(10 * down)}" style="width: ${size}; height: auto"/>`;
@@ -148,12 +159,19 @@ class Writer {
   }
 }
 
-const noteId = ({ page, blocks }: Footnote): string => `note-${page.number}-${blocks[0]?.block.start}`;
+/** Its mark's id is the same after `to-`. */
+export const noteId = (page: number, label: string): string =>
+  `note-${page}-${Array.from(label, (sign) => sign.codePointAt(0)).join('-')}`;
 
-export function writeSection({ blocks, notes }: Gathered, words: Opening['words'], direction: string): Section {
-  const main = new Writer(notes, words).blocks(blocks);
+export function writeSection(
+  { blocks, notes }: Gathered,
+  labels: Presentation['labels'],
+  direction: string,
+): Section {
+  const main = new Writer(notes, labels).blocks(blocks);
   const asides = [...main.notes].map(
-    (note) => `<aside id="${noteId(note)}" epub:type="footnote" hidden="">${new Writer([], words).blocks(note.blocks).markup}</aside>`,
+    (note) =>
+      `<aside id="${noteId(note.page.number, note.label)}" epub:type="footnote" hidden="">${new Writer([], labels).blocks(note.blocks).markup}</aside>`,
   );
   return {
     markup: `<html xmlns="http://www.w3.org/1999/xhtml" xmlns:epub="http://www.idpf.org/2007/ops" dir="${direction}"><head><style>${escapeText(CSS)}</style></head><body>${main.markup}${asides.join('')}</body></html>`,

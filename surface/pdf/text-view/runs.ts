@@ -24,7 +24,10 @@ export function inSection(runs: Run[], span: PageSpan): Span[] {
       continue;
     }
     const within = (offset: number) => run.at + Math.min(run.length, Math.max(0, offset - run.start));
-    const next = run.kind === 'text' ? { start: within(span.start), end: within(span.end) } : { start: run.at, end: run.at + run.length };
+    const next =
+      run.kind === 'text'
+        ? { start: within(span.start), end: within(span.end) }
+        : { start: run.at, end: run.at + run.length };
     const last = found.at(-1);
     if (joins && last) last.end = next.end;
     else found.push(next);
@@ -36,7 +39,9 @@ export function inSection(runs: Run[], span: PageSpan): Span[] {
 /** Where a section has an offset of a page, or the first text after it. Null if it has nothing from there on. */
 export function offsetInSection(runs: Run[], page: PageText, offset: number): number | null {
   const [exact] = inSection(runs, { page, start: offset, end: offset });
-  const later = runs.find((run) => run.kind !== 'note' && (run.page.number - page.number || run.start - offset) > 0);
+  const later = runs.find(
+    (run) => run.kind !== 'note' && (run.page.number - page.number || run.start - offset) > 0,
+  );
   return exact?.start ?? later?.at ?? null;
 }
 
@@ -48,7 +53,11 @@ export function onPages(runs: Run[], { start, end }: Span): PageSpan[] {
     const within = (offset: number) => run.start + Math.min(run.length, Math.max(0, offset - run.at));
     const next = run.kind === 'text' ? { start: within(start), end: within(end) } : run;
     const known = spans.get(run.page.number) ?? next;
-    spans.set(run.page.number, { page: run.page, start: Math.min(known.start, next.start), end: Math.max(known.end, next.end) });
+    spans.set(run.page.number, {
+      page: run.page,
+      start: Math.min(known.start, next.start),
+      end: Math.max(known.end, next.end),
+    });
   }
   return [...spans.values()].sort((a, b) => a.page.number - b.page.number);
 }

@@ -38,20 +38,33 @@ function footnotesOf(pages: PageText[]): Footnote[] {
 }
 
 /** `to` is where the next section begins. A paragraph belongs to the section in which it starts, up to that page's end. */
-export async function gather(texts: Texts, pageCount: number, from: Cut, to: Cut | undefined): Promise<Gathered> {
+export async function gather(
+  texts: Texts,
+  pageCount: number,
+  from: Cut,
+  to: Cut | undefined,
+): Promise<Gathered> {
   const last = to?.page ?? pageCount;
-  const numbers = Array.from({ length: last - from.page + 2 }, (_, index) => from.page - 1 + index).filter((number) => number >= 1);
+  const numbers = Array.from({ length: last - from.page + 2 }, (_, index) => from.page - 1 + index).filter(
+    (number) => number >= 1,
+  );
   const pages = await Promise.all(numbers.map(texts));
   const [first, final] = [pages[0], pages.at(-1)] as [PageText, PageText];
   // A paragraph may go on after a page that has only a figure.
-  if (first.number < from.page && first.number > 1 && !first.edges.main) pages.unshift(await texts(first.number - 1));
+  if (first.number < from.page && first.number > 1 && !first.edges.main)
+    pages.unshift(await texts(first.number - 1));
   const later: PageText[] = [];
-  for (let page = final; page.edges.notes && page.number < pageCount && later.length < MAX_NOTE_PAGES; later.push(page)) {
+  for (
+    let page = final;
+    page.edges.notes && page.number < pageCount && later.length < MAX_NOTE_PAGES;
+    later.push(page)
+  ) {
     page = await texts(page.number + 1);
     if (blocksOf(page, 'notes')[0]?.note !== '') break;
   }
 
-  const isBefore = ({ page, start }: Part, cut: Cut) => page.number < cut.page || (page.number === cut.page && start < offsetOf(cut, page));
+  const isBefore = ({ page, start }: Part, cut: Cut) =>
+    page.number < cut.page || (page.number === cut.page && start < offsetOf(cut, page));
   const blocks: Gathered['blocks'] = joinPages(pages, 'main').flatMap(({ block, parts }) => {
     if (!isBefore(parts[0], from)) return to && !isBefore(parts[0], to) ? [] : { block, parts };
     const [rest, ...others] = parts.filter(({ page }) => page.number > from.page);
@@ -61,7 +74,9 @@ export async function gather(texts: Texts, pageCount: number, from: Cut, to: Cut
   for (const { page, label, blocks: own } of notes) {
     const isMine = page.number >= from.page && (!to || page.number < to.page);
     if (!isMine || page.marks.some((mark) => mark.label === label)) continue;
-    const next = blocks.findIndex(({ block, parts }) => block.note === null && parts[0].page.number > page.number);
+    const next = blocks.findIndex(
+      ({ block, parts }) => block.note === null && parts[0].page.number > page.number,
+    );
     blocks.splice(next < 0 ? blocks.length : next, 0, ...own);
   }
   return { blocks, notes };
