@@ -23,16 +23,14 @@ function without({ text, blocks, mainEnd }: PageText, isLeftOut: (block: Block) 
 const isUnspoken = (block: Block): boolean => isPicture(block) && block.box.width * block.box.height < 1;
 
 export function lastLinesOf(shown: PageSpan[]): string {
-  for (const { page, start, end } of [...shown].reverse()) {
-    const prose = without(
-      page,
-      (block) => floats(block) || isPicture(block) || block.kind === 'code',
-    ).trimEnd();
-    // The page's last sentence may go on overleaf.
-    const lines = lastLines(`${prose} …`, { start, end: Math.min(end, prose.length) });
-    if (lines) return lines;
-  }
-  return '';
+  const isLeftOut = (block: Block) => floats(block) || isPicture(block) || block.kind === 'code';
+  const [first, last] = [shown[0], shown.at(-1)];
+  const pages = partsOf(shown.map(({ page }) => ({ page, start: 0, end: page.mainEnd })));
+  const text = pages.map(({ page, end, glue }) => glue + without(page, isLeftOut).slice(0, end)).join('');
+  const prose = text.trimEnd();
+  const end = text.length - (last ? last.page.mainEnd - last.end : 0);
+  // The page's last sentence may go on overleaf.
+  return lastLines(`${prose} …`, { start: first?.start ?? 0, end: text.slice(0, end).trimEnd().length });
 }
 
 /** The next few sentences from an offset of a page on. One that runs over the page's end is whole. */

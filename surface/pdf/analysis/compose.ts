@@ -10,8 +10,7 @@ import { median } from './tally';
 import type { Block, Letter, PageContent, PageText, Setting, Style } from './types';
 
 const NO_STYLES: Style[] = [];
-/** Accents and large operators reach beyond the boxes that glyphs are given. */
-const PICTURE_PADDING = 0.3;
+
 const MAX_CODE_SPACES = 60;
 
 export class Composer {
@@ -49,22 +48,7 @@ export class Composer {
     else this.writeProse(lines, kind, isPicture);
     // A picture without words still takes up a place in the text.
     if (this.text.length === start) this.write(' ', null);
-    const pad = isPicture ? PICTURE_PADDING * this.setting.size : 0;
-    const padded = {
-      left: box.left - pad,
-      right: box.right + pad,
-      top: box.top - pad / 2,
-      bottom: box.bottom + pad / 2,
-    };
-    this.blocks.push({
-      kind,
-      start,
-      end: this.text.length,
-      box: this.sharesOf(padded),
-      level,
-      centred,
-      note,
-    });
+    this.blocks.push({ kind, start, end: this.text.length, box: this.sharesOf(box), level, centred, note });
   }
 
   private write(text: string, box: Rect | null, styles = NO_STYLES, turn = this.turn): void {

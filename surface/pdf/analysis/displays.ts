@@ -18,6 +18,8 @@ const MATH = /[=<>±×÷\u2190-\u22ff\u239b-\u23ae\u27e6-\u27ef\u{1d400}-\u{1d7f
 export const CONTENTS_ENTRY = /(\. ?|·|…){4,} ?[\divxlc]+$/;
 const MIN_COLUMN_GAP = 0.7;
 const MAX_ROW_GAP = 2.2;
+const FIGURE_PADDING = 0.25;
+const FORMULA_PADDING = 0.6;
 
 /** The label of a list's item, or the number of a heading or a line of code, is no cell. */
 function cellsOf(line: Line): Box[] {
@@ -133,6 +135,23 @@ function findFormulas(lines: Line[], rules: Drawing[], column: Box, { size, lead
   return formulas;
 }
 
+/** Accents and large signs reach beyond the boxes that glyphs are given, but not into the lines of text around them. */
+function padded(picture: Picture, text: Line[], { size }: Setting): Picture {
+  const pad = (picture.kind === 'formula' ? FORMULA_PADDING : FIGURE_PADDING) * size;
+  const middle = (picture.top + picture.bottom) / 2;
+  const reach = picture.kind === 'formula' ? size : size / 4;
+  const inLine = text.filter((line) => gapAcross(line, picture) < 0);
+  const above = inLine.filter(({ bottom }) => bottom < Math.min(middle, picture.top + reach));
+  const below = inLine.filter(({ top }) => top > Math.max(middle, picture.bottom - reach));
+  return {
+    ...picture,
+    left: picture.left - FIGURE_PADDING * size,
+    right: picture.right + FIGURE_PADDING * size,
+    top: Math.max(picture.top - pad, ...above.map(({ bottom }) => bottom)),
+    bottom: Math.min(picture.bottom + pad, ...below.map(({ top }) => top)),
+  };
+}
+
 /** A column's pictures, each with the lines in it, and the lines that are left. */
 export function findPictures(
   lines: Line[],
@@ -165,5 +184,5 @@ export function findPictures(
     rules,
     setting,
   ).forEach(add);
-  return { pictures, rest };
+  return { pictures: pictures.map((picture) => padded(picture, rest, setting)), rest };
 }

@@ -24,7 +24,7 @@ const CSS = `
   ol { list-style: none; }
   ol p { text-indent: -1.3em; }
   li + li { margin-top: 0.3em; }
-  pre { margin: 0.8em 0; font-size: 0.74em; line-height: 1.4; }
+  pre { margin: 0.8em 0;  line-height: 1.4; }
   code { font-size: 0.85em; }
   .continued { text-indent: 0; }
   .level-1 { margin-inline-start: 1em; }
@@ -41,6 +41,12 @@ const CSS = `
 /** A picture's path is the locator of its part of the page. */
 export const picturePath = (page: number, box: Rect): string =>
   `/picture/${encodeURIComponent(locatorOf({ page, rects: [box] }))}.png`;
+
+/** Code shrinks until its longest line fits a phone, within limits. A letter is 0.6 em wide, and the margins take 14%. */
+function codeSize(code: string): string {
+  const longest = Math.max(...code.split('\n').map((line) => line.length));
+  return `clamp(0.56em, ${(86 / (0.61 * longest)).toFixed(2)}vw, 0.8em)`;
+}
 
 class Writer {
   markup = '';
@@ -80,7 +86,8 @@ class Writer {
       continued && 'continued',
     ].filter(Boolean);
     if (list) this.markup += `<li class="level-${level}">`;
-    this.markup += `<${name}${classes.length > 0 ? ` class="${classes.join(' ')}"` : ''}>`;
+    const style = kind === 'code' ? ` style="font-size: ${codeSize(wordsOf(parts))}"` : '';
+    this.markup += `<${name}${classes.length > 0 ? ` class="${classes.join(' ')}"` : ''}${style}>`;
     // The list draws its own bullet.
     const bullet = list === 'ul' ? (/^. ?/.exec(wordsOf(parts))?.[0].length ?? 0) : 0;
     parts.forEach((part, index) => this.part(index === 0 ? { ...part, start: part.start + bullet } : part));
