@@ -8,6 +8,7 @@ import { findFigures } from './figures';
 import { findFurniture } from './furniture';
 import type { Dictionary } from './hyphens';
 import { findLines, RIGHT_TO_LEFT, type Line } from './lines';
+import { splitMargins } from './margins';
 import { findMarks, splitNotes } from './notes';
 import { measureOf } from './paragraphs';
 import { settingOf } from './setting';
@@ -66,7 +67,7 @@ function arrange(page: Survey, others: Survey[], setting: Setting, rightToLeft: 
   const columns = findColumns([...rest, ...figures], setting.size, rightToLeft).map(({ pieces, aside }) => ({
     aside,
     box: around(pieces),
-    lines: findLines(pieces.filter(isPhrase)),
+    ...splitMargins(pieces.filter(isPhrase), setting),
     figures: pieces.flatMap((piece): Picture[] =>
       isPhrase(piece) ? [] : [{ ...piece, kind: 'figure', lines: findLines(piece.phrases) }],
     ),
@@ -86,7 +87,7 @@ function arrange(page: Survey, others: Survey[], setting: Setting, rightToLeft: 
   };
 
   const notes: Arranged['notes'] = [];
-  const flows = columns.map(({ lines, figures: within, box, aside }) => {
+  const flows = columns.map(({ lines, margin, figures: within, box, aside }) => {
     const atFoot =
       !aside &&
       !columns.some(
@@ -110,6 +111,10 @@ function arrange(page: Survey, others: Survey[], setting: Setting, rightToLeft: 
       within.filter((figure) => !inNotes.has(figure)),
       split.main,
     );
+    for (const note of findBlocks(margin, [], measureOf(margin, setting, rightToLeft), setting)) {
+      const beside = drafts.findIndex((draft) => draft.box.bottom > note.box.top + setting.size / 2);
+      drafts.splice(beside < 0 ? drafts.length : beside, 0, { ...note, kind: 'aside', centred: false });
+    }
     return aside ? drafts.map((draft): Draft => (draft.edges ? { ...draft, kind: 'aside' } : draft)) : drafts;
   });
   const asides = [...strays]

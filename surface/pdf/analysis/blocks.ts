@@ -1,6 +1,6 @@
 /** Groups the lines of a column into paragraphs, headings, items and code. */
 import { around, gapAcross, widthOf, type Box } from './box';
-import { CONTENTS_ENTRY, type Picture } from './displays';
+import { isContentsEntry, isNumberedCode, type Picture } from './displays';
 import { CAPTION } from './figures';
 import { isBold, monoShare, wordCount, type Line } from './lines';
 import {
@@ -81,7 +81,8 @@ function findCode(lines: Line[], measure: Measure, { font, leading, size }: Sett
         !isFull(line) &&
         CODE_SIGNS.test(line.text) &&
         !endsSentence(line));
-    if ((opens && !endsProse && line.size < MIN_HEADING_SIZE_SHARE * size) || goesOn) code.add(line);
+    if ((opens && !endsProse && line.size < MIN_HEADING_SIZE_SHARE * size) || goesOn || isNumberedCode(line))
+      code.add(line);
   });
   return code;
 }
@@ -124,7 +125,7 @@ function beginsBlock(draft: Draft, line: Line, below: Edge, lines: Line[], setti
     return !(tag.role === lastTag.role && tag.role === 'P' && step < 1.1 && runsOn(last, below));
   if (tag && tag === lastTag && step < 1.3 && tag.role !== 'Div') return false;
 
-  if (!sameSize || CONTENTS_ENTRY.test(previous.text) || BULLET.test(line.text)) return true;
+  if (!sameSize || isContentsEntry(previous) || BULLET.test(line.text)) return true;
   if (draft.kind === 'heading') return step > 1.5 || isBold(line) !== isBold(previous);
   // A tall formula within a line pushes the next line down.
   if (step < 1.6 && runsOn(last, below) && (step < 1.15 || last.room < last.size)) return false;

@@ -2,7 +2,7 @@
 import { around, gapAcross, gapDown, isNear, liesIn, widthOf, type Box } from './box';
 import { freeWithin } from './columns';
 import { CAPTION } from './figures';
-import { monoShare, wordCount, type Line } from './lines';
+import { isRaised, monoShare, wordCount, type Line } from './lines';
 import { MARKER } from './paragraphs';
 import { shareOf } from './tally';
 import type { Drawing, Setting, Tag } from './types';
@@ -14,19 +14,36 @@ export interface Picture extends Box {
 }
 
 const MATH = /[=<>±×÷\u2190-\u22ff\u239b-\u23ae\u27e6-\u27ef\u{1d400}-\u{1d7ff}]/u;
-/** An entry in a list of contents, which ends in its page number. */
-export const CONTENTS_ENTRY = /(\. ?|·|…){4,} ?[\divxlc]+$/;
 const MIN_COLUMN_GAP = 0.7;
 const MAX_ROW_GAP = 2.2;
 const FIGURE_PADDING = 0.25;
 const FORMULA_PADDING = 0.6;
+
+/** An entry in a list of contents ends in its page number, after leaders or far from its title. */
+export function isContentsEntry({ text, cells, size }: Line): boolean {
+  const [title, number] = cells.slice(-2);
+  const isFar =
+    title &&
+    number &&
+    cells.length <= 3 &&
+    widthOf(number) < 2.5 * size &&
+    number.right - (cells[0] as Box).left > 20 * size;
+  return /\S ([.·…] )+[\divxlc]+$/.test(text) || (Boolean(isFar) && /\p{L}{2}\W* (\d+|[ivxl]+)$/u.test(text));
+}
+
+/** A listing's lines may be numbered in small figures. */
+export function isNumberedCode(line: Line): boolean {
+  const [first] = line.glyphs;
+  const isSmall = first !== undefined && first.size < 0.85 * line.size && !isRaised(first, line);
+  return isSmall && /^\d+ /.test(line.text) && (monoShare(line) > 0.3 || /^\d+ ⟨/.test(line.text));
+}
 
 /** The label of a list's item, or the number of a heading or a line of code, is no cell. */
 function cellsOf(line: Line): Box[] {
   const [first, second, ...others] = line.cells;
   const labelled =
     first && widthOf(first) < 3 * line.size && (MARKER.test(line.text) || /^[\d.]+ \D/.test(line.text));
-  if (CONTENTS_ENTRY.test(line.text) || monoShare(line) > 0.8) return [line];
+  if (/ (…|\.) \w+$/.test(line.text) || isNumberedCode(line) || monoShare(line) > 0.8) return [line];
   return labelled && second && others.length === 0 ? [line] : line.cells;
 }
 
@@ -51,11 +68,7 @@ function tableFrom(lines: Line[], start: number, rules: Drawing[], { size, leadi
   const full = rows.filter((row) => cellsOf(row).length > 1);
   const box = around(rows);
   const ruled = rules.some((rule) => isNear(rule, box, size) && widthOf(rule) > 0.8 * widthOf(box));
-  const listsPages =
-    full.every((row) => cellsOf(row).length <= 3 && /\p{L}.* \d+$/u.test(row.text) && wordCount(row) > 0) &&
-    widthOf(box) > 20 * size &&
-    gaps.length < 3 &&
-    !ruled;
+  const listsPages = !ruled && full.every(isContentsEntry);
   // Justified lines of few words have wide gaps too, but all of one width within a line.
   const stretched = full.every(({ cells }) => {
     const widths = cells.slice(1).map((cell, index) => cell.left - (cells[index] as Box).right);
@@ -88,7 +101,8 @@ function findTables(lines: Line[], rules: Drawing[], setting: Setting): Picture[
 
 function findFormulas(lines: Line[], rules: Drawing[], column: Box, { size, leading }: Setting): Picture[] {
   const isSetIn = (line: Line) => line.left > column.left + 1.2 * size;
-  const isSparse = (line: Line) => wordCount(line) <= 2 + line.glyphs.length / 14 && monoShare(line) < 0.5;
+  const isSparse = (line: Line) =>
+    wordCount(line) <= 2 + line.glyphs.length / 14 && monoShare(line) < 0.5 && !isNumberedCode(line);
   const isFormula = (line: Line, index: number) => {
     if (typeof line.tag === 'object' && line.tag.role === 'Formula') return true;
     const math = shareOf(line.glyphs, ({ font, text }) => (font.math && text !== '•') || MATH.test(text));

@@ -19,6 +19,7 @@ export interface Line extends Box {
 const MIN_SPACE = 0.125;
 const MIN_CELL_GAP = 0.9;
 const MAX_RISE = 0.62;
+const MIN_LEADER_DOTS = 4;
 
 /** Scripts that are written without spaces. */
 export const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\u3000-\u30ff\uff00-\uffef]/u;
@@ -72,6 +73,22 @@ function findCells(glyphs: Placed[], size: number): Box[] {
 export const textOf = (glyphs: Placed[]): string =>
   glyphs.reduce((text, glyph, index) => text + (glyph.spaced && index > 0 ? ' ' : '') + glyph.text, '');
 
+/** The row of dots that leads to a page number becomes one ellipsis. */
+function withoutLeaders(glyphs: Placed[]): Placed[] {
+  const isDot = ({ text }: Placed) => text === '.' || text === '·';
+  const last = glyphs.findLastIndex(isDot);
+  const first = glyphs.findLastIndex((glyph, index) => index < last && !isDot(glyph)) + 1;
+  const leads = last - first >= MIN_LEADER_DOTS && /^[\divxlc]+$/.test(textOf(glyphs.slice(last + 1)));
+  const [dot, number] = [glyphs[first] as Placed, glyphs[last + 1] as Placed];
+  if (!leads) return glyphs;
+  return [
+    ...glyphs.slice(0, first),
+    { ...dot, text: '…', right: number.left, spaced: true },
+    { ...number, spaced: true },
+    ...glyphs.slice(last + 2),
+  ];
+}
+
 export function lineOf(phrases: Phrase[]): Line {
   const sorted = [...phrases].sort((a, b) => a.left - b.left);
   const drawn = sorted.flatMap((phrase, index) => {
@@ -90,7 +107,7 @@ export function lineOf(phrases: Phrase[]): Line {
     return space === glyph.spaced ? glyph : { ...glyph, spaced: space };
   });
   const text = textOf(spaced);
-  const glyphs = RIGHT_TO_LEFT.test(text) ? inReadingOrder(spaced) : spaced;
+  const glyphs = RIGHT_TO_LEFT.test(text) ? inReadingOrder(spaced) : withoutLeaders(spaced);
   return {
     ...around(phrases),
     glyphs,
