@@ -126,7 +126,7 @@ function beginsBlock(draft: Draft, line: Line, below: Edge, lines: Line[], setti
   if (tag && tag === lastTag && step < 1.3 && tag.role !== 'Div') return false;
 
   if (!sameSize || isContentsEntry(previous) || BULLET.test(line.text)) return true;
-  if (draft.kind === 'heading') return step > 1.5 || isBold(line) !== isBold(previous);
+  if (draft.kind === 'heading') return step > 1.25 || isBold(line) !== isBold(previous);
   // A tall formula within a line pushes the next line down.
   if (step < 1.6 && runsOn(last, below) && (step < 1.15 || last.room < last.size)) return false;
   if (step > 1.14) return true;
@@ -158,6 +158,7 @@ function finish(draft: Draft, setting: Setting): Draft {
   const bold =
     lines.length <= 2 &&
     lines.every(isBold) &&
+    !isContentsEntry(first) &&
     !setting.font?.bold &&
     !/[.,;]$/.test(edges.last.text) &&
     /\p{L}/u.test(first.text);

@@ -5,7 +5,7 @@ import { MARKER } from './paragraphs';
 import type { Phrase } from './phrases';
 import type { Setting } from './types';
 
-const MIN_LONG_LINES = 5;
+const MIN_LONG_LINES = 3;
 const MIN_LINE_NUMBERS = 5;
 const MAX_MARGIN_SHARE = 1 / 3;
 
@@ -13,6 +13,14 @@ const MAX_MARGIN_SHARE = 1 / 3;
 export function splitMargins(phrases: Phrase[], { size }: Setting): { lines: Line[]; margin: Line[] } {
   const long = phrases.filter((phrase) => widthOf(phrase) > 0.55 * widthOf(around(phrases)));
   const text = around(long);
+  const nearby = (phrase: Phrase) =>
+    phrases.filter(
+      (other) =>
+        Math.abs(other.baseline - phrase.baseline) < 1.3 * size &&
+        other.size <= 1.1 * size &&
+        other.left >= text.left - 1 &&
+        other.right <= text.right + 1,
+    );
   const beside = phrases.filter(
     (phrase) =>
       (phrase.right < text.left - size / 2 || phrase.left > text.right + size) &&
@@ -28,7 +36,9 @@ export function splitMargins(phrases: Phrase[], { size }: Setting): { lines: Lin
     beside.every((phrase) => phrase.size < 0.9 * size);
   const isMargin =
     long.length >= MIN_LONG_LINES &&
-    (countLines || (beside.length < MAX_MARGIN_SHARE * long.length && numbers.every(Number.isNaN)));
+    (countLines ||
+      (beside.length < MAX_MARGIN_SHARE * new Set(phrases.map(({ baseline }) => Math.round(baseline))).size &&
+        numbers.every(Number.isNaN)));
   if (!isMargin) return { lines: findLines(phrases), margin: [] };
   return {
     lines: findLines(phrases.filter((phrase) => !beside.includes(phrase))),

@@ -1,6 +1,6 @@
 /** Where one paragraph ends and the next begins, within a column and from one column to the next. */
 import { around, widthOf, type Box } from './box';
-import { UNSPACED, type Line } from './lines';
+import { monoShare, UNSPACED, type Line } from './lines';
 import { shareOf } from './tally';
 import type { BlockKind, Edge, Setting } from './types';
 
@@ -22,7 +22,10 @@ export interface Measure extends Box {
   rightToLeft: boolean;
 }
 
-export function measureOf(lines: Line[], { size }: Setting, rightToLeft: boolean): Measure {
+export function measureOf(all: Line[], { size }: Setting, rightToLeft: boolean): Measure {
+  // Code keeps to no margin.
+  const prose = all.filter((line) => monoShare(line) < 0.5);
+  const lines = prose.length > 2 ? prose : all;
   const box = around(lines);
   const long = lines.filter((line) => widthOf(line) > 0.75 * widthOf(box));
   const side = rightToLeft ? 'left' : 'right';
