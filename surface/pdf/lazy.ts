@@ -76,3 +76,5 @@ export const pdfFormat = (openFlow: OpenFlow): Format => ({
     });
   },
 });
+
+export const pdf = pdfFormat(() => Promise.reject(new Error('The text view has no paginator')));

@@ -91,7 +91,8 @@ function kindOf(line: Line, isCode: boolean, { size }: Setting): BlockKind {
   const role = tagOf(line)?.role ?? '';
   if (/^(H\d?|Title)$/.test(role)) return 'heading';
   if (isCode) return 'code';
-  if (CAPTION.test(line.text) && /^\S+ ?[\dIVX.-]+([.:—–]| \p{Lu}|$)/u.test(line.text)) return 'caption';
+  if (CAPTION.test(line.text) && /^\S+ ?[\dIVX.-]+([.:—–](?!\d)| \p{Lu}|$)/u.test(line.text))
+    return 'caption';
   if (line.size > MIN_HEADING_SIZE_SHARE * size) return 'heading';
   return KINDS_OF_ROLES[role] ?? (MARKER.test(line.text) ? 'item' : 'paragraph');
 }

@@ -25,9 +25,7 @@ export function splitMargins(phrases: Phrase[], { size }: Setting): { lines: Lin
     (phrase) =>
       (phrase.right < text.left - size / 2 || phrase.left > text.right + size) &&
       !MARKER.test(`${textOf(phrase.glyphs)} `) &&
-      long.some(
-        (other) => Math.abs(other.baseline - phrase.baseline) < 1.3 * size && other.size <= 1.1 * size,
-      ),
+      nearby(phrase).length > 0,
   );
   const numbers = beside.map(({ glyphs }) => Number(textOf(glyphs)));
   const countLines =
