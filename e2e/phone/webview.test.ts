@@ -1,8 +1,23 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
+import { PDFDocument } from 'pdf-lib';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { makeEpub } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
+import { samplePath } from '@testing/requirements';
 import { hasWebView, openWebView } from './webview';
+
+const PADDING_BYTES = 12_000_000;
+const samples = samplePath('books/pdf');
+
+/** Books that are too large to be read whole. */
+const LARGE = {
+  epub: async () => makeEpub({ files: { 'book/film.bin': randomBytes(PADDING_BYTES) } }),
+  async pdf() {
+    const pdf = await PDFDocument.load((await makePdf()).bytes);
+    pdf.context.register(pdf.context.stream(randomBytes(PADDING_BYTES)));
+    return { name: 'ქართული #1 100%.pdf', bytes: await pdf.save() };
+  },
+};
 
 describe.skipIf(!hasWebView())('the surface in the oldest phone’s WebView', () => {
   let view;
@@ -11,6 +26,13 @@ describe.skipIf(!hasWebView())('the surface in the oldest phone’s WebView', ()
   afterEach(() => {
     vi.restoreAllMocks();
     expect(view.uncaught.splice(0)).toEqual([]);
+  });
+
+  it('lacks what iOS 16.4 lacks', async () => {
+    expect(await view.evaluate(() => [typeof Promise.withResolvers, typeof [].toSorted])).toEqual([
+      'undefined',
+      'undefined',
+    ]);
   });
 
   it.each([
@@ -28,4 +50,39 @@ describe.skipIf(!hasWebView())('the surface in the oldest phone’s WebView', ()
     expect(await view.call('sentences', { after: null })).not.toEqual([]);
     expect((await view.open(file, { at: { locator } })).place.locator).toBe(locator);
   });
+
+  it.skipIf(!samples).each(['japanese-jsclasses', 'cmyk-image', 'scan-book-page'])(
+    'draws the real PDF %s',
+    async (name) => {
+      const { facts, place } = await view.open(`${samples}/${name}.pdf`);
+      expect([facts.cover?.length > 1000, place.page]).toEqual([true, 1]);
+    },
+  );
+
+  it.each(['epub', 'pdf'])('reads only the parts that it needs of a large %s', async (format) => {
+    const file = await LARGE[format]();
+    const reads = vi.spyOn(view.reader, 'base64');
+    const { facts } = await view.open(file);
+    expect(facts.id).toBe(createHash('sha256').update(file.bytes).digest('hex'));
+    await expect.poll(view.textInView).toMatch(/paragraph 1|Sheet 1/);
+    const bytes = reads.mock.calls.reduce((sum, [, , length]) => sum + length, 0);
+    expect(bytes).toBeGreaterThan(0);
+    expect(bytes).toBeLessThan(PADDING_BYTES / 10);
+  });
+
+  it.each(['epub', 'pdf'])(
+    'calls a large %s damaged when it is, and not when reading it fails',
+    async (format) => {
+      const file = await LARGE[format]();
+      const cut = { ...file, bytes: Buffer.concat([file.bytes.subarray(0, 12), Buffer.alloc(9_000_000)]) };
+      expect(await view.inspect(cut)).toEqual({ refusal: 'damaged' });
+
+      let reads = 0;
+      const read = view.reader.base64;
+      vi.spyOn(view.reader, 'base64').mockImplementation((url, start, length) =>
+        ++reads > 2 ? Promise.reject(new Error('The disk failed')) : read(url, start, length),
+      );
+      await expect(view.inspect(file)).rejects.toThrow('The disk failed');
+    },
+  );
 });

@@ -14,6 +14,7 @@ const WHOLE_FILE_BYTES = 24 * 1024 * 1024;
 const RANGE_BYTES = 4 * 1024;
 /** How pdf.js's worker begins its account of an error in the file. */
 const FAULT_OF_THE_FILE = /^(FormatError|XRef\w+Exception|ParserEOFException|Error: Page index)/;
+const TAIL_BYTES = 64 * 1024;
 const WRONG_PASSWORD = 2;
 const ASSET_FOLDERS: Record<string, string> = {
   cMapUrl: 'cmaps',
@@ -40,8 +41,15 @@ export function explainFailure(cause: unknown): unknown {
   return new RefusedError(encrypted ? 'protected' : 'damaged', { cause });
 }
 
+/** Without the pointer to its index, as when a file is cut short, pdf.js searches all of it, and anew for each range. */
+async function hasIndex(file: BookFile): Promise<boolean> {
+  const tail = await file.slice(Math.max(0, file.size - TAIL_BYTES)).arrayBuffer();
+  return new TextDecoder().decode(tail).includes('startxref');
+}
+
 export async function openDocument(file: BookFile, password: string | undefined): Promise<PDFDocumentProxy> {
-  const inRanges = !(file instanceof Blob) || file.size > WHOLE_FILE_BYTES;
+  const isLarge = !(file instanceof Blob) || file.size > WHOLE_FILE_BYTES;
+  const inRanges = isLarge && (await hasIndex(file));
   const range = new PDFDataRangeTransport(file.size, null);
   const task = getDocument({
     ...(inRanges
