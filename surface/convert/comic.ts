@@ -41,7 +41,6 @@ export async function convertComic(zip: Zip, writer: EpubWriter): Promise<Descri
   const bookmarks = new Map(
     named(info, 'page').map((mark) => [attribute(mark, 'image'), attribute(mark, 'bookmark')]),
   );
-  const hasChapters = new Set(paths.map(folderOf)).size > 1;
 
   const pictures: string[] = [];
   const contents: ContentsLink[] = [];
@@ -52,7 +51,7 @@ export async function convertComic(zip: Zip, writer: EpubWriter): Promise<Descri
     pictures.push(writer.addFile(bytes, type));
     const viewport = `<meta name="viewport" content="width=${width}, height=${height}"/>`;
     const href = writer.addChapter(page(`<img src="${pictures[index]}" alt=""/>`, viewport + PAGE_STYLE));
-    const opensChapter = hasChapters && folderOf(path) !== folderOf(paths[index - 1] ?? '');
+    const opensChapter = folderOf(path) !== folderOf(paths[index - 1] ?? '');
     const title = bookmarks.get(String(index)) || (opensChapter ? folderOf(path) : '');
     if (title) contents.push({ title, href, children: [] });
   }

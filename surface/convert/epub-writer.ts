@@ -84,7 +84,9 @@ export class EpubWriter {
   private readonly parts: Blob[] = [];
   private readonly zip: Zip;
   private readonly items: { name: string; type: string }[] = [];
-  private readonly spine: { name: string; linear: boolean }[] = [];
+  private readonly spine: string[] = [];
+  /** Each chapter's first heading. They stand in for contents that the book lacks. */
+  private readonly headings: ContentsLink[] = [];
   private bytes = 0;
 
   constructor() {
@@ -108,23 +110,24 @@ export class EpubWriter {
   }
 
   /** The chapters are named by `chapterName`, in the order that they are added. */
-  addChapter(markup: string, { linear = true } = {}): string {
+  addChapter(markup: string, heading = ''): string {
     const name = chapterName(this.spine.length);
-    this.spine.push({ name, linear });
+    this.spine.push(name);
+    if (heading) this.headings.push({ title: heading, href: name, children: [] });
     this.add(name, XHTML_TYPE, markup);
     return name;
   }
 
   finish(book: Description, identifier: string): Blob {
     if (this.spine.length === 0) throw new RefusedError('damaged');
-    this.add('nav.xhtml', XHTML_TYPE, navigation(book));
+    const start = { title: book.title || '1', href: chapterName(0), children: [] };
+    const contents = [book.contents, this.headings].find((links) => links.length > 0) ?? [start];
+    this.add('nav.xhtml', XHTML_TYPE, navigation({ ...book, contents }));
     const manifest = this.items.map(({ name, type }) => {
       const properties = name === 'nav.xhtml' ? 'nav' : name === book.cover ? 'cover-image' : null;
       return `<item id="${name}" href="${name}" media-type="${escaped(type)}"${properties ? ` properties="${properties}"` : ''}/>`;
     });
-    const spine = this.spine.map(
-      ({ name, linear }) => `<itemref idref="${name}"${linear ? '' : ' linear="no"'}/>`,
-    );
+    const spine = this.spine.map((name) => `<itemref idref="${name}"/>`);
     this.pack(
       `${FOLDER}/package.opf`,
       `<package xmlns="http://www.idpf.org/2007/opf" version="3.0" unique-identifier="id">

@@ -3,7 +3,7 @@
  * foliate-js's parser stops at a bare ampersand, and leaves out annotations, the titles of poems and the notes in verse.
  */
 import { isCDATA, isTag, isText, type AnyNode, type Element } from 'domhandler';
-import { textContent } from 'domutils';
+import { prevElementSibling, textContent } from 'domutils';
 import { decodeHTMLStrict } from 'entities';
 import { attribute, childrenOf, decodeText, named, parseXml, textOf } from '../epub/unpack/xml';
 import { localName } from '../epub/visible-text';
@@ -23,6 +23,8 @@ p { margin: 0 } p + p { text-indent: 1.3em } .subtitle, .picture { margin: 1em 0
 .subtitle { font-weight: bold } .subtitle + p, .stanza p, aside p { text-indent: 0 } .stanza { margin: 1em 0 }
 .epigraph { font-style: italic } .text-author, .date { text-align: end } .empty-line { height: 1em }`;
 
+const MAX_HEADING_CHARS = 80;
+
 /** The XHTML element for each of FictionBook's. Any other keeps only its content. */
 const TAGS: Record<string, string> = {
   ...Object.fromEntries(
@@ -39,8 +41,19 @@ const TAGS: Record<string, string> = {
 const nameOf = (element: Element): string => localName(element.name);
 const childrenNamed = (parent: Element | undefined, name: string): Element[] =>
   childrenOf(parent).filter((child) => nameOf(child) === name);
-const titleOf = (section: Element): string =>
-  childrenOf(childrenNamed(section, 'title')[0]).map(textOf).join(' ').trim();
+const wordsOf = (title: Element | undefined): string =>
+  childrenNamed(title, 'p').map(textOf).join(' ').trim() || textOf(title);
+
+/** Some converters write no titles, and leave a heading as a short paragraph in bold that opens a section or follows a gap. */
+function markTitles(body: Element | undefined): void {
+  if (named(body, 'title').length > 0) return;
+  for (const paragraph of named(body, 'p')) {
+    const [text, before] = [textOf(paragraph), prevElementSibling(paragraph)];
+    const isBold = text !== '' && named(paragraph, 'strong').map(textOf).join(' ') === text;
+    if (isBold && text.length <= MAX_HEADING_CHARS && (!before || nameOf(before) === 'empty-line'))
+      paragraph.name = 'title';
+  }
+}
 
 interface Chapter {
   elements: Element[];
@@ -61,7 +74,7 @@ function chaptersOf([main, ...others]: Element[]): Chapter[] {
 }
 
 class Renderer {
-  /** The file and the id that each of the book's ids, and each section, has in the EPUB. */
+  /** The file and the id that each of the book's ids, and each title, has in the EPUB. */
   private readonly targets = new Map<string | Element, { file: string; id: string; isNote: boolean }>();
 
   constructor(
@@ -71,7 +84,7 @@ class Renderer {
     const visit = (element: Element, file: string, isNote: boolean) => {
       const [id, target] = [attribute(element, 'id'), { file, id: `id-${this.targets.size}`, isNote }];
       if (id) this.targets.set(`#${id}`, target);
-      if (id || nameOf(element) === 'section') this.targets.set(element, target);
+      if (id || nameOf(element) === 'title') this.targets.set(element, target);
       childrenOf(element).forEach((child) => visit(child, file, isNote));
     };
     chapters.forEach(({ elements, isNotes }, index) =>
@@ -98,7 +111,7 @@ class Renderer {
     if (name === 'a') return this.link(node, inner(node));
     if (name === 'title') {
       const heading = `h${Math.min(6, depth + 1)}`;
-      return `<${heading}${id}>${childrenOf(node).map(inner).join(' <br/>') || inner(node)}</${heading}>`;
+      return `<${heading}${id}>${childrenNamed(node, 'p').map(inner).join(' <br/>') || inner(node)}</${heading}>`;
     }
     if (name === 'section' && target?.isNote && attribute(node, 'id'))
       return `<aside${id} epub:type="endnote">${inner(node)}</aside>`;
@@ -130,8 +143,13 @@ class Renderer {
 /** A section without a title passes its place in the contents on to the sections in it. */
 function contentsOf(sections: Element[], renderer: Renderer): ContentsLink[] {
   return sections.flatMap((section) => {
-    const [title, children] = [titleOf(section), contentsOf(childrenNamed(section, 'section'), renderer)];
-    return title ? { title, href: renderer.hrefOf(section) ?? '', children } : children;
+    const links = childrenNamed(section, 'title').map((title) => ({
+      title: wordsOf(title),
+      href: renderer.hrefOf(title) ?? '',
+      children: [],
+    }));
+    const [last, children] = [links.pop(), contentsOf(childrenNamed(section, 'section'), renderer)];
+    return last?.title ? [...links, { ...last, children }] : children;
   });
 }
 
@@ -159,6 +177,7 @@ export function convertFictionBook(bytes: Uint8Array, writer: EpubWriter): Descr
   const [root] = named(parseXml(text), 'fictionbook');
   const [info] = named(root, 'title-info');
   const bodies = childrenNamed(root, 'body');
+  markTitles(bodies[0]);
   const chapters = chaptersOf(bodies);
   const pictures = addPictures(childrenNamed(root, 'binary'), writer);
   const renderer = new Renderer(chapters, pictures);
@@ -170,7 +189,7 @@ export function convertFictionBook(bytes: Uint8Array, writer: EpubWriter): Descr
 
   const firstOther = chapters.length - bodies.length + 1;
   const otherBodies = bodies.slice(1).flatMap((body, index) => {
-    const title = titleOf(body) || attribute(body, 'name');
+    const title = wordsOf(childrenNamed(body, 'title')[0]) || attribute(body, 'name');
     return title ? { title, href: chapterName(firstOther + index), children: [] } : [];
   });
   const notes = chapters.findIndex(({ isNotes }) => isNotes);

@@ -67,3 +67,6 @@ export function serialiseSection(document: Document): string {
 
 export const isBlank = (document: Document): boolean =>
   !document.body?.textContent.trim() && !document.querySelector('img, svg, audio, video');
+
+export const headingOf = (document: Document): string =>
+  document.querySelector('h1, h2, h3')?.textContent.trim() ?? '';

@@ -5,7 +5,7 @@ import type { BookFile } from '../book-file';
 import { loadBlob } from '../load';
 import { RefusedError } from '../refusal';
 import { chapterName, type ContentsLink, type Description, type EpubWriter } from './epub-writer';
-import { isBlank, meantBy, parseSection, serialiseSection } from './kindle-markup';
+import { headingOf, isBlank, meantBy, parseSection, serialiseSection } from './kindle-markup';
 import { bytewise, mediaTypeOf } from './media-type';
 import { readKindleHeader, withMobiHeader } from './palm-database';
 
@@ -102,12 +102,14 @@ async function convert(file: BookFile, writer: EpubWriter): Promise<Description>
     }
 
     const pack = resourcePacker(writer);
-    for (const document of documents) if (document) writer.addChapter(await pack(serialiseSection(document)));
+    for (const document of documents)
+      if (document) writer.addChapter(await pack(serialiseSection(document)), headingOf(document));
     const cover = await book.getCover().then((blob) => blob?.arrayBuffer());
     const { title, author = [], language, description, subject } = book.metadata;
     return {
       title,
-      authors: author,
+      // calibre writes this where it was given no author.
+      authors: author.filter((name) => name !== 'Unknown'),
       language: [language].flat()[0],
       summary: description,
       subjects: subject,

@@ -17,6 +17,8 @@ const AZW3_VERSION = 8;
 
 interface Source {
   format: OtherFormat;
+  /** The book itself, where the file is only its wrapping. */
+  unwrapped?(): Promise<Blob>;
   convert(writer: EpubWriter): Description | Promise<Description>;
 }
 
@@ -38,7 +40,11 @@ async function openSource(file: BookFile): Promise<Source | null> {
     const books = zip.paths.filter((path) => /\.fb2$/i.test(path));
     const [book] = books;
     if (book && books.length === 1)
-      return { format: 'FB2', convert: async (writer) => convertFictionBook(await zip.read(book), writer) };
+      return {
+        format: 'FB2',
+        unwrapped: async () => new Blob([await zip.read(book)]),
+        convert: async (writer) => convertFictionBook(await zip.read(book), writer),
+      };
     return comicPages(zip).length > 0
       ? { format: 'CBZ', convert: (writer) => convertComic(zip, writer) }
       : null;
@@ -53,10 +59,13 @@ async function openSource(file: BookFile): Promise<Source | null> {
 export const otherFormatOf = async (file: BookFile): Promise<OtherFormat | null> =>
   (await openSource(file))?.format ?? null;
 
-/** `sourceId` is the file's SHA-256. */
-export async function convertToEpub(file: BookFile, sourceId: string): Promise<Blob> {
+/** `sourceId` is the SHA-256 of the book, zipped or not. */
+export async function convertToEpub(
+  file: BookFile,
+  hash: (file: BookFile) => Promise<string>,
+): Promise<{ epub: Blob; sourceId: string }> {
   const source = await openSource(file);
   if (!source) throw new RefusedError('unsupported');
-  const writer = new EpubWriter();
-  return writer.finish(await source.convert(writer), `urn:sha256:${sourceId}`);
+  const [writer, sourceId] = [new EpubWriter(), await hash((await source.unwrapped?.()) ?? file)];
+  return { epub: writer.finish(await source.convert(writer), `urn:sha256:${sourceId}`), sourceId };
 }

@@ -24,12 +24,9 @@ export const convertHandlers: Handlers<'convert' | 'readConverted'> = {
   async convert({ url }) {
     const file = await openFile(url);
     if (file.size > MAX_BOOK_BYTES) return { refusal: 'fileTooLarge' };
-    const [{ convertToEpub }, sourceId] = await Promise.all([
-      convertScript(),
-      worker().then((jobs) => jobs.hash(file)),
-    ]);
-    return convertToEpub(file, sourceId).then(
-      (epub) => ({ sourceId, bytes: (converted = epub).size }),
+    const [{ convertToEpub }, jobs] = await Promise.all([convertScript(), worker()]);
+    return convertToEpub(file, (source) => jobs.hash(source)).then(
+      ({ epub, sourceId }) => ({ sourceId, bytes: (converted = epub).size }),
       asRefusal,
     );
   },
