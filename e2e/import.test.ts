@@ -19,7 +19,7 @@ it('carries place, highlights and notes over to another edition, and keeps a hig
   await select(page, 'Chapter 1');
   await button(page, 'Yellow').dblclick();
   await goToPage(page, 6);
-  await annotate(page, 'Part 2 paragraph 1 begins', 'Still here');
+  await annotate(page, 'Part 2', 'Still here');
   await page.keyboard.press('Escape');
   await sheetsClosed(page);
   await goToPage(page, 13);

@@ -36,7 +36,7 @@ export function epubFiles({
     'META-INF/container.xml': `<container xmlns="urn:oasis:names:tc:opendocument:xmlns:container" version="1.0"><rootfiles>
       <rootfile full-path="book/package.opf" media-type="application/oebps-package+xml"/></rootfiles></container>`,
     'book/package.opf': `<package xmlns="http://www.idpf.org/2007/opf" version="3.0" unique-identifier="id">
-      <metadata xmlns:dc="http://purl.org/dc/elements/1.1/"><dc:identifier id="id">generated</dc:identifier>
+      <metadata xmlns:dc="http://purl.org/dc/elements/1.1/"><dc:identifier id="id">generated: ${title}</dc:identifier>
       <dc:title>${title}</dc:title>${authors.map((name) => `<dc:creator>${name}</dc:creator>`).join('')}
       <dc:language>${language}</dc:language>${metadata}</metadata>
       <manifest><item id="nav" href="nav.xhtml" media-type="application/xhtml+xml" properties="nav"/>${manifest}

@@ -24,6 +24,7 @@ p { margin: 0 } p + p { text-indent: 1.3em } .subtitle, .picture { margin: 1em 0
 .epigraph { font-style: italic } .text-author, .date { text-align: end } .empty-line { height: 1em }`;
 
 const MAX_HEADING_CHARS = 80;
+const CHAPTER_NUMBER = /^(\p{L}+ )?([IVXLC]+|\d{1,3})\.?$/u;
 
 /** The XHTML element for each of FictionBook's. Any other keeps only its content. */
 const TAGS: Record<string, string> = {
@@ -44,13 +45,17 @@ const childrenNamed = (parent: Element | undefined, name: string): Element[] =>
 const wordsOf = (title: Element | undefined): string =>
   childrenNamed(title, 'p').map(textOf).join(' ').trim() || textOf(title);
 
-/** Some converters write no titles, and leave a heading as a short paragraph in bold that opens a section or follows a gap. */
+/** Some converters write no titles, and leave a heading as a number or a short bold line at a section's start or after a gap. */
 function markTitles(body: Element | undefined): void {
   if (named(body, 'title').length > 0) return;
   for (const paragraph of named(body, 'p')) {
     const [text, before] = [textOf(paragraph), prevElementSibling(paragraph)];
     const isBold = text !== '' && named(paragraph, 'strong').map(textOf).join(' ') === text;
-    if (isBold && text.length <= MAX_HEADING_CHARS && (!before || nameOf(before) === 'empty-line'))
+    if (
+      (isBold || CHAPTER_NUMBER.test(text)) &&
+      text.length <= MAX_HEADING_CHARS &&
+      (!before || nameOf(before) === 'empty-line')
+    )
       paragraph.name = 'title';
   }
 }

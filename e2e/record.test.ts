@@ -1,0 +1,87 @@
+import { expect, it } from 'vitest';
+import { chapter, makeEpub } from '@testing/make-epub';
+import { samplePath } from '@testing/requirements';
+import { button, importAndOpen, importFiles, pagesShown } from './support/app';
+import { withDevices } from './support/devices';
+import { goToPage, leaveBook, sheetsClosed, turn } from './support/reading';
+
+const devices = withDevices();
+
+async function openHit(page, words) {
+  await page.keyboard.press('/');
+  await page.keyboard.type(words);
+  await page.getByTestId('search-hit').first().click();
+  await sheetsClosed(page);
+}
+
+it('leads back to the position from a search hit after a restart, however the text is nudged in Scroll', async () => {
+  const { page } = await devices.open();
+  await importAndOpen(page, makeEpub());
+  await goToPage(page, 12);
+  await page.getByRole('button', { name: 'Show controls' }).click();
+  await button(page, 'Appearance').click();
+  await page.getByRole('dialog').getByText('Scroll', { exact: true }).click();
+  await page.keyboard.press('Escape');
+  await sheetsClosed(page);
+  await page.reload();
+  await button(page, 'Back to page 1').waitFor();
+
+  await openHit(page, 'Part 5 paragraph 5 ');
+  await button(page, 'Back to page 12').waitFor();
+  await page.mouse.move(200, 400);
+  for (let nudge = 0; nudge < 6; nudge++) await page.mouse.wheel(0, 60).then(() => page.waitForTimeout(450));
+  await page.reload();
+  await expect.poll(() => pagesShown(page)).toMatchObject({ first: 12 });
+});
+
+it('leaves a finished book as it was when Finished is ticked and unticked on a selection', async () => {
+  const { page } = await devices.open({ clock: new Date(2027, 0, 6, 12) });
+  await importFiles(page, ...['Old', 'New'].map((title) => makeEpub({ title, chapters: [chapter(1, 1)] })));
+  const finished = page.getByRole('checkbox', { name: 'Finished' });
+  await button(page, 'More for Old').first().click();
+  await finished.click();
+  await page.getByTestId('celebration').waitFor();
+  await page.clock.setSystemTime(new Date(2027, 0, 20, 12));
+  await page.goto(`${devices.server.url}/books/all`);
+
+  await button(page, 'Select books').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Actions').click();
+  await finished.click();
+  await expect.poll(() => finished.getAttribute('aria-checked')).toBe('true');
+  await finished.click();
+  await expect.poll(() => finished.getAttribute('aria-checked')).toBe('false');
+  await page.reload();
+  await button(page, 'More for Old').click();
+  await button(page, 'Details').click();
+  await page
+    .getByText(/Jan(uary)? 6, 2027/)
+    .first()
+    .waitFor();
+  await page.goBack();
+  await button(page, 'More for New').click();
+  expect(await finished.getAttribute('aria-checked')).toBe('false');
+});
+
+const wasteLand = samplePath('books/epub/idpf-wasteland.epub');
+
+it.skipIf(!wasteLand)('finishes The Waste Land at the end of the poem, and not in its notes', async () => {
+  const { page } = await devices.open();
+  await importAndOpen(page, wasteLand);
+  const { total } = await pagesShown(page);
+  await goToPage(page, total - 1);
+  for (let turns = 0; turns < 8; turns++) await page.keyboard.press('ArrowRight', { delay: 120 });
+  await expect.poll(() => pagesShown(page)).toMatchObject({ first: total });
+  await leaveBook(page);
+  await page.getByTestId('current-book').click({ button: 'right' });
+  expect(await page.getByRole('checkbox', { name: 'Finished' }).getAttribute('aria-checked')).toBe('false');
+  await page.keyboard.press('Escape');
+
+  await page.getByTestId('current-book').click();
+  await page.getByTestId('reader-page').waitFor();
+  await openHit(page, 'Why then Ile fit you');
+  await goToPage(page, (await pagesShown(page)).first - 1);
+  const celebration = page.getByTestId('celebration');
+  for (let turns = 0; turns < 12 && !(await celebration.isVisible()); turns++) await turn(page);
+  await celebration.waitFor();
+});
