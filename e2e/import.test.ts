@@ -23,17 +23,18 @@ it('carries place, highlights and notes over to another edition, and keeps a hig
   await page.keyboard.press('Escape');
   await sheetsClosed(page);
   await goToPage(page, 13);
+  const moved = (await pagesShown(page)).first + 5;
   await leaveBook(page);
 
   await importFiles(page, edition(7, 8, 2, 3));
   await button(page, 'Replace').click();
   await page.getByText('1 highlight did not find its words').waitFor();
-  await expect.poll(() => pagesShown(page)).toMatchObject({ first: 18, total: 20 });
+  await expect.poll(() => pagesShown(page)).toMatchObject({ first: moved, total: 20 });
   await leaveBook(page);
   await page.getByTestId('tab-highlights').click();
   await expect.poll(() => page.getByTestId('highlight').count()).toBe(2);
   await page.getByTestId('highlight').filter({ hasText: 'Still here' }).click();
-  await button(page, 'Back to page 18').waitFor();
+  await button(page, `Back to page ${moved}`).waitFor();
   expect((await pagesShown(page)).first).toBe(11);
   await leaveBook(page);
 
