@@ -5,10 +5,11 @@ import { BaseSequencer, type TestSpecification } from 'vitest/node';
 
 const path = (relative: string): string => fileURLToPath(new URL(relative, import.meta.url));
 
-/** The kills take about as long as all other tests together, so they start first. */
-class KillsFirst extends BaseSequencer {
+/** The longest files start first, so that none is left running alone at the end. */
+class LongestFirst extends BaseSequencer {
   override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
-    const rank = ({ moduleId }: TestSpecification): number => (moduleId.endsWith('kills.test.ts') ? 0 : 1);
+    const rank = ({ moduleId }: TestSpecification): number =>
+      /kills|accessibility|geometry/.test(moduleId) ? 0 : 1;
     return (await super.sort(files)).sort((a, b) => rank(a) - rank(b));
   }
 }
@@ -21,7 +22,7 @@ export default defineConfig({
     env: { CLASSICS_MIRROR: 'none', CATALOG_SOURCE: 'none' },
     // Browser tests wait a good deal, so even two cores take two at a time.
     maxWorkers: Math.max(2, availableParallelism() - 1),
-    sequence: { sequencer: KillsFirst },
+    sequence: { sequencer: LongestFirst },
     projects: [
       {
         extends: true,

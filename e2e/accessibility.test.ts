@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { makeEpub } from '@testing/make-epub';
 import { writeHistory } from '@testing/reading-history';
 import { button, importAndOpen, pagesShown } from './support/app';
-import { DESKTOP, PHONE, TABLET } from './support/chromium';
+import { DESKTOP, TABLET } from './support/chromium';
 import { withDevices } from './support/devices';
 import { select, sheetsClosed, turn } from './support/reading';
 import { seeded } from './support/seed';
@@ -12,85 +12,103 @@ const devices = withDevices();
 const withHistory = () =>
   seeded(devices.server.url, (writer) => writeHistory(writer, { books: 12, highlights: 6, days: 20 }));
 
-/** Goes through every screen and the reader's sheets, and gives what `inspect` finds on each. */
-async function tour(look, theme, inspect) {
-  const { url } = devices.server;
-  let { page } = await devices.open({ ...look, reducedMotion: 'reduce', onboarding: true });
+const SMALL_PHONE = { width: 360, height: 640 };
+const LOOKS = [
+  { theme: 'Paper', colorScheme: 'light', viewport: TABLET },
+  { theme: 'Night', colorScheme: 'dark', viewport: DESKTOP },
+  { theme: 'Sepia', colorScheme: 'light', viewport: SMALL_PHONE },
+];
+
+async function setLook(page, { colorScheme, viewport }) {
+  await Promise.all([page.emulateMedia({ colorScheme }), page.setViewportSize(viewport)]);
+  await page.evaluate(() =>
+    new Promise(requestAnimationFrame).then(() => new Promise(requestAnimationFrame)),
+  );
+}
+
+/** What is wrong with the screen in view in each of some looks: by axe, and on a small phone at 200% text. */
+async function faultsOf(page, name, ready, looks = LOOKS) {
   const found = [];
-  async function check(name, ready) {
+  for (const look of looks) {
+    await setLook(page, look);
     await ready.first().waitFor();
-    found.push(...(await inspect(page)).map((fault) => `${name}: ${fault}`));
+    const faults = [
+      ...(await seriousFaults(page)),
+      ...(look.viewport === SMALL_PHONE ? await lostAtDoubleSize(page) : []),
+    ];
+    found.push(...faults.map((fault) => `${name}, ${look.theme}: ${fault}`));
   }
-
-  await check('onboarding', button(page, 'Skip'));
-  ({ page } = await devices.open({ ...look, reducedMotion: 'reduce', prepare: withHistory() }));
-  await check('library', button(page, 'Shelves'));
-  await page.getByTestId('current-book').click({ button: 'right' });
-  await check('book menu', button(page, 'Details'));
-  await button(page, 'Details').click();
-  await check('book', page.getByRole('slider'));
-  const screens = {
-    highlights: page.getByTestId('highlight'),
-    stats: page.getByTestId('stats-pages'),
-    'books/all': page.getByTestId('book'),
-    'shelf/shelf-0': page.getByTestId('book'),
-    classics: page.getByTestId('classic'),
-  };
-  for (const path of [
-    ...Object.keys(screens),
-    'classic/84',
-    'shelves',
-    'labels',
-    'settings',
-    'settings/reading',
-    'subscription',
-  ]) {
-    await page.goto(`${url}/${path}`);
-    await check(path, screens[path] ?? button(page, 'Back'));
-  }
-
-  await page.goto(url);
-  await importAndOpen(page, makeEpub());
-  await page.keyboard.press('a');
-  await button(page, theme).click();
-  await check('appearance', page.getByRole('button', { name: theme, pressed: true }));
-  for (const key of ['c', '/', 'f', '?']) {
-    await button(page, 'Close').click();
-    await sheetsClosed(page);
-    await page.keyboard.press(key);
-    await check(`sheet ${key}`, page.getByRole('dialog'));
-  }
-  await button(page, 'Close').click();
-  await sheetsClosed(page);
-  await page.keyboard.press('m');
-  await check('toolbar', button(page, 'Focus'));
-  await page.keyboard.press('m');
-  await select(page, 'Part 1 paragraph 1');
-  await check('selection', button(page, 'Quote card'));
-  await button(page, 'Quote card').click();
-  await check('card', button(page, 'Save Image'));
   return found;
 }
 
+it(
+  'has no serious fault on any screen, light or dark, and keeps every control in reach at 200% text',
+  { timeout: 360_000 },
+  async () => {
+    let { page } = await devices.open({ reducedMotion: 'reduce', onboarding: true });
+    const found = [];
+    const check = async (name, ready) => found.push(...(await faultsOf(page, name, ready)));
+
+    await check('onboarding', button(page, 'Skip'));
+    ({ page } = await devices.open({ reducedMotion: 'reduce', prepare: withHistory() }));
+    await check('library', button(page, 'Shelves'));
+    await page.getByTestId('current-book').click({ button: 'right' });
+    await check('book menu', button(page, 'Details'));
+    await button(page, 'Details').click();
+    await check('book', page.getByRole('slider'));
+    const screens = {
+      highlights: page.getByTestId('highlight'),
+      stats: page.getByTestId('stats-pages'),
+      'books/all': page.getByTestId('book'),
+      'shelf/shelf-0': page.getByTestId('book'),
+      classics: page.getByTestId('classic'),
+    };
+    const others = ['classic/84', 'shelves', 'labels', 'settings', 'settings/reading', 'subscription'];
+    for (const path of [...Object.keys(screens), ...others]) {
+      await page.goto(`${devices.server.url}/${path}`);
+      await check(path, screens[path] ?? button(page, 'Back'));
+    }
+    expect(found).toEqual([]);
+  },
+);
+
+it('has none around the page in any theme either', { timeout: 240_000 }, async () => {
+  const { page } = await devices.open({ reducedMotion: 'reduce' });
+  const found = [];
+  await importAndOpen(page, makeEpub());
+  for (const look of LOOKS) {
+    const check = async (name, ready) => found.push(...(await faultsOf(page, name, ready, [look])));
+    await page.keyboard.press('a');
+    await button(page, look.theme).click();
+    await check('appearance', page.getByRole('button', { name: look.theme, pressed: true }));
+    for (const key of ['c', '/', 'f', '?']) {
+      await button(page, 'Close').click();
+      await sheetsClosed(page);
+      await page.keyboard.press(key);
+      await check(`sheet ${key}`, page.getByRole('dialog'));
+    }
+    await button(page, 'Close').click();
+    await sheetsClosed(page);
+    await page.keyboard.press('m');
+    await check('toolbar', button(page, 'Focus'));
+    await page.keyboard.press('m');
+    await select(page, 'Part 1');
+    await check('selection', button(page, 'Quote card'));
+    await button(page, 'Quote card').click();
+    await check('card', button(page, 'Save Image'));
+    await page.goBack();
+    await page.getByTestId('reader-page').waitFor();
+  }
+  expect(found).toEqual([]);
+});
+
 async function seriousFaults(page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() => window.axe.run({ iframes: false }));
   return violations
     .filter(({ impact }) => /serious|critical/.test(impact))
     .map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 200)}`);
 }
-
-it.each([
-  ['light', 'Paper', TABLET],
-  ['light', 'Sepia', PHONE],
-  ['dark', 'Night', DESKTOP],
-])(
-  'axe finds nothing serious on any screen in %s with %s',
-  { timeout: 240_000 },
-  async (colorScheme, theme, viewport) => {
-    expect(await tour({ colorScheme, viewport }, theme, seriousFaults)).toEqual([]);
-  },
-);
 
 /** Doubles the browser's font size, and names the controls that then stick out of the window with no way to scroll. */
 const lostAtDoubleSize = (page) =>
@@ -117,10 +135,6 @@ const lostAtDoubleSize = (page) =>
     style.fontSize = '';
     return grew ? lost : ['the text did not grow'];
   });
-
-it('keeps every control of a small phone in reach at 200% text', { timeout: 240_000 }, async () => {
-  expect(await tour({ viewport: { width: 360, height: 640 } }, 'Paper', lostAtDoubleSize)).toEqual([]);
-});
 
 it('shelves a book, reads it and starts a Focus by keyboard alone', async () => {
   const { page } = await devices.open({ viewport: DESKTOP });

@@ -21,9 +21,10 @@ const APP_INPUTS = [
 
 process.env.EXPO_OFFLINE = '1';
 await Promise.all([buildPublic(), buildServer()]);
-await unlessUnchanged('dist/web/.fingerprint', APP_INPUTS, () =>
-  expo('export', '--platform', 'web', '--output-dir', 'dist/web'),
-);
+await unlessUnchanged('dist/web/.fingerprint', APP_INPUTS, async () => {
+  console.log('Building the app. The first time takes about two minutes, and later ones a few seconds…');
+  await expo('export', '--platform', 'web', '--output-dir', 'dist/web');
+});
 await cp('public', 'dist/web', { recursive: true, filter: (path) => !/^public.index\.html$/.test(path) });
 await unlessUnchanged(
   'dist/web/.offline-fingerprint',

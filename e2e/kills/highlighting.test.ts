@@ -1,0 +1,4 @@
+import { withDevices } from '../support/devices';
+import { survivesKills } from './rounds';
+
+survivesKills(withDevices(), 'highlighting', 12);
