@@ -77,5 +77,8 @@ export async function buildSurface({ watch = false } = {}): Promise<void> {
     }),
   );
   // An iPhone copies the surface again whenever this changes.
-  await writeFile(`${FOLDER}/version.txt`, fingerprintOf([`${FOLDER}/*.{js,html}`]));
+  await writeFile(
+    `${FOLDER}/version.txt`,
+    fingerprintOf([`${FOLDER}/*.{js,html}`, `${FOLDER}/.fingerprint`]),
+  );
 }

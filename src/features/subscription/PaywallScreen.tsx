@@ -8,7 +8,7 @@ import { entitles } from '@/domain/entitlement';
 import { useTranslation } from '@/i18n';
 import { entitlementStore, type EntitlementStore } from '@/platform/entitlements';
 import { Button, Card, Row, Screen, space, Text, toast } from '@/ui';
-import { useStore } from '../live';
+import { reportFailedSave, useStore } from '../live';
 import { navigation } from '../routes';
 import { acceptEntitlement, useEntitlement } from './entitlement';
 import { LegalLinks } from './LegalLinks';
@@ -32,7 +32,7 @@ function Offer({ shop }: { shop: EntitlementStore }): ReactNode {
     const answer = await shop[call]().catch(() => 'unreachable' as const);
     setBusy(false);
     if (typeof answer === 'string') return setOutcome(answer === 'cancelled' ? null : answer);
-    await acceptEntitlement(store, answer);
+    await acceptEntitlement(store, answer).catch(reportFailedSave);
     if (!entitles(answer, Date.now())) return setOutcome('nothing');
     toast(t('subscription.thanks'));
     if (navigation.canGoBack()) navigation.goBack();

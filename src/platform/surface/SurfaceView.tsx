@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { watchAttention } from '../attention';
 import { nativeFileReader } from './native-file-reader';
 import { surfacePage, type SurfacePage } from './page';
 import { serveFiles } from './serve-files';
@@ -13,12 +14,21 @@ import type { SurfaceViewProps } from './surface';
 const NO_MENU: typeof PLACEHOLDER_MENU = [];
 const PLACEHOLDER_MENU = [{ key: 'loading', label: '' }];
 
-export const SurfaceView = memo(function SurfaceView({ surface, label }: SurfaceViewProps): ReactNode {
+export const SurfaceView = memo(function SurfaceView({
+  surface,
+  label,
+  onFailure,
+}: SurfaceViewProps): ReactNode {
   const view = useRef<WebView<object>>(null);
   const [page, setPage] = useState<SurfacePage>();
   const [life, setLife] = useState(0);
   const [loadedLife, setLoadedLife] = useState<number>();
-  useEffect(() => void surfacePage().then(setPage), []);
+  useEffect(() => {
+    if (page) return;
+    const load = () => void surfacePage().then(setPage, onFailure ?? console.error);
+    load();
+    return watchAttention((attended) => attended && load());
+  }, [page, onFailure]);
   useEffect(() => surface.connect((message) => view.current?.postMessage(message)), [surface]);
   useEffect(() => serveFiles(surface, nativeFileReader), [surface]);
   if (!page) return null;

@@ -19,7 +19,7 @@ async function install(): Promise<void> {
 }
 
 export async function surfacePage(): Promise<SurfacePage> {
-  await (installing ??= install());
+  await (installing ??= install().finally(() => (installing = undefined)));
   const folder = folderAt('surface');
   return { uri: new File(folder, 'index.html').uri, readable: folder.parentDirectory.uri };
 }

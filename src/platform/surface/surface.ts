@@ -10,6 +10,8 @@ export interface SurfaceViewProps {
   surface: Surface;
   /** Names it for screen readers. */
   label: string;
+  /** An iPhone could not set the surface up, as when its storage is full. It tries again when the app comes back. */
+  onFailure?(error: unknown): void;
 }
 
 export function createSurface(): Surface {

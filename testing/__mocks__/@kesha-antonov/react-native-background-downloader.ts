@@ -9,7 +9,11 @@ type Task = StandIn<ReturnType<typeof Real.createDownloadTask>> & {
   finish(content: string | Uint8Array): Promise<void>;
 };
 
-export const downloader = deviceState(() => ({ tasks: [] as Task[], completed: [] as string[] }));
+export const downloader = deviceState(() => ({
+  tasks: [] as Task[],
+  completed: [] as string[],
+  config: {} as Real.Config,
+}));
 
 export const getExistingDownloadTasks: StandIn<typeof Real.getExistingDownloadTasks> = async () =>
   downloader.tasks.filter((task) => task.state !== 'STOPPED');
@@ -37,3 +41,5 @@ export const createDownloadTask: StandIn<typeof Real.createDownloadTask> = ({ id
   downloader.tasks.push(task);
   return task;
 };
+
+export const setConfig: typeof Real.setConfig = (config) => void (downloader.config = config);
