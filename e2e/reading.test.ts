@@ -95,7 +95,7 @@ it('keeps a bookmark, and recalls the last lines after three days', async () => 
   await page.clock.setSystemTime(new Date('2027-01-09T12:30'));
   await page.getByTestId('current-book').click();
   expect(await page.getByTestId('recap').textContent()).toContain(
-    'Sheet 3 line 20 keeps the reader company.',
+    'Sheet 2 line 20 keeps the reader company.',
   );
   await page.keyboard.press('c');
   await page.getByRole('radio', { name: 'Bookmarks' }).click();

@@ -1,6 +1,6 @@
 import type { BookFormat } from '@/domain/book';
 import type { BookFile } from './book-file';
-import { epub } from './epub';
+import { epub, openFlow } from './epub';
 import { lazyScript } from './load';
 import type { Format } from './reading/book-view';
 import { RefusedError } from './refusal';
@@ -8,7 +8,7 @@ import { RefusedError } from './refusal';
 const pdfScript = lazyScript<typeof import('./pdf/lazy')>('pdf');
 
 export const loadFormat = async (format: BookFormat): Promise<Format> =>
-  format === 'epub' ? epub : (await pdfScript()).pdf;
+  format === 'epub' ? epub : (await pdfScript()).pdfFormat(openFlow);
 
 /** A PDF's header may follow some stray bytes. */
 const HEADER_BYTES = 1024;

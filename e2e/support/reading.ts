@@ -14,12 +14,12 @@ export const textOf = (page, format = 'epub') =>
     ? surfaceOf(page).locator('.screen.current')
     : surfaceOf(page).frameLocator('.screen.current iframe >> nth=0').locator('body');
 
+/** The page number, and the hairline that moves with every turn. */
 const footer = (page) =>
-  page.evaluate(() =>
-    ['reader-page', 'reader-screens']
-      .map((id) => document.querySelector(`[data-testid=${id}]`)?.textContent)
-      .join(),
-  );
+  page.evaluate(() => {
+    const part = (id) => document.querySelector<HTMLElement>(`[data-testid=${id}]`);
+    return `${part('reader-page')?.textContent} ${part('chapter-progress')?.style.width}`;
+  });
 
 /** Turns, and waits until the footer says so. */
 export async function turn(page, key = 'ArrowRight') {
@@ -53,9 +53,10 @@ export async function select(page, words, format = 'epub') {
   const box = await holder.boundingBox();
   const { left, right, y } = await holder.evaluate((element, wanted) => {
     const range = document.createRange();
-    const start = element.firstChild.data.indexOf(wanted);
+    // The page may have soft hyphens between any two letters.
+    const { index: start, 0: found } = new RegExp([...wanted].join('\u00ad?')).exec(element.firstChild.data);
     range.setStart(element.firstChild, start);
-    range.setEnd(element.firstChild, start + wanted.length);
+    range.setEnd(element.firstChild, start + found.length);
     const [own, rect] = [element.getBoundingClientRect(), range.getBoundingClientRect()];
     return {
       left: rect.left - own.left,

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { QuoteSchema } from '@/domain/anchor';
 import { AppearanceSchema } from '@/domain/appearance';
+import { KeyPressSchema } from '@/domain/reading-keys';
 import { PassageSchema } from './passage';
 import { RefusedSchema, SourceSchema } from './importing';
 
@@ -54,6 +55,7 @@ const AbilitiesSchema = v.object({
   /** It follows `appearance.cropMargins` and `appearance.originalColours`. */
   adjustsPages: v.boolean(),
   zooms: v.boolean(),
+  showsTwoPages: v.boolean(),
 });
 export type Abilities = v.InferOutput<typeof AbilitiesSchema>;
 
@@ -91,6 +93,7 @@ const LabelsSchema = v.object({
   goToNote: v.string(),
   enlarge: v.string(),
   pageNotDrawn: v.string(),
+  pageEmpty: v.string(),
   figure: v.string(),
   page: v.string(),
 });
@@ -126,37 +129,60 @@ const SentenceSchema = v.object({
 });
 export type Sentence = v.InferOutput<typeof SentenceSchema>;
 
+const FindingsSchema = v.object({ hits: v.array(PassageSchema), total: v.number() });
+export type Findings = v.InferOutput<typeof FindingsSchema>;
+
 const nothing = v.null();
 
 export const readingCalls = {
   /** Readies frames and fonts, so that the first book opens at once. */
   prepare: { input: PresentationSchema, output: nothing },
-  /** Shows the first page of an EPUB that is still being imported, and takes no input. False for any other file. */
-  preview: { input: v.object({ url: v.string() }), output: v.boolean() },
   /** Answers once the first screen is laid out. */
   open: {
     input: OpeningSchema,
-    output: v.union([RefusedSchema, v.object({ place: PlaceSchema, direction: v.picklist(['ltr', 'rtl']) })]),
+    output: v.union([
+      RefusedSchema,
+      v.object({
+        place: PlaceSchema,
+        direction: v.picklist(['ltr', 'rtl']),
+        /** The numbers that are printed on the pages, in order, where the book has its own. */
+        pageLabels: v.nullish(v.array(v.string())),
+      }),
+    ]),
   },
   close: { input: nothing, output: nothing },
   contents: { input: nothing, output: v.array(ContentsEntrySchema) },
+  /** Puts away the picture, note or table that is shown over the page. */
+  closeDialog: { input: nothing, output: nothing },
+  /** Whether the book's text begins after the screen in view. */
+  beforeText: { input: nothing, output: v.boolean() },
+  /** The last sentences before the screen's first word. */
+  linesBefore: { input: nothing, output: v.string() },
   /** Answers with the new place, and sends no `moved`. */
   goTo: { input: TargetSchema, output: PlaceSchema },
   /** Acts as a tap at the edge does: it sends `moved`, or `reachedEnd`. */
   turn: { input: StepSchema, output: nothing },
+  /** A key for the page that was pressed while the app had the focus. */
+  pressKey: { input: KeyPressSchema, output: nothing },
+  zoom: { input: v.picklist(['in', 'out']), output: nothing },
   /** Keeps the same words on screen, and sends `moved` with the cause `layout`. */
   present: { input: PresentationSchema, output: nothing },
   /** Replaces all marks, and sends `moved` with the cause `layout` if the screen's bookmarks change. */
   mark: { input: MarksSchema, output: nothing },
-  /** Finds the first `limit` hits, and counts them all. */
+  /** Marks some words for a moment, and moves nothing. */
+  flash: { input: Locator, output: nothing },
+  /** Finds the first `limit` hits, and counts them all. It ends the search before it, and sends `searching`. */
   search: {
     input: v.object({ query: v.string(), limit: v.number() }),
-    output: v.object({ hits: v.array(PassageSchema), total: v.number() }),
+    output: FindingsSchema,
   },
   clearSelection: { input: nothing, output: nothing },
   /** For reading aloud: the next few sentences after one, or from the top of the screen. Empty at the end. */
   sentences: { input: v.object({ after: v.nullable(Locator) }), output: v.array(SentenceSchema) },
-  /** Marks the sentence being spoken, turning forward to it if need be. Null clears the mark. */
+  /**
+   * Marks the sentence being spoken, turning to it if need be. Null clears the mark. Once the reader has moved, no
+   * sentence is followed until the mark has been cleared.
+   */
   follow: { input: v.nullable(Locator), output: nothing },
   /** Gives the page the keyboard's focus. */
   focus: { input: nothing, output: nothing },
@@ -167,12 +193,23 @@ export const readingEvents = {
    * `forward` and `backward` are the reader's own movement: turning, scrolling, listening or a screen reader.
    * `link` is a jump inside the book. `layout` is no movement at all, and keeps the locator as it was.
    */
-  moved: v.object({ place: PlaceSchema, cause: v.picklist(['forward', 'backward', 'link', 'layout']) }),
+  moved: v.object({
+    place: PlaceSchema,
+    cause: v.picklist(['forward', 'backward', 'link', 'layout']),
+    /** The page was turned for the voice that reads aloud. */
+    spoken: v.optional(v.boolean()),
+  }),
+  /** Sent for each book that is opened, and again whenever they change. */
+  abilitiesChanged: AbilitiesSchema,
+  /** What a long search has found so far. `share` is how much of the book it has been through, from 0 to 1. */
+  searching: v.object({ ...FindingsSchema.entries, query: v.string(), share: v.number() }),
   /** The reader tried to go on from the last screen. */
   reachedEnd: nothing,
+  /** A turn, a scroll or a link led into a part of the book that could not be read. */
+  partUnreadable: nothing,
   centreTapped: nothing,
-  /** A key that the surface has no use for, pressed while it has the focus. `command` is Ctrl or ⌘. */
-  keyPressed: v.object({ key: v.string(), command: v.boolean() }),
+  /** A key for the app that was pressed while the surface had the focus. */
+  keyPressed: KeyPressSchema,
   /** Null when the selection is gone. */
   selected: v.nullable(v.object({ passage: PassageSchema, rect: RectSchema })),
   highlightTapped: v.object({ id: v.string(), rect: RectSchema }),

@@ -28,6 +28,8 @@ export interface ViewHost {
   emit: Emit;
   /** Makes taps, swipes, keys and selections in a book's frame reach the stage. */
   listenTo(frame: HTMLIFrameElement): void;
+  /** Tells the reader that a part of the book could not be read. */
+  failed(error: unknown): void;
   enlargePicture(url: string, description: string): void;
   /** Follows a link inside the book, in turn with everything else that moves it. */
   jump(move: () => Promise<void>): Promise<void>;
@@ -77,7 +79,7 @@ export interface BookView {
   /** Whether the view is scrolling or zoomed in, so that drags and the wheel are its own. */
   readonly pans: boolean;
   /** It is asked again after every move and layout. */
-  readonly abilities?: Omit<Abilities, 'zooms'>;
+  readonly abilities?: Omit<Abilities, 'zooms' | 'showsTwoPages'>;
   /** The numbers that are printed on the pages, in order, where the book has its own. */
   readonly pageLabels?: string[] | null;
   place(): Place;
@@ -96,6 +98,8 @@ export interface BookView {
   /** Lays out again, also after the surface changed size, keeping the same words on screen. */
   present(presentation: Presentation): Promise<void>;
   mark(marks: Marks): void;
+  /** Marks some words for a moment, without moving to them. */
+  flash?(locator: string): void;
   /** Acts on a link, highlight, picture or control under a tap. False when there is none. */
   tap(tap: Tap): boolean;
   /** Only pages of a fixed size have one. */

@@ -1,7 +1,10 @@
+import type { Quote } from '@/domain/anchor';
 import { MAX_LAST_LINES_CHARS } from '@/domain/limits';
 import { BLOCK_BREAK, type Span } from './text-map';
 
 const CONTEXT_CHARS = 60;
+const SENTENCE_CHARS = 300;
+const PHRASE = { words: 3, chars: 60 };
 const QUOTE_CHARS = 120;
 /** How far back a sentence that ends on the screen may have begun. */
 const LOOK_BACK_CHARS = 1000;
@@ -14,23 +17,40 @@ export const oneLine = (text: string): string => text.replace(/\u00ad/g, '').rep
 const graphemes = (text: string): string[] =>
   Array.from(new Intl.Segmenter().segment(text), ({ segment }) => segment);
 
-/** A span's words, with its paragraphs kept, and some whole words on either side. */
-export function excerpt(text: string, { start, end }: Span): { text: string; before: string; after: string } {
-  const paragraphs = text
-    .slice(start, end)
+/** The end of a text, and its beginning, cut between words. */
+const lastChars = (text: string, count: number): string =>
+  (text.length > count ? text.slice(-count).replace(/^\S{0,20}\s|^[\udc00-\udfff]/, '') : text).trimStart();
+const firstChars = (text: string, count: number): string =>
+  (text.length > count ? text.slice(0, count).replace(/\s\S{0,20}$|[\ud800-\udbff]$/, '') : text).trimEnd();
+
+const withParagraphs = (text: string): string =>
+  text
     .split(BLOCK_BREAK)
-    .map((paragraph) => oneLine(paragraph).trim());
-  const before = oneLine(text.slice(Math.max(0, start - CONTEXT_CHARS), start));
-  const after = oneLine(text.slice(end, end + CONTEXT_CHARS));
+    .map(oneLine)
+    .join('\n')
+    .replace(/ ?\n\s*/g, '\n');
+
+/**
+ * A span's words, with its paragraphs kept, and some whole words on either side. A word or a short phrase comes with
+ * enough of them to hold its sentence, which is shown with a word that was looked up.
+ */
+export function excerpt(text: string, { start, end }: Span): Quote {
+  const words = withParagraphs(text.slice(start, end)).trim();
+  const isPhrase = words.length <= PHRASE.chars && words.split(/\s/).length <= PHRASE.words;
+  const [count, tidy] = isPhrase ? [SENTENCE_CHARS, withParagraphs] : [CONTEXT_CHARS, oneLine];
   return {
-    text: paragraphs.filter(Boolean).join('\n'),
-    before: (start > CONTEXT_CHARS ? before.replace(/^\S{0,20} |^[\udc00-\udfff]/, '') : before).trimStart(),
-    after: (end + CONTEXT_CHARS < text.length
-      ? after.replace(/ \S{0,20}$|[\ud800-\udbff]$/, '')
-      : after
-    ).trimEnd(),
+    text: words,
+    before: lastChars(tidy(text.slice(Math.max(0, start - 2 * count), start)), count),
+    after: firstChars(tidy(text.slice(end, end + 2 * count)), count),
   };
 }
+
+/** With only as much on either side as a list of hits shows. */
+export const withShortContext = <Found extends Quote>(found: Found): Found => ({
+  ...found,
+  before: lastChars(oneLine(found.before), CONTEXT_CHARS),
+  after: firstChars(oneLine(found.after), CONTEXT_CHARS),
+});
 
 /** The words from an offset on, enough of them to be found again. */
 export function firstWords(text: string, start: number): Span {

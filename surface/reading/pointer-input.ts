@@ -9,6 +9,10 @@ const OVERSCROLL_DISTANCE = 70;
 /** The share of the width at either side in which a tap turns, and the most that it gets for a mouse. */
 const EDGE_SHARE = 0.27;
 const MAX_MOUSE_EDGE = 150;
+/** On a page that zooms, a tap waits this long for a second one, except in this share of the width at either side. */
+const DOUBLE_TAP_MS = 250;
+const DOUBLE_TAP_SLOP = 40;
+const OUTER_SHARE = 0.12;
 
 interface Press extends Point {
   time: number;
@@ -27,6 +31,13 @@ export const stepTowards = (side: number, view: BookView): Step =>
 function edgeAt(x: number, mouse: boolean): number {
   const edge = Math.min(innerWidth * EDGE_SHARE, mouse ? MAX_MOUSE_EDGE : Infinity);
   return x < edge ? -1 : Number(x > innerWidth - edge);
+}
+
+/** The middle of a column lies where a tap turns the page, so there too a finger may mean to zoom. */
+function mayBeDoubled(view: BookView, { x }: Point, side: number, mouse: boolean): boolean {
+  if (!view.zoom || !view.zoomAt) return false;
+  const outermost = Math.min(x, innerWidth - x) < innerWidth * OUTER_SHARE;
+  return side === 0 || !(mouse || outermost || view.zoom.level > 1);
 }
 
 /** Taps, swipes and pinches. `toSurface` turns the target's coordinates into the surface's. */
@@ -48,10 +59,28 @@ export function listenToPointer(
   let press: Press | null = null;
   let pinch = 0;
 
-  function tap(view: BookView, element: EventTarget | null, point: Point, side: number): void {
+  /** A tap that waits to see whether it is the first of two. */
+  let firstTap: { point: Point; timer: number; act(): void } | null = null;
+
+  function dropFirstTap(): void {
+    clearTimeout(firstTap?.timer);
+    firstTap = null;
+  }
+
+  function tap(view: BookView, element: EventTarget | null, point: Point, side: number, waits = false): void {
+    const earlier = firstTap;
+    dropFirstTap();
+    if (earlier && Math.hypot(point.x - earlier.point.x, point.y - earlier.point.y) < DOUBLE_TAP_SLOP)
+      return view.zoomAt?.(point);
+    earlier?.act();
     if (view.tap({ ...point, target: element as Element, atEdge: side !== 0 })) return;
-    if (side === 0) emit('centreTapped', null);
-    else void turner.turn(stepTowards(side, view));
+    const act = () => {
+      firstTap = null;
+      if (side === 0) emit('centreTapped', null);
+      else void turner.turn(stepTowards(side, view));
+    };
+    if (waits) firstTap = { point, act, timer: window.setTimeout(act, DOUBLE_TAP_MS) };
+    else act();
   }
 
   function letGo(complete: boolean): void {
@@ -83,7 +112,10 @@ export function listenToPointer(
     if (event.shiftKey || (!mouse && event.timeStamp - time > MAX_TAP_MS)) return;
     if (hadSelection) return view.clearSelection();
     const point = toSurface(event.clientX, event.clientY);
-    if (!view.selection()) tap(view, event.target, point, edgeAt(point.x, mouse));
+    const side = edgeAt(point.x, mouse);
+    // The second click of a double click on a word selects it.
+    if (view.selection()) dropFirstTap();
+    else tap(view, event.target, point, side, mayBeDoubled(view, point, side, mouse));
   });
 
   // Quick clicks at the edge turn pages, and should not select a word as well.

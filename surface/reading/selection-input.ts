@@ -1,5 +1,7 @@
 import type { Emit } from '@protocol';
+import { endPicking } from './key-selection';
 import type { Turner } from './turner';
+import { snapToWords } from './whole-words';
 
 const SETTLE_MS = 120;
 /** A selection that is drawn out to the last word and held there this long goes on to the next page. */
@@ -34,10 +36,15 @@ export function listenToSelection(target: Document, turner: Turner, emit: Emit):
     // The first change is a word picked by a long press, which is not yet a wish to go on.
     if (changes > 1) carrying = window.setTimeout(carry, CARRY_MS);
   });
-  target.addEventListener('pointerdown', (event) => (mouseDown = event.pointerType === 'mouse'));
+  target.addEventListener('pointerdown', (event) => {
+    mouseDown = event.pointerType === 'mouse';
+    endPicking();
+  });
   target.addEventListener('pointerup', () => {
     if (!mouseDown) return;
     mouseDown = false;
+    snapToWords(target.getSelection());
+    changes = 0;
     clearTimeout(carrying);
     report();
   });

@@ -1,19 +1,16 @@
-import type { Emit, Handlers, Presentation, readingCalls } from '@protocol';
+/** Answers the app's reading calls with whichever view is open. */
+import type { Abilities, Emit, Handlers, Presentation, readingCalls } from '@protocol';
 import { pageColours } from '@/domain/appearance';
-import { MAX_BOOK_BYTES } from '@/domain/limits';
-import { prepareEpub, previewEpub } from '../epub';
-import { formatOf, loadFormat } from '../formats';
+import { loadFormat } from '../formats';
 import { once } from '../load';
 import { openFile } from '../open-file';
 import { refusalOf } from '../refusal';
-import type { BookView, Point, ViewHost } from './book-view';
-import { listenToKeys } from './key-input';
-import { selectInView } from './mouse-selection';
-import { showPicture } from './picture';
-import { listenToPointer } from './pointer-input';
-import { listenToSelection } from './selection-input';
-import { allPieces, search } from './text-search';
-import { Turner } from './turner';
+import { showsTwoPages } from './area';
+import { searchBook } from './book-search';
+import type { BookView } from './book-view';
+import { createHost } from './host';
+import { pressKey, zoomOneStep } from './key-input';
+import { Turner, type Open } from './turner';
 
 const RESIZE_SETTLE_MS = 60;
 
@@ -25,52 +22,37 @@ function paint({ appearance }: Presentation): void {
   style.background = background;
 }
 
-function createHost(turner: Turner, emit: Emit): ViewHost {
-  const element = document.body.appendChild(
-    Object.assign(document.createElement('div'), { className: 'stage' }),
-  );
-  const listen = (
-    owner: Document,
-    pressed: HTMLElement | Document,
-    toSurface: (x: number, y: number) => Point,
-  ) => {
-    listenToPointer(pressed, toSurface, turner, emit);
-    listenToKeys(owner, toSurface, turner, emit);
-    listenToSelection(owner, turner, emit);
-  };
-  listen(document, element, (x, y) => ({ x, y }));
+const abilitiesOf = ({ view, presentation }: Open): Abilities => ({
+  reflows: true,
+  hasTextView: false,
+  adjustsPages: false,
+  ...view.abilities,
+  zooms: view.zoom !== undefined,
+  showsTwoPages: showsTwoPages(presentation),
+});
 
-  return {
-    element,
-    emit,
-    listenTo(frame) {
-      const owner = frame.contentDocument as Document;
-      selectInView(owner, turner);
-      listen(owner, owner, (x, y) => {
-        const box = frame.getBoundingClientRect();
-        const scale = box.width / frame.offsetWidth;
-        return { x: box.x + x * scale, y: box.y + y * scale };
-      });
-    },
-    jump: (move) =>
-      turner.enqueue(async () => {
-        await move();
-        if (turner.open) emit('moved', { place: turner.open.view.place(), cause: 'link' });
-      }),
-    enlargePicture(url, description) {
-      emit('pictureShown', true);
-      showPicture(url, description, () => emit('pictureShown', false));
-    },
-  };
-}
+const closeDialog = (): void => document.querySelector('dialog')?.close();
 
-export function createReadingHandlers(emit: Emit): Handlers<keyof typeof readingCalls> {
+export function createReadingHandlers(send: Emit): Handlers<keyof typeof readingCalls> {
+  let toldAbilities = '';
+  /** The reader has moved away from the voice, whose sentences under way must not turn the page back. */
+  let leftVoice = false;
+  let searches = 0;
+
+  const emit: Emit = (name, data) => {
+    if (name === 'moved') noteMove((data as { cause: string }).cause !== 'layout');
+    send(name, data);
+  };
   const turner = new Turner(emit);
   const host = createHost(turner, emit);
 
-  let prepared: Presentation | undefined;
-  let previewed: BookView | null = null;
-
+  function noteMove(byReader: boolean): void {
+    leftVoice ||= byReader;
+    const abilities = turner.open && abilitiesOf(turner.open);
+    if (!abilities || JSON.stringify(abilities) === toldAbilities) return;
+    toldAbilities = JSON.stringify(abilities);
+    send('abilitiesChanged', abilities);
+  }
   const openView = (): BookView => {
     if (!turner.open) throw new Error('No book is open');
     return turner.open.view;
@@ -80,13 +62,13 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
     await turner.enqueue(() => turner.open && work(turner.open.view));
     return null;
   };
-  /** A preview stays in view until the book itself takes its screen. */
-  const close = (keepPreview = false) => {
-    document.querySelector('dialog')?.close();
+  const close = () => {
+    closeDialog();
+    searches++;
     turner.open?.view.close();
     turner.open = null;
-    if (!keepPreview) previewed?.close();
-    previewed = null;
+    toldAbilities = '';
+    leftVoice = false;
     return null;
   };
   const layOut = (presentation?: Presentation) =>
@@ -99,29 +81,19 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
   let resizing = 0;
   addEventListener('resize', () => {
     clearTimeout(resizing);
-    resizing = window.setTimeout(() => layOut(), RESIZE_SETTLE_MS);
+    resizing = window.setTimeout(() => layOut().catch(turner.fail), RESIZE_SETTLE_MS);
   });
 
   return {
-    preview: ({ url }) =>
-      turner.enqueue(async () => {
-        close();
-        const file = await openFile(url);
-        previewed =
-          prepared && file.size <= MAX_BOOK_BYTES && (await formatOf(file).catch(() => null)) === 'epub'
-            ? await previewEpub(file, prepared, host).catch(() => null)
-            : null;
-        return previewed !== null;
-      }),
     async prepare(presentation) {
-      prepared = presentation;
       paint(presentation);
-      await prepareEpub(host, presentation);
+      // The other format's script is loaded only for a book that needs it.
+      await (await loadFormat('epub')).prepare?.(host, presentation);
       return null;
     },
     open: (opening) =>
       turner.enqueue(async () => {
-        close(opening.format === 'epub');
+        close();
         paint(opening.presentation);
         const format = await loadFormat(opening.format);
         try {
@@ -131,22 +103,29 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
             host,
           );
           turner.open = { view, presentation: opening.presentation };
-          return { place: view.place(), direction: view.direction };
+          noteMove(false);
+          return { place: view.place(), direction: view.direction, pageLabels: view.pageLabels };
         } catch (error) {
           const refusal = refusalOf(error);
           if (!refusal) throw error;
           return { refusal };
         }
       }),
-    close: () => turner.enqueue(() => close()),
+    close: () => turner.enqueue(close),
+    closeDialog: () => (closeDialog(), null),
     contents: () => openView().contents(),
+    beforeText: async () => (await turner.open?.view.beforeText?.()) ?? false,
+    linesBefore: async () => (await turner.open?.view.linesBefore?.()) ?? '',
     goTo: (target) =>
       turner.enqueue(async () => {
         openView().clearSelection();
         await openView().goTo(target);
+        noteMove(true);
         return openView().place();
       }),
     turn: (step) => turner.turn(step).then(() => null),
+    pressKey: (press) => (pressKey(turner, press), null),
+    zoom: (way) => ifOpen((view) => zoomOneStep(view, way)),
     present(presentation) {
       paint(presentation);
       return layOut(presentation);
@@ -158,18 +137,32 @@ export function createReadingHandlers(emit: Emit): Handlers<keyof typeof reading
         const place = view.place();
         if (place.bookmarks.join() !== before) emit('moved', { place, cause: 'layout' });
       }),
+    flash: (locator) => ifOpen((view) => view.flash?.(locator)),
     async search({ query, limit }) {
-      const { text } = openView();
-      const { hits, total } = search(await allPieces(text), query, limit);
-      return { hits: await Promise.all(hits.map(({ index, ...span }) => text.passage(index, span))), total };
+      const number = ++searches;
+      if (!turner.open) return { hits: [], total: 0 };
+      return searchBook(turner.open.view.text, {
+        query,
+        limit,
+        isWanted: () => number === searches,
+        report: (findings, share) => send('searching', { ...findings, query, share }),
+      });
     },
     clearSelection: () => ifOpen((view) => view.clearSelection()),
     sentences: ({ after }) => turner.enqueue(() => openView().sentences(after)),
     follow: (locator) =>
-      ifOpen(
-        async (view) =>
-          (await view.follow(locator)) && emit('moved', { place: view.place(), cause: 'forward' }),
-      ),
+      ifOpen(async (view) => {
+        if (locator === null) leftVoice = false;
+        const { pagesBefore } = view.place();
+        if (leftVoice || !(await view.follow(locator))) return;
+        const place = view.place();
+        noteMove(false);
+        send('moved', {
+          place,
+          cause: place.pagesBefore < pagesBefore ? 'backward' : 'forward',
+          spoken: true,
+        });
+      }),
     // In a browser, a sheet may have opened over the page while this call waited its turn.
     focus: () => ifOpen((view) => frameElement?.ownerDocument.querySelector('[aria-modal]') ?? view.focus()),
   };

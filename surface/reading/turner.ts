@@ -3,6 +3,9 @@ import { painted } from '../load';
 import type { BookView, Turn } from './book-view';
 import { Motion } from './motion';
 
+/** A held key turns no faster than this, so that the reader can see where to let go. */
+const HELD_TURN_MS = 80;
+
 export interface Open {
   view: BookView;
   presentation: Presentation;
@@ -19,39 +22,54 @@ export class Turner {
   open: Open | null = null;
   private queue: Promise<unknown> = Promise.resolve();
   private motion: Motion | null = null;
+  private waiting = 0;
+  private turnedAt = -Infinity;
 
   constructor(private readonly emit: Emit) {}
 
+  readonly fail = (error: unknown): void => {
+    console.error(error);
+    this.emit('partUnreadable', null);
+  };
+
   enqueue<Result>(work: () => Result | Promise<Result>): Promise<Result> {
+    this.waiting++;
     const result = this.queue.then(() => {
       this.motion?.end();
       return work();
     });
-    this.queue = result.catch(console.error);
+    // Whoever asked for the work hears of its failure.
+    this.queue = result.catch(() => {}).then(() => this.waiting--);
     return result;
   }
 
   turn(step: Step, { keepSelection = false } = {}): Promise<void> {
+    this.turnedAt = performance.now();
     return this.enqueue(async () => {
       if (!keepSelection) this.open?.view.clearSelection();
       const turn = await this.open?.view.beginTurn(step);
       const motion = turn && !keepSelection ? await this.animate(turn, step) : null;
       motion?.settle(1);
       await this.complete(turn, step);
-    });
+    }).catch(this.fail);
+  }
+
+  /** For a key that is held down. Its turns never wait in line, so they end with its release. */
+  turnAgain(step: Step): void {
+    if (this.waiting === 0 && performance.now() - this.turnedAt >= HELD_TURN_MS) void this.turn(step);
   }
 
   hold(step: Step): HeldTurn {
     let motion: Motion | null = null;
     let release: (complete: boolean) => void = () => {};
     const released = new Promise<boolean>((resolve) => (release = resolve));
-    void this.enqueue(async () => {
+    this.enqueue(async () => {
       const turn = await this.open?.view.beginTurn(step);
       motion = turn ? await this.animate(turn, step) : null;
       const complete = await released;
       motion?.settle(Number(complete));
       if (complete) await this.complete(turn, step);
-    });
+    }).catch(this.fail);
     return { follow: (distance, up) => motion?.follow(distance, up), release };
   }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   CONTRAST,
@@ -10,41 +10,44 @@ import {
   TYPEFACES,
   type Appearance,
 } from '@/domain/appearance';
-import type { BookFormat } from '@/domain/book';
 import { useFormat, useTranslation } from '@/i18n';
-import { Card, Chip, radius, Segmented, Slider, space, SwitchRow, Text, Touchable, usePalette } from '@/ui';
+import { Card, Chip, radius, Segmented, space, SwitchRow, Text, Touchable, usePalette } from '@/ui';
+import { Range } from './Range';
 
 interface ControlsProps {
   appearance: Appearance;
   onChange(changes: Partial<Appearance>): void;
 }
 
-function Themes({ appearance, onChange }: ControlsProps): ReactNode {
+export function Themes({ appearance, onChange }: ControlsProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <View role="group" aria-label={t('reader.appearance.theme')} style={styles.themes}>
-      {THEMES.map((theme) => {
-        const { background, text } = pageColours(theme);
-        const chosen = theme === appearance.theme;
-        return (
-          <Touchable
-            key={theme}
-            feedback="fade"
-            {...{ 'aria-pressed': chosen }}
-            accessibilityState={{ selected: chosen }}
-            onPress={() => onChange({ theme })}
-            style={[
-              styles.theme,
-              { backgroundColor: background, borderColor: chosen ? palette.accent : palette.line },
-            ]}
-          >
-            <Text variant="quote" centred style={{ color: text }}>
-              {t(`reader.appearance.themes.${theme}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View role="group" aria-label={t('reader.appearance.theme')} style={styles.choice}>
+      <Text variant="label">{t('reader.appearance.theme')}</Text>
+      <View style={styles.themes}>
+        {THEMES.map((theme) => {
+          const { background, text } = pageColours(theme);
+          const chosen = theme === appearance.theme;
+          return (
+            <Touchable
+              key={theme}
+              feedback="fade"
+              {...{ 'aria-pressed': chosen }}
+              accessibilityState={{ selected: chosen }}
+              onPress={() => onChange({ theme })}
+              style={[
+                styles.theme,
+                { backgroundColor: background, borderColor: chosen ? palette.accent : palette.line },
+              ]}
+            >
+              <Text variant="quote" centred style={{ color: text }}>
+                {t(`reader.appearance.themes.${theme}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
@@ -56,32 +59,43 @@ const RANGES = {
 };
 
 /** The page is laid out anew when the drag ends, and not at every step of it. */
-function Range({ field, appearance, onChange }: ControlsProps & { field: keyof typeof RANGES }): ReactNode {
+function FieldRange({
+  field,
+  appearance,
+  onChange,
+}: ControlsProps & { field: keyof typeof RANGES }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const [drag, setDrag] = useState<{ from: number; value: number }>();
-  const value = drag?.from === appearance[field] ? drag.value : appearance[field];
-  const [label, shown] = [
-    t(`reader.appearance.${field}`),
-    field === 'contrast' ? format.percent(value) : format.number(value),
-  ];
   return (
-    <View>
-      <View aria-hidden style={styles.caption}>
-        <Text variant="label">{label}</Text>
-        <Text variant="small" tone="quiet">
-          {shown}
-        </Text>
-      </View>
-      <Slider
-        label={label}
-        value={value}
-        valueText={shown}
-        onChange={(next) => setDrag({ from: appearance[field], value: next })}
-        onCommit={(next) => onChange({ [field]: next })}
-        {...RANGES[field]}
-      />
-    </View>
+    <Range
+      label={t(`reader.appearance.${field}`)}
+      value={appearance[field]}
+      describe={field === 'contrast' ? format.percent : format.number}
+      onCommit={(value) => onChange({ [field]: value })}
+      {...RANGES[field]}
+    />
+  );
+}
+
+type SwitchField = 'justify' | 'hyphenate' | 'spread' | 'textView' | 'cropMargins' | 'originalColours';
+
+export function Switches({
+  fields,
+  appearance,
+  onChange,
+}: ControlsProps & { fields: SwitchField[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      {fields.map((field) => (
+        <SwitchRow
+          key={field}
+          label={t(`reader.appearance.${field}`)}
+          on={appearance[field]}
+          onChange={(on) => onChange({ [field]: on })}
+        />
+      ))}
+    </Card>
   );
 }
 
@@ -89,7 +103,7 @@ export function TypefaceControls(props: ControlsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <Range field="size" {...props} />
+      <FieldRange field="size" {...props} />
       <View role="radiogroup" aria-label={t('reader.appearance.family')} style={styles.typefaces}>
         {([...TYPEFACES, 'publisher'] as const).map((family) => (
           <Chip
@@ -106,18 +120,13 @@ export function TypefaceControls(props: ControlsProps): ReactNode {
   );
 }
 
-/** Those that apply to a format. The defaults are shown as for an EPUB. */
-export function AppearanceControls({ format, ...props }: ControlsProps & { format: BookFormat }): ReactNode {
+/** What "Only for this book" governs. Type and spacing are offered only for text that reflows. */
+export function PageControls({ reflows, ...props }: ControlsProps & { reflows: boolean }): ReactNode {
   const { t } = useTranslation();
   const { appearance, onChange } = props;
-  const switches =
-    format === 'epub'
-      ? (['justify', 'hyphenate', 'spread'] as const)
-      : (['cropMargins', 'originalColours', 'spread'] as const);
   return (
     <>
-      <Themes {...props} />
-      {format === 'epub' && <TypefaceControls {...props} />}
+      {reflows && <TypefaceControls {...props} />}
       <View style={styles.choice}>
         <Text variant="label">{t('reader.appearance.turn')}</Text>
         <Segmented
@@ -130,7 +139,7 @@ export function AppearanceControls({ format, ...props }: ControlsProps & { forma
           }))}
         />
       </View>
-      {format === 'epub' && (
+      {reflows && (
         <View style={styles.choice}>
           <Text variant="label">{t('reader.appearance.margins')}</Text>
           <Segmented
@@ -144,18 +153,9 @@ export function AppearanceControls({ format, ...props }: ControlsProps & { forma
           />
         </View>
       )}
-      {format === 'epub' && <Range field="lineHeight" {...props} />}
-      <Range field="contrast" {...props} />
-      <Card>
-        {switches.map((field) => (
-          <SwitchRow
-            key={field}
-            label={t(`reader.appearance.${field}`)}
-            on={appearance[field]}
-            onChange={(on) => onChange({ [field]: on })}
-          />
-        ))}
-      </Card>
+      {reflows && <FieldRange field="lineHeight" {...props} />}
+      <FieldRange field="contrast" {...props} />
+      <Switches fields={reflows ? ['justify', 'hyphenate', 'spread'] : ['spread']} {...props} />
     </>
   );
 }
@@ -171,7 +171,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     borderWidth: 2,
   },
-  caption: { flexDirection: 'row', justifyContent: 'space-between', gap: space.s, marginBottom: -space.xs },
   typefaces: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, marginTop: -space.s },
   choice: { gap: space.s },
 });

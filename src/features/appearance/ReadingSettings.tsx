@@ -1,11 +1,11 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import type { ReactNode } from 'react';
-import { pageColours, TYPEFACE_NAMES } from '@/domain/appearance';
+import { pageColours, TYPEFACE_NAMES, type Appearance } from '@/domain/appearance';
 import { useTranslation } from '@/i18n';
 import { Card, Row, Screen, Section, Text } from '@/ui';
 import { specimenStyle } from '@/ui/fonts';
 import { navigation } from '../routes';
-import { AppearanceControls } from './Controls';
+import { PageControls, Themes } from './Controls';
 import { useAppearance } from './use-appearance';
 
 export function ReadingSettings(): ReactNode {
@@ -27,6 +27,7 @@ export function ReadingSettingsScreen(): ReactNode {
   const control = useAppearance(null);
   if (!control) return null;
   const { theme, contrast, size, lineHeight, family } = control.appearance;
+  const onChange = (changes: Partial<Appearance>) => control.change(changes, false);
   const { background, text } = pageColours(theme, contrast);
   return (
     <Screen title={t('reader.appearance.defaults')}>
@@ -41,11 +42,8 @@ export function ReadingSettingsScreen(): ReactNode {
           {t('reader.appearance.specimen')}
         </Text>
       </Card>
-      <AppearanceControls
-        format="epub"
-        appearance={control.appearance}
-        onChange={(changes) => control.change(changes, false)}
-      />
+      <Themes appearance={control.appearance} onChange={onChange} />
+      <PageControls reflows appearance={control.appearance} onChange={onChange} />
     </Screen>
   );
 }

@@ -2,7 +2,9 @@ import type { Feature } from '../feature';
 import { ReadingSettings, ReadingSettingsScreen } from './ReadingSettings';
 
 export { AppearanceSheet } from './AppearanceSheet';
+export { BedLight } from './BedLight';
 export { BookTypeface } from './BookTypeface';
+export { nightSetting, useNightAroundBook } from './night';
 export { useAppearance, type AppearanceControl } from './use-appearance';
 
 export const appearance: Feature = {

@@ -1,21 +1,26 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useStore as useStateOf } from 'zustand';
 import type { BookWithFile } from '@/data/library/books';
-import { watchKeys } from '@/platform/keys';
+import type { Command } from '@/domain/reading-keys';
+import { onBackButton } from '@/platform/keys';
 import { bookSurface } from '@/platform/surface';
 import { AppearanceSheet, type AppearanceControl } from '../appearance';
 import { FocusSheet } from '../focus';
+import { reportFailedSave } from '../live';
 import { navigation } from '../routes';
-import { ContentsSheet } from './ContentsSheet';
-import { Margins } from './Margins';
+import { ContentsSheet } from './contents/ContentsSheet';
+import { Footer } from './Footer';
+import { Header } from './Header';
 import { Notices } from './Notices';
 import { PageSheets } from './PageSheets';
 import type { Reading } from './reading';
 import { SearchSheet } from './SearchSheet';
-import { SHORTCUTS, ShortcutsSheet, type Command } from './Shortcuts';
-import { SpeechBar } from './SpeechBar';
+import { ShortcutsSheet } from './Shortcuts';
+import { SpeechBar } from './speech/SpeechBar';
+import { useNarrator } from './speech/use-narrator';
+import { TextViewOffer } from './TextViewOffer';
 import { Toolbar } from './Toolbar';
-import { useBookmarkToggle } from './use-bookmark-toggle';
+import { useKeys } from './use-keys';
 import { usePresence } from './use-presence';
 import { useSurfaceEvent } from './use-surface-event';
 
@@ -23,86 +28,100 @@ interface ChromeProps {
   book: BookWithFile;
   reading: Reading;
   control: AppearanceControl;
+  onNoticesHeight(height: number): void;
 }
 
-function FocusSheetHere({
-  book,
-  reading,
-  onClose,
-}: Omit<ChromeProps, 'control'> & { onClose(): void }): ReactNode {
+type InBook = Pick<ChromeProps, 'book' | 'reading'>;
+
+function FocusSheetHere({ book, reading, onClose }: InBook & { onClose(): void }): ReactNode {
   const place = useStateOf(reading.state, (state) => state.place);
   return place && <FocusSheet book={book} place={place} onClose={onClose} />;
 }
 
 /** Everything around an open page. It does not follow the place itself, so a turn draws only the margins again. */
-export function Chrome({ book, reading, control }: ChromeProps): ReactNode {
+export function Chrome({ book, reading, control, onNoticesHeight }: ChromeProps): ReactNode {
   const [toolbar, setToolbar] = useState(false);
   const [sheet, setSheet] = useState<Command | null>(null);
-  const [speaking, setSpeaking] = useState(false);
   const [pictured, setPictured] = useState(false);
   const [selecting, setSelecting] = useState(false);
-  const toggleBookmark = useBookmarkToggle(book, reading);
-  usePresence(reading, speaking);
+  const abilities = useStateOf(reading.state, (state) => state.abilities);
+  const narrator = useNarrator(reading);
+  const voice = useStateOf(narrator.state, (state) => state.status);
+  usePresence(reading, voice);
 
   const close = () => setSheet(null);
-  /** One step out: of a selection, of the toolbar, or else of the book. */
-  function leave(): void {
-    if (selecting) void bookSurface.call('clearSelection', null);
-    else if (!toolbar) navigation.goBack();
-    setSelecting(false);
+  function show(name: Command): void {
     setToolbar(false);
+    setSheet(name);
   }
-  function run(command: Command): void {
-    if (command === 'controls') return setToolbar(!toolbar);
-    if (command === 'bookmark') return toggleBookmark();
-    if (command === 'leave') return leave();
-    setToolbar(false);
-    if (command === 'speech') setSpeaking(!speaking);
-    else setSheet(command);
-  }
+  const commands: Record<Command, (command: Command) => void> = {
+    contents: show,
+    search: show,
+    appearance: show,
+    focus: show,
+    shortcuts: show,
+    controls: () => setToolbar(!toolbar),
+    bookmark: () => void reading.toggleBookmark().catch(reportFailedSave),
+    park() {},
+    // The menu hears this key itself.
+    selectionMenu() {},
+    speech() {
+      setToolbar(false);
+      if (voice === 'off') narrator.play();
+      else narrator.stop();
+    },
+    playOrPause: () => narrator.playOrPause(),
+    previousSentence: () => narrator.skip(-1),
+    nextSentence: () => narrator.skip(1),
+    stopSpeech: () => narrator.stop(),
+    /** One step out: of a selection, of the toolbar, or else of the book. */
+    leave() {
+      if (selecting) void bookSurface.call('clearSelection', null);
+      else if (!toolbar) navigation.goBack();
+      setSelecting(false);
+      setToolbar(false);
+    },
+  };
+  const run = (command: Command) => commands[command](command);
 
-  function onKey({ key, command }: { key: string; command: boolean }): boolean {
-    const rightwards = reading.state.getState().direction === 'ltr' ? 'ArrowRight' : 'ArrowLeft';
-    const turns = !command && /^(Arrow(Left|Right)|Page(Up|Down)| )$/.test(key);
-    const shortcut = command
-      ? key === 'f' && 'search'
-      : SHORTCUTS.find((entry) => entry.key === key)?.command;
-    if (turns)
-      void bookSurface.call('turn', [rightwards, 'PageDown', ' '].includes(key) ? 'forward' : 'backward');
-    else if (shortcut) run(shortcut);
-    return turns || Boolean(shortcut);
-  }
-  const hearKey = useEffectEvent(onKey);
-  useEffect(() => watchKeys((key) => hearKey(key)), []);
-  useSurfaceEvent('keyPressed', onKey);
+  useKeys((command) =>
+    pictured && command === 'leave' ? bookSurface.call('closeDialog', null) : run(command),
+  );
   useSurfaceEvent('centreTapped', () => run('controls'));
   useSurfaceEvent('pictureShown', setPictured);
   useSurfaceEvent('selected', (selected) => {
     setSelecting(selected !== null);
     if (selected) setToolbar(false);
   });
-  useSurfaceEvent('moved', ({ cause }) => cause !== 'layout' && !speaking && setToolbar(false));
+  useSurfaceEvent('moved', ({ cause, spoken }) => cause !== 'layout' && !spoken && setToolbar(false));
   useEffect(() => void (!sheet && !toolbar && bookSurface.call('focus', null)), [sheet, toolbar]);
+  useEffect(
+    () => (pictured ? onBackButton(() => bookSurface.call('closeDialog', null)) : undefined),
+    [pictured],
+  );
 
-  if (pictured) return null;
+  const { theme } = control.appearance;
   return (
     <>
-      <Margins
-        book={book}
-        reading={reading}
-        theme={control.appearance.theme}
-        onControls={() => run('controls')}
-      />
-      <Notices book={book} reading={reading} lifted={toolbar}>
-        {speaking && <SpeechBar language={book.language} onStop={() => setSpeaking(false)} />}
+      {!pictured && (
+        <Header
+          book={book}
+          reading={reading}
+          theme={theme}
+          covered={toolbar}
+          onControls={() => run('controls')}
+        />
+      )}
+      {!pictured && <Footer book={book} reading={reading} theme={theme} />}
+      <Notices book={book} reading={reading} toolbar={toolbar} hidden={pictured} onHeight={onNoticesHeight}>
+        {sheet !== 'appearance' && <TextViewOffer reading={reading} control={control} />}
+        {voice !== 'off' && <SpeechBar narrator={narrator} reading={reading} />}
       </Notices>
-      {toolbar && <Toolbar book={book} reading={reading} run={run} />}
+      {!pictured && toolbar && <Toolbar book={book} reading={reading} control={control} run={run} />}
       <PageSheets bookId={book.id} reading={reading} />
       {sheet === 'contents' && <ContentsSheet book={book} reading={reading} onClose={close} />}
       {sheet === 'search' && <SearchSheet reading={reading} onClose={close} />}
-      {sheet === 'appearance' && (
-        <AppearanceSheet format={book.edition.format} control={control} onClose={close} />
-      )}
+      {sheet === 'appearance' && <AppearanceSheet abilities={abilities} control={control} onClose={close} />}
       {sheet === 'focus' && <FocusSheetHere book={book} reading={reading} onClose={close} />}
       {sheet === 'shortcuts' && <ShortcutsSheet onClose={close} />}
     </>

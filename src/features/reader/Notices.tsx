@@ -1,63 +1,96 @@
 import BookCheck from 'lucide-react-native/icons/book-check';
 import History from 'lucide-react-native/icons/history';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore as useStateOf } from 'zustand';
 import type { Book } from '@/data/library/books';
+import { labelOf } from '@/domain/page-labels';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, Floating, Text } from '@/ui';
+import { Banner, Button, space, Text } from '@/ui';
+import { HIDDEN } from '@/ui/web-input';
 import { FocusSummary } from '../focus';
 import type { Reading } from './reading';
 import { TOOLBAR_HEIGHT } from './Toolbar';
+import { FOOTER_HEIGHT } from './use-presentation';
+
+/** The most of the window that notices take from the page. Beyond it they scroll. */
+const MAX_SHARE = 0.5;
 
 interface NoticesProps {
   book: Book;
   reading: Reading;
   /** The toolbar is out, and they stand above it. */
-  lifted: boolean;
+  toolbar: boolean;
+  /** They keep their room meanwhile. */
+  hidden: boolean;
+  /** How much room the page has to leave for them. */
+  onHeight(height: number): void;
   children: ReactNode;
 }
 
-/** What floats over the foot of the page without taking it away. */
-export function Notices({ book, reading, lifted, children }: NoticesProps): ReactNode {
+/** What stands between the page and the footer. The page makes room for it. */
+export function Notices({ book, reading, toolbar, hidden, onHeight, children }: NoticesProps): ReactNode {
   const { t } = useTranslation();
-  const { place, offer, recap, offersFinish } = useStateOf(reading.state);
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height * MAX_SHARE;
+  const { place, offer, recap, offersFinish, pageLabels } = useStateOf(reading.state);
   const { setState } = reading.state;
+  useEffect(() => () => onHeight(0), [onHeight]);
+
+  const bottom = insets.bottom + FOOTER_HEIGHT + (toolbar ? TOOLBAR_HEIGHT : 0);
   return (
-    <Floating lift={lifted ? TOOLBAR_HEIGHT - 20 : -20}>
-      {recap && (
-        <Banner
-          floating
-          testID="recap"
-          glyph={History}
-          title={t('reader.recap')}
-          onDismiss={() => setState({ recap: null })}
-        >
-          <Text variant="aside">{recap}</Text>
-        </Banner>
-      )}
-      {offer && (
-        <Banner
-          floating
-          glyph={MonitorSmartphone}
-          title={t('reader.elsewhere.title', { page: offer.page })}
-          onDismiss={() => reading.answerOffer(false)}
-        >
-          <Button label={t('reader.elsewhere.go')} onPress={() => reading.answerOffer(true)} />
-        </Banner>
-      )}
-      {offersFinish && (
-        <Banner
-          floating
-          glyph={BookCheck}
-          title={t('reader.end.main')}
-          onDismiss={() => setState({ offersFinish: false })}
-        >
-          <Button kind="primary" label={t('reader.end.finish')} onPress={() => reading.finish()} />
-        </Banner>
-      )}
-      {place && <FocusSummary book={book} place={place} />}
-      {children}
-    </Floating>
+    <View
+      aria-hidden={hidden}
+      onLayout={({ nativeEvent: { layout } }) =>
+        onHeight(layout.height && Math.ceil(layout.height) + space.s)
+      }
+      style={[
+        styles.stack,
+        { bottom, left: insets.left + space.l, right: insets.right + space.l },
+        hidden && styles.hidden,
+      ]}
+    >
+      <ScrollView style={[styles.column, { maxHeight }]} contentContainerStyle={styles.notices}>
+        {recap && (
+          <Banner
+            testID="recap"
+            glyph={History}
+            title={t('reader.recap')}
+            onDismiss={() => setState({ recap: null })}
+          >
+            <Text variant="aside">{recap}</Text>
+          </Banner>
+        )}
+        {offer && (
+          <Banner
+            glyph={MonitorSmartphone}
+            title={t('reader.elsewhere.title', { page: labelOf(pageLabels, offer.page) })}
+            onDismiss={() => reading.answerOffer(false)}
+          >
+            <Button label={t('reader.elsewhere.go')} onPress={() => reading.answerOffer(true)} />
+          </Banner>
+        )}
+        {offersFinish && (
+          <Banner
+            glyph={BookCheck}
+            title={t('reader.end.main')}
+            onDismiss={() => setState({ offersFinish: false })}
+          >
+            <Button kind="primary" label={t('reader.end.finish')} onPress={() => reading.finish()} />
+          </Banner>
+        )}
+        {place && <FocusSummary book={book} place={place} />}
+        {children}
+      </ScrollView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
+  column: { width: '100%', maxWidth: 480, flexGrow: 0 },
+  notices: { gap: space.s },
+  hidden: { opacity: 0, pointerEvents: 'none', ...HIDDEN },
+});

@@ -1,34 +1,36 @@
-import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
 import type { EventData } from '@protocol';
+import { commandOf } from '@/domain/reading-keys';
 import { useTranslation } from '@/i18n';
+import { focusFirstControl } from '@/platform/keys';
 import { bookSurface } from '@/platform/surface';
-import { Button, Sheet, Text } from '@/ui';
+import { Button, Sheet, Text, toast } from '@/ui';
 import { HighlightSheet, SelectionMenu } from '../highlights';
 import type { Reading } from './reading';
 import { useSurfaceEvent } from './use-surface-event';
 
-type Opened =
-  { highlight: string; writing: boolean } | EventData<'noteOpened'> | EventData<'outsideLinkTapped'>;
+type Opened = { highlight: string; writing: boolean } | EventData<'outsideLinkTapped'>;
 
 /** What a selection or a tap on the page opens. */
 export function PageSheets({ bookId, reading }: { bookId: string; reading: Reading }): ReactNode {
   const { t } = useTranslation();
   const [selected, setSelected] = useState<EventData<'selected'>>(null);
   const [opened, setOpened] = useState<Opened | null>(null);
+  const menu = useRef<ComponentRef<typeof View>>(null);
   useSurfaceEvent('selected', setSelected);
   useSurfaceEvent('moved', ({ cause }) => cause !== 'layout' && setSelected(null));
   useSurfaceEvent('highlightTapped', ({ id }) => setOpened({ highlight: id, writing: false }));
-  useSurfaceEvent('noteOpened', setOpened);
+  useSurfaceEvent('noteFollowed', ({ locator }) => reading.look(locator));
+  useSurfaceEvent(
+    'keyPressed',
+    (press) => commandOf(press) === 'selectionMenu' && focusFirstControl(menu.current),
+  );
   useSurfaceEvent('outsideLinkTapped', setOpened);
 
   const close = () => {
     setOpened(null);
     void bookSurface.call('focus', null);
-  };
-  const closeAnd = (act: () => unknown) => () => {
-    close();
-    act();
   };
 
   if (!opened) {
@@ -38,40 +40,31 @@ export function PageSheets({ bookId, reading }: { bookId: string; reading: Readi
       if (noteFor) setOpened({ highlight: noteFor, writing: true });
       else close();
     };
-    return selected && <SelectionMenu bookId={bookId} {...selected} onDone={done} />;
+    return (
+      selected && (
+        <View ref={menu} style={[StyleSheet.absoluteFill, styles.menuLayer]}>
+          <SelectionMenu bookId={bookId} {...selected} onDone={done} />
+        </View>
+      )
+    );
   }
   if ('highlight' in opened)
     return <HighlightSheet id={opened.highlight} writing={opened.writing} onClose={close} />;
-  if ('url' in opened) {
-    return (
-      <Sheet
-        title={t('reader.link.title')}
-        onClose={close}
-        footer={
-          <Button
-            kind="primary"
-            label={t('reader.link.open')}
-            onPress={closeAnd(() => Linking.openURL(opened.url))}
-          />
-        }
-      >
-        <Text tone="quiet" numberOfLines={4}>
-          {opened.url}
-        </Text>
-      </Sheet>
-    );
-  }
+  const follow = () => {
+    close();
+    Linking.openURL(opened.url).catch(() => toast(t('reader.link.failed'), { problem: true }));
+  };
   return (
     <Sheet
-      title={t('reader.note.title')}
+      title={t('reader.link.title')}
       onClose={close}
-      footer={<Button label={t('reader.note.go')} onPress={closeAnd(() => reading.look(opened.locator))} />}
+      footer={<Button kind="primary" label={t('reader.link.open')} onPress={follow} />}
     >
-      {opened.paragraphs.map((paragraph, index) => (
-        <Text key={index} variant="quote" selectable>
-          {paragraph}
-        </Text>
-      ))}
+      <Text tone="quiet" numberOfLines={4}>
+        {opened.url}
+      </Text>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ menuLayer: { pointerEvents: 'box-none' } });

@@ -1,94 +1,76 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore as useStateOf } from 'zustand';
-import type { Presentation } from '@protocol';
-import { getMarks } from '@/data/highlights/highlights';
 import type { BookWithFile } from '@/data/library/books';
 import { pageColours } from '@/domain/appearance';
 import { useTranslation } from '@/i18n';
-import { bookSurface } from '@/platform/surface';
+import { toast } from '@/ui';
 import type { AppearanceControl } from '../appearance';
-import { celebrate } from '../finishing';
-import { endPreview, passwords, PasswordSheet } from '../importing';
-import { reportFailedSave, useLive, useStore } from '../live';
+import { passwords, PasswordSheet } from '../importing';
 import { refusalText } from '../refusal-text';
 import { navigation } from '../routes';
 import { useBookFile } from '../sync';
 import { Chrome } from './Chrome';
-import { Reading } from './reading';
+import type { Request } from './request';
+import type { SurfaceOwner } from './surface-owner';
 import { Fetching, Trouble } from './Trouble';
+import { usePresentation } from './use-presentation';
+import { useSurfaceEvent } from './use-surface-event';
 
 interface ReaderProps {
+  owner: SurfaceOwner;
   book: BookWithFile;
-  look: string | undefined;
+  request: Request;
   control: AppearanceControl;
-  presentation: Presentation;
-  /** The surface already shows this book. */
-  standing: boolean;
 }
 
-/** Opens a book, and keeps the surface in step with its appearance and marks. */
-export function Reader({ book, look, control, presentation, standing }: ReaderProps): ReactNode {
+/** Tells the surface's owner what is wanted, and draws what goes with the state that it is in. */
+export function Reader({ owner, book, request, control }: ReaderProps): ReactNode {
   const { t } = useTranslation();
-  const store = useStore();
+  const { now } = useStateOf(owner.state);
+  const cause = now.name === 'failed' ? now.cause : null;
+  const locked = cause === 'needsPassword' || cause === 'wrongPassword';
+  const [noticesHeight, setNoticesHeight] = useState(0);
+  const presentation = usePresentation(control.appearance, noticesHeight);
   const file = useBookFile(book.edition);
-  const [reading] = useState(
-    () =>
-      new Reading(
-        {
-          store,
-          surface: bookSurface,
-          onFinished: (undo) => celebrate({ bookId: book.id, undo }),
-          onFailedSave: reportFailedSave,
-        },
-        book,
-      ),
-  );
-  const [attempt, setAttempt] = useState(0);
-  const isOpen = useStateOf(reading.state, ({ place }) => place !== null);
-  const drawn = useStateOf(reading.state, (state) => state.drawn);
-  const refusal = useStateOf(reading.state, (state) => state.refusal);
-  const marks = useLive(getMarks, book.id);
   const url = file.state === 'here' ? file.url : null;
+  useSurfaceEvent('partUnreadable', () => toast(t('reader.trouble.part'), { problem: true }));
 
-  const open = useEffectEvent((from: string) => {
-    // A look is made once. Coming back to this screen, or reloading it, shows the position.
-    void reading
-      .open({ url: from, presentation }, look)
-      .then(() => look && navigation.setParams({ look: undefined }));
-  });
-  useLayoutEffect(() => void (url && open(url)), [url, attempt]);
-  useEffect(() => () => reading.close(), [reading]);
-  useEffect(() => endPreview, [isOpen, refusal]);
-  useEffect(
-    () => (isOpen ? bookSurface.on('ready', () => setAttempt((count) => count + 1)) : undefined),
-    [isOpen],
-  );
-  useEffect(() => void (isOpen && reading.present(presentation)), [isOpen, reading, presentation]);
-  useEffect(() => void (isOpen && marks && reading.mark(marks)), [isOpen, reading, marks]);
+  const openedAt = useRef(request.look);
+  const begin = useEffectEvent(() => owner.read(book, request.look));
+  useLayoutEffect(() => {
+    begin();
+    return () => owner.leave();
+  }, [owner]);
+  useLayoutEffect(() => presentation && owner.present(presentation), [owner, presentation]);
+  useLayoutEffect(() => owner.setFile(url), [owner, url]);
+  useEffect(() => {
+    if (now.name !== 'open' || !request.look || request.covered) return;
+    if (request.look !== openedAt.current) void now.reading.look(request.look);
+    openedAt.current = undefined;
+    // A look is made once, so a reload shows the position.
+    navigation.setParams({ look: undefined });
+  }, [now, request]);
 
-  if (isOpen && !refusal) return <Chrome book={book} reading={reading} control={control} />;
-  if ((standing || drawn) && !refusal && file.state !== 'missing') return null;
-  const retry = () => setAttempt(attempt + 1);
-  const locked = refusal === 'needsPassword' || refusal === 'wrongPassword';
+  if (request.covered) return null;
+  if (now.name === 'open')
+    return <Chrome book={book} reading={now.reading} control={control} onNoticesHeight={setNoticesHeight} />;
+  if (now.name === 'opening' && now.showsBook && file.state !== 'missing') return null;
   return (
     <View
-      style={[
-        StyleSheet.absoluteFill,
-        { backgroundColor: pageColours(presentation.appearance.theme).background },
-      ]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: pageColours(control.appearance.theme).background }]}
     >
       {file.state === 'fetching' && <Fetching title={book.title} share={file.share} />}
       {file.state === 'missing' && <Trouble message={t('reader.trouble.missing')} onRetry={file.retry} />}
-      {refusal && !locked && <Trouble message={refusalText(refusal)} onRetry={retry} />}
+      {cause && !locked && <Trouble message={refusalText(cause)} onRetry={() => owner.open()} />}
       {locked && (
         <PasswordSheet
           name={book.title}
-          wrong={refusal === 'wrongPassword'}
+          wrong={cause === 'wrongPassword'}
           answer={(password) => {
             if (password === null) return navigation.goBack();
             passwords.set(book.edition.id, password);
-            retry();
+            owner.open();
           }}
         />
       )}

@@ -1,91 +1,80 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SurfaceLostError } from '@protocol';
 import { getBook, getCurrentBook, hasFile } from '@/data/library/books';
-import { getPosition } from '@/data/reading/positions';
+import type { Store } from '@/data/store';
 import { pageColours, type Theme } from '@/domain/appearance';
-import { bookPath } from '@/domain/book-files';
-import { useTranslation } from '@/i18n';
-import { files } from '@/platform/files';
+import { i18n, useTranslation } from '@/i18n';
 import { bookSurface, SurfaceView } from '@/platform/surface';
-import { ThemeScope, type Scheme } from '@/ui';
+import { ThemeScope, toast, type Scheme } from '@/ui';
 import { HIDDEN } from '@/ui/web-input';
-import { useAppearance } from '../appearance';
-import { usePreview } from '../importing';
-import { useLive, useStore } from '../live';
+import { BedLight, useAppearance, useNightAroundBook } from '../appearance';
+import { celebrate } from '../finishing';
+import { reportFailedAutosave, useLive, useStore } from '../live';
 import { Reader } from './Reader';
-import { openInSurface, targetOf } from './reading';
 import { useRequest } from './request';
+import { SurfaceOwner } from './surface-owner';
 import { Trouble } from './Trouble';
 import { usePresentation } from './use-presentation';
 
 const SCHEMES: Record<Theme, Scheme> = { paper: 'light', sepia: 'sepia', night: 'dark' };
 const STANDBY_DELAY_MS = 400;
 
+const createOwner = (store: Store): SurfaceOwner =>
+  new SurfaceOwner({
+    store,
+    surface: bookSurface,
+    onFinished: (bookId, undo) => celebrate({ bookId, undo }),
+    onFailedSave: reportFailedAutosave,
+    onUnreadable(error) {
+      console.error(error);
+      // A surface that was restarted opens the book again by itself.
+      if (!(error instanceof SurfaceLostError)) toast(i18n.t('reader.trouble.part'), { problem: true });
+    },
+  });
+
+/** Holds the surface for as long as the app runs: in view while a book is read, and out of sight otherwise. */
 export function ReaderLayer(): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
+  const [owner] = useState(() => createOwner(store));
   const { request } = useRequest();
   const current = useLive(getCurrentBook);
   const bookId = request?.bookId ?? current?.id ?? null;
   const book = useLive(getBook, bookId ?? '');
   const control = useAppearance(bookId);
   const presentation = usePresentation(control?.appearance);
-  /** The book that waits in the surface at its place, and so can be shown the moment that it is asked for. */
-  const [standing, setStanding] = useState<string | null>(null);
-  const { preview } = usePreview();
-  const idle = request === null && preview === null;
-  const hidden = request === null && preview !== 'shown';
-  if (preview && standing) setStanding(null);
+  const idle = request === null;
+  const hidden = idle || request.covered;
+  useNightAroundBook();
 
+  useEffect(() => owner.listen(), [owner]);
   useEffect(() => {
     if (!idle || !presentation || book === undefined) return;
-    let wanted = true;
-    async function standBy(): Promise<void> {
-      if (!presentation) return;
-      await bookSurface.call('prepare', presentation);
-      const url = book?.edition?.format === 'epub' ? await files.url(bookPath(book.edition)) : null;
-      const position = book && (await getPosition(store.db, book.id));
-      if (!wanted) return;
-      setStanding(null);
-      if (!book || !hasFile(book) || !url) return void (await bookSurface.call('close', null));
-      const opened = await openInSurface(
-        { store, surface: bookSurface },
-        book,
-        { url, presentation },
-        targetOf(position?.editionId === book.editionId ? position : undefined),
-      );
-      if (wanted && 'place' in opened) setStanding(book.id);
-    }
-    const timer = setTimeout(() => standBy().catch(console.warn), book ? STANDBY_DELAY_MS : 0);
-    return () => {
-      wanted = false;
-      clearTimeout(timer);
-    };
-  }, [idle, book, presentation, store]);
+    // Without standby a book only opens more slowly, and it tells of its trouble then.
+    const standBy = () => owner.standBy(book, presentation).catch(console.warn);
+    const timer = setTimeout(standBy, book ? STANDBY_DELAY_MS : 0);
+    return () => clearTimeout(timer);
+  }, [owner, idle, book, presentation]);
 
   const theme = control?.appearance.theme ?? 'paper';
   const paper = { backgroundColor: pageColours(theme).background };
-  const ready = request && book && hasFile(book) && control && presentation;
+  const ready = request && book && hasFile(book) && control;
   return (
     <View aria-hidden={hidden} role="main" style={[StyleSheet.absoluteFill, paper, hidden && styles.away]}>
       <SurfaceView surface={bookSurface} label={t('reader.surface')} />
       <ThemeScope scheme={SCHEMES[theme]}>
         {ready && (
-          <Reader
-            key={book.edition.id}
-            book={book}
-            look={request.look}
-            control={control}
-            presentation={presentation}
-            standing={preview === 'shown' || (standing === book.id && !request.look)}
-          />
+          <Reader key={book.edition.id} owner={owner} book={book} request={request} control={control} />
         )}
-        {request && !ready && !preview && (
+        {request && !ready && (
           <View style={[StyleSheet.absoluteFill, paper]}>
-            {book === null && <Trouble message={t('library.detail.gone')} />}
+            {book === null && <Trouble message={t('reader.trouble.gone')} />}
+            {book && !hasFile(book) && <Trouble message={t('reader.trouble.noFile')} />}
           </View>
         )}
       </ThemeScope>
+      {!hidden && <BedLight />}
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import { memo, useCallback, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import type { CallOutput } from '@protocol';
-import { useTranslation } from '@/i18n';
-import { bookSurface } from '@/platform/surface';
-import { Button, GUTTER, SearchField, Sheet, space, Text, Touchable } from '@/ui';
+import type { PageLabels } from '@/domain/page-labels';
+import { useFormat, useTranslation } from '@/i18n';
+import { Button, GUTTER, ProgressBar, SearchField, Sheet, space, Text, Touchable } from '@/ui';
+import { placeCaption } from './place-caption';
 import type { Reading } from './reading';
+import { useSearch, type Found } from './use-search';
 
 /** About a screenful, which is all that a keystroke has to draw. */
 const FIRST_HITS = 7;
@@ -32,16 +33,9 @@ function Search({ reading, onClose }: SearchProps): ReactNode {
   const { t } = useTranslation();
   const [words, setWords] = useState(lastWords.get(reading) ?? '');
   const [limit, setLimit] = useState(FIRST_HITS);
-  const [found, setFound] = useState<CallOutput<'search'> & { query: string }>();
   const query = words.trim();
+  const found = useSearch(query, limit);
 
-  useEffect(() => {
-    let wanted = true;
-    bookSurface
-      .call('search', { query, limit })
-      .then((result) => wanted && setFound({ ...result, query }), console.error);
-    return () => void (wanted = false);
-  }, [query, limit]);
   useEffect(() => {
     const timer = setTimeout(() => setLimit(MORE_HITS), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
@@ -68,26 +62,44 @@ function Search({ reading, onClose }: SearchProps): ReactNode {
             setLimit(FIRST_HITS);
           }}
         />
-        <Text variant="small" tone="quiet" testID="search-count" aria-live="polite">
-          {query === ''
-            ? ' '
-            : found?.query === query
-              ? t('reader.search.found', { count: found.total })
-              : t('reader.search.busy')}
-        </Text>
+        <Count query={query} found={found?.query === query ? found : undefined} />
       </View>
-      {found && <Hits {...found} onLimit={setLimit} onVisit={visit} />}
+      {found && (
+        <Hits {...found} labels={reading.state.getState().pageLabels} onLimit={setLimit} onVisit={visit} />
+      )}
     </>
   );
 }
 
-interface HitsProps extends CallOutput<'search'> {
-  query: string;
+/** The number of hits once it is known, and until then how far the search has got. */
+function Count({ query, found }: { query: string; found: Found | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const underWay = found !== undefined && found.share < 1;
+  const ended =
+    found && t(found.failed ? 'reader.search.failed' : 'reader.search.found', { count: found.total });
+  const busy = underWay
+    ? `${t('reader.search.busy')} ${format.percent(found.share)}`
+    : t('reader.search.busy');
+  return (
+    <>
+      <Text variant="small" tone="quiet" testID="search-count" aria-live="polite" aria-busy={underWay}>
+        {query === '' ? ' ' : (!underWay && ended) || busy}
+      </Text>
+      <View style={styles.progress}>
+        {underWay && <ProgressBar label={t('reader.search.busy')} share={found.share} />}
+      </View>
+    </>
+  );
+}
+
+interface HitsProps extends Found {
+  labels: PageLabels;
   onLimit(limit: number): void;
   onVisit(locator: string): void;
 }
 
-const Hits = memo(function Hits({ query, hits, total, onLimit, onVisit }: HitsProps): ReactNode {
+const Hits = memo(function Hits({ query, hits, total, labels, onLimit, onVisit }: HitsProps): ReactNode {
   const { t } = useTranslation();
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [query]);
@@ -96,7 +108,7 @@ const Hits = memo(function Hits({ query, hits, total, onLimit, onVisit }: HitsPr
       {hits.map(({ locator, before, text, after, page, chapter }, index) => (
         <Touchable key={index} testID="search-hit" style={styles.hit} onPress={() => onVisit(locator)}>
           <Text variant="caption" tone="quiet" numberOfLines={1}>
-            {[t('reader.page', { page }), chapter].filter(Boolean).join(' · ')}
+            {placeCaption(labels, page, chapter)}
           </Text>
           <Text>
             {before}
@@ -116,5 +128,6 @@ const Hits = memo(function Hits({ query, hits, total, onLimit, onVisit }: HitsPr
 
 const styles = StyleSheet.create({
   field: { gap: space.s, paddingHorizontal: GUTTER, paddingVertical: space.xs },
+  progress: { height: space.xs },
   hit: { gap: 2, paddingHorizontal: GUTTER, paddingVertical: space.m, outlineOffset: -2 },
 });

@@ -1,22 +1,26 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState, type ReactNode } from 'react';
+import { COMMAND_KEYS } from '@/domain/reading-keys';
 import { useTranslation } from '@/i18n';
 import { HAS_KEYBOARD } from '@/platform/keys';
 import { Card, Row, Sheet } from '@/ui';
 
-export const SHORTCUTS = [
-  { key: 'm', command: 'controls', label: 'reader.controls' },
-  { key: 'c', command: 'contents', label: 'reader.contents.title' },
-  { key: '/', command: 'search', label: 'reader.search.title' },
-  { key: 'b', command: 'bookmark', label: 'reader.bookmark.add' },
-  { key: 'a', command: 'appearance', label: 'reader.appearance.title' },
-  { key: 'r', command: 'speech', label: 'reader.speech.start' },
-  { key: 'f', command: 'focus', label: 'focus.title' },
-  { key: '?', command: 'shortcuts', label: 'reader.shortcuts.title' },
-  { key: 'Escape', command: 'leave', label: 'common.back' },
+const COMMAND_LABELS = [
+  ['controls', 'reader.controls'],
+  ['contents', 'reader.contents.title'],
+  ['search', 'reader.search.title'],
+  ['bookmark', 'reader.bookmark.add'],
+  ['appearance', 'reader.appearance.title'],
+  ['speech', 'reader.speech.start'],
+  ['playOrPause', 'reader.shortcuts.playOrPause'],
+  ['previousSentence', 'reader.speech.back'],
+  ['focus', 'focus.title'],
+  ['shortcuts', 'reader.shortcuts.title'],
+  ['leave', 'common.back'],
 ] as const;
 
-export type Command = (typeof SHORTCUTS)[number]['command'];
+const keyFor = (command: string): string | undefined =>
+  Object.entries(COMMAND_KEYS).find(([, each]) => each === command)?.[0];
 
 export function ShortcutsSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
@@ -25,8 +29,9 @@ export function ShortcutsSheet({ onClose }: { onClose(): void }): ReactNode {
       <Card tabIndex={0}>
         <Row label={t('reader.shortcuts.turn')} value="←  →" />
         <Row label={t('reader.shortcuts.zoom')} value="+  −" />
-        {SHORTCUTS.map(({ key, label }) => (
-          <Row key={key} label={t(label)} value={key} />
+        <Row label={t('reader.shortcuts.select')} detail={t('reader.shortcuts.selecting')} value="s" />
+        {COMMAND_LABELS.map(([command, label]) => (
+          <Row key={command} label={t(label)} value={keyFor(command)} />
         ))}
       </Card>
     </Sheet>

@@ -1,25 +1,34 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import FileImage from 'lucide-react-native/icons/file-image';
 import Headphones from 'lucide-react-native/icons/headphones';
+import LetterText from 'lucide-react-native/icons/letter-text';
 import List from 'lucide-react-native/icons/list';
 import Search from 'lucide-react-native/icons/search';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore as useStateOf } from 'zustand';
 import type { Book } from '@/data/library/books';
+import type { Command } from '@/domain/reading-keys';
 import { useTranslation } from '@/i18n';
-import { Icon, IconButton, makeStyles, radius, shadow, Slider, space, Text, Touchable } from '@/ui';
+import { HAS_KEYBOARD } from '@/platform/keys';
+import { bookSurface } from '@/platform/surface';
+import { Icon, IconButton, makeStyles, radius, shadow, space, Text, Touchable } from '@/ui';
+import type { AppearanceControl } from '../appearance';
 import { navigation } from '../routes';
 import type { Reading } from './reading';
-import type { Command } from './Shortcuts';
-import { useContents } from './use-contents';
+import { Scrubber } from './Scrubber';
 import { FOOTER_HEIGHT, HEADER_HEIGHT } from './use-presentation';
+import { WayLinks } from './WayLinks';
 
 /** With the room above it that notices keep free. */
-export const TOOLBAR_HEIGHT = 156;
+export const TOOLBAR_HEIGHT = 152;
+const ZOOM_BUTTONS_WIDTH = 520;
 
 const TOOLS = [
   { command: 'contents', glyph: List, label: 'reader.contents.title' },
@@ -31,51 +40,49 @@ const TOOLS = [
 interface ToolbarProps {
   book: Book;
   reading: Reading;
+  control: AppearanceControl;
   run(command: Command): void;
 }
 
-function Scrubber({ book, reading }: Omit<ToolbarProps, 'run'>): ReactNode {
+/** For pages of a fixed size: the text view, and where there are no fingers to pinch with, zoom. */
+function ViewButtons({ reading, control }: Pick<ToolbarProps, 'reading' | 'control'>): ReactNode {
   const { t } = useTranslation();
-  const contents = useContents();
-  const { place, direction } = useStateOf(reading.state);
-  const [dragged, setDragged] = useState<number | null>(null);
-  const page = dragged ?? place?.page ?? 1;
-  const chapter =
-    dragged === null
-      ? place?.chapter?.title
-      : contents?.findLast((entry) => entry.page !== null && entry.page <= page)?.title;
-  const caption = [t('reader.page', { page }), chapter].filter(Boolean).join(' · ');
+  const { zooms, hasTextView } = useStateOf(reading.state, (state) => state.abilities);
+  const { textView } = control.appearance;
+  const roomy = useWindowDimensions().width >= ZOOM_BUTTONS_WIDTH;
   return (
-    <View style={{ paddingHorizontal: space.s }}>
-      <Text
-        variant="caption"
-        tone={dragged === null ? 'quiet' : 'accent'}
-        centred
-        numberOfLines={1}
-        aria-hidden
-      >
-        {caption}
-      </Text>
-      <Slider
-        label={t('reader.position')}
-        value={page}
-        valueText={caption}
-        min={1}
-        max={book.totalPages}
-        step={1}
-        inverted={direction === 'rtl'}
-        onChange={setDragged}
-        onCommit={(to) => reading.jump({ page: to }).finally(() => setDragged(null))}
-      />
-    </View>
+    <>
+      {zooms && HAS_KEYBOARD && roomy && (
+        <>
+          <IconButton
+            glyph={ZoomOut}
+            label={t('reader.zoomOut')}
+            onPress={() => bookSurface.call('zoom', 'out')}
+          />
+          <IconButton
+            glyph={ZoomIn}
+            label={t('reader.zoomIn')}
+            onPress={() => bookSurface.call('zoom', 'in')}
+          />
+        </>
+      )}
+      {hasTextView && (
+        <IconButton
+          glyph={textView ? FileImage : LetterText}
+          label={t(textView ? 'reader.textView.leave' : 'reader.textView.enter')}
+          onPress={() => control.change({ textView: !textView }, true)}
+        />
+      )}
+    </>
   );
 }
 
-export function Toolbar({ book, reading, run }: ToolbarProps): ReactNode {
+export function Toolbar({ book, reading, control, run }: ToolbarProps): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bookmarked = useStateOf(reading.state, ({ place }) => Boolean(place?.bookmarks.length));
+  const hasLinks = useStateOf(reading.state, ({ back, beforeText }) => back !== null || beforeText);
   return (
     <>
       <View
@@ -99,6 +106,7 @@ export function Toolbar({ book, reading, run }: ToolbarProps): ReactNode {
         >
           {book.title}
         </Text>
+        <ViewButtons reading={reading} control={control} />
         <IconButton glyph={Search} label={t('reader.search.title')} onPress={() => run('search')} />
         <IconButton
           glyph={Bookmark}
@@ -108,6 +116,13 @@ export function Toolbar({ book, reading, run }: ToolbarProps): ReactNode {
           onPress={() => run('bookmark')}
         />
       </View>
+      {hasLinks && (
+        <View
+          style={[styles.links, { top: insets.top + HEADER_HEIGHT + space.s, left: insets.left + space.m }]}
+        >
+          <WayLinks reading={reading} />
+        </View>
+      )}
       <View style={[styles.dock, { bottom: insets.bottom + FOOTER_HEIGHT }]}>
         <View style={styles.panel}>
           <Scrubber book={book} reading={reading} />
@@ -145,6 +160,15 @@ const useStyles = makeStyles((palette) => ({
     borderBottomColor: palette.line,
   },
   title: { flex: 1, paddingHorizontal: space.xs },
+  links: {
+    position: 'absolute',
+    paddingHorizontal: space.l,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.raised,
+    boxShadow: shadow.floating,
+  },
   dock: {
     position: 'absolute',
     left: space.m,

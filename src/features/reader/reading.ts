@@ -1,114 +1,125 @@
-/** A book that is open in the surface. It passes what the reader does there to the recorder of the sitting. */
+/** A book that is being read. It passes what the reader does in the surface to the recorder of the sitting. */
 import { createStore } from 'zustand';
-import type { CallOutput, Marks, Presentation, Refusal, SurfaceClient, Target } from '@protocol';
-import { getMarks } from '@/data/highlights/highlights';
+import type { Abilities, CallOutput, Place, SurfaceClient, Target } from '@protocol';
 import type { BookWithFile } from '@/data/library/books';
+import { addBookmark } from '@/data/reading/bookmarks';
+import type { Store } from '@/data/store';
+import type { Undo } from '@/data/undo';
 import { DAY_MS } from '@/domain/duration';
+import type { PageLabels } from '@/domain/page-labels';
 import type { Cause, Spot } from '@/domain/sitting';
-import { placeMarks, sourceOf } from '../importing';
-import { loadPast, NOTHING_SAVED, Recorder, type RecorderHost, type SavedState } from './sitting';
+import { newId } from '@/platform/ids';
+import { placeMarks } from '../importing';
+import { opensAtText } from '../text-start';
+import { loadPast, NOTHING_SAVED, Recorder, screenOf, type Past, type SavedState } from './sitting';
 
 const RECAP_AFTER_MS = 3 * DAY_MS;
+/** A second press within this time is the same wish, and not a change of mind. */
+const DOUBLE_PRESS_MS = 400;
 
 export interface ReadingState extends SavedState {
-  /** The surface shows the book. */
-  drawn: boolean;
   direction: 'ltr' | 'rtl';
-  refusal: Refusal | 'unreadable' | null;
+  abilities: Abilities;
+  pageLabels: PageLabels;
+  /** In pages, where the chapter that the reader last moved to ends. Like `movedTo`, no new layout changes it. */
+  chapterEnd: number;
+  /** The book's text begins after the screen in view. */
+  beforeText: boolean;
+  /** The lines before the place, for a reader who has been away. */
   recap: string | null;
 }
 
-export interface ReadingHost extends Omit<RecorderHost, 'show'> {
+export interface ReadingHost {
+  store: Store;
   surface: SurfaceClient;
+  onFinished(bookId: string, undo: Undo): void;
+  onFailedSave(error: unknown): void;
+  /** A part of the open book could not be shown. */
+  onUnreadable(error: unknown): void;
 }
 
-interface Showing {
-  url: string;
-  presentation: Presentation;
-}
+type Opened = Extract<CallOutput<'open'>, { place: Place }>;
 
 /** A spot with no locator is the start of a book, or a page of one that was read on paper. */
-export const targetOf = (spot: Pick<Spot, 'locator' | 'page'> | undefined): Target =>
-  spot?.locator ? { locator: spot.locator } : { page: spot?.page ?? 1 };
+export const targetOf = (spot: Pick<Spot, 'locator' | 'page'>): Target =>
+  spot.locator ? { locator: spot.locator } : { page: spot.page };
 
-export async function openInSurface(
-  { store, surface }: Pick<ReadingHost, 'store' | 'surface'>,
+/** Where a book opens. */
+export const startOf = async (
+  store: Store,
   book: BookWithFile,
-  { url, presentation }: Showing,
-  at: Target,
-): Promise<CallOutput<'open'>> {
-  const marks = await getMarks(store.db, book.id);
-  return surface.call('open', { ...sourceOf(book, url), title: book.title, presentation, at, marks });
-}
+  position: Spot | undefined,
+): Promise<Target> =>
+  position ? targetOf(position) : { page: 1, textStart: await opensAtText(store.db, book.id) };
 
 export class Reading {
   readonly state = createStore<ReadingState>(() => ({
     ...NOTHING_SAVED,
-    drawn: false,
     direction: 'ltr',
-    refusal: null,
+    abilities: {
+      reflows: false,
+      hasTextView: false,
+      adjustsPages: false,
+      zooms: false,
+      showsTwoPages: false,
+    },
+    pageLabels: null,
+    chapterEnd: 0,
+    beforeText: false,
     recap: null,
   }));
-  private presentation: Presentation | null = null;
+  private past: Past | null = null;
   private recorder: Recorder | null = null;
-  private closed = false;
-  private readonly stops: (() => void)[] = [];
+  private moves = 0;
+  private bookmarked = { locator: '', at: 0 };
+  private readonly moveListeners = new Set<() => void>();
+  private readonly stops: (() => void)[];
 
+  /** With `firstLook` it begins at that passage, which is not the position. */
   constructor(
     private readonly host: ReadingHost,
-    private readonly book: BookWithFile,
-  ) {}
-
-  /** Also opens the book again, after a password was given or the surface was restarted. */
-  async open(showing: Showing, look?: string): Promise<void> {
-    await this.show(showing, look).catch((error: unknown) => {
-      console.error(error);
-      this.state.setState({ refusal: 'unreadable' });
-    });
-  }
-
-  private async show(showing: Showing, look?: string): Promise<void> {
-    const { store, surface } = this.host;
-    const past = await loadPast(store, this.book);
-    const [position] = past.positions;
-    if (this.closed) return;
-    const at = this.recorder
-      ? targetOf(this.recorder.shown)
-      : look
-        ? { locator: look, flash: true }
-        : targetOf(position);
-    const opened = await openInSurface(this.host, this.book, showing, at);
-    if (this.closed) return;
-    if ('refusal' in opened) return this.state.setState(opened);
-
-    this.presentation = showing.presentation;
-    this.state.setState({ drawn: true, direction: opened.direction, refusal: null });
-    if (this.recorder) return this.recorder.moved(opened.place, 'layout');
-
-    const lastHere = Math.max(position?.updatedAt ?? Infinity, this.book.openedAt ?? 0);
-    this.state.setState({
-      recap: (!look && Date.now() - lastHere >= RECAP_AFTER_MS && position?.lastLines) || null,
-    });
-    const host = { ...this.host, show: this.state.setState };
-    const recorder = (this.recorder = new Recorder(host, this.book, past, opened.place, look !== undefined));
-    this.stops.push(
-      surface.on('moved', ({ place, cause }) => {
-        if (cause !== 'layout' && this.state.getState().recap) this.state.setState({ recap: null });
-        void recorder.moved(place, cause === 'link' ? 'look' : cause);
+    readonly book: BookWithFile,
+    private readonly firstLook: string | undefined,
+  ) {
+    this.stops = [
+      host.surface.on('abilitiesChanged', (abilities) => this.state.setState({ abilities })),
+      host.surface.on('moved', ({ place, cause, spoken }) => {
+        void this.moved(place, cause === 'link' ? 'look' : cause, spoken);
       }),
-      surface.on('reachedEnd', () => void recorder.reachedEnd()),
-    );
-    placeMarks(store, this.book).catch(this.host.onFailedSave);
+      host.surface.on('reachedEnd', () => void this.recorder?.reachedEnd()),
+    ];
   }
 
-  present(presentation: Presentation): void {
-    if (presentation === this.presentation) return;
-    this.presentation = presentation;
-    this.host.surface.call('present', presentation).catch(console.error);
+  /** Where the surface is to open the book. When it opens a second time, that is the screen that was on show. */
+  async target(): Promise<Target> {
+    if (this.recorder) return targetOf(this.recorder.shown);
+    this.past = await loadPast(this.host.store, this.book);
+    if (this.firstLook) return { locator: this.firstLook, flash: true };
+    return startOf(this.host.store, this.book, this.past.positions[0]);
   }
 
-  mark(marks: Marks): void {
-    this.host.surface.call('mark', marks).catch(console.error);
+  opened({ place, direction, pageLabels = null }: Opened): void {
+    const { host, book, past, firstLook } = this;
+    this.state.setState({ direction, pageLabels });
+    if (this.recorder || !past) return void this.moved(place, 'layout');
+
+    const recorderHost = {
+      ...host,
+      show: this.state.setState,
+      onFinished: (undo: Undo) => host.onFinished(book.id, undo),
+    };
+    this.recorder = new Recorder(recorderHost, book, past, place, firstLook !== undefined);
+    this.arriveAt(place);
+    const lastHere = Math.max(past.positions[0]?.updatedAt ?? Infinity, book.openedAt ?? 0);
+    if (!firstLook && Date.now() - lastHere >= RECAP_AFTER_MS)
+      this.ask('linesBefore', (lines) => ({ recap: lines || null }));
+    placeMarks(host.store, book).catch(host.onFailedSave);
+  }
+
+  /** Hears of each move that the reader makes, but not of those that the voice makes. */
+  onMove(listener: () => void): () => void {
+    this.moveListeners.add(listener);
+    return () => void this.moveListeners.delete(listener);
   }
 
   /** Moves the position at once, as the contents and the scrubber do. */
@@ -116,9 +127,9 @@ export class Reading {
     return this.go(target, 'jump');
   }
 
-  /** Shows a place, which becomes the position only once a page is read there. */
-  look(locator: string): Promise<void> {
-    return this.go({ locator, flash: true }, 'look');
+  /** Shows a place, which becomes the position only once a page is read there. An unplaced one leads nowhere. */
+  async look(locator: string): Promise<void> {
+    if (locator) await this.go({ locator, flash: true }, 'look');
   }
 
   async goBack(): Promise<void> {
@@ -132,6 +143,19 @@ export class Reading {
     await Promise.all([this.recorder?.answerOffer(), taken && offer && this.jump(targetOf(offer))]);
   }
 
+  async toggleBookmark(): Promise<void> {
+    const place = this.recorder?.shown;
+    const now = Date.now();
+    const isSecondPress = Math.abs(now - this.bookmarked.at) < DOUBLE_PRESS_MS;
+    if (!place || (isSecondPress && place.locator === this.bookmarked.locator)) return;
+    this.bookmarked = { locator: place.locator, at: now };
+    await this.host.store.write(async (writer) => {
+      for (const id of place.bookmarks) await writer.remove('bookmark', id);
+      if (place.bookmarks.length === 0)
+        await addBookmark(writer, newId(), this.book.id, screenOf(this.book.edition.id, place), now);
+    });
+  }
+
   async finish(): Promise<void> {
     await this.recorder?.finish();
   }
@@ -142,14 +166,47 @@ export class Reading {
   }
 
   close(): void {
-    this.closed = true;
     this.stops.forEach((stop) => stop());
     void this.recorder?.close();
+    this.recorder = null;
   }
 
   private async go(target: Target, cause: Cause): Promise<void> {
-    const place = await this.host.surface.call('goTo', target);
-    this.state.setState({ recap: null });
-    await this.recorder?.moved(place, cause);
+    await this.host.surface
+      .call('goTo', target)
+      .then((place) => this.moved(place, cause), this.host.onUnreadable);
+  }
+
+  private async moved(place: Place, cause: Cause, spoken = false): Promise<void> {
+    if (!this.recorder) return;
+    if (cause !== 'layout') this.arriveAt(place);
+    if (cause !== 'layout' && !spoken) this.moveListeners.forEach((listener) => listener());
+    await this.recorder.moved(place, cause);
+  }
+
+  private arriveAt(place: Place): void {
+    this.moves++;
+    this.change({ recap: null, chapterEnd: place.chapterSpan?.to ?? place.chapterEndPage });
+    this.ask('beforeText', (beforeText) => ({ beforeText }));
+  }
+
+  /** Asks the surface about the screen on show, and drops an answer that comes after the reader has moved on. */
+  private ask<Name extends 'beforeText' | 'linesBefore'>(
+    name: Name,
+    stateFor: (answer: CallOutput<Name>) => Partial<ReadingState>,
+  ): void {
+    const { moves } = this;
+    this.host.surface
+      .call<'beforeText' | 'linesBefore'>(name, null)
+      .then((answer) => moves === this.moves && this.change(stateFor(answer as CallOutput<Name>)))
+      // Both are only aids, and the page is read as well without them.
+      .catch(console.warn);
+  }
+
+  /** Leaves the screens alone when nothing is new, as after most turns. */
+  private change(changes: Partial<ReadingState>): void {
+    const state = this.state.getState();
+    if (Object.entries(changes).some(([key, value]) => state[key as keyof ReadingState] !== value))
+      this.state.setState(changes);
   }
 }

@@ -4,9 +4,13 @@ import { create } from 'zustand';
 export const OPEN_BOOK_KEY = 'openBook';
 
 export interface Request {
+  routeKey: string;
   bookId: string;
-  look?: string;
+  /** A passage to visit. */
+  look: string | undefined;
+  /** Another screen lies over the reader, which keeps its page meanwhile. */
+  covered: boolean;
 }
 
-/** What the Reader route asks the layer to show. */
+/** What the Reader route asks the layer to show, for as long as that route is in the stack. */
 export const useRequest = create<{ request: Request | null }>(() => ({ request: null }));

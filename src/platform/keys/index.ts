@@ -1,1 +1,1 @@
-export { HAS_KEYBOARD, watchKeys } from './keys';
+export { focusFirstControl, HAS_KEYBOARD, onBackButton, watchKeys } from './keys';

@@ -1,1 +1,2 @@
-export { dressStatusBar, dressWindow, revealWindow } from './window';
+export { matchStatusBar, matchWindow, revealWindow } from './window';
+export { matchWindow as dressWindow } from './window';

@@ -3,7 +3,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { StatusBar } from 'react-native';
 
-export interface WindowDress {
+export interface WindowLook {
   dark: boolean;
   paper: string;
   accent: string;
@@ -16,7 +16,7 @@ const barStyle = (dark: boolean) => (dark ? 'light-content' : 'dark-content');
 void preventAutoHideAsync();
 
 /** Makes what lies around the app's own views match them. */
-export function dressWindow({ dark, paper }: WindowDress): void {
+export function matchWindow({ dark, paper }: WindowLook): void {
   StatusBar.setBarStyle(barStyle((windowIsDark = dark)));
   void setBackgroundColorAsync(paper);
 }
@@ -25,7 +25,7 @@ export function dressWindow({ dark, paper }: WindowDress): void {
 export const revealWindow = (): void => hide();
 
 /** For a screen with colours of its own. Returns the way to undo it. */
-export function dressStatusBar(dark: boolean): () => void {
+export function matchStatusBar(dark: boolean): () => void {
   StatusBar.setBarStyle(barStyle(dark));
   return () => StatusBar.setBarStyle(barStyle(windowIsDark));
 }

@@ -1,6 +1,6 @@
-import type { WindowDress } from './window';
+import type { WindowLook } from './window';
 
-export function dressWindow({ dark, paper, accent, language }: WindowDress): void {
+export function matchWindow({ dark, paper, accent, language }: WindowLook): void {
   const root = document.documentElement;
   root.lang = language;
   root.style.colorScheme = dark ? 'dark' : 'light';
@@ -13,4 +13,4 @@ export function dressWindow({ dark, paper, accent, language }: WindowDress): voi
 export function revealWindow(): void {}
 
 /** A page has no status bar. */
-export const dressStatusBar = (_dark: boolean) => (): void => {};
+export const matchStatusBar = (_dark: boolean) => (): void => {};

@@ -1,0 +1,4 @@
+import { getAvailableVoicesAsync } from 'expo-speech';
+import type { Voice } from './types';
+
+export const installedVoices = (): Promise<Voice[]> => getAvailableVoicesAsync();
