@@ -97,28 +97,44 @@ function mainTitle(title: string): string {
   return wordsOf(withoutArticle(plain, null).replace(/['’]/g, '')).join(' ');
 }
 
-/** Whether two titles agree apart from case, marks, articles and subtitles. */
-export const sameMainTitle = (a: string, b: string): boolean =>
-  mainTitle(a) !== '' && mainTitle(a) === mainTitle(b);
-
-/** Whether one title stands within the other, as in a file's name or a collection's title. */
-export function titlesOverlap(a: string, b: string): boolean {
-  const within = (part: string, title: string) =>
-    mainTitle(part) !== '' &&
-    ` ${wordsOf(title.replace(/['’]/g, '')).join(' ')} `.includes(` ${mainTitle(part)} `);
-  return within(a, b) || within(b, a);
+interface Likeness {
+  /** `within` where one stands in the other, as in a file's name or the title of a collection. */
+  title: 'same' | 'within' | 'other';
+  author: 'same' | 'unknown' | 'other';
 }
 
-/** Whether either's first author has a surname that stands in the other's names. */
-export function shareAuthor(a: string, b: string): boolean {
-  const namedIn = (author: string, others: string) =>
-    wordsOf(others).includes(wordsOf(surnameFirst(author).split(',')[0] ?? '').at(-1) ?? '');
-  return namedIn(a, b) || namedIn(b, a);
+const spaced = (text: string): string => ` ${wordsOf(text.replace(/['’]/g, '')).join(' ')} `;
+
+/** A book is compared with every other in an import, so its forms are worked out once. */
+const forms = new WeakMap<Named, Record<'main' | 'title' | 'surname' | 'names', string>>();
+
+function formsOf(book: Named): Record<'main' | 'title' | 'surname' | 'names', string> {
+  const known = forms.get(book) ?? {
+    main: ` ${mainTitle(book.title) || book.title} `,
+    title: spaced(book.title),
+    surname: ` ${spaced(surnameFirst(book.author).split(',')[0] ?? '')
+      .trim()
+      .split(' ')
+      .at(-1)} `,
+    names: spaced(book.author),
+  };
+  forms.set(book, known);
+  return known;
+}
+
+/** How alike two books' names are, apart from case, marks, articles, subtitles and the order of an author's names. */
+export function likeness(one: Named, other: Named): Likeness {
+  const [a, b] = [formsOf(one), formsOf(other)];
+  const within = a.title.includes(b.main) || b.title.includes(a.main);
+  const sameAuthor = a.names.includes(b.surname) || b.names.includes(a.surname);
+  return {
+    title: a.main === b.main ? 'same' : within ? 'within' : 'other',
+    author: !one.author || !other.author ? 'unknown' : sameAuthor ? 'same' : 'other',
+  };
 }
 
 /** The same main title, and no authors that contradict each other. */
-export const mayBeSameWork = (a: Named, b: Named): boolean =>
-  sameMainTitle(a.title, b.title) && (!a.author || !b.author || shareAuthor(a.author, b.author));
+export const mayBeSameWork = ({ title, author }: Likeness): boolean => title === 'same' && author !== 'other';
 
 /** SQLite limits the depth of an expression, and a pasted page is no search. */
 const MAX_SEARCH_WORDS = 40;

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { coverPath } from '@/domain/book-files';
+import { fold } from '@/domain/fold';
 import { Box } from './plain';
 import { Text } from './Text';
 import { stylesBy } from './theme';
@@ -21,6 +22,8 @@ const CLOTHS = [
   '#1f4d57',
   '#4a3b30',
 ] as const;
+/** So many of a title's first letters choose its cloth. */
+const CLOTH_LETTERS = 12;
 const FOIL = '#f6ead0';
 
 export interface Covered {
@@ -31,34 +34,67 @@ export interface Covered {
   coverColor?: string | null;
 }
 
-/** The cover's dominant colour, or the cloth that stands in for it. */
-export function coverColorOf({ title, coverColor }: Covered): string {
-  const sum = [...title].reduce((total, letter) => (31 * total + (letter.codePointAt(0) ?? 0)) % 9973, 0);
-  return coverColor ?? CLOTHS[sum % CLOTHS.length] ?? CLOTHS[0];
+/** The catalogue and a file often differ in a title's case, marks and subtitle, and should still agree on its cloth. */
+function clothOf(title: string): string {
+  const letters = [...fold(mainPart(title)).replace(/[\s!-@[-`{-~\u2010-\u2027]/g, '')].slice(
+    0,
+    CLOTH_LETTERS,
+  );
+  const sum = letters.reduce((total, letter) => (31 * total + (letter.codePointAt(0) ?? 0)) % 9973, 0);
+  return CLOTHS[sum % CLOTHS.length] ?? CLOTHS[0];
 }
 
-/** Decoration only: whatever holds it names the book. */
+const mainPart = (title: string): string => title.split(/[:;]\s/)[0] || title;
+
+/** The cover's dominant colour, or the cloth that stands in for it. */
+export const coverColorOf = ({ title, coverColor }: Covered): string => coverColor ?? clothOf(title);
+
+/** The height of each picture over its width, once it has been seen. */
+const knownRatios = new Map<string, number>();
+
+function useRatio(url: string | null, coverId: string): number | undefined {
+  const [, setRatio] = useState<number>();
+  useEffect(() => {
+    if (!url || knownRatios.has(coverId)) return;
+    Image.getSize(
+      url,
+      (width, height) => setRatio(knownRatios.set(coverId, height / width || COVER_RATIO).get(coverId)),
+      // A picture that can't be read leaves its colour in its place.
+      () => {},
+    );
+  }, [url, coverId]);
+  return knownRatios.get(coverId);
+}
+
+/**
+ * Decoration only: whatever holds it names the book. It always takes the room of a cover of the usual shape, and a
+ * picture of another shape stands whole at the foot of that.
+ */
 export function BookCover({ book, width }: { book: Covered; width: number }): ReactNode {
   const styles = stylesAt(width);
+  const url = useFileUrl(book.coverId ? coverPath(book.coverId) : null);
+  const ratio = useRatio(url, book.coverId ?? '');
+  const shape = ratio && {
+    width: width * Math.min(1, COVER_RATIO / ratio),
+    height: width * Math.min(COVER_RATIO, ratio),
+  };
   return (
-    <Box aria-hidden style={[styles.cover, { backgroundColor: coverColorOf(book) }]}>
-      {book.coverId ? <Picture coverId={book.coverId} /> : <Lettering book={book} width={width} />}
-      <Box style={styles.hinge} />
+    <Box aria-hidden style={styles.room}>
+      <Box style={[styles.cover, shape || null, { backgroundColor: coverColorOf(book) }]}>
+        {url && ratio && <Image source={{ uri: url }} alt="" style={StyleSheet.absoluteFill} />}
+        {!book.coverId && <Lettering title={mainPart(book.title)} author={book.author} width={width} />}
+        <Box style={styles.hinge} />
+      </Box>
     </Box>
   );
 }
 
-function Picture({ coverId }: { coverId: string }): ReactNode {
-  const url = useFileUrl(coverPath(coverId));
-  return url && <Image source={{ uri: url }} alt="" resizeMode="cover" style={StyleSheet.absoluteFill} />;
-}
-
 const lettered = (fontSize: number) => ({ fontSize, lineHeight: fontSize * 1.25 });
 
-function Lettering({ book, width }: { book: Covered; width: number }): ReactNode {
+function Lettering({ title, author, width }: Covered & { width: number }): ReactNode {
   const styles = stylesAt(width);
-  const longestWord = Math.max(...book.title.split(/\s+/).map((word) => word.length));
-  const titleSize = width / Math.min(13, Math.max(book.title.length > 36 ? 10 : 8, longestWord * 0.85));
+  const longestWord = Math.max(...title.split(/\s+/).map((word) => word.length));
+  const titleSize = width / Math.min(13, Math.max(title.length > 36 ? 10 : 8, longestWord * 0.85));
   return (
     <Box style={styles.frame}>
       <Text
@@ -68,7 +104,7 @@ function Lettering({ book, width }: { book: Covered; width: number }): ReactNode
         numberOfLines={5}
         style={[styles.foil, lettered(titleSize)]}
       >
-        {book.title}
+        {title}
       </Text>
       <Box style={styles.rule} />
       <Text
@@ -78,13 +114,14 @@ function Lettering({ book, width }: { book: Covered; width: number }): ReactNode
         numberOfLines={2}
         style={[styles.foil, styles.author]}
       >
-        {book.author}
+        {author}
       </Text>
     </Box>
   );
 }
 
 const stylesAt = stylesBy((width: number) => ({
+  room: { width, height: width * COVER_RATIO, alignItems: 'center', justifyContent: 'flex-end' },
   cover: {
     width,
     height: width * COVER_RATIO,

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContentStyle } from './Screen';
+import { Text } from './Text';
 import { useWide } from './theme';
 import { CONTENT_WIDTH, space } from './tokens';
 
@@ -12,6 +13,10 @@ interface GridProps<Item> {
   items: Item[];
   keyOf(item: Item): string;
   render(item: Item, width: number): ReactElement;
+  /** Lines across the whole width. */
+  oneColumn?: boolean;
+  /** For an item that begins a group, which starts a new row. */
+  headingOf?(item: Item, before: Item | undefined): string | null;
   header?: ReactElement;
   footer?: ReactElement | null;
   empty?: ReactElement | null;
@@ -23,6 +28,8 @@ export function Grid<Item>({
   items,
   keyOf,
   render,
+  oneColumn,
+  headingOf,
   header,
   footer,
   empty,
@@ -33,16 +40,19 @@ export function Grid<Item>({
   const insets = useSafeAreaInsets();
   const [available, setAvailable] = useState(0);
   const inner = Math.min(CONTENT_WIDTH.page, available - 2 * content.paddingHorizontal);
-  const columns = Math.max(2, Math.floor((inner + GAP) / (least + GAP)));
+  const columns = oneColumn ? 1 : Math.max(2, Math.floor((inner + GAP) / (least + GAP)));
   const width = Math.max(least / 2, Math.floor((inner + GAP) / columns - GAP));
-  const rows = Array.from({ length: Math.ceil(items.length / columns) }, (_, row) =>
-    items.slice(row * columns, (row + 1) * columns),
-  );
+  const rows: { heading?: string | null; items: Item[] }[] = [];
+  for (const [index, item] of items.entries()) {
+    const [heading, last] = [headingOf?.(item, items[index - 1]), rows.at(-1)];
+    if (last && !heading && last.items.length < columns) last.items.push(item);
+    else rows.push({ heading, items: [item] });
+  }
 
   return (
     <FlatList
       data={rows}
-      initialNumToRender={4}
+      initialNumToRender={oneColumn ? 10 : 4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -53,10 +63,17 @@ export function Grid<Item>({
       ListFooterComponent={footer ?? undefined}
       ListEmptyComponent={empty ?? undefined}
       renderItem={({ item: row }) => (
-        <View style={styles.row}>
-          {row.map((item) => (
-            <View key={keyOf(item)}>{render(item, width)}</View>
-          ))}
+        <View>
+          {row.heading && (
+            <Text variant="heading" level={2} style={styles.heading}>
+              {row.heading}
+            </Text>
+          )}
+          <View style={!oneColumn && [styles.row, Boolean(row.heading) && styles.underHeading]}>
+            {row.items.map((item) => (
+              <View key={keyOf(item)}>{render(item, width)}</View>
+            ))}
+          </View>
         </View>
       )}
     />
@@ -65,5 +82,7 @@ export function Grid<Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: space.s },
+  heading: { paddingTop: space.xl },
+  underHeading: { paddingTop: space.m },
   row: { flexDirection: 'row', gap: GAP, paddingTop: space.l + space.xs },
 });

@@ -1,7 +1,5 @@
 import { sql } from 'kysely';
 import type { Marks, Passage } from '@protocol';
-import { pagesBefore } from '@/domain/anchor';
-import { fold } from '@/domain/fold';
 import { knownLabel, LABEL_COLOURS } from '@/domain/labels';
 import { decode } from '../codec';
 import { query } from '../query';
@@ -9,20 +7,8 @@ import type { Stored } from '../schema';
 import type { Writer } from '../writer';
 
 export type Highlight = Stored<'highlight'>;
-export type ListedHighlight = Pick<
-  Highlight,
-  'id' | 'bookId' | 'locator' | 'page' | 'pageLabel' | 'pagesBefore' | 'chapter' | 'text' | 'note' | 'labelId'
-> & { title: string; author: string };
 
-export interface HighlightFilter {
-  words: string;
-  bookId: string | null;
-  labelId: string | null;
-}
-
-/** The index holds every three letters in a row, so it can't look up fewer. */
-const INDEXED_CHARS = 3;
-const INDEX_BATCH = 500;
+export { indexHighlights } from './search';
 
 /** The same words have one highlight: marking them again changes its colour. Gives the highlight's id. */
 export async function addHighlight(
@@ -88,42 +74,6 @@ export const getMarks = query(
   },
 );
 
-/** Grouped by book, and in each book in the order of its pages. A search gives the newest that match. */
-export const findHighlights = query(
-  ['highlight', 'highlightSearch', 'book'],
-  async (db, filter: HighlightFilter, limit: number): Promise<ListedHighlight[]> => {
-    const words = fold(filter.words).split(/\s+/).filter(Boolean);
-    const indexed = words.filter((word) => [...word].length >= INDEXED_CHARS);
-    const conditions = [
-      sql`highlight.deleted = 0 AND book.deleted = 0`,
-      ...(filter.bookId ? [sql`book.id = ${filter.bookId}`] : []),
-      ...(filter.labelId ? [sql`labelId = ${filter.labelId}`] : []),
-      ...(indexed.length > 0
-        ? [sql`highlightSearch MATCH ${indexed.map((word) => `"${word.replaceAll('"', '""')}"`).join(' ')}`]
-        : []),
-      ...words.filter((word) => !indexed.includes(word)).map((word) => sql`instr(folded, ${word})`),
-    ];
-    const [from, order] =
-      words.length > 0
-        ? [
-            'highlightSearch CROSS JOIN highlight ON highlight.rowid = highlightSearch.rowid CROSS JOIN book ON book.id = bookId',
-            'highlightSearch.rowid DESC',
-          ]
-        : [
-            'book CROSS JOIN highlight ON book.id = bookId',
-            'book.openedStamp DESC, book.rowid DESC, page, pagesBefore, createdAt',
-          ];
-    const { rows } = await sql<ListedHighlight>`
-    SELECT highlight.id, bookId, locator, page, pageLabel, pagesBefore, chapter, text, note, labelId, title, author FROM ${sql.raw(from)}
-    WHERE ${sql.join(conditions, sql` AND `)} ORDER BY ${sql.raw(order)} LIMIT ${limit}`.execute(db);
-    if (words.length === 0) return rows;
-    const books = [...new Set(rows.map(({ bookId }) => bookId))];
-    return rows.sort(
-      (a, b) => books.indexOf(a.bookId) - books.indexOf(b.bookId) || pagesBefore(a) - pagesBefore(b),
-    );
-  },
-);
-
 export const getHighlightedBooks = query(['highlight', 'book'], async (db) => {
   const { rows } = await sql<{ id: string; title: string }>`
     SELECT id, title FROM book WHERE deleted = 0 AND EXISTS (SELECT 1 FROM highlight WHERE bookId = book.id AND deleted = 0)
@@ -131,21 +81,34 @@ export const getHighlightedBooks = query(['highlight', 'book'], async (db) => {
   return rows;
 });
 
-/** Brings some changed highlights into the search index. False once there are none left. */
-export async function indexHighlights(writer: Writer): Promise<boolean> {
-  const { rows } = await sql<{ rowid: number; text: string; note: string; deleted: number }>`
-    SELECT highlight.rowid, text, note, deleted FROM highlightQueue CROSS JOIN highlight ON highlight.rowid = highlightQueue.highlight
-    LIMIT ${INDEX_BATCH}`.execute(writer.db);
-  if (rows.length === 0) return false;
-  const rowids = rows.map(({ rowid }) => rowid);
-  const entries = rows.flatMap(({ rowid, text, note, deleted }) =>
-    deleted ? [] : { rowid, folded: fold(`${text}\n${note}`) },
-  );
-  await writer.db.deleteFrom('highlightSearch').where('rowid', 'in', rowids).execute();
-  if (entries.length > 0) await writer.db.insertInto('highlightSearch').values(entries).execute();
-  await writer.db.deleteFrom('highlightQueue').where('highlight', 'in', rowids).execute();
-  writer.touch('highlightSearch');
-  return true;
+export const hasKeptWords = query(['highlight'], async (db): Promise<boolean> => {
+  const { rows } = await sql`SELECT 1 FROM highlight WHERE deleted = 0 AND meaning != '' LIMIT 1`.execute(db);
+  return rows.length > 0;
+});
+
+/** Undoes a highlight's deletion, unless its book has gone since. */
+export async function restoreHighlight(
+  writer: Writer,
+  { id, bookId }: Pick<Highlight, 'id' | 'bookId'>,
+): Promise<void> {
+  if (await writer.get('book', bookId)) await writer.revive('highlight', id);
+}
+
+/** Words that the reader copied from a paper book. */
+export function addTypedQuote(
+  writer: Writer,
+  id: string,
+  { page, ...quote }: Pick<Highlight, 'bookId' | 'text' | 'note' | 'labelId'> & { page: number | null },
+  now: number,
+): Promise<void> {
+  const place = {
+    editionId: null,
+    locator: '',
+    chapter: '',
+    page: page ?? 0,
+    pageLabel: page ? String(page) : null,
+  };
+  return writer.put('highlight', id, { ...place, ...quote, noteReplaces: [], createdAt: now });
 }
 
 export const getLabelNames = query(['label'], async (db): Promise<Record<string, string>> => {

@@ -1,5 +1,6 @@
 /** How files become books, or editions of books. */
 import type { BookFacts } from '@/domain/book';
+import { likeness, mayBeSameWork } from '@/domain/book-names';
 import { gutenbergIdOf, likenessTest, type Likeness } from '@/domain/same-book';
 import type { Db, Input } from '../schema';
 import type { Writer } from '../writer';
@@ -44,13 +45,19 @@ export async function findLookalike(db: Db, facts: FileFacts): Promise<Book | nu
   const rows = await db
     .selectFrom('book')
     .leftJoin('edition', 'edition.id', 'book.editionId')
-    .select(['book.id', 'title', 'author', 'gutenbergId', 'identifiers'])
+    .select(['book.id', 'title', 'author', 'editionId', 'gutenbergId', 'identifiers'])
     .where('book.deleted', '=', 0)
     .orderBy((eb) => eb('editionId', 'is not', null))
     .orderBy('openedStamp', 'desc')
     .execute();
   const isAlike = likenessTest(likenessOf(facts));
-  const match = rows.find((row) => isAlike({ ...row, identifiers: JSON.parse(row.identifiers ?? '[]') }));
+  const names = { title: facts.title, author: facts.authors.join(', ') };
+  const match = rows.find((row) =>
+    // A Kindle or a reader's typing seldom has a title just as its file does.
+    row.editionId === null
+      ? mayBeSameWork(likeness(names, row))
+      : isAlike({ ...row, identifiers: JSON.parse(row.identifiers ?? '[]') }),
+  );
   return match ? getBook(db, match.id) : null;
 }
 
@@ -88,6 +95,7 @@ export async function addBook(
     ...coverOf(facts),
     author: facts.authors.join(', '),
     editionId: facts.id,
+    detailsFrom: facts.id,
     gutenbergId: gutenbergIdOf(facts.identifiers),
     addedAt: now,
   };

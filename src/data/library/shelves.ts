@@ -1,4 +1,5 @@
 import { generateKeyBetween, generateNKeysBetween } from 'fractional-indexing';
+import { shelfNameKey } from '@/domain/shelf-name';
 import { query } from '../query';
 import type { Db, Stored } from '../schema';
 import type { Writer } from '../writer';
@@ -38,13 +39,11 @@ const placings = (db: Db, shelfId: string) =>
     .orderBy('id')
     .execute();
 
-/** Two names with one key are the same name to a reader. */
-export const shelfKey = (name: string): string => name.normalize().toLowerCase().trim().replace(/\s+/g, ' ');
-
 /** Renames a shelf, or makes it. False, with nothing changed, if another has that name. */
 export async function nameShelf(writer: Writer, id: string, name: string): Promise<boolean> {
   const shelves = await getShelves(writer.db);
-  if (shelves.some((other) => other.id !== id && shelfKey(other.name) === shelfKey(name))) return false;
+  if (shelves.some((other) => other.id !== id && shelfNameKey(other.name) === shelfNameKey(name)))
+    return false;
   if (shelves.some((shelf) => shelf.id === id)) await writer.update('shelf', id, { name });
   else await createShelf(writer, id, name);
   return true;

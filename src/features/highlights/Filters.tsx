@@ -1,11 +1,13 @@
+import BookA from 'lucide-react-native/icons/book-a';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { getHighlightedBooks, type HighlightFilter } from '@/data/highlights/highlights';
-import { getBook } from '@/data/library/books';
+import { StyleSheet, View } from 'react-native';
+import { getHighlightedBooks, hasKeptWords } from '@/data/highlights/highlights';
+import type { HighlightFilter } from '@/data/highlights/search';
 import { LABEL_IDS } from '@/domain/labels';
 import { useTranslation } from '@/i18n';
 import { Chip, ChoiceSheet, Icon, SearchField, space, useContentStyle } from '@/ui';
+import { ChipRow } from '@/ui/ChipRow';
 import { useLive } from '../live';
 import { Dot, useLabelName } from './labels';
 
@@ -25,31 +27,39 @@ function BookChoice({ filter, onChange, onClose }: FiltersProps & { onClose(): v
     <ChoiceSheet<string | null>
       title={t('library.detail.title')}
       options={options}
-      value={filter.bookId}
+      value={filter.bookId ?? null}
       onChange={(bookId) => onChange({ bookId })}
       onClose={onClose}
     />
   );
 }
 
-export function Filters({ filter, onChange }: FiltersProps): ReactNode {
+export function Filters({ filter, bookTitle, onChange }: FiltersProps & { bookTitle?: string }): ReactNode {
   const { t } = useTranslation();
   const nameOf = useLabelName();
-  const book = useLive(getBook, filter.bookId ?? '');
+  const anyKeptWords = useLive(hasKeptWords);
   const [choosing, setChoosing] = useState(false);
   return (
     <View style={[useContentStyle(), styles.filters]}>
       <SearchField
         label={t('highlights.search')}
-        value={filter.words}
+        value={filter.words ?? ''}
         onChangeText={(words) => onChange({ words })}
       />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      <ChipRow>
         <Chip
-          label={book?.title ?? t('highlights.allBooks')}
+          label={bookTitle ?? t('highlights.allBooks')}
           leading={<Icon glyph={ChevronDown} size={16} />}
           onPress={() => setChoosing(true)}
         />
+        {(anyKeptWords || filter.keptWords) && (
+          <Chip
+            label={t('highlights.keptWords')}
+            leading={<Icon glyph={BookA} size={16} />}
+            on={Boolean(filter.keptWords)}
+            onPress={() => onChange({ keptWords: !filter.keptWords })}
+          />
+        )}
         {LABEL_IDS.map((id) => (
           <Chip
             key={id}
@@ -59,7 +69,7 @@ export function Filters({ filter, onChange }: FiltersProps): ReactNode {
             onPress={() => onChange({ labelId: id === filter.labelId ? null : id })}
           />
         ))}
-      </ScrollView>
+      </ChipRow>
       {choosing && <BookChoice filter={filter} onChange={onChange} onClose={() => setChoosing(false)} />}
     </View>
   );
@@ -67,5 +77,4 @@ export function Filters({ filter, onChange }: FiltersProps): ReactNode {
 
 const styles = StyleSheet.create({
   filters: { gap: space.xs, paddingTop: space.s },
-  chips: { gap: space.s - 2 },
 });

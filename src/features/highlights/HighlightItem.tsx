@@ -1,44 +1,64 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ListedHighlight } from '@/data/highlights/highlights';
+import type { ListedHighlight } from '@/data/highlights/search';
 import { knownLabel, LABEL_COLOURS } from '@/domain/labels';
 import { useTranslation } from '@/i18n';
 import { IconButton, space, Text, Touchable } from '@/ui';
+import { KeptWord } from '../dictionary';
 import { openBook } from '../routes';
+import { isPlaced, placeOf } from './caption';
+import { useNoteDrafts } from './note-drafts';
 
 interface HighlightItemProps {
   highlight: ListedHighlight;
+  /** What its caption begins with, usually its label's name. */
   label: string;
   onEdit(id: string): void;
+  /** In place of opening the book there. */
+  onOpen?(locator: string): void;
+  testID?: string;
 }
 
+/** A tap opens its page. One that has no page to open shows its sheet. */
 export const HighlightItem = memo(function HighlightItem({
   highlight,
   label,
   onEdit,
+  onOpen = (locator) => openBook(highlight.bookId, locator),
+  testID = 'highlight',
 }: HighlightItemProps): ReactNode {
   const { t } = useTranslation();
-  const { id, bookId, locator, text, note, page, chapter, labelId } = highlight;
+  const { id, locator, text, meaning, chapter, labelId } = highlight;
+  const held = useNoteDrafts((drafts) => (drafts[id]?.held ? drafts[id] : undefined));
+  const note = held?.typed ?? highlight.note;
   return (
     <View style={styles.item}>
       <Touchable
-        testID="highlight"
+        testID={testID}
         feedback="fade"
-        onPress={() => openBook(bookId, locator)}
+        onPress={() => (isPlaced(highlight) ? onOpen(locator) : onEdit(id))}
         onMenu={() => onEdit(id)}
         style={[styles.words, { borderLeftColor: LABEL_COLOURS[knownLabel(labelId)] }]}
       >
-        <Text variant="quote" numberOfLines={8}>
-          {text}
-        </Text>
+        {meaning !== '' && <KeptWord quote={highlight} meaning={meaning} />}
+        {text !== '' && !meaning && (
+          <Text variant="quote" numberOfLines={8}>
+            {text}
+          </Text>
+        )}
         {note !== '' && (
           <Text variant="small" numberOfLines={6}>
             {note}
           </Text>
         )}
-        <Text variant="caption" tone="quiet" numberOfLines={1}>
-          {[label, t('reader.page', { page }), chapter].filter(Boolean).join(' · ')}
+        {held && (
+          <Text variant="caption" tone="danger">
+            {t('highlights.noteNotSaved')}
+          </Text>
+        )}
+        <Text variant="caption" tone="quiet" numberOfLines={2}>
+          {[label, placeOf(highlight, t), chapter].filter(Boolean).join(' · ')}
         </Text>
       </Touchable>
       <IconButton

@@ -1,16 +1,15 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { getHighlight, type Highlight } from '@/data/highlights/highlights';
-import { setNote } from '@/data/highlights/notes';
 import { MAX_NOTE_CHARS } from '@/domain/limits';
 import { useTranslation } from '@/i18n';
-import { Button, Confirm, Sheet, Text, TextField } from '@/ui';
-import { useLive, useSave } from '../live';
+import { Button, Sheet, Text, TextField } from '@/ui';
+import { DefinitionSheet, KeptWord } from '../dictionary';
+import { reportFailedSave, useLive, useSave, useStore } from '../live';
 import { Swatches, useLabelName } from './labels';
+import { isTooLong, saveNotes, typeNote, useNoteDrafts } from './note-drafts';
 import { PassageActions } from './PassageActions';
-
-/** A note is saved while it is typed, so that a kill takes at most a moment's typing. */
-const AUTOSAVE_MS = 400;
+import { offerUndo } from './UndoBanner';
 
 interface HighlightSheetProps {
   id: string;
@@ -21,7 +20,7 @@ interface HighlightSheetProps {
 
 export function HighlightSheet({ id, ...props }: HighlightSheetProps): ReactNode {
   const highlight = useLive(getHighlight, id);
-  return highlight && <Editor highlight={highlight} {...props} />;
+  return highlight && <Editor key={id} highlight={highlight} {...props} />;
 }
 
 function Editor({
@@ -30,25 +29,31 @@ function Editor({
   onClose,
 }: Omit<HighlightSheetProps, 'id'> & { highlight: Highlight }): ReactNode {
   const { t } = useTranslation();
+  const store = useStore();
   const save = useSave();
   const nameOf = useLabelName();
   const { id } = highlight;
-  const [typed, setTyped] = useState<string | null>(null);
-  const [deleting, setDeleting] = useState(false);
-  /** The stored note that the typing started from. */
-  const base = useRef(highlight.note);
+  const draft = useNoteDrafts((drafts) => drafts[id]);
+  const [typed, setTyped] = useState(draft?.typed);
+  const [lookingUp, setLookingUp] = useState(false);
   const note = typed ?? highlight.note;
-  const tooLong = note.length > Math.max(MAX_NOTE_CHARS, highlight.note.length);
+  const problem =
+    draft && isTooLong(draft)
+      ? t('highlights.noteTooLong', { max: MAX_NOTE_CHARS })
+      : draft?.held && t('highlights.noteHeld');
 
-  const store = async () =>
-    typed === null ||
-    (!tooLong && save(async (writer) => (base.current = await setNote(writer, id, typed, base.current))));
-  useEffect(() => {
-    const timer = setTimeout(store, AUTOSAVE_MS);
-    return () => clearTimeout(timer);
-  });
-  const close = async () => (await store()) && onClose();
-  const remove = async () => (await save((writer) => writer.remove('highlight', id))) && onClose();
+  async function close(): Promise<void> {
+    const failure = await saveNotes(store);
+    onClose();
+    if (failure) reportFailedSave(failure);
+  }
+  async function remove(): Promise<void> {
+    // What was typed last is part of what Undo brings back.
+    await saveNotes(store);
+    if (!(await save((writer) => writer.remove('highlight', id)))) return;
+    onClose();
+    offerUndo(highlight);
+  }
 
   return (
     <Sheet
@@ -56,9 +61,12 @@ function Editor({
       onClose={close}
       footer={<Button kind="primary" label={t('common.done')} onPress={close} />}
     >
-      <Text variant="quote" numberOfLines={4}>
-        {highlight.text}
-      </Text>
+      {highlight.meaning !== '' && <KeptWord quote={highlight} meaning={highlight.meaning} />}
+      {highlight.text !== '' && !highlight.meaning && (
+        <Text variant="quote" selectable numberOfLines={highlight.locator ? 4 : undefined}>
+          {highlight.text}
+        </Text>
+      )}
       <Swatches
         chosen={highlight.labelId}
         onChoose={(labelId) => save((writer) => writer.update('highlight', id, { labelId }))}
@@ -69,24 +77,23 @@ function Editor({
         autoFocus={writing}
         value={note}
         onChangeText={(text) => {
-          if (typed === null) base.current = highlight.note;
+          typeNote(store, id, text, note);
           setTyped(text);
         }}
-        error={tooLong ? t('highlights.noteTooLong', { max: MAX_NOTE_CHARS }) : null}
+        error={problem || null}
       />
       <PassageActions
-        text={highlight.text}
+        text={highlight.text || note}
         bookId={highlight.bookId}
-        first={{ glyph: Trash, label: t('common.delete'), act: () => (note ? setDeleting(true) : remove()) }}
+        first={{ glyph: Trash, label: t('common.delete'), act: remove }}
+        onLookUp={() => setLookingUp(true)}
         onDone={close}
       />
-      {deleting && (
-        <Confirm
-          title={t('highlights.delete.title')}
-          message={t('highlights.delete.body')}
-          action={t('common.delete')}
-          onConfirm={remove}
-          onCancel={() => setDeleting(false)}
+      {lookingUp && (
+        <DefinitionSheet
+          bookId={highlight.bookId}
+          passage={{ text: highlight.text || note }}
+          onClose={() => setLookingUp(false)}
         />
       )}
     </Sheet>

@@ -1,32 +1,45 @@
 import Download from 'lucide-react-native/icons/download';
+import FileInput from 'lucide-react-native/icons/file-input';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { findHighlights, type HighlightFilter } from '@/data/highlights/highlights';
+import { findHighlights, type HighlightFilter } from '@/data/highlights/search';
+import { getBook } from '@/data/library/books';
+import { LABEL_IDS } from '@/domain/labels';
 import { useTranslation } from '@/i18n';
-import { EmptyState, IconButton, Screen, space, Text, useContentStyle } from '@/ui';
-import { useLiveSteady } from '../live';
+import { Button, EmptyState, IconButton, Screen, useContentStyle } from '@/ui';
+import { useLive, useStore } from '../live';
 import { navigation } from '../routes';
+import { usePaged } from '../use-paged';
+import { DailyHighlight } from './DailyHighlight';
 import { Filters } from './Filters';
-import { HighlightItem } from './HighlightItem';
-import { HighlightSheet } from './HighlightSheet';
+import { ImportReport } from './kindle/ImportReport';
+import { pickClippings, useClippingsImport } from './kindle/import-clippings';
 import { useLabelName } from './labels';
+import { Results } from './Results';
 import { useExport } from './use-export';
-
-const FIRST_PAGE = 40;
 
 export function HighlightsScreen(): ReactNode {
   const { t } = useTranslation();
+  const store = useStore();
   const content = useContentStyle();
   const nameOf = useLabelName();
   const exportHighlights = useExport();
-  const [filter, setFilter] = useState<HighlightFilter>({ words: '', bookId: null, labelId: null });
-  const [limit, setLimit] = useState(FIRST_PAGE);
-  const [editing, setEditing] = useState<string | null>(null);
-  const found = useLiveSteady(findHighlights, filter, limit);
-  const filtered = Object.values(filter).some(Boolean);
+  const [chosen, setChosen] = useState<HighlightFilter>({});
+  const book = useLive(getBook, chosen.bookId ?? '');
+  // A book that has been deleted filters nothing.
+  if (chosen.bookId && book === null) setChosen({ ...chosen, bookId: null });
+  const filter = { ...chosen, labelNames: Object.fromEntries(LABEL_IDS.map((id) => [id, nameOf(id)])) };
+  const { items, more } = usePaged(findHighlights, filter);
+  const importRuns = useClippingsImport(({ share }) => share !== null);
+  const filtered = Object.values(chosen).some(Boolean);
+  const none = !filtered && items?.length === 0;
+  const importing = {
+    glyph: FileInput,
+    label: t('highlights.kindle.import'),
+    onPress: () => pickClippings(store),
+  };
 
   return (
     <Screen
@@ -40,69 +53,52 @@ export function HighlightsScreen(): ReactNode {
             label={t('highlights.labels.title')}
             onPress={() => navigation.navigate('Labels')}
           />
+          {items && !none && <IconButton {...importing} />}
           <IconButton
             glyph={Download}
             label={t('highlights.export')}
-            disabled={!found?.length}
-            onPress={() => exportHighlights(filter.bookId)}
+            disabled={!items?.length}
+            onPress={() => exportHighlights(filter)}
           />
         </>
       }
     >
       <Filters
-        filter={filter}
-        onChange={(changes) => {
-          setFilter({ ...filter, ...changes });
-          setLimit(FIRST_PAGE);
-        }}
+        filter={chosen}
+        bookTitle={book?.title}
+        onChange={(changes) => setChosen({ ...chosen, ...changes })}
       />
-      <FlatList
-        data={found}
-        keyExtractor={({ id }) => id}
-        initialNumToRender={7}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        onEndReached={() => found?.length === limit && setLimit(2 * limit)}
-        contentContainerStyle={[content, styles.list]}
-        ListEmptyComponent={
-          found &&
-          (filtered ? (
+      <Results
+        // An import's report stands at the top, so the list starts there again.
+        key={String(importRuns)}
+        byBook
+        items={items}
+        more={more}
+        style={content}
+        header={
+          <>
+            <ImportReport />
+            {!filtered && <DailyHighlight />}
+          </>
+        }
+        empty={
+          none ? (
+            <EmptyState
+              glyph={Highlighter}
+              title={t('highlights.empty.title')}
+              message={`${t('highlights.empty.body')} ${t('highlights.kindle.hint')}`}
+            >
+              <Button {...importing} />
+            </EmptyState>
+          ) : (
             <EmptyState
               glyph={SearchX}
               title={t('highlights.noMatch.title')}
               message={t('highlights.noMatch.body')}
             />
-          ) : (
-            <EmptyState
-              glyph={Highlighter}
-              title={t('highlights.empty.title')}
-              message={t('highlights.empty.body')}
-            />
-          ))
+          )
         }
-        renderItem={({ item, index }) => (
-          <>
-            {found?.[index - 1]?.bookId !== item.bookId && (
-              <View style={styles.book}>
-                <Text variant="heading" level={2}>
-                  {item.title}
-                </Text>
-                <Text variant="small" tone="quiet">
-                  {item.author}
-                </Text>
-              </View>
-            )}
-            <HighlightItem highlight={item} label={nameOf(item.labelId)} onEdit={setEditing} />
-          </>
-        )}
       />
-      {editing && <HighlightSheet id={editing} onClose={() => setEditing(null)} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingBottom: space.xl },
-  book: { paddingTop: space.l },
-});

@@ -8,6 +8,7 @@ import type { LabelId } from '@/domain/labels';
 import { useTranslation } from '@/i18n';
 import { newId } from '@/platform/ids';
 import { makeStyles, radius, shadow, space } from '@/ui';
+import { DefinitionSheet, FirstSense } from '../dictionary';
 import { useSave } from '../live';
 import { Swatches } from './labels';
 import { PassageActions } from './PassageActions';
@@ -19,13 +20,33 @@ const CLEARANCE = 22;
 
 interface SelectionMenuProps {
   bookId: string;
-  passage: Passage;
-  rect: Rect;
+  /** Both are left out while nothing is selected. */
+  passage?: Passage;
+  rect?: Rect;
   /** With the id of the new highlight, if a note is to be written on it. */
   onDone(noteFor?: string): void;
 }
 
+/** A definition stays open when the selection goes, as it may once a sheet has taken the focus. */
 export function SelectionMenu({ bookId, passage, rect, onDone }: SelectionMenuProps): ReactNode {
+  const [lookedUp, setLookedUp] = useState<Passage | null>(null);
+  const close = () => {
+    setLookedUp(null);
+    onDone();
+  };
+  if (lookedUp) return <DefinitionSheet bookId={bookId} passage={lookedUp} onClose={close} />;
+  return (
+    passage && rect && <Menu {...{ bookId, passage, rect, onDone }} onLookUp={() => setLookedUp(passage)} />
+  );
+}
+
+function Menu({
+  bookId,
+  passage,
+  rect,
+  onLookUp,
+  onDone,
+}: Required<SelectionMenuProps> & { onLookUp(): void }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const save = useSave();
@@ -59,11 +80,13 @@ export function SelectionMenu({ bookId, passage, rect, onDone }: SelectionMenuPr
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
       style={[styles.menu, { top, left }]}
     >
+      <FirstSense text={passage.text} bookId={bookId} onPress={onLookUp} />
       <Swatches onChoose={highlight} />
       <PassageActions
         text={passage.text}
         bookId={bookId}
         first={{ glyph: NotebookPen, label: t('highlights.note'), act: () => highlight('yellow', true) }}
+        onLookUp={onLookUp}
         onDone={() => onDone()}
       />
     </View>

@@ -1,9 +1,10 @@
 import type { Feature } from '../feature';
+import { HighlightsLayer } from './HighlightsLayer';
 import { HighlightsScreen } from './HighlightsScreen';
-import { Indexer } from './Indexer';
 import { LabelsScreen } from './LabelsScreen';
 
 export { BookHighlights } from './BookHighlights';
+export { HighlightList } from './HighlightList';
 export { HighlightSheet } from './HighlightSheet';
 export { SelectionMenu } from './SelectionMenu';
 
@@ -12,5 +13,5 @@ export const highlights: Feature = {
     Highlights: { path: 'highlights', component: () => HighlightsScreen },
     Labels: { path: 'labels', component: () => LabelsScreen },
   },
-  layer: () => Indexer,
+  layer: () => HighlightsLayer,
 };

@@ -14,12 +14,13 @@ export function BookFigures({ book }: { book: Book }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const page = useLive(getPosition, book.id)?.page ?? 1;
+  const page = Math.min(useLive(getPosition, book.id)?.page ?? 1, book.totalPages);
   const pace = useLive(getPace, book.id, today) ?? null;
   const totals = useLive(getBookTotals, book.id);
-  const finishes = useLive(getReadings, book.id)?.filter(({ outcome }) => outcome === 'finished');
+  const readings = useLive(getReadings, book.id);
   const minutesLeft = useMinutesLeft(book, page) ?? 0;
   const finished = book.status === 'finished';
+  const ended = finished || book.status === 'setAside';
   const finish = finishDay(pagesLeft(page, book.mainEndPage), pace, today);
 
   return (
@@ -30,21 +31,33 @@ export function BookFigures({ book }: { book: Book }): ReactNode {
         value={format.percent(finished ? 1 : progress(page, book.mainEndPage))}
       />
       <Row label={t('library.detail.timeSpent')} value={format.duration((totals?.ms ?? 0) / MINUTE_MS)} />
-      {!finished && <Row label={t('library.detail.timeLeft')} value={format.duration(minutesLeft)} />}
-      {!finished && (
+      {!ended && <Row label={t('library.detail.timeLeft')} value={format.duration(minutesLeft)} />}
+      {!ended && (
         <Row
           label={t('library.detail.pace')}
           value={
-            pace ? t('library.detail.perDay', { pages: format.number(pace) }) : t('library.detail.noPace')
+            pace
+              ? t('library.detail.perDay', { count: Math.round(pace * 10) / 10 })
+              : t('library.detail.noPace')
           }
         />
       )}
-      {!finished && finish && (
-        <Row label={t('library.detail.finish')} value={format.date(finish, 'dayYear')} />
+      {!ended && finish && <Row label={t('library.detail.finish')} value={format.date(finish, 'dayYear')} />}
+      {readings?.map(
+        ({ id, outcome, endDay, rating, closingLine }) =>
+          outcome && (
+            <Row
+              key={id}
+              label={t(`library.status.${outcome}`)}
+              detail={
+                [rating && t('library.detail.stars', { count: rating }), closingLine]
+                  .filter(Boolean)
+                  .join(' · ') || undefined
+              }
+              value={format.date(endDay ?? today, 'dayYear')}
+            />
+          ),
       )}
-      {finishes?.map(({ id, endDay }) => (
-        <Row key={id} label={t('library.lists.finished')} value={format.date(endDay ?? today, 'dayYear')} />
-      ))}
     </Section>
   );
 }

@@ -1,26 +1,29 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import type { ListedBook } from '@/data/library/lists';
 import { useTranslation } from '@/i18n';
 import { Box, Icon, radius, space, TARGET, Text, Touchable, GUTTER, useWide } from '@/ui';
+import { navigation } from '../routes';
 import { BookTile } from './BookTile';
+import type { HomeRow } from './home';
 
 const GAP = space.l + 2;
 
 interface BookRowProps {
-  title: string;
-  /** Shown in place of books. */
-  hint: string;
-  books: ListedBook[];
-  /** Until it is true, only the books within the window are drawn. */
-  whole: boolean;
-  onOpen(): void;
+  row: HomeRow;
+  /** Until the tab's first paint, only the books within the window are drawn. */
+  painted: boolean;
   onMenu(bookId: string): void;
 }
 
-export function BookRow({ title, hint, books, whole, onOpen, onMenu }: BookRowProps): ReactNode {
+export function BookRow({ row, painted, onMenu }: BookRowProps): ReactNode {
   const { t } = useTranslation();
+  const { books } = row;
+  const title = 'list' in row ? t(`library.lists.${row.list}`) : row.name;
+  const open = () =>
+    'list' in row
+      ? navigation.navigate('Books', { list: row.list })
+      : navigation.navigate('Shelf', { shelfId: row.shelfId });
   const wide = useWide();
   const gutter = wide ? space.m : GUTTER;
   const width = wide ? 122 : 100;
@@ -30,7 +33,7 @@ export function BookRow({ title, hint, books, whole, onOpen, onMenu }: BookRowPr
       <Touchable
         feedback="fade"
         aria-label={`${title}: ${t('library.seeAll')}`}
-        onPress={onOpen}
+        onPress={open}
         style={styles.header}
       >
         <Text variant="title" numberOfLines={2} style={styles.title}>
@@ -38,19 +41,15 @@ export function BookRow({ title, hint, books, whole, onOpen, onMenu }: BookRowPr
         </Text>
         <Icon glyph={ChevronRight} size={20} tone="quiet" />
       </Touchable>
-      {books.length === 0 ? (
-        <Text variant="small" tone="quiet">
-          {hint}
-        </Text>
-      ) : (
+      {books.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           style={{ marginHorizontal: -gutter, marginBottom: -space.m }}
           contentContainerStyle={[styles.books, { paddingHorizontal: gutter }]}
         >
-          {books.slice(0, whole ? undefined : inView).map((book) => (
-            <BookTile key={book.id} book={book} width={width} whole={whole} onMenu={onMenu} />
+          {books.slice(0, painted ? undefined : inView).map((book) => (
+            <BookTile key={book.id} book={book} width={width} onMenu={onMenu} />
           ))}
         </ScrollView>
       )}

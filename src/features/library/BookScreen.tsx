@@ -2,16 +2,20 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { getBook } from '@/data/library/books';
-import { readAgain } from '@/data/reading/readings';
+import { kindOf } from '@/domain/book';
 import { useTranslation } from '@/i18n';
-import { BookHeading, Button, Card, EmptyState, IconButton, Screen } from '@/ui';
+import { BookHeading, Card, EmptyState, IconButton, Screen } from '@/ui';
 import { BookTypeface } from '../appearance';
 import type { ScreenProps } from '../feature';
 import { BookHighlights } from '../highlights';
-import { useLive, useSave } from '../live';
-import { navigation, openBook } from '../routes';
+import { ReplaceFileRow } from '../importing';
+import { useLive } from '../live';
+import { navigation } from '../routes';
+import { BookAbout } from './BookAbout';
+import { BookActions } from './BookActions';
 import { BookFigures } from './BookFigures';
 import { CorrectionSheet } from './CorrectionSheet';
+import { CoverRows } from './CoverRows';
 import { DeleteRow } from './DeleteRow';
 import { Shelving } from './Shelving';
 
@@ -21,11 +25,8 @@ export function BookScreen({
   },
 }: ScreenProps<'Book'>): ReactNode {
   const { t } = useTranslation();
-  const save = useSave();
   const book = useLive(getBook, bookId);
   const [correcting, setCorrecting] = useState(false);
-  const reread = async () =>
-    (await save((writer) => readAgain(writer, bookId, Date.now()))) && openBook(bookId);
 
   return (
     <Screen
@@ -42,19 +43,16 @@ export function BookScreen({
       {book && (
         <>
           <BookHeading book={book}>
-            <Button
-              kind="primary"
-              glyph={BookOpen}
-              label={t('library.read')}
-              onPress={() => openBook(bookId)}
-            />
-            {book.status === 'finished' && <Button label={t('library.readAgain')} onPress={reread} />}
+            <BookActions book={book} />
           </BookHeading>
-          <BookFigures book={book} />
+          {kindOf(book) !== 'none' && <BookFigures book={book} />}
+          <BookAbout book={book} />
           <Shelving books={[book]} title={t('library.shelves.title')} />
-          <BookHighlights bookId={bookId} />
+          <BookHighlights book={book} />
           {book.edition?.format === 'epub' && <BookTypeface bookId={bookId} />}
           <Card>
+            <CoverRows book={book} />
+            {kindOf(book) !== 'none' && <ReplaceFileRow book={book} />}
             <DeleteRow bookIds={[bookId]} onDeleted={() => navigation.goBack()} />
           </Card>
           {correcting && <CorrectionSheet book={book} onClose={() => setCorrecting(false)} />}

@@ -1,70 +1,84 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import List from 'lucide-react-native/icons/list';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BUILT_IN_LISTS, getList, NO_LIMIT, type ListedBook } from '@/data/library/lists';
-import { fold } from '@/domain/fold';
-import { progress } from '@/domain/pace';
+import * as v from 'valibot';
+import { arrangeBooks, GROUPINGS, ORDERS, type Arrangement } from '@/data/library/browse';
+import { BUILT_IN_LISTS, NO_LIMIT } from '@/data/library/lists';
 import { useTranslation } from '@/i18n';
-import {
-  Button,
-  EmptyState,
-  Grid,
-  IconButton,
-  Screen,
-  SearchField,
-  Segmented,
-  space,
-  Text,
-  useContentStyle,
-} from '@/ui';
+import { deviceSetting, useDeviceSetting } from '@/platform/device-settings';
+import { Button, IconButton, Screen, space, Text, useContentStyle } from '@/ui';
 import type { ScreenProps } from '../feature';
-import { useLive } from '../live';
+import { useLiveSteady } from '../live';
+import { ArrangeControls } from './ArrangeControls';
+import { BookCollection } from './BookCollection';
 import { BookMenu } from './BookMenu';
-import { BookTile } from './BookTile';
 
-const ORDERS = ['latest', 'title', 'author', 'progress'] as const;
-type Order = (typeof ORDERS)[number];
+const USUAL_ORDER = { order: 'latest', grouping: 'none' } as const;
+const asListSetting = deviceSetting('library.asList', v.boolean(), false);
+/** All books keeps its order. The other lists are short, and open in their own. */
+const orderSetting = deviceSetting(
+  'library.order',
+  v.object({ order: v.picklist(ORDERS), grouping: v.picklist(GROUPINGS) }),
+  USUAL_ORDER,
+);
 
-function sorted(books: ListedBook[], order: Order, language: string): ListedBook[] {
-  if (order === 'latest') return books;
-  const { compare } = new Intl.Collator(language, { numeric: true });
-  const share = (book: ListedBook) =>
-    book.status === 'finished' ? 1 : progress(book.page ?? 1, book.mainEndPage);
-  return [...books].sort(
-    (a, b) =>
-      (order === 'progress' ? share(b) - share(a) : compare(a[order], b[order])) || compare(a.title, b.title),
+interface SelectionBarProps {
+  arrangement: Arrangement;
+  selected: ReadonlySet<string>;
+  onSelect(ids: Set<string>): void;
+  onMenu(ids: string[]): void;
+}
+
+/** A selected book that the filters have hidden, or that is gone, is not acted on. */
+function SelectionBar({ arrangement, selected, onSelect, onMenu }: SelectionBarProps): ReactNode {
+  const { t } = useTranslation();
+  const shown = (useLiveSteady(arrangeBooks, arrangement, NO_LIMIT) ?? []).map(({ id }) => id);
+  const chosen = shown.filter((id) => selected.has(id));
+  return (
+    <View style={[useContentStyle('page'), styles.bar]}>
+      <Text variant="strong" aria-live="polite" style={styles.count}>
+        {t('library.select.count', { count: chosen.length })}
+      </Text>
+      <Button
+        kind="plain"
+        label={t('library.select.all')}
+        disabled={shown.length === 0}
+        onPress={() => onSelect(new Set(shown))}
+      />
+      <Button
+        kind="primary"
+        label={t('library.select.actions')}
+        disabled={chosen.length === 0}
+        onPress={() => onMenu(chosen)}
+      />
+    </View>
   );
 }
 
 export function BooksScreen({ route }: ScreenProps<'Books'>): ReactNode {
-  const { t, i18n } = useTranslation();
-  const content = useContentStyle('page');
+  const { t } = useTranslation();
   const list = BUILT_IN_LISTS.find((known) => known === route.params.list) ?? 'all';
-  const books = useLive(getList, list, NO_LIMIT);
-  const [words, setWords] = useState('');
-  const [order, setOrder] = useState<Order>('latest');
-  const [selected, setSelected] = useState<string[] | null>(null);
+  const asList = useDeviceSetting(asListSetting);
+  const [changes, setChanges] = useState<Partial<Arrangement>>({});
+  const [selected, setSelected] = useState<ReadonlySet<string> | null>(null);
   const [menuFor, setMenuFor] = useState<string[] | null>(null);
+  const usual = list === 'all' ? orderSetting.get() : USUAL_ORDER;
+  const arrangement: Arrangement = { list, words: '', status: null, ...usual, ...changes };
 
-  const searchable = useMemo(
-    () =>
-      sorted(books ?? [], order, i18n.language).map((book) => ({
-        book,
-        text: fold(`${book.title} ${book.author}`),
-      })),
-    [books, order, i18n.language],
-  );
-  const wanted = fold(words).split(/\s+/);
-  const shown = searchable
-    .filter(({ text }) => wanted.every((word) => text.includes(word)))
-    .map(({ book }) => book);
-  const chosen = shown.filter(({ id }) => selected?.includes(id)).map(({ id }) => id);
+  function arrange(more: Partial<Arrangement>): void {
+    const { order, grouping } = { ...arrangement, ...more };
+    setChanges({ ...changes, ...more });
+    if (list === 'all' && (more.order || more.grouping)) orderSetting.set({ order, grouping });
+  }
   const openMenu = useCallback((id: string) => setMenuFor([id]), []);
   const toggle = useCallback(
     (id: string) =>
-      setSelected((ids) => (ids?.includes(id) ? ids.filter((other) => other !== id) : [...(ids ?? []), id])),
+      setSelected((ids) => {
+        const next = new Set(ids);
+        return next.delete(id) ? next : next.add(id);
+      }),
     [],
   );
 
@@ -77,71 +91,35 @@ export function BooksScreen({ route }: ScreenProps<'Books'>): ReactNode {
         selected ? (
           <Button kind="plain" label={t('common.done')} onPress={() => setSelected(null)} />
         ) : (
-          <IconButton glyph={ListChecks} label={t('library.select.start')} onPress={() => setSelected([])} />
+          <>
+            <IconButton
+              glyph={asList ? LayoutGrid : List}
+              label={t(asList ? 'library.view.covers' : 'library.view.list')}
+              onPress={() => asListSetting.set(!asList)}
+            />
+            <IconButton
+              glyph={CircleCheck}
+              label={t('library.select.start')}
+              onPress={() => setSelected(new Set())}
+            />
+          </>
         )
       }
     >
       {selected && (
-        <View style={[content, styles.bar]}>
-          <Text variant="strong" aria-live="polite" style={styles.count}>
-            {t('library.select.count', { count: chosen.length })}
-          </Text>
-          <Button
-            kind="plain"
-            label={t('library.select.all')}
-            onPress={() => setSelected(shown.map(({ id }) => id))}
-          />
-          <Button
-            kind="primary"
-            label={t('library.select.actions')}
-            disabled={chosen.length === 0}
-            onPress={() => setMenuFor(chosen)}
-          />
-        </View>
+        <SelectionBar
+          arrangement={arrangement}
+          selected={selected}
+          onSelect={setSelected}
+          onMenu={setMenuFor}
+        />
       )}
-      <Grid
-        items={shown}
-        keyOf={(book) => book.id}
-        render={(book, width) => (
-          <BookTile
-            book={book}
-            width={width}
-            onMenu={openMenu}
-            selected={selected?.includes(book.id)}
-            onToggle={selected ? toggle : undefined}
-          />
-        )}
-        header={
-          <View style={styles.controls}>
-            <View style={styles.control}>
-              <SearchField label={t('library.search')} value={words} onChangeText={setWords} />
-            </View>
-            <View style={styles.control}>
-              <Segmented
-                label={t('library.sort.label')}
-                value={order}
-                onChange={setOrder}
-                options={ORDERS.map((value) => ({ value, label: t(`library.sort.${value}`) }))}
-              />
-            </View>
-          </View>
-        }
-        empty={
-          books &&
-          (books.length > 0 ? (
-            <EmptyState
-              glyph={SearchX}
-              title={t('library.noMatch.title')}
-              message={t('library.noMatch.body')}
-            />
-          ) : (
-            <EmptyState
-              glyph={BookOpen}
-              title={t('library.nothingHere')}
-              message={t(`library.hints.${list}`)}
-            />
-          ))
-        }
+      <BookCollection
+        arrangement={arrangement}
+        asList={asList}
+        header={<ArrangeControls arrangement={arrangement} onChange={arrange} />}
+        onMenu={openMenu}
+        selection={selected ? { ids: selected, toggle } : undefined}
       />
       {menuFor && <BookMenu bookIds={menuFor} onClose={() => setMenuFor(null)} />}
     </Screen>
@@ -149,8 +127,6 @@ export function BooksScreen({ route }: ScreenProps<'Books'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
-  control: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s, paddingBottom: space.s },
   count: { flexGrow: 1 },
 });

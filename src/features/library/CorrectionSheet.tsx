@@ -1,43 +1,26 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Book } from '@/data/library/books';
+import { kindOf } from '@/domain/book';
 import { useTranslation } from '@/i18n';
-import { Button, Sheet, TextField } from '@/ui';
 import { useSave } from '../live';
+import { changesOf, FORM_FIELDS, formOf } from './book-form';
+import { BookFormSheet } from './BookFormSheet';
 
 export function CorrectionSheet({ book, onClose }: { book: Book; onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const save = useSave();
-  const [title, setTitle] = useState(book.title);
-  const [author, setAuthor] = useState(book.author);
-  const valid = title.trim() !== '';
-
-  async function submit(): Promise<void> {
-    if (
-      valid &&
-      (await save((writer) => writer.update('book', book.id, { title: title.trim(), author: author.trim() })))
-    )
-      onClose();
-  }
-
   return (
-    <Sheet
+    <BookFormSheet
       title={t('library.detail.edit')}
+      fields={FORM_FIELDS.filter((field) => field !== 'paperPages' || !book.edition)}
+      initial={formOf(book)}
+      needsPages={kindOf(book) === 'paper'}
+      onSave={async (form, initial) =>
+        // Every changed field is stamped, so that emptying one is a correction too.
+        (await save((writer) => writer.updateTogether('book', book.id, changesOf(form, initial)))) &&
+        onClose()
+      }
       onClose={onClose}
-      footer={<Button kind="primary" label={t('common.save')} onPress={submit} />}
-    >
-      <TextField
-        label={t('library.sort.title')}
-        value={title}
-        onChangeText={setTitle}
-        onSubmitEditing={submit}
-        error={valid ? null : t('library.detail.needsTitle')}
-      />
-      <TextField
-        label={t('library.sort.author')}
-        value={author}
-        onChangeText={setAuthor}
-        onSubmitEditing={submit}
-      />
-    </Sheet>
+    />
   );
 }

@@ -1,66 +1,75 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Landmark from 'lucide-react-native/icons/landmark';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { Button, EmptyState, IconButton, Screen, useAfterFirstPaint, useWide } from '@/ui';
+import {
+  Box,
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  SearchField,
+  space,
+  useAfterFirstPaint,
+  useContentStyle,
+  useWide,
+} from '@/ui';
 import { openSample, pickAndImport } from '../importing';
 import { reportFailedSave, useLive, useStore } from '../live';
 import { navigation } from '../routes';
 import { Upsell } from '../subscription';
+import { BookCollection } from './BookCollection';
 import { BookMenu } from './BookMenu';
 import { BookRow } from './BookRow';
 import { CurrentBook } from './CurrentBook';
-import { getHome, isEmpty } from './home';
+import { getHome } from './home';
+import { PaperBookSheet } from './PaperBookSheet';
 
 /** The rows below these are drawn once the first screenful is up. */
 const FIRST_ROWS = 2;
-
-const browse = () => navigation.navigate('Classics');
 
 export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const wide = useWide();
+  const content = useContentStyle('page');
   const home = useLive(getHome);
-  const [menuFor, setMenuFor] = useState<string | null>(null);
-  const whole = useAfterFirstPaint(home !== undefined);
+  const [typed, setTyped] = useState('');
+  const [menuFor, setMenuFor] = useState<string[] | null>(null);
+  const [addingPaper, setAddingPaper] = useState(false);
+  const painted = useAfterFirstPaint(home !== undefined);
+  const openMenu = useCallback((id: string) => setMenuFor([id]), []);
 
-  const empty = home && isEmpty(home);
+  const hasBooks = home && home.rows.length > 0;
+  const words = hasBooks ? typed.trim() : '';
   const pick = {
     testID: 'import-file',
+    glyph: Plus,
     label: t('library.importFile'),
     onPress: () => void pickAndImport(store),
   };
-  const lists = (home?.lists ?? []).map(({ list, books }) => ({
-    key: list,
-    title: t(`library.lists.${list}`),
-    hint: t(`library.hints.${list}`),
-    books,
-    onOpen: () => navigation.navigate('Books', { list }),
-  }));
-  const shelves = (home?.shelves ?? []).map(({ id, name, books }) => ({
-    key: id,
-    title: name,
-    hint: t('library.hints.want'),
-    books,
-    onOpen: () => navigation.navigate('Shelf', { shelfId: id }),
-  }));
-  // All books follow the lists and shelves, and rows with nothing in them come last.
-  const rows = [...lists.slice(0, -1), ...shelves, ...lists.slice(-1)].sort(
-    (a, b) => Number(a.books.length === 0) - Number(b.books.length === 0),
-  );
+  const browse = {
+    glyph: Landmark,
+    label: t('library.browse'),
+    onPress: () => navigation.navigate('Classics'),
+  };
+  const paper = { label: t('library.paper.add'), onPress: () => setAddingPaper(true) };
 
   return (
     <Screen
       tab
       title={t('shell.library')}
       width="page"
+      scrolls={false}
       actions={
         <>
-          {empty === false && <IconButton glyph={Plus} {...pick} />}
-          {empty === false && <IconButton glyph={Landmark} label={t('library.browse')} onPress={browse} />}
+          {hasBooks && <IconButton {...pick} />}
+          {hasBooks && <IconButton glyph={NotebookText} {...paper} />}
+          {hasBooks && <IconButton {...browse} />}
           {!wide && (
             <IconButton
               glyph={Settings}
@@ -71,34 +80,58 @@ export function LibraryScreen(): ReactNode {
         </>
       }
     >
-      {empty && (
-        <EmptyState glyph={BookOpen} title={t('library.empty.title')} message={t('library.empty.body')}>
-          <Button kind="primary" glyph={Plus} {...pick} />
-          <Button glyph={Landmark} label={t('library.browse')} onPress={browse} />
-          <Button
-            kind="plain"
-            label={t('library.sample')}
-            onPress={() => openSample(store).catch(reportFailedSave)}
-          />
-        </EmptyState>
+      {hasBooks && (
+        <Box style={[content, styles.search]}>
+          <SearchField label={t('library.search')} value={typed} onChangeText={setTyped} />
+        </Box>
       )}
-      {empty === false && (
-        <>
-          {home?.current && <CurrentBook {...home.current} onMenu={setMenuFor} />}
-          {whole && <Upsell />}
-          {rows.slice(0, whole ? undefined : FIRST_ROWS).map(({ key, ...row }) => (
-            <BookRow key={key} {...row} whole={whole} onMenu={setMenuFor} />
+      {words ? (
+        <BookCollection
+          arrangement={{ list: 'all', words, status: null, order: 'author', grouping: 'none' }}
+          asList
+          onMenu={openMenu}
+        />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[content, styles.body]}>
+          {hasBooks === false && (
+            <EmptyState glyph={BookOpen} title={t('library.empty.title')} message={t('library.empty.body')}>
+              <Button kind="primary" {...pick} />
+              <Button {...browse} />
+              <Button
+                kind="plain"
+                label={t('library.sample')}
+                onPress={() => openSample(store).catch(reportFailedSave)}
+              />
+              <Button kind="plain" {...paper} />
+            </EmptyState>
+          )}
+          {home?.current && <CurrentBook {...home.current} onMenu={openMenu} />}
+          {hasBooks && painted && <Upsell />}
+          {home?.rows.slice(0, painted ? undefined : FIRST_ROWS).map((row) => (
+            <BookRow
+              key={'list' in row ? row.list : row.shelfId}
+              row={row}
+              painted={painted}
+              onMenu={openMenu}
+            />
           ))}
-          {whole && (
+          {hasBooks && painted && (
             <Button
               label={t('library.shelves.title')}
               onPress={() => navigation.navigate('Shelves')}
-              style={{ alignSelf: 'flex-start' }}
+              style={styles.shelves}
             />
           )}
-        </>
+        </ScrollView>
       )}
-      {menuFor && <BookMenu bookIds={[menuFor]} onClose={() => setMenuFor(null)} />}
+      {menuFor && <BookMenu bookIds={menuFor} onClose={() => setMenuFor(null)} />}
+      {addingPaper && <PaperBookSheet onClose={() => setAddingPaper(false)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingTop: space.xs, paddingBottom: space.s },
+  body: { flexGrow: 1, gap: space.xl, paddingTop: space.s, paddingBottom: space.xxl },
+  shelves: { alignSelf: 'flex-start' },
+});

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { libraryEntities } from '@/data/library/entities';
-import { createShelf, setShelved, type Shelf } from '@/data/library/shelves';
+import { nameShelf, setShelved, type Shelf } from '@/data/library/shelves';
 import { MAX_SHELF_NAME_CHARS } from '@/domain/limits';
 import { useTranslation } from '@/i18n';
 import { newId } from '@/platform/ids';
@@ -21,17 +21,20 @@ export function ShelfNameSheet({ shelf, bookIds = [], onClose }: ShelfNameSheetP
   const [id] = useState(() => shelf?.id ?? newId());
   const [typed, setTyped] = useState(shelf?.name ?? '');
   const [tried, setTried] = useState(false);
+  const [taken, setTaken] = useState<string | null>(null);
   const name = typed.trim();
   const valid = v.is(libraryEntities.shelf.fields.name, name);
 
   async function submit(): Promise<void> {
     setTried(true);
     if (!valid) return;
+    let named = false;
     const saved = await save(async (writer) => {
-      await (shelf ? writer.update('shelf', id, { name }) : createShelf(writer, id, name));
-      await setShelved(writer, id, bookIds, true);
+      named = await nameShelf(writer, id, name);
+      if (named) await setShelved(writer, id, bookIds, true);
     });
-    if (saved) onClose();
+    if (saved && named) onClose();
+    else if (saved) setTaken(name);
   }
 
   return (
@@ -48,7 +51,9 @@ export function ShelfNameSheet({ shelf, bookIds = [], onClose }: ShelfNameSheetP
         error={
           !valid && (tried || name !== '')
             ? t('library.shelves.nameRule', { max: MAX_SHELF_NAME_CHARS })
-            : null
+            : name === taken
+              ? t('library.shelves.nameTaken')
+              : null
         }
         autoFocus
       />

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import BookHeart from 'lucide-react-native/icons/book-heart';
 import Library from 'lucide-react-native/icons/library';
@@ -32,6 +33,10 @@ export function Shelving({ books, title, onFinish }: ShelvingProps): ReactNode {
   const tickFinished = useUndoableTick(ids, (writer, id, finished) =>
     finished ? endReading(writer, id, 'finished', Date.now()) : resumeReading(writer, id, 'finished'),
   );
+  const tickSetAside = useUndoableTick(ids, (writer, id, setAside) =>
+    setAside ? endReading(writer, id, 'setAside', Date.now()) : resumeReading(writer, id, 'setAside'),
+  );
+  const unfinished = books.filter(({ status }) => status !== 'finished');
 
   async function setFinished(finished: boolean): Promise<void> {
     const undo = await tickFinished(finished);
@@ -52,9 +57,17 @@ export function Shelving({ books, title, onFinish }: ShelvingProps): ReactNode {
       <CheckRow
         glyph={BookCheck}
         label={t('library.lists.finished')}
-        on={books.every(({ status }) => status === 'finished')}
+        on={unfinished.length === 0}
         onChange={setFinished}
       />
+      {unfinished.length > 0 && (
+        <CheckRow
+          glyph={Archive}
+          label={t('library.setAside')}
+          on={unfinished.every(({ status }) => status === 'setAside')}
+          onChange={tickSetAside}
+        />
+      )}
       {shelves?.map(({ id, name }) => (
         <CheckRow
           key={id}

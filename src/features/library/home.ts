@@ -1,8 +1,16 @@
-/** What the Library tab shows. A copy is kept outside the database, so that a launch can draw it while that opens. */
+/** What the Library tab shows. */
 import type { QueryClient } from '@tanstack/react-query';
 import * as v from 'valibot';
 import { getCurrentBook } from '@/data/library/books';
-import { BUILT_IN_LISTS, getList, getShelfBooks, LIST_TABLES, ListedBookSchema } from '@/data/library/lists';
+import {
+  BUILT_IN_LISTS,
+  getList,
+  getShelfBooks,
+  ListedBookSchema,
+  type BuiltInList,
+  type ListedBook,
+} from '@/data/library/lists';
+import { getBookToRead } from '@/data/library/next';
 import { getShelves } from '@/data/library/shelves';
 import { query } from '@/data/query';
 import { getPosition } from '@/data/reading/positions';
@@ -10,26 +18,28 @@ import type { Db } from '@/data/schema';
 import { getMsPerPage } from '@/data/stats/sessions';
 import type { Store } from '@/data/store';
 import { layoutOf } from '@/domain/pages';
-import { deviceSetting } from '@/platform/device-settings';
 import { liveOptions } from '../live';
 
 const BOOKS_PER_ROW = 8;
 
-const books = v.array(ListedBookSchema);
-const CurrentSchema = v.object({ book: ListedBookSchema, lastLines: v.string(), pageMs: v.number() });
-const HomeSchema = v.object({
-  current: v.nullable(CurrentSchema),
-  lists: v.array(v.object({ list: v.picklist(BUILT_IN_LISTS), books })),
-  shelves: v.array(v.object({ id: v.string(), name: v.string(), books })),
-});
-export type Current = v.InferOutput<typeof CurrentSchema>;
-type Home = v.InferOutput<typeof HomeSchema>;
+export interface Current {
+  book: ListedBook;
+  /** It follows a book that has ended. */
+  isNext: boolean;
+  lastLines: string;
+  pageMs: number;
+}
 
-/** Null from the first change to the library until the tab is next shown. */
-const lastHome = deviceSetting('home', v.nullable(HomeSchema), null);
+export type HomeRow = { books: ListedBook[] } & ({ list: BuiltInList } | { shelfId: string; name: string });
+
+interface Home {
+  current: Current | null;
+  /** None while the library is empty. */
+  rows: HomeRow[];
+}
 
 async function getCurrent(db: Db): Promise<Current | null> {
-  const book = await getCurrentBook(db);
+  const [book, lastOpened] = await Promise.all([getBookToRead(db), getCurrentBook(db)]);
   if (!book) return null;
   const [position, pageMs] = await Promise.all([
     getPosition(db, book.id),
@@ -37,43 +47,50 @@ async function getCurrent(db: Db): Promise<Current | null> {
   ]);
   return {
     book: v.parse(ListedBookSchema, { ...book, page: position?.page ?? null }),
+    isNext: book.id !== lastOpened?.id && (position?.page ?? 1) === 1,
     lastLines: position?.lastLines ?? '',
     pageMs,
   };
 }
 
-export const isEmpty = (home: Home): boolean => home.lists.every((list) => list.books.length === 0);
-
-/** All of it is one result, so that it is drawn once and does not jump as its parts arrive. */
-export const getHome = query([...LIST_TABLES, 'shelf', 'shelfBook', 'session'], async (db): Promise<Home> => {
-  const [current, lists, shelves] = await Promise.all([
-    getCurrent(db),
-    Promise.all(
-      BUILT_IN_LISTS.map(async (list) => ({ list, books: await getList(db, list, BOOKS_PER_ROW) })),
-    ),
-    getShelves(db).then((all) =>
+/**
+ * All of it is one result, so that it is drawn once and does not jump as its parts arrive. Only rows with books are
+ * shown, and All books, which is also the way to its screen.
+ */
+export const getHome = query(
+  [...getBookToRead.tables, 'shelf', 'shelfBook', 'session'],
+  async (db): Promise<Home> => {
+    const [current, lists, shelves] = await Promise.all([
+      getCurrent(db),
       Promise.all(
-        all.map(async ({ id, name }) => ({ id, name, books: await getShelfBooks(db, id, BOOKS_PER_ROW) })),
+        BUILT_IN_LISTS.map(async (list) => ({ list, books: await getList(db, list, BOOKS_PER_ROW + 1) })),
       ),
-    ),
-  ]);
-  const home = { current, lists, shelves };
-  lastHome.set(isEmpty(home) ? null : home);
-  return home;
-});
+      getShelves(db).then((all) =>
+        Promise.all(
+          all.map(async ({ id, name }) => ({
+            shelfId: id,
+            name,
+            books: await getShelfBooks(db, id, BOOKS_PER_ROW),
+          })),
+        ),
+      ),
+    ]);
+    if (lists.every(({ books }) => books.length === 0)) return { current, rows: [] };
+    const rows = lists.map(({ list, books }) => {
+      const repeatsCard = list === 'recent' || books.length === 1;
+      return {
+        list,
+        books: books.filter(({ id }) => !repeatsCard || id !== current?.book.id).slice(0, BOOKS_PER_ROW),
+      };
+    });
+    const filled = [...rows.filter(({ list }) => list !== 'all'), ...shelves].filter(
+      ({ books }) => books.length > 0,
+    );
+    return { current, rows: [...filled, ...rows.filter(({ list }) => list === 'all')] };
+  },
+);
 
-export const hasHomeCopy = (): boolean => lastHome.get() !== null;
-
-/** Gives the tab the copy to show, if there is one, and drops the copy whenever it goes out of date. */
-export function recallHome(store: Store, queries: QueryClient): void {
-  store.subscribe(({ tables }) => getHome.tables.some((table) => tables.has(table)) && lastHome.set(null));
-  const home = lastHome.get();
-  if (home) queries.setQueryData(liveOptions(store, getHome).queryKey, home);
-}
-
-/** The database has the last word over the copy. It is read now if the tab is `shown`, and otherwise once it is. */
+/** Has the tab's content ready for its first render, if it is about to be `shown`. */
 export async function loadHome(store: Store, queries: QueryClient, shown: boolean): Promise<void> {
-  const options = liveOptions(store, getHome);
-  await queries.invalidateQueries({ queryKey: options.queryKey });
-  if (shown) await queries.prefetchQuery(options);
+  if (shown) await queries.prefetchQuery(liveOptions(store, getHome));
 }

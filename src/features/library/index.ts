@@ -6,7 +6,7 @@ import { LibraryScreen } from './LibraryScreen';
 import { ShelfScreen } from './ShelfScreen';
 import { ShelvesScreen } from './ShelvesScreen';
 
-export { hasHomeCopy, loadHome, recallHome } from './home';
+export { loadHome } from './home';
 
 export const library: Feature = {
   screens: {

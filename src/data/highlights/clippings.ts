@@ -1,0 +1,142 @@
+/** Stores a Kindle's clippings. Their ids follow from their words, so any device and any later copy of the file agree. */
+import { plainWords, type ClippedBook, type Clipping } from '@/domain/clippings';
+import { addBookWithoutFile } from '../library/adding';
+import type { Db } from '../schema';
+import type { Writer } from '../writer';
+
+/** A shorter text may well stand in a book twice, so it is not taken for a highlight that was made here. */
+const DISTINCT_CHARS = 24;
+/** Two unrelated hashes of 32 bits, as a start and a multiplier. Phones have no `crypto`. */
+const HASHES = [
+  [0x811c9dc5, 0x01000193],
+  [0x9747b28c, 0x5bd1e995],
+] as const;
+
+function idFrom(text: string): string {
+  const halves = HASHES.map(([start, multiplier]) => {
+    let hash: number = start;
+    for (let index = 0; index < text.length; index++) {
+      hash = Math.imul(hash ^ text.charCodeAt(index), multiplier);
+      hash ^= hash >>> 15;
+    }
+    return (hash >>> 0).toString(16).padStart(8, '0');
+  });
+  return `${halves.join('')}-kindle`;
+}
+
+const ownBookId = ({ title, author }: ClippedBook): string =>
+  idFrom(`${plainWords(title)} ${plainWords(author)}`);
+const idsOf = (book: ClippedBook, { keys }: Clipping): string[] =>
+  keys.map((key) => idFrom(`${ownBookId(book)} ${key}`));
+
+/** The book of the library that an earlier import put these clippings in. */
+export async function getBookOfClippings(db: Db, book: ClippedBook): Promise<string | null> {
+  for (const clipping of book.clippings) {
+    const row = await db
+      .selectFrom('highlight')
+      .innerJoin('book', 'book.id', 'highlight.bookId')
+      .select('bookId')
+      .where('highlight.id', 'in', idsOf(book, clipping))
+      .where('highlight.deleted', '=', 0)
+      .where('book.deleted', '=', 0)
+      .executeTakeFirst();
+    if (row) return row.bookId;
+  }
+  return null;
+}
+
+export type Outcome = 'added' | 'updated' | 'known';
+
+/** Such a highlight comes back with an import. One that the reader deleted by itself does not. */
+async function wentWithItsBook(writer: Writer, id: string, bookId: string): Promise<boolean> {
+  const removedWith = (await writer.stamped('book', bookId))?.fields.removedWith as string[] | undefined;
+  return removedWith?.includes(`highlight:${id}`) ?? false;
+}
+
+async function saveClipping(
+  writer: Writer,
+  ids: string[],
+  clipping: Clipping,
+  target: { bookId: string; now: number; madeHere: Map<string, string> },
+): Promise<Outcome> {
+  const { text, note, pageLabel, pagesBefore, time } = clipping;
+  const place = {
+    editionId: null,
+    locator: '',
+    chapter: '',
+    page: Math.floor(pagesBefore) + 1,
+    pageLabel,
+    pagesBefore,
+  };
+  const known = await writer.db
+    .selectFrom('highlight')
+    .selectAll()
+    .where('id', 'in', ids)
+    .orderBy('deleted')
+    .executeTakeFirst();
+
+  if (known?.deleted) {
+    if (!(await wentWithItsBook(writer, known.id, known.bookId))) return 'known';
+    await writer.updateTogether('highlight', known.id, { ...place, text, bookId: target.bookId });
+    await writer.revive('highlight', known.id);
+    return 'added';
+  }
+  if (known) {
+    const extended = plainWords(text).length > plainWords(known.text).length;
+    if (extended) await writer.updateTogether('highlight', known.id, { ...place, text });
+    // An older copy of the file has the note's beginning, and must not take its end away.
+    const noted = !known.note.includes(note) && (await writer.suggest('highlight', known.id, { note }));
+    return extended || noted ? 'updated' : 'known';
+  }
+  const twin = target.madeHere.get(plainWords(text));
+  if (twin !== undefined && twin.includes(note)) return 'known';
+
+  const createdAt = Math.min(time ?? target.now, target.now);
+  const fields = {
+    ...place,
+    bookId: target.bookId,
+    text,
+    note,
+    labelId: 'yellow',
+    noteReplaces: [],
+    createdAt,
+  };
+  await writer.seed('highlight', ids[0] as string, fields);
+  return 'added';
+}
+
+/**
+ * Puts some of a book's clippings into the book `into`, or without one into a book with no file. That book is only made
+ * if there is something to put in it.
+ */
+export async function saveClippings(
+  writer: Writer,
+  book: ClippedBook,
+  into: string | null,
+  now: number,
+): Promise<{ bookId: string; outcomes: Outcome[] }> {
+  const bookId = into ?? ownBookId(book);
+  const present = await writer.db
+    .selectFrom('highlight')
+    .select(['text', 'note'])
+    .where('bookId', '=', bookId)
+    .where('deleted', '=', (eb) => eb.lit(0))
+    .where('id', 'not like', '%-kindle')
+    .execute();
+  const madeHere = new Map(
+    present
+      .filter(({ text }) => text.length >= DISTINCT_CHARS)
+      .map(({ text, note }) => [plainWords(text), note]),
+  );
+  const outcomes: Outcome[] = [];
+  for (const clipping of book.clippings)
+    outcomes.push(await saveClipping(writer, idsOf(book, clipping), clipping, { bookId, now, madeHere }));
+
+  if (outcomes.includes('added') && !(await writer.get('book', bookId))) {
+    const { title, author, authorSort } = book;
+    await addBookWithoutFile(writer, bookId, { title, author, authorSort }, now);
+    // If it was deleted, it comes back as this import finds it.
+    await writer.update('book', bookId, { editionId: null, coverId: null, coverColor: null });
+  }
+  return { bookId, outcomes };
+}
