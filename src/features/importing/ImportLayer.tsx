@@ -20,8 +20,8 @@ export function ImportLayer(): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const { done, total, notAdded } = useImports();
-  const { questions } = useQuestions();
-  const [question] = questions;
+  const { questions, paused } = useQuestions();
+  const question = paused ? undefined : questions[0];
   const [hovering, setHovering] = useState(false);
   const progress = t('importing.progress', { number: done + 1, total });
 
@@ -43,8 +43,8 @@ export function ImportLayer(): ReactNode {
   return (
     <>
       <Floating>
-        {notAdded.length > 0 && <NotAddedBanner notAdded={notAdded} />}
-        {total > 0 && (
+        {notAdded.length > 0 && !question && <NotAddedBanner notAdded={notAdded} />}
+        {total > 0 && !question && (
           <Banner floating testID="import-progress" glyph={FileDown} title={progress}>
             <ProgressBar label={progress} share={(done + 0.5) / total} />
           </Banner>

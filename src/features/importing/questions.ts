@@ -29,7 +29,13 @@ export type OpenQuestion = Question & {
   answer(answers: Answers | null): void;
 };
 
-export const useQuestions = create<{ questions: OpenQuestion[] }>(() => ({ questions: [] }));
+/** The next question waits this long, so that a double tap can't answer two. */
+const PAUSE_MS = 400;
+
+export const useQuestions = create<{ questions: OpenQuestion[]; paused: boolean }>(() => ({
+  questions: [],
+  paused: false,
+}));
 
 let lastId = 0;
 
@@ -37,7 +43,11 @@ export function ask(question: Question, fileName: string): Promise<Answers | nul
   const id = ++lastId;
   return new Promise((resolve) => {
     const answer = (answers: Answers | null) => {
-      useQuestions.setState(({ questions }) => ({ questions: questions.filter((other) => other.id !== id) }));
+      useQuestions.setState(({ questions }) => ({
+        questions: questions.filter((other) => other.id !== id),
+        paused: true,
+      }));
+      setTimeout(() => useQuestions.setState({ paused: false }), PAUSE_MS);
       resolve(answers);
     };
     useQuestions.setState(({ questions }) => ({
