@@ -1,6 +1,11 @@
+import { colord, extend } from 'colord';
+import a11y from 'colord/plugins/a11y';
 import * as v from 'valibot';
 import { TYPEFACES } from './appearance';
 
+extend([a11y]);
+
+const MIN_CONTRAST = 4.5;
 export const MAX_QUOTE_CHARS = 600;
 export const CARD_WIDTH = 1080;
 export const CARD_HEIGHTS = { square: 1080, portrait: 1350, story: 1920 } as const;
@@ -20,12 +25,18 @@ export const CardDesignSchema = v.object({
 });
 export type CardDesign = v.InferOutput<typeof CardDesignSchema>;
 
+/** `color` is that of the cloth which stands in for a missing picture. */
+const CardCoverSchema = v.object({ title: v.string(), url: v.nullable(v.string()), color: colour });
+export type CardCover = v.InferOutput<typeof CardCoverSchema>;
+
 export const CardSchema = v.object({
   design: CardDesignSchema,
   text: v.string(),
   title: v.string(),
   author: v.string(),
   coverUrl: v.nullable(v.string()),
+  /** With these it is the picture of a year, under `text` as its heading and `title` as its caption. */
+  covers: v.optional(v.nullable(v.array(CardCoverSchema))),
 });
 export type Card = v.InferOutput<typeof CardSchema>;
 
@@ -50,3 +61,16 @@ export const PRESETS = {
   blush: { family: 'eb-garamond', fg: plum, bg: blush, highlighter: 'none', background: 'dawn' },
   jacket: { family: 'source-sans-3', fg: cream, bg: ink, highlighter: 'none', background: 'cover' },
 } as const satisfies Record<string, Omit<CardDesign, 'shape'>>;
+
+/** Sets the colour of the text or of the ground. Where the text could no longer be read, the other colour gives way. */
+export function withColour<Design extends Pick<CardDesign, 'fg' | 'bg'>>(
+  design: Design,
+  field: 'fg' | 'bg',
+  chosen: string,
+): Design {
+  const other = field === 'fg' ? 'bg' : 'fg';
+  const readable = [design[other], design[field], cream].find(
+    (each) => colord(each).contrast(chosen) >= MIN_CONTRAST,
+  );
+  return { ...design, [field]: chosen, [other]: readable ?? ink };
+}

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
-import { clockFace, forecast, minutesToChapterEnd, minutesToNearEnd } from './focus';
+import { clockFace, clockMinutes, endsBetween } from './focus';
+import { forecast, minutesToChapterEnd, minutesToNearEnd } from './focus-forecast';
 
 const outlook = { page: 11, chapterEndPage: 24, bookEndPage: 60, pageMs: 60_000 };
 const contents = [
@@ -35,4 +36,16 @@ it('counts down to 0:00 and stays there, or counts up', () => {
     '0:00',
   ]);
   expect(clockFace({ ...timed, plannedMinutes: null }, 3_726_500)).toBe('1:02:05');
+  expect([1000, 60_999, 61_000, 600_999].map((now) => clockMinutes(timed, now))).toEqual([10, 10, 9, 1]);
+  expect(clockMinutes({ ...timed, plannedMinutes: null }, 119_000)).toBe(1);
+});
+
+it.each([
+  ['a turn within its chapter', 3, 3, false],
+  ['the turn out of it', 3, 4, true],
+  ['coming back into it from the chapter before', 2, 3, false],
+  ['a turn within a later chapter, after a jump', 7, 7, false],
+  ['the turn out of that one', 7, 8, true],
+])('ends a Focus to the end of a chapter, or not, on %s', (_, from, to, ends) => {
+  expect(endsBetween({ chapter: { id: 3, title: 'Three' } }, from, to)).toBe(ends);
 });

@@ -1,14 +1,19 @@
 /** A Focus is a stored start and end, never a running counter. */
 import * as v from 'valibot';
+import { AbsenceSchema } from './attention';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from './duration';
-import { minutesFor, pagesLeft } from './pace';
 
 export const FOCUS_MINUTES = { min: 10, max: 60, step: 5 } as const;
 export const OPEN_FOCUS_MS = 8 * HOUR_MS;
 /** How far the clock may be corrected to before a Focus's start without ending it. */
 const CLOCK_SLACK_MS = MINUTE_MS;
-const MAX_CHAPTER_MINUTES = 120;
-const NEAR_END_MINUTES = 10;
+
+export const FocusMinutesSchema = v.pipe(
+  v.number(),
+  v.integer(),
+  v.minValue(FOCUS_MINUTES.min),
+  v.maxValue(FOCUS_MINUTES.max),
+);
 
 const FocusSchema = v.object({
   status: v.literal('running'),
@@ -17,9 +22,15 @@ const FocusSchema = v.object({
   startedAt: v.number(),
   /** An open-ended Focus has one too: the limit for one that is left running. */
   endsAt: v.number(),
-  /** Null when it is open-ended. */
+  /** Null when it is open-ended, or runs to the end of a chapter. */
   plannedMinutes: v.nullable(v.number()),
+  /** The chapter at whose end it ends. Chapters' ids rise in reading order. */
+  chapter: v.optional(v.nullable(v.object({ id: v.number(), title: v.string() })), null),
   deep: v.boolean(),
+  /** The book is read on paper, so the reader never counts as away. */
+  paper: v.optional(v.boolean(), false),
+  /** Null if it was begun by a version that did not record them. */
+  absences: v.optional(v.nullable(v.array(AbsenceSchema)), null),
   /** All pages ever read on this device, at its start. */
   pagesBefore: v.number(),
 });
@@ -28,9 +39,14 @@ export type Focus = v.InferOutput<typeof FocusSchema>;
 const OutcomeSchema = v.object({
   status: v.literal('ended'),
   minutes: v.number(),
-  pages: v.number(),
+  /** Null for a paper book. */
+  pages: v.nullable(v.number()),
   /** The reader stopped it. */
   stopped: v.boolean(),
+  /** Its minutes with the book. */
+  attention: v.optional(v.nullable(v.object({ minutes: v.number(), timesLeft: v.number() })), null),
+  /** Its time ran out with the reader at the book, and so most likely in the middle of a screen. */
+  endedWhileReading: v.optional(v.boolean(), false),
 });
 export type Outcome = v.InferOutput<typeof OutcomeSchema>;
 
@@ -41,12 +57,14 @@ export const FocusStateSchema = v.variant('status', [
 ]);
 export type FocusState = v.InferOutput<typeof FocusStateSchema>;
 
-export type FocusPlan = Pick<Focus, 'id' | 'bookId' | 'plannedMinutes' | 'deep'>;
+export type FocusPlan = Pick<Focus, 'id' | 'bookId' | 'plannedMinutes' | 'deep'> &
+  Partial<Pick<Focus, 'chapter' | 'paper'>>;
 export type FocusTimes = Pick<Focus, 'startedAt' | 'endsAt' | 'plannedMinutes'>;
 
 export function beginFocus(plan: FocusPlan, now: number, pagesBefore: number): Focus {
   const length = plan.plannedMinutes === null ? OPEN_FOCUS_MS : plan.plannedMinutes * MINUTE_MS;
-  return { ...plan, status: 'running', startedAt: now, endsAt: now + length, pagesBefore };
+  const times = { startedAt: now, endsAt: now + length };
+  return { chapter: null, paper: false, ...plan, ...times, status: 'running', absences: [], pagesBefore };
 }
 
 /** A clock that was set back to before the start ends it too, or apps could stay blocked for days. */
@@ -60,63 +78,37 @@ export function creditedUntil(focus: FocusTimes, now: number, lastReadAt: number
   return Math.max(focus.startedAt, isOver(focus, now) ? (lastReadAt ?? 0) : now);
 }
 
-/** "9:41" left, or for an open-ended Focus the time so far. */
-export function clockFace(focus: FocusTimes, now: number): string {
+/**
+ * Whether reading on from one chapter into another ends the Focus. Turning back into the chapter before and forward
+ * again does not. After a jump past its chapter, it ends with the chapter that is being read.
+ */
+export const endsBetween = (
+  { chapter }: Pick<Focus, 'chapter'>,
+  from: number | null,
+  to: number | null,
+): boolean => chapter !== null && to !== null && to !== from && to > chapter.id;
+
+export const CLOCK_STYLES = ['seconds', 'minutes', 'hidden'] as const;
+export type ClockStyle = (typeof CLOCK_STYLES)[number];
+
+/** The whole minutes left, or for a Focus that counts up those so far. */
+export function clockMinutes(focus: FocusTimes, now: number): number {
+  const minutes = clockSeconds(focus, now) / 60;
+  return focus.plannedMinutes === null ? Math.floor(minutes) : Math.ceil(minutes);
+}
+
+function clockSeconds(focus: FocusTimes, now: number): number {
   const exact =
     focus.plannedMinutes === null
       ? Math.floor((now - focus.startedAt) / SECOND_MS)
       : Math.ceil((focus.endsAt - Math.max(now, focus.startedAt)) / SECOND_MS);
-  const total = Math.max(0, exact);
+  return Math.max(0, exact);
+}
+
+/** "9:41" left, or for an open-ended Focus the time so far. */
+export function clockFace(focus: FocusTimes, now: number): string {
+  const total = clockSeconds(focus, now);
   const [hours, minutes, seconds] = [Math.floor(total / 3600), Math.floor(total / 60) % 60, total % 60];
   const two = (value: number) => String(value).padStart(2, '0');
   return hours > 0 ? `${hours}:${two(minutes)}:${two(seconds)}` : `${minutes}:${two(seconds)}`;
 }
-
-export interface Outlook {
-  page: number;
-  /** Null outside any chapter. */
-  chapterEndPage: number | null;
-  bookEndPage: number;
-  pageMs: number;
-}
-
-export interface Forecast {
-  pages: number;
-  toPage: number;
-  reach: 'page' | 'chapterEnd' | 'intoChapter' | 'bookEnd';
-  /** The title of the chapter that it ends, or leads into. */
-  chapter?: string;
-}
-
-/** Where some minutes of reading lead. `contents` is in reading order, with each entry's first page. */
-export function forecast(
-  minutes: number,
-  { page, bookEndPage, pageMs }: Outlook,
-  contents: { title: string; page: number | null }[],
-): Forecast {
-  const possible = Math.max(1, Math.round((minutes * MINUTE_MS) / pageMs));
-  const toPage = Math.min(bookEndPage, page + possible - 1);
-  const ahead = { pages: pagesLeft(page, toPage), toPage };
-  if (toPage === bookEndPage) return { ...ahead, reach: 'bookEnd' };
-
-  const chapterOn = (at: number) => contents.filter((entry) => entry.page !== null && entry.page <= at).pop();
-  const chapter = chapterOn(toPage);
-  if (!chapter) return { ...ahead, reach: 'page' };
-  if (chapter !== chapterOn(toPage + 1)) return { ...ahead, reach: 'chapterEnd', chapter: chapter.title };
-  if (chapter !== chapterOn(page)) return { ...ahead, reach: 'intoChapter', chapter: chapter.title };
-  return { ...ahead, reach: 'page' };
-}
-
-function chapterMinutes({ page, chapterEndPage, pageMs }: Outlook, limit: number): number | null {
-  if (chapterEndPage === null) return null;
-  const minutes = Math.max(1, minutesFor(pagesLeft(page, chapterEndPage), pageMs));
-  return minutes <= limit ? minutes : null;
-}
-
-/** Null where the chapter is too long for one sitting. */
-export const minutesToChapterEnd = (outlook: Outlook): number | null =>
-  chapterMinutes(outlook, MAX_CHAPTER_MINUTES);
-
-/** Null unless the chapter's end is near. */
-export const minutesToNearEnd = (outlook: Outlook): number | null =>
-  chapterMinutes(outlook, NEAR_END_MINUTES);

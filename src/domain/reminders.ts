@@ -1,33 +1,65 @@
+import * as v from 'valibot';
 import { addDays, dateOn, dayOf, type Day } from './calendar';
+import { FocusMinutesSchema } from './focus';
+import { daysIntoWeek } from './period';
 
-/** iOS keeps 64 pending notifications, and the Focus alert needs one of them. */
-const REMINDER_DAYS = 30;
+const PLANNED_DAYS = 30;
+/** iOS keeps 64 pending notifications. The rest are for a Focus's end and its call back to the book. */
+const MAX_PLANNED = 60;
+export const MAX_BREAKS = 3;
 
-export interface TimeOfDay {
-  hour: number;
-  minute: number;
+const upTo = (max: number) => v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(max));
+
+export const TimeOfDaySchema = v.object({ hour: upTo(23), minute: upTo(59) });
+export type TimeOfDay = v.InferOutput<typeof TimeOfDaySchema>;
+
+export const BreakSchema = v.object({
+  ...TimeOfDaySchema.entries,
+  /** From 0 for Sunday. */
+  weekdays: v.array(upTo(6)),
+  minutes: FocusMinutesSchema,
+});
+export type Break = v.InferOutput<typeof BreakSchema>;
+
+export interface Schedule {
+  /** Null when the evening reminder is off. */
+  evening: TimeOfDay | null;
+  breaks: Break[];
+  streak: { days: number; lastReadingDay: Day | null };
+  goalMetToday: boolean;
+  /** The end of the running Focus. */
+  focusUntil: number | null;
 }
 
-export interface Reminder {
-  day: Day;
-  at: number;
-  /** The streak that reading this evening would keep. Zero on every other evening. */
-  streak: number;
+export interface Plan {
+  /** `streak` is the one that reading this evening would keep, and zero on every other evening. */
+  evenings: { at: number; streak: number }[];
+  breaks: { at: number; minutes: number }[];
 }
 
-/** The coming evenings on which nothing has been read. */
+/** The coming evenings on which nothing has been read, and as many of the coming breaks as there is room for. */
 export function planReminders(
   now: number,
-  { hour, minute }: TimeOfDay,
-  streak: { days: number; lastReadingDay: Day | null },
-): Reminder[] {
+  { evening, breaks, streak, goalMetToday, focusUntil }: Schedule,
+): Plan {
+  const days = Array.from({ length: PLANNED_DAYS }, (_, count) => addDays(dayOf(now), count));
+  const timeOn = (day: Day, { hour, minute }: TimeOfDay) => dateOn(day, hour, minute).getTime();
+  const isToCome = ({ at }: { at: number }) => at > Math.max(now, focusUntil ?? 0);
   const last = streak.lastReadingDay;
-  return Array.from({ length: REMINDER_DAYS }, (_, ahead) => addDays(dayOf(now), ahead))
+
+  const plannedBreaks = days
+    .slice(goalMetToday ? 1 : 0)
+    .flatMap((day) =>
+      breaks
+        .filter(({ weekdays }) => weekdays.includes(daysIntoWeek(day, 0)))
+        .map((each) => ({ at: timeOn(day, each), minutes: each.minutes })),
+    )
+    .filter((each, index, all) => isToCome(each) && all.findIndex(({ at }) => at === each.at) === index)
+    .sort((a, b) => a.at - b.at);
+  const keptOn = (day: Day) => (last !== null && day === addDays(last, 1) ? streak.days : 0);
+  const evenings = days
     .filter((day) => last === null || day > last)
-    .map((day) => ({
-      day,
-      at: dateOn(day, hour, minute).getTime(),
-      streak: last !== null && day === addDays(last, 1) ? streak.days : 0,
-    }))
-    .filter(({ at }) => at > now);
+    .flatMap((day) => (evening ? { at: timeOn(day, evening), streak: keptOn(day) } : []))
+    .filter(isToCome);
+  return { evenings, breaks: plannedBreaks.slice(0, MAX_PLANNED - evenings.length) };
 }

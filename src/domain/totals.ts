@@ -1,5 +1,6 @@
 import type { Day } from './calendar';
-import type { Period } from './period';
+import { MINUTE_MS } from './duration';
+import { daysOf, type Period } from './period';
 
 export interface Totals {
   pages: number;
@@ -26,6 +27,24 @@ export function totalsIn(days: DayTotals[], { first, last }: Period): Totals & {
 export function pagesByDay(days: DayTotals[]): (day: Day) => number {
   const pages = new Map(days.map((entry) => [entry.day, entry.pages]));
   return (day) => pages.get(day) ?? 0;
+}
+
+/** The days of a period that an average is taken over: those from the first use until today, and any with pages. */
+export function daysInUse(days: DayTotals[], period: Period, firstDay: Day | null, today: Day): Day[] {
+  const pagesOn = pagesByDay(days);
+  return daysOf(period).filter((day) => pagesOn(day) > 0 || (day >= (firstDay ?? today) && day <= today));
+}
+
+/** Rounds times to whole minutes that add up to their rounded total. Those with the largest remainders are rounded up. */
+export function minutesThatAddUp(times: number[]): number[] {
+  const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+  const minutes = times.map((ms) => Math.floor(ms / MINUTE_MS));
+  const roundedUp = times
+    .map((ms, index) => ({ remainder: ms % MINUTE_MS, index }))
+    .sort((a, b) => b.remainder - a.remainder)
+    .slice(0, Math.round(sum(times) / MINUTE_MS) - sum(minutes))
+    .map(({ index }) => index);
+  return minutes.map((value, index) => value + Number(roundedUp.includes(index)));
 }
 
 export type PartOfDay = 'morning' | 'afternoon' | 'evening' | 'night';

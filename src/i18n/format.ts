@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { ka } from 'date-fns/locale/ka';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import type { TFunction } from 'i18next';
 import { dateOn, type Day } from '@/domain/calendar';
 import type { Strings } from './en';
@@ -21,6 +21,15 @@ export interface Format {
   time(hour: number, minute?: number): string;
   /** The day on which the device's week starts, from 0 for Sunday. */
   weekStart: number;
+}
+
+/** A browser does not tell, so there the clock is that of its locale. */
+function deviceUses24Hours(): boolean {
+  const setting = getCalendars()[0].uses24hourClock;
+  return (
+    setting ??
+    !new Intl.DateTimeFormat(getLocales()[0].languageTag, { hour: 'numeric' }).resolvedOptions().hour12
+  );
 }
 
 function createFormat(language: Language, t: TFunction): Format {
@@ -44,7 +53,7 @@ function createFormat(language: Language, t: TFunction): Format {
     },
     date: (day, style = 'day') => format(dateOn(day), t(`common.dates.${style}`), { locale: locale() }),
     time(hour, minute) {
-      const twelveHours = language === 'en' && !(uses24Hours ??= Boolean(getCalendars()[0].uses24hourClock));
+      const twelveHours = language === 'en' && !(uses24Hours ??= deviceUses24Hours());
       const pattern = twelveHours ? (minute === undefined ? 'h a' : 'h:mm a') : 'HH:mm';
       return format(new Date(2001, 0, 1, hour, minute ?? 0), pattern);
     },
@@ -59,5 +68,8 @@ const formats: Partial<Record<Language, Format>> = {};
 
 const formatFor = (language: Language): Format =>
   (formats[language] ??= createFormat(language, i18n.getFixedT(language)));
+
+/** For words that are made outside any screen. */
+export const currentFormat = (): Format => formatFor(i18n.language as Language);
 
 export const useFormat = (): Format => formatFor(useTranslation().i18n.language as Language);

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { IconButton } from './Button';
 import { Box } from './plain';
+import { ScreenNotice } from './screen-notice';
 import { Text } from './Text';
 import { makeStyles, useWide } from './theme';
 import { CONTENT_WIDTH, GUTTER, space, TARGET } from './tokens';
@@ -69,6 +70,9 @@ export function Screen({ title, tab, actions, width, scrolls = true, children }:
             {title}
           </Text>
           {actions && <Box style={styles.actions}>{actions}</Box>}
+        </Box>
+        <Box style={content}>
+          <ScreenNotice />
         </Box>
         {scrolls ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>

@@ -21,6 +21,7 @@ function blurred(picture: ImageBitmap): CanvasImageSource {
   }, picture);
 }
 
+/** A card is made without a cover that can't be read. */
 export const loadCover = async (url: string | null): Promise<ImageBitmap | null> =>
   url
     ? loadBlob(url)

@@ -1,10 +1,16 @@
 import { base64 } from '@scure/base';
 import type { cardCalls, Emit, Handlers } from '@protocol';
+import type { Card } from '@/domain/card';
 import { lazyScript } from '../load';
 import { createCanvas } from './backdrop';
-import { createScene, type Scene } from './scene';
+import { createCoversScene } from './covers';
+import { createQuoteScene } from './quote';
+import type { Scene } from './scene';
 
 const videoScript = lazyScript<typeof import('./lazy')>('cards');
+
+const createScene = (card: Card): Promise<Scene> =>
+  card.covers ? createCoversScene(card, card.covers) : createQuoteScene(card);
 
 function encodeImage(scene: Scene): Promise<Blob> {
   const context = createCanvas(scene.width, scene.height);

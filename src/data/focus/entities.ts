@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { AttentionSchema } from '@/domain/attention';
 import { SliceSchema } from '@/domain/slices';
 import type { Entity } from '../entity';
 
@@ -13,6 +14,10 @@ export const focusEntities = {
       /** Null when it was open-ended. */
       plannedMinutes: v.nullable(v.number()),
       slices: v.array(SliceSchema),
+      /** Null if a version that did not record it made the Focus. */
+      attention: v.optional(v.nullable(AttentionSchema), null),
     },
   },
+  /** Something that the reader jotted down during a Focus. Clearing it deletes it. */
+  thought: { fields: { text: v.string(), createdAt: v.number() } },
 } satisfies Record<string, Entity>;

@@ -1,6 +1,7 @@
 import type { Day } from '@/domain/calendar';
 import { periodOf, type CalendarPeriod, type Period } from '@/domain/period';
 import type { DayTotals } from '@/domain/totals';
+import { getMsWithBook } from '../focus/attention';
 import { query } from '../query';
 import type { Db } from '../schema';
 
@@ -43,35 +44,39 @@ export interface FinishedBook {
 }
 
 /** A book that was deleted since is still a book that was read. */
-function getFinishedBooks(db: Db, { first, last }: Period): Promise<FinishedBook[]> {
-  return db
-    .selectFrom('reading')
-    .innerJoin('book', 'book.id', 'reading.bookId')
-    .select([
-      'reading.id as finishId',
-      'endDay as day',
-      'book.id',
-      'title',
-      'author',
-      'coverId',
-      'coverColor',
-      'book.deleted',
-    ])
-    .where('reading.deleted', '=', 0)
-    .where('outcome', '=', 'finished')
-    .where('endDay', '>=', first)
-    .where('endDay', '<=', last)
-    .orderBy('endedAt', 'desc')
-    .$narrowType<{ day: Day }>()
-    .execute();
-}
+export const getFinishedBooks = query(
+  ['reading', 'book'],
+  (db, { first, last }: Period): Promise<FinishedBook[]> =>
+    db
+      .selectFrom('reading')
+      .innerJoin('book', 'book.id', 'reading.bookId')
+      .select([
+        'reading.id as finishId',
+        'endDay as day',
+        'book.id',
+        'title',
+        'author',
+        'coverId',
+        'coverColor',
+        'book.deleted',
+      ])
+      .where('reading.deleted', '=', 0)
+      .where('outcome', '=', 'finished')
+      .where('endDay', '>=', first)
+      .where('endDay', '<=', last)
+      .orderBy('endedAt', 'desc')
+      .$narrowType<{ day: Day }>()
+      .execute(),
+);
 
 export interface Report {
   period: CalendarPeriod;
   before: Period;
-  /** Of both periods, and of the whole months that they touch. */
+  /** Of both periods. */
   days: DayTotals[];
   hours: number[];
+  /** The part of the period's Focus time that was spent with the book. Null where none was recorded. */
+  withBookMs: number | null;
   finished: FinishedBook[];
   /** The first day with any reading or Focus. */
   firstDay: Day | null;
@@ -82,13 +87,10 @@ export const getReport = query(
   ['session', 'focusSession', 'reading', 'book'],
   async (db, period: CalendarPeriod, weekStart: number): Promise<Report> => {
     const before = periodOf(period.unit, period.first, weekStart, -1);
-    const span = {
-      first: periodOf('month', before.first, weekStart).first,
-      last: periodOf('month', period.last, weekStart).last,
-    };
-    const [days, hours, finished, first, firstFinish] = await Promise.all([
-      getDayTotals(db, span),
+    const [days, hours, withBookMs, finished, first, firstFinish] = await Promise.all([
+      getDayTotals(db, { first: before.first, last: period.last }),
       getHourTotals(db, period),
+      getMsWithBook(db, period),
       getFinishedBooks(db, period),
       db.selectFrom('hourTotal').select('day').orderBy('day').limit(1).executeTakeFirst(),
       db
@@ -105,6 +107,7 @@ export const getReport = query(
       before,
       days,
       hours,
+      withBookMs,
       finished,
       firstDay: [first?.day, firstFinish?.day ?? undefined].sort()[0] ?? null,
     };

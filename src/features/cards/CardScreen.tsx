@@ -1,10 +1,8 @@
 import Share from 'lucide-react-native/icons/share';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { CardMode } from '@protocol';
-import { getBook } from '@/data/library/books';
-import { coverPath } from '@/domain/book-files';
 import { CARD_HEIGHTS, CARD_WIDTH, MAX_QUOTE_CHARS } from '@/domain/card';
 import { useTranslation } from '@/i18n';
 import { useDeviceSetting } from '@/platform/device-settings';
@@ -20,13 +18,14 @@ import {
   space,
   TextField,
   useContentStyle,
-  useFileUrl,
   useWide,
 } from '@/ui';
-import { useLive } from '../live';
 import { DesignControls } from './DesignControls';
 import { cardDesign, quoteDraft } from './draft';
+import { useCard } from './use-card';
 import { useCardExport } from './use-card-export';
+
+const MODES = ['image', 'video'] as const;
 
 /** The preview's greatest width and height, as shares of the window. */
 const PREVIEW_SHARES = { above: { width: 0.88, height: 0.36 }, beside: { width: 0.34, height: 0.76 } };
@@ -40,19 +39,16 @@ export function CardScreen(): ReactNode {
   const [surface] = useState(createSurface);
   const [mode, setMode] = useState<CardMode>('image');
   const design = useDeviceSetting(cardDesign);
-  const { text, bookId } = useDeviceSetting(quoteDraft);
-  const book = useLive(getBook, bookId);
-  const coverUrl = useFileUrl(book?.coverColor ? coverPath(bookId) : null);
+  const draft = useDeviceSetting(quoteDraft);
+  const { text } = draft;
   const letters = [...text];
   const over = letters.length - MAX_QUOTE_CHARS;
   const shown = over > 0 ? `${letters.slice(0, MAX_QUOTE_CHARS).join('')}…` : text;
-  const card = useMemo(
-    () => ({ design, text: shown, title: book?.title ?? '', author: book?.author ?? '', coverUrl }),
-    [design, shown, book, coverUrl],
-  );
-  const { progress, start } = useCardExport(surface, card);
+  const card = useCard({ ...draft, text: shown }, design);
+  const { making, progress, start } = useCardExport(surface, card);
 
   useEffect(() => {
+    // A surface that fails shows it again when it has restarted.
     const show = () => void surface.call('showCard', { card, mode }).catch(console.warn);
     show();
     return surface.on('ready', show);
@@ -61,13 +57,13 @@ export function CardScreen(): ReactNode {
   const shares = PREVIEW_SHARES[beside ? 'beside' : 'above'];
   const aspect = CARD_HEIGHTS[design.shape] / CARD_WIDTH;
   const width = Math.floor(Math.min(window.width * shares.width, (window.height * shares.height) / aspect));
-  const disabled = over > 0 || text.trim() === '' || progress !== null;
+  const disabled = over > 0 || text.trim() === '' || making !== null;
   const quote = (
     <TextField
-      label={t('cards.text')}
+      label={t(draft.year ? 'cards.heading' : 'cards.text')}
       multiline
       value={text}
-      onChangeText={(typed) => quoteDraft.set({ bookId, text: typed })}
+      onChangeText={(typed) => quoteDraft.set({ ...draft, text: typed })}
       error={over > 0 ? t('cards.tooLong', { max: MAX_QUOTE_CHARS, over }) : null}
     />
   );
@@ -75,7 +71,7 @@ export function CardScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('highlights.card')}
+      title={t(draft.year ? 'cards.yearTitle' : 'highlights.card')}
       width="page"
       scrolls={false}
       actions={
@@ -98,43 +94,38 @@ export function CardScreen(): ReactNode {
               label={t('cards.mode')}
               value={mode}
               onChange={setMode}
-              options={(['image', 'video'] as const).map((value) => ({
+              options={MODES.map((value) => ({
                 value,
                 label: t(`cards.modes.${value}`),
               }))}
             />
             <DesignControls
               design={design}
+              hasQuote={!draft.year}
               onChange={(changes) => cardDesign.set({ ...design, ...changes })}
             />
             {!startsTooLong && quote}
           </ScrollView>
+          {/* Cancel has a row of its own, where the second half of a double tap on Save can't land. */}
+          {making === 'video' && (
+            <View style={styles.actions}>
+              <View style={styles.fill}>
+                <ProgressBar label={t('cards.exporting')} share={progress} />
+              </View>
+              <Button label={t('common.cancel')} onPress={() => surface.call('cancelExport', null)} />
+            </View>
+          )}
           <View style={[styles.actions, { paddingBottom: insets.bottom + space.m }]}>
-            {progress === null ? (
-              <>
-                <Button
-                  kind={mode === 'image' ? 'primary' : 'secondary'}
-                  label={t('cards.saveImage')}
-                  disabled={disabled}
-                  onPress={() => start('image', 'save')}
-                  style={styles.fill}
-                />
-                <Button
-                  kind={mode === 'video' ? 'primary' : 'secondary'}
-                  label={t('cards.saveVideo')}
-                  disabled={disabled}
-                  onPress={() => start('video', 'save')}
-                  style={styles.fill}
-                />
-              </>
-            ) : (
-              <>
-                <View style={styles.fill}>
-                  <ProgressBar label={t('cards.exporting')} share={progress} />
-                </View>
-                <Button label={t('common.cancel')} onPress={() => surface.call('cancelExport', null)} />
-              </>
-            )}
+            {MODES.map((value) => (
+              <Button
+                key={value}
+                kind={value === mode ? 'primary' : 'secondary'}
+                label={t(value === 'image' ? 'cards.saveImage' : 'cards.saveVideo')}
+                disabled={disabled}
+                onPress={() => start(value, 'save')}
+                style={styles.fill}
+              />
+            ))}
           </View>
         </View>
       </View>

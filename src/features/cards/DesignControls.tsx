@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TYPEFACE_NAMES, TYPEFACES } from '@/domain/appearance';
-import { BACKGROUNDS, CARD_COLOURS, HIGHLIGHTERS, PRESETS, SHAPES, type CardDesign } from '@/domain/card';
+import {
+  BACKGROUNDS,
+  CARD_COLOURS,
+  HIGHLIGHTERS,
+  PRESETS,
+  SHAPES,
+  withColour,
+  type CardDesign,
+} from '@/domain/card';
 import { useTranslation } from '@/i18n';
 import { Chip, radius, Segmented, space, TARGET, Text, Touchable, usePalette } from '@/ui';
 
@@ -20,9 +28,12 @@ function Group({ label, children }: { label: string; children: ReactNode }): Rea
 
 export function DesignControls({
   design,
+  hasQuote,
   onChange,
 }: {
   design: CardDesign;
+  /** Only a quote has a highlighter. */
+  hasQuote: boolean;
   onChange(changes: Partial<CardDesign>): void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -31,12 +42,6 @@ export function DesignControls({
     borderColor: chosen ? palette.accent : palette.line,
     borderWidth: chosen ? 3 : 1,
   });
-
-  /** Text in the colour of its ground would vanish, so the two change places. */
-  const choose = (field: 'fg' | 'bg', colour: string) => {
-    const other = field === 'fg' ? 'bg' : 'fg';
-    onChange({ [field]: colour, ...(design[other] === colour && { [other]: design[field] }) });
-  };
 
   return (
     <>
@@ -78,17 +83,19 @@ export function DesignControls({
           />
         ))}
       </Group>
-      <Group label={t('cards.highlighter')}>
-        {HIGHLIGHTERS.map((highlighter) => (
-          <Chip
-            key={highlighter}
-            role="radio"
-            label={t(`cards.highlighters.${highlighter}`)}
-            on={highlighter === design.highlighter}
-            onPress={() => onChange({ highlighter })}
-          />
-        ))}
-      </Group>
+      {hasQuote && (
+        <Group label={t('cards.highlighter')}>
+          {HIGHLIGHTERS.map((highlighter) => (
+            <Chip
+              key={highlighter}
+              role="radio"
+              label={t(`cards.highlighters.${highlighter}`)}
+              on={highlighter === design.highlighter}
+              onPress={() => onChange({ highlighter })}
+            />
+          ))}
+        </Group>
+      )}
       <Group label={t('cards.background')}>
         {BACKGROUNDS.map((background) => (
           <Chip
@@ -112,7 +119,7 @@ export function DesignControls({
                 aria-checked={chosen}
                 aria-label={t(`cards.colours.${name}`)}
                 feedback="fade"
-                onPress={() => choose(field, backgroundColor)}
+                onPress={() => onChange(withColour(design, field, backgroundColor))}
                 style={[styles.swatch, ring(chosen), { backgroundColor }]}
               />
             );

@@ -4,7 +4,7 @@ import { photos } from 'expo-media-library';
 import { getSyncedEntitlements } from '@/data/subscription/entitlements';
 import { launchApp, openPhoneStore } from '@testing/phone/app';
 import { addBookToPhone, BOOK, standInSurface } from '@testing/phone/book';
-import { device } from '@testing/phone/device';
+import { device, toastWords } from '@testing/phone/device';
 import { passTime } from '@testing/phone/system';
 import { quoteDraft } from './draft';
 
@@ -42,7 +42,7 @@ it('acceptance 8: Save Image opens the Paywall, and a subscriber’s image goes 
 
   photos.allowed = false;
   await press('Save Image');
-  await waitFor(() => expect(device.toasts.at(-1).message).toMatch(/Allow the app to add to Photos/));
+  await waitFor(() => expect(toastWords()).toMatch(/Allow the app to add to Photos/));
 });
 
 it('keeps a subscription through its grace period while the store is out of reach, and no longer', async () => {

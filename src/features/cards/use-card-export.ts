@@ -18,14 +18,16 @@ const FILE_KINDS = {
 
 interface CardExport {
   /** Null while nothing is being exported. */
-  progress: number | null;
+  making: CardMode | null;
+  progress: number;
   start(mode: CardMode, to: 'save' | 'share'): void;
 }
 
 export function useCardExport(surface: Surface, card: Card): CardExport {
   const { t } = useTranslation();
   const entitlement = useEntitlement();
-  const [progress, setProgress] = useState<number | null>(null);
+  const [progress, setProgress] = useState(0);
+  const [making, setMaking] = useState<CardMode | null>(null);
   useEffect(() => surface.on('exportProgress', setProgress), [surface]);
   const refuse = (reason: 'noEncoder' | 'noPermission') =>
     toast(t('common.notSaved'), { message: t(`cards.${reason}`), problem: true });
@@ -41,19 +43,25 @@ export function useCardExport(surface: Surface, card: Card): CardExport {
       );
     }
     const { extension, type } = FILE_KINDS[mode];
-    const media = { name: `${card.title || t('cards.text')}.${extension}`, type, content };
+    const media = {
+      name: `${(card.covers ? card.text : card.title) || t('cards.text')}.${extension}`,
+      type,
+      content,
+    };
     if (to === 'share') return shareMedia(media);
     return (await saveMedia(media)) ? toast(t('cards.saved')) : refuse('noPermission');
   }
 
   return {
+    making,
     progress,
     start(mode, to) {
       if (!entitlement) return navigation.navigate('Paywall');
       setProgress(0);
+      setMaking(mode);
       void run(mode, to)
         .catch(reportFailedSave)
-        .finally(() => setProgress(null));
+        .finally(() => setMaking(null));
     },
   };
 }

@@ -11,6 +11,7 @@ interface DialProps {
   minutes: number;
   figure: string;
   caption: string;
+  testID?: string;
 }
 
 function point(tick: number, inset: number): [number, number] {
@@ -20,7 +21,7 @@ function point(tick: number, inset: number): [number, number] {
 }
 
 /** The face of a kitchen timer. */
-export function Dial({ minutes, figure, caption }: DialProps): ReactNode {
+export function Dial({ minutes, figure, caption, testID }: DialProps): ReactNode {
   const palette = usePalette();
   const fontSize = figure.length > 5 ? 30 : figure.length > 3 ? 40 : 54;
   return (
@@ -36,6 +37,7 @@ export function Dial({ minutes, figure, caption }: DialProps): ReactNode {
       </Svg>
       <Text
         variant="display"
+        testID={testID}
         allowFontScaling={false}
         style={[styles.figure, { fontSize, lineHeight: fontSize * 1.15 }]}
       >

@@ -1,26 +1,33 @@
-import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { getFocusState } from '@/data/focus/state';
-import { Floating } from '@/ui';
+import { space, useScreenNotice } from '@/ui';
 import { useLive, useStore } from '../live';
-import { navigation } from '../routes';
 import { keepFocus } from './keep-focus';
 import { OutcomeBanner } from './OutcomeBanner';
-import { isReading } from './return-to-book';
+import { PageQuestion } from './PageReachedSheet';
+import { SecondTapGuard } from './SecondTapGuard';
 
-const onNavigation = (listener: () => void) => navigation.addListener('state', listener);
+function ScreenSummary(): ReactNode {
+  const state = useLive(getFocusState);
+  return (
+    state?.status === 'ended' && (
+      <View style={{ paddingVertical: space.s }}>
+        <OutcomeBanner outcome={state} />
+      </View>
+    )
+  );
+}
 
 /** Keeps the Focus, and tells of its end on every screen but the reader, which has its own summary. */
 export function FocusLayer(): ReactNode {
   const store = useStore();
-  const state = useLive(getFocusState);
-  const reading = useSyncExternalStore(onNavigation, isReading);
   useEffect(() => keepFocus(store), [store]);
+  useScreenNotice(useLive(getFocusState)?.status === 'ended' ? ScreenSummary : null);
   return (
-    state?.status === 'ended' &&
-    !reading && (
-      <Floating>
-        <OutcomeBanner outcome={state} />
-      </Floating>
-    )
+    <>
+      <PageQuestion />
+      <SecondTapGuard />
+    </>
   );
 }

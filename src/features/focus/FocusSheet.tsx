@@ -1,38 +1,66 @@
-import type { ReactNode } from 'react';
-import { endFocus, getFocusState } from '@/data/focus/state';
-import { MINUTE_MS } from '@/domain/duration';
-import { clockFace, type Focus } from '@/domain/focus';
-import { useFormat, useTranslation } from '@/i18n';
-import { Button, Sheet, Text } from '@/ui';
-import { useLive, useSave } from '../live';
-import { Dial } from './Dial';
-import { PlanSheet } from './PlanSheet';
-import { useFocusNow, type InBook } from './use-focus';
+import { useEffect, useState, type ReactNode } from 'react';
+import type { ContentsEntry } from '@protocol';
+import { getFocusState } from '@/data/focus/state';
+import type { Focus } from '@/domain/focus';
+import { useTranslation } from '@/i18n';
+import { bookSurface } from '@/platform/surface';
+import { Button, Sheet } from '@/ui';
+import { useLive } from '../live';
+import { RunningDial } from './Clock';
+import { ClockChoice } from './FocusSettings';
+import { Planner, usePlan } from './Planner';
+import { useSingleTap } from './SecondTapGuard';
+import { useOutlook, useStopFocus, type InBook } from './use-focus';
 
-/** Plans a Focus, or shows the one that is running. */
-export function FocusSheet(props: InBook & { onClose(): void }): ReactNode {
+interface Closable {
+  onClose(): void;
+}
+
+/** Plans a Focus, or shows the one that is running. It closes when that changes, so no button moves under a finger. */
+export function FocusSheet({ onClose, ...inBook }: InBook & Closable): ReactNode {
   const state = useLive(getFocusState);
-  if (!state) return null;
+  const running = state && state.status === 'running';
+  const [wasRunning, setWasRunning] = useState(running);
+  if (wasRunning === undefined && running !== undefined) setWasRunning(running);
+  const outdated = wasRunning !== undefined && running !== wasRunning;
+  useEffect(() => void (outdated && onClose()), [outdated, onClose]);
+  if (!state || outdated) return null;
   return state.status === 'running' ? (
-    <RunningSheet focus={state} onClose={props.onClose} />
+    <RunningSheet focus={state} onClose={onClose} />
   ) : (
-    <PlanSheet {...props} />
+    <PlanSheet {...inBook} onClose={onClose} />
   );
 }
 
-function RunningSheet({ focus, onClose }: { focus: Focus; onClose(): void }): ReactNode {
+function PlanSheet({ book, place, onClose }: InBook & Closable): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const save = useSave();
-  const now = useFocusNow(focus);
-  const open = focus.plannedMinutes === null;
-  const end = new Date(focus.endsAt);
+  const [contents, setContents] = useState<ContentsEntry[]>([]);
+  // Without the contents, the forecast names a page and no chapter.
+  useEffect(() => void bookSurface.call('contents', null).then(setContents, console.warn), []);
+  const outlook = useOutlook(book, place.page, place.chapter && place.chapterEndPage);
+  const plan = usePlan(book, place.chapter);
+  const start = useSingleTap(async () => (await plan.start()) && onClose());
+  return (
+    <Sheet
+      title={t('focus.title')}
+      onClose={onClose}
+      testID="focus-sheet"
+      footer={
+        <Button
+          kind="primary"
+          label={t(plan.mode === 'off' ? 'focus.withoutTimer' : 'focus.start')}
+          {...start}
+        />
+      }
+    >
+      <Planner plan={plan} outlook={outlook} contents={contents} />
+    </Sheet>
+  );
+}
 
-  function stop(): void {
-    onClose();
-    void save((writer) => endFocus(writer, Date.now()));
-  }
-
+function RunningSheet({ focus, onClose }: { focus: Focus } & Closable): ReactNode {
+  const { t } = useTranslation();
+  const stop = useSingleTap(useStopFocus());
   return (
     <Sheet
       title={t(focus.deep ? 'focus.deep.title' : 'focus.title')}
@@ -40,20 +68,12 @@ function RunningSheet({ focus, onClose }: { focus: Focus; onClose(): void }): Re
       footer={
         <>
           <Button kind="primary" label={t('focus.keepReading')} onPress={onClose} />
-          <Button label={t('focus.stop')} onPress={stop} />
+          <Button label={t('focus.stop')} {...stop} />
         </>
       }
     >
-      <Dial
-        minutes={open ? ((now - focus.startedAt) / MINUTE_MS) % 60 : (focus.endsAt - now) / MINUTE_MS}
-        figure={clockFace(focus, now)}
-        caption={t(open ? 'focus.soFar' : 'focus.left')}
-      />
-      <Text variant="aside" tone="quiet" centred>
-        {open
-          ? t('focus.openHelp')
-          : t('focus.until', { time: format.time(end.getHours(), end.getMinutes()) })}
-      </Text>
+      <RunningDial focus={focus} />
+      <ClockChoice />
     </Sheet>
   );
 }

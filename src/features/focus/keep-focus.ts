@@ -1,57 +1,100 @@
 import { AppState } from 'react-native';
+import { notePresence, noteStillThere, SEEN_EVERY_MS } from '@/data/focus/state';
+import { getBook } from '@/data/library/books';
 import type { Store } from '@/data/store';
 import { MINUTE_MS } from '@/domain/duration';
-import type { Focus } from '@/domain/focus';
 import { i18n } from '@/i18n';
 import { lockScreen } from '@/platform/lock-screen';
-import { notifications } from '@/platform/notifications';
+import { notifications, type TapAction } from '@/platform/notifications';
 import { inTurn } from '../in-turn';
-import { openBook } from '../routes';
+import { reportFailedSave } from '../live';
+import { openListed } from '../open-listed';
+import { planCallBack, type Leaving } from './call-back';
 import { accessChanges } from './notice-access';
-import { hideTextSetting } from './preferences';
-import { reconcileFocus } from './reconcile';
+import { callBackSetting, clockSetting, hideTextSetting } from './preferences';
+import { isWithBook, watchPresence } from './presence';
+import { reconcileFocus, type Running } from './reconcile';
 import { returnToBook } from './return-to-book';
+import { catchUpOnLaunch, readWithFocus } from './start';
 
 /** Timers stand still while a device sleeps and know nothing of the clock, so none is set for longer. */
 const MAX_WAIT_MS = MINUTE_MS;
 
-/** Reconciles whenever something that a Focus shows may have changed. Returns the way to stop. */
+async function followTap(store: Store, action: TapAction): Promise<void> {
+  if ('startsFocus' in action) return readWithFocus(store, action);
+  const book = await getBook(store.db, action.bookId);
+  if (book) openListed(book);
+}
+
+/** Records the reader's comings and goings, and reconciles whenever what a Focus shows may have changed. */
 export function keepFocus(store: Store): () => void {
-  const running = new AbortController();
-  let focus: Focus | null = null;
+  const kept = new AbortController();
+  let running: Running | null = null;
+  let leaving: Leaving | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let wasAway = false;
+  let wasInBackground = false;
+
+  const callBack = inTurn(() => planCallBack(leaving), kept.signal);
+  function setLeaving(next: Leaving | null): void {
+    leaving = next;
+    callBack();
+  }
+
+  function recordPresence(withBook: boolean): void {
+    const now = Date.now();
+    store.write((writer) => notePresence(writer, withBook, now)).catch(reportFailedSave);
+    // Straight from memory, since a phone soon suspends an app that was left.
+    if (running) setLeaving(withBook ? null : { ...running, at: now });
+  }
 
   const reconcile = inTurn(async () => {
-    focus = await reconcileFocus(store);
+    const before = running?.focus.id;
+    running = await reconcileFocus(store, kept.signal);
     clearTimeout(timer);
-    if (!focus || running.signal.aborted) return;
-    timer = setTimeout(reconcile, Math.min(MAX_WAIT_MS, focus.endsAt - Date.now()));
-  }, running.signal);
+    if (kept.signal.aborted) return;
+    if (!running) return leaving ? setLeaving(null) : undefined;
+    if (running.focus.id !== before) recordPresence(isWithBook());
+    timer = setTimeout(reconcile, Math.min(MAX_WAIT_MS, running.focus.endsAt - Date.now()));
+  }, kept.signal);
+
+  const stillThere = setInterval(() => {
+    if (!running || running.focus.paper || !isWithBook()) return;
+    // One that fails only makes a kill count as having come a little earlier.
+    store.write((writer) => noteStillThere(writer, Date.now())).catch(console.warn);
+  }, SEEN_EVERY_MS);
 
   const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'background') wasAway = true;
+    if (state === 'background') wasInBackground = true;
     if (state !== 'active') return;
     reconcile();
     // A shield can't say where to go, so any return during Deep Focus leads to the book.
-    if (wasAway && focus?.deep) void returnToBook(store);
-    wasAway = false;
+    if (wasInBackground && running?.focus.deep) void returnToBook(store);
+    wasInBackground = false;
   });
+
+  catchUpOnLaunch(store);
   i18n.on('languageChanged', reconcile);
   const stops = [
     store.subscribe(({ tables }) => {
-      if (tables.has('meta') || (focus && (tables.has('position') || tables.has('book')))) reconcile();
+      if (tables.has('meta') || (running && (tables.has('position') || tables.has('book')))) reconcile();
     }),
-    hideTextSetting.subscribe(reconcile),
-    accessChanges.subscribe(reconcile),
-    notifications.onTap(openBook),
+    watchPresence((withBook) => running && recordPresence(withBook)),
+    ...[hideTextSetting, clockSetting, accessChanges].map((source) => source.subscribe(reconcile)),
+    ...[hideTextSetting, callBackSetting].map((source) => source.subscribe(callBack)),
+    notifications.attach({
+      isReading: isWithBook,
+      onTap: (action) => void followTap(store, action).catch(reportFailedSave),
+    }),
     lockScreen.onTap?.(() => void returnToBook(store)),
+    lockScreen.release,
   ];
   reconcile();
+  callBack();
 
   return () => {
-    running.abort();
+    kept.abort();
     clearTimeout(timer);
+    clearInterval(stillThere);
     appState.remove();
     i18n.off('languageChanged', reconcile);
     stops.forEach((stop) => stop?.());

@@ -21,7 +21,7 @@ function shortened(title: string): string {
 export function publicWords(book: Glance | null): PublicWords {
   const plain = { title: i18n.t('common.appName'), lines: i18n.t('focus.outside.waiting') };
   if (!book) return { ...plain, url: LINK_PREFIX };
-  const url = `${LINK_PREFIX}read/${book.bookId}`;
+  const url = `${LINK_PREFIX}${book.paper ? 'paper' : 'read'}/${book.bookId}`;
   if (hideTextSetting.get()) return { ...plain, url };
   const lines = book.lastLines || i18n.t('focus.outside.page', { page: book.page });
   return { title: shortened(book.title), lines, url };

@@ -7,6 +7,7 @@ import { resetDevice } from '@testing/phone/device';
 import { passTime, setClock, system } from '@testing/phone/system';
 import { endFocus, getFocusState, startFocus } from '@/data/focus/state';
 import { DAY_MS, MINUTE_MS } from '@/domain/duration';
+import { isOver } from '@/domain/focus';
 import { reconcileFocus } from './reconcile';
 
 const START = new Date(2027, 2, 9, 23, 40).getTime();
@@ -64,7 +65,8 @@ it('never leaves a block or an alert behind, nor an activity after the next laun
 
       for (const next of steps) {
         if (next.do === 'start') {
-          started++;
+          const before = await getFocusState(store.db);
+          if (before.status !== 'running' || isOver(before, Date.now())) started++;
           await store.write((writer) =>
             startFocus(writer, { ...next, id: `focus-${++ids}-`, bookId: BOOK.id }, Date.now()),
           );

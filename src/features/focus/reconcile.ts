@@ -4,6 +4,7 @@
  */
 import { getGlance, type Glance } from '@/data/focus/glance';
 import { endFocusIfOver, getFocusState } from '@/data/focus/state';
+import { getCurrentBook } from '@/data/library/books';
 import type { Store } from '@/data/store';
 import { isOver, type Focus } from '@/domain/focus';
 import { i18n } from '@/i18n';
@@ -11,6 +12,8 @@ import { blocking, type Block } from '@/platform/blocking';
 import { lockScreen, type FocusDisplay } from '@/platform/lock-screen';
 import { notifications, type Notice } from '@/platform/notifications';
 import { PALETTES } from '@/ui';
+import { reportFailedSave } from '../live';
+import { clockSetting } from './preferences';
 import { publicWords } from './public-words';
 
 function blockFor(focus: Focus, book: Glance | null): Block {
@@ -39,7 +42,7 @@ function alertFor(focus: Focus, book: Glance | null): Notice {
     at: focus.endsAt,
     title: i18n.t('focus.complete'),
     body: count === null ? i18n.t('focus.outside.leftRunning') : i18n.t('focus.outside.done', { count }),
-    bookId: book?.bookId ?? null,
+    action: book && { bookId: book.bookId },
   };
 }
 
@@ -52,24 +55,35 @@ function displayFor({ id, startedAt, endsAt, plannedMinutes }: Focus, book: Glan
     plannedMinutes,
     ...publicWords(book),
     label: i18n.t('focus.title'),
+    clock: clockSetting.get(),
+    minutesLabel: i18n.t('common.minutes', { minutes: '#' }),
     endedLabel: i18n.t('focus.complete'),
     colors: { paper, ink, quiet, accent },
   };
 }
 
+export interface Running {
+  focus: Focus;
+  book: Glance | null;
+}
+
 /** Resolves to the Focus that is running. One part's failure, a full disk included, holds up no other. */
-export async function reconcileFocus(store: Store): Promise<Focus | null> {
+export async function reconcileFocus(store: Store, signal?: AbortSignal): Promise<Running | null> {
   const state = await getFocusState(store.db);
   const now = Date.now();
   const focus = state.status === 'running' && !isOver(state, now) ? state : null;
-  const book = focus && (await getGlance(store.db));
+  const book = focus && (await getGlance(store.db, await getCurrentBook(store.db)));
+  if (signal?.aborted) return null;
+  const notices = focus ? [alertFor(focus, book)] : [];
 
   const parts = [
     blocking.enforce(focus?.deep ? blockFor(focus, book) : null),
-    notifications.replace('focus', i18n.t('focus.outside.channel'), focus ? [alertFor(focus, book)] : []),
+    notifications.replace([{ kind: 'focus', channelName: i18n.t('focus.outside.channel'), notices }]),
     lockScreen.show(focus && displayFor(focus, book)),
   ];
-  if (state.status === 'running' && !focus) parts.push(store.write((writer) => endFocusIfOver(writer, now)));
+  if (state.status === 'running' && !focus)
+    parts.push(store.write((writer) => endFocusIfOver(writer, now)).catch(reportFailedSave));
+  // The page and its countdown do without any of the others, and the next run tries again.
   await Promise.all(parts.map((part) => part.catch(console.error)));
-  return focus;
+  return focus && { focus, book };
 }

@@ -1,19 +1,20 @@
 import { getFocusState } from '@/data/focus/state';
-import { getCurrentBook } from '@/data/library/books';
+import { getCurrentBook, type Book } from '@/data/library/books';
 import type { Store } from '@/data/store';
+import { kindOf } from '@/domain/book';
 import { isOver } from '@/domain/focus';
-import { navigation, openBook } from '../routes';
+import { openListed } from '../open-listed';
+import { isBookOpen } from './presence';
+
+export const isPaper = (book: Book): boolean => kindOf(book) === 'paper';
 
 /** The book being read, while a Focus runs. */
-export async function bookInFocus(store: Store): Promise<string | null> {
+export async function bookInFocus(store: Store): Promise<Book | null> {
   const focus = await getFocusState(store.db);
-  if (focus.status !== 'running' || isOver(focus, Date.now())) return null;
-  return (await getCurrentBook(store.db))?.id ?? null;
+  return focus.status === 'running' && !isOver(focus, Date.now()) ? getCurrentBook(store.db) : null;
 }
 
-export const isReading = (): boolean => navigation.getCurrentRoute()?.name === 'Reader';
-
 export async function returnToBook(store: Store): Promise<void> {
-  const bookId = await bookInFocus(store);
-  if (bookId && !isReading()) openBook(bookId);
+  const book = await bookInFocus(store);
+  if (book && !isBookOpen()) openListed(book);
 }

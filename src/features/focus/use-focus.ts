@@ -1,26 +1,39 @@
 import { useEffect, useState } from 'react';
 import type { Place } from '@protocol';
-import { getFocusState, startFocus } from '@/data/focus/state';
+import { endFocus, getFocusState } from '@/data/focus/state';
 import type { Book } from '@/data/library/books';
 import { getMsPerPage } from '@/data/stats/sessions';
 import { SECOND_MS } from '@/domain/duration';
-import type { Focus, Outlook } from '@/domain/focus';
-import { blocking } from '@/platform/blocking';
-import { newId } from '@/platform/ids';
+import { clockFace, clockMinutes, type Focus } from '@/domain/focus';
+import { outlookFrom, type Outlook } from '@/domain/focus-forecast';
 import { layoutOf } from '@/domain/pages';
+import { useFormat } from '@/i18n';
+import { useDeviceSetting } from '@/platform/device-settings';
 import { useLive, useSave } from '../live';
-import { askForNotices } from './notice-access';
-import { deepSetting } from './preferences';
+import { clockSetting } from './preferences';
 
 export interface InBook {
   book: Book;
   place: Place;
 }
 
-export const useFocusRunning = (): boolean => useLive(getFocusState)?.status === 'running';
+export function useRunningFocus(): Focus | null {
+  const state = useLive(getFocusState);
+  return state?.status === 'running' ? state : null;
+}
 
-/** The time, renewed whenever the Focus's clock face changes. */
-export function useFocusNow({ startedAt }: Focus): number {
+export const useFocusRunning = (): boolean => useRunningFocus() !== null;
+
+export function useStopFocus(): () => void {
+  const save = useSave();
+  return () => void save((writer) => endFocus(writer, Date.now()));
+}
+
+/** The time, renewed each second of the Focus, and its clock as the reader likes it: "9:41" or "10 min". */
+export function useClock(focus: Focus): { now: number; face: string } {
+  const format = useFormat();
+  const withSeconds = useDeviceSetting(clockSetting) === 'seconds';
+  const { startedAt } = focus;
   const [now, setNow] = useState(() => Date.now());
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
@@ -34,29 +47,11 @@ export function useFocusNow({ startedAt }: Focus): number {
     wait();
     return () => clearTimeout(timer);
   }, [startedAt]);
-  return now;
+  return { now, face: withSeconds ? clockFace(focus, now) : format.duration(clockMinutes(focus, now)) };
 }
 
 /** Undefined while the reader's speed loads. */
-export function useOutlook({ book, place }: InBook): Outlook | undefined {
+export function useOutlook(book: Book, page: number, chapterEndPage: number | null): Outlook | undefined {
   const pageMs = useLive(getMsPerPage, layoutOf(book.edition));
-  if (pageMs === undefined) return undefined;
-  return {
-    page: place.page,
-    chapterEndPage: place.chapter && place.chapterEndPage,
-    bookEndPage: place.page > book.mainEndPage ? book.totalPages : book.mainEndPage,
-    pageMs,
-  };
-}
-
-/** Null minutes are open-ended. Resolves to whether the Focus was saved. */
-export function useStartFocus(bookId: string): (plannedMinutes: number | null) => Promise<boolean> {
-  const save = useSave();
-  return (plannedMinutes) => {
-    // A browser asks only straight after a click.
-    void askForNotices();
-    // Access can read as unasked just after a launch, so only a refusal rules the block out.
-    const deep = deepSetting.get() && blocking.access() !== 'denied';
-    return save((writer) => startFocus(writer, { id: newId(), bookId, plannedMinutes, deep }, Date.now()));
-  };
+  return pageMs === undefined ? undefined : outlookFrom(book, page, chapterEndPage, pageMs);
 }

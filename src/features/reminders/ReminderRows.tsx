@@ -4,6 +4,7 @@ import { useDeviceSetting } from '@/platform/device-settings';
 import { notifications } from '@/platform/notifications';
 import { Row, Section, SwitchRow } from '@/ui';
 import { askForNotices, NoticeAccessRow } from '../focus';
+import { BreakSettings } from './BreakSettings';
 import { enabledSetting, timeSetting } from './preferences';
 import { TimeSheet } from './TimeSheet';
 
@@ -44,9 +45,12 @@ export function ReminderRows(): ReactNode {
 export function ReminderSettings(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section title={t('reminders.title')}>
-      <ReminderRows />
-      <NoticeAccessRow />
-    </Section>
+    <>
+      <Section title={t('reminders.title')}>
+        <ReminderRows />
+        <NoticeAccessRow />
+      </Section>
+      <BreakSettings />
+    </>
   );
 }

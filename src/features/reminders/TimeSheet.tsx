@@ -1,21 +1,15 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useFormat, useTranslation } from '@/i18n';
-import { Button, Sheet, Slider, Text } from '@/ui';
+import { useTranslation } from '@/i18n';
+import { Button, Sheet } from '@/ui';
 import { timeSetting } from './preferences';
+import { TimePicker } from './TimePicker';
 
-const PARTS = [
-  { part: 'hour', max: 23, step: 1 },
-  { part: 'minute', max: 55, step: 5 },
-] as const;
-
+/** Only Done keeps the new time. */
 export function TimeSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const [time, setTime] = useState(timeSetting.get);
-  const shown = format.time(time.hour, time.minute);
 
-  function close(): void {
+  function keep(): void {
     timeSetting.set(time);
     onClose();
   }
@@ -23,27 +17,10 @@ export function TimeSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
     <Sheet
       title={t('reminders.title')}
-      onClose={close}
-      footer={<Button kind="primary" label={t('common.done')} onPress={close} />}
+      onClose={onClose}
+      footer={<Button kind="primary" label={t('common.done')} onPress={keep} />}
     >
-      <Text variant="display" centred>
-        {shown}
-      </Text>
-      {PARTS.map(({ part, ...range }) => (
-        <View key={part}>
-          <Text variant="label" tone="quiet">
-            {t(`reminders.${part}`)}
-          </Text>
-          <Slider
-            {...range}
-            min={0}
-            label={t(`reminders.${part}`)}
-            value={time[part]}
-            valueText={shown}
-            onChange={(value) => setTime({ ...time, [part]: value })}
-          />
-        </View>
-      ))}
+      <TimePicker time={time} onChange={setTime} />
     </Sheet>
   );
 }

@@ -1,30 +1,46 @@
 import { AppState } from 'react-native';
+import { getToday } from '@/data/focus/today';
 import { getStreak } from '@/data/stats/streak';
 import type { Change, Store } from '@/data/store';
-import { dayOf, type Day } from '@/domain/calendar';
+import { dayOf } from '@/domain/calendar';
 import { i18n } from '@/i18n';
-import { accessChanges, hideTextSetting } from '../focus';
+import {
+  accessChanges,
+  hideTextSetting,
+  isWithBook,
+  minutesSetting,
+  modeSetting,
+  watchPresence,
+} from '../focus';
 import { inTurn } from '../in-turn';
-import { enabledSetting, timeSetting } from './preferences';
+import { breaksSetting, enabledSetting, timeSetting } from './preferences';
 import { rebuildReminders } from './rebuild';
+
+const SETTINGS = [enabledSetting, timeSetting, breaksSetting, hideTextSetting, modeSetting, minutesSetting];
 
 /** Rebuilds the reminders whenever what they say may have changed, but not at every turn. Returns the way to stop. */
 export function keepReminders(store: Store): () => void {
   const running = new AbortController();
   const rebuild = inTurn(() => rebuildReminders(store.db), running.signal);
 
-  let dayRead: Day | null = null;
-  const rebuildAtFirstPage = inTurn(async () => {
+  let lastSkips = '';
+  /** The day's first page skips its evening, and its goal skips its breaks. */
+  const rebuildIfSkipsChange = inTurn(async () => {
     const today = dayOf(Date.now());
-    if (dayRead === today || (await getStreak(store.db, today)).lastReadingDay !== today) return;
-    dayRead = today;
-    rebuild();
+    const [{ lastReadingDay }, { goalMet }] = await Promise.all([
+      getStreak(store.db, today),
+      getToday(store.db, today),
+    ]);
+    const skips = `${lastReadingDay} ${goalMet}`;
+    if (skips !== lastSkips) rebuild();
+    lastSkips = skips;
   }, running.signal);
 
-  function hear({ tables, hasUnsent }: Change): void {
-    const fromSync = !hasUnsent && (tables.has('session') || tables.has('position'));
-    if (fromSync || tables.has('book')) rebuild();
-    else if (tables.has('session')) rebuildAtFirstPage();
+  function hear({ tables, remote }: Change): void {
+    const read = tables.has('session') || tables.has('position');
+    const changed = (['book', 'reading', 'setting', 'meta'] as const).some((table) => tables.has(table));
+    if (changed || (read && (remote || !isWithBook()))) rebuild();
+    else if (read) rebuildIfSkipsChange();
   }
 
   // On a return too: the time zone or the permission may have changed.
@@ -32,9 +48,8 @@ export function keepReminders(store: Store): () => void {
   i18n.on('languageChanged', rebuild);
   const stops = [
     store.subscribe(hear),
-    ...[enabledSetting, timeSetting, hideTextSetting, accessChanges].map((source) =>
-      source.subscribe(rebuild),
-    ),
+    watchPresence((withBook) => withBook || rebuild()),
+    ...[...SETTINGS, accessChanges].map((source) => source.subscribe(rebuild)),
   ];
   rebuild();
 

@@ -1,10 +1,11 @@
 import * as v from 'valibot';
+import { BreakSchema, MAX_BREAKS, TimeOfDaySchema } from '@/domain/reminders';
 import { deviceSetting } from '@/platform/device-settings';
 
-const upTo = (max: number) => v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(max));
-
 export const enabledSetting = deviceSetting('reminder.enabled', v.boolean(), true);
-export const timeSetting = deviceSetting('reminder.time', v.object({ hour: upTo(23), minute: upTo(59) }), {
-  hour: 20,
-  minute: 0,
-});
+export const timeSetting = deviceSetting('reminder.time', TimeOfDaySchema, { hour: 20, minute: 0 });
+export const breaksSetting = deviceSetting(
+  'reminder.breaks',
+  v.pipe(v.array(BreakSchema), v.maxLength(MAX_BREAKS)),
+  [],
+);

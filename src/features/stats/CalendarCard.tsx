@@ -2,28 +2,25 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Report } from '@/data/stats/totals';
 import type { Day } from '@/domain/calendar';
-import { daysOf, monthsOf, periodOf } from '@/domain/period';
+import { daysOf, monthsOf } from '@/domain/period';
 import { pagesByDay, totalsIn } from '@/domain/totals';
 import { useFormat, useTranslation } from '@/i18n';
 import { space, Text, useWide } from '@/ui';
 import { ChartCard } from './ChartCard';
-import { MonthGrid } from './MonthGrid';
+import { DayGrid } from './DayGrid';
 
-/** The year's months, or else the month in which the period ends. */
+/** The days of the period, each shaded by its pages. */
 export function CalendarCard({ report, today }: { report: Report; today: Day }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useWide();
   const { period } = report;
   const isYear = period.unit === 'year';
-  const shown = isYear
-    ? period
-    : periodOf('month', period.last < today ? period.last : today, format.weekStart);
   const pagesOn = pagesByDay(report.days);
-  const readDays = daysOf(shown).filter((day) => pagesOn(day) > 0);
+  const readDays = daysOf(period).filter((day) => pagesOn(day) > 0);
   const grid = { today, pagesOn, mostPages: Math.max(1, ...readDays.map(pagesOn)) };
   const values = isYear
-    ? monthsOf(shown).map((month) => ({
+    ? monthsOf(period).map((month) => ({
         label: format.date(month.first, 'month'),
         value: t('stats.calendar.days', { count: totalsIn(report.days, month).readingDays }),
       }))
@@ -34,23 +31,23 @@ export function CalendarCard({ report, today }: { report: Report; today: Day }):
 
   return (
     <ChartCard
-      title={isYear ? t('stats.calendar.title') : format.date(shown.first, 'month')}
+      title={t('stats.calendar.title')}
       summary={t('stats.calendar.days', { count: readDays.length })}
       values={values}
     >
       {isYear ? (
         <View style={styles.months}>
-          {monthsOf(shown).map((month) => (
+          {monthsOf(period).map((month) => (
             <View key={month.first} style={[styles.month, { width: wide ? '16.66%' : '33.33%' }]}>
               <Text variant="caption" tone="quiet">
                 {format.date(month.first, 'monthShort')}
               </Text>
-              <MonthGrid small month={month} {...grid} />
+              <DayGrid small period={month} {...grid} />
             </View>
           ))}
         </View>
       ) : (
-        <MonthGrid month={shown} {...grid} />
+        <DayGrid period={period} {...grid} />
       )}
     </ChartCard>
   );

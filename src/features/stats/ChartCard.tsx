@@ -10,16 +10,27 @@ interface ChartCardProps {
   /** The chart in words: what a screen reader hears, and what the list shows. */
   values: { label: string; value: string }[];
   action?: ReactNode;
+  /** Below the chart. */
+  note?: string;
+  testID?: string;
   children: ReactNode;
 }
 
-export function ChartCard({ title, summary, values, action, children }: ChartCardProps): ReactNode {
+export function ChartCard({
+  title,
+  summary,
+  values,
+  action,
+  note,
+  testID,
+  children,
+}: ChartCardProps): ReactNode {
   const { t } = useTranslation();
   const [listing, setListing] = useState(false);
   const spoken = values.map(({ label, value }) => `${label}: ${value}`).join('; ');
 
   return (
-    <Card padded style={styles.card}>
+    <Card padded testID={testID} style={styles.card}>
       <View style={styles.header}>
         <View style={styles.words}>
           <Text variant="heading" level={3}>
@@ -41,6 +52,7 @@ export function ChartCard({ title, summary, values, action, children }: ChartCar
       <View accessible role="img" aria-label={spoken || summary} style={styles.chart}>
         {children}
       </View>
+      {note && <Text variant="small">{note}</Text>}
       {listing && (
         <Sheet title={title} onClose={() => setListing(false)}>
           <Card tabIndex={0}>

@@ -3,30 +3,30 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactNode } from 'react';
+import { getToday } from '@/data/focus/today';
 import { dailyGoal } from '@/data/stats/goal';
-import { getDayTotals } from '@/data/stats/totals';
 import type { Day } from '@/domain/calendar';
-import { MINUTE_MS } from '@/domain/duration';
 import { useFormat, useTranslation } from '@/i18n';
 import { IconButton, Text } from '@/ui';
 import { useLive } from '../live';
 import { GoalSheet } from './GoalSheet';
 import { HabitCard } from './HabitCard';
 
+const GOAL_MINUTES = { min: 5, max: 120, step: 5 };
+const SUGGESTED_MINUTES = 20;
+
 export function GoalCard({ today }: { today: Day }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const [editing, setEditing] = useState(false);
-  const goal = useLive(dailyGoal.get);
-  const days = useLive(getDayTotals, { first: today, last: today });
-  if (goal === undefined || !days) return null;
+  const day = useLive(getToday, today);
+  if (!day) return null;
 
-  const minutes = Math.round((days[0]?.readingMs ?? 0) / MINUTE_MS);
-  const reached = goal !== null && minutes >= goal;
+  const { minutes, goal, goalMet: reached, share } = day;
   return (
     <HabitCard
       glyph={reached ? Check : Target}
-      share={goal === null ? 0 : Math.min(1, minutes / goal)}
+      share={goal === null ? 0 : share}
       action={
         <IconButton
           glyph={goal === null ? Plus : Pencil}
@@ -45,7 +45,18 @@ export function GoalCard({ today }: { today: Day }): ReactNode {
               left: format.duration(goal - minutes),
             })}
       </Text>
-      {editing && <GoalSheet goal={goal} onClose={() => setEditing(false)} />}
+      {editing && (
+        <GoalSheet
+          title={t('stats.goal.title')}
+          note={t('stats.goal.note')}
+          setting={dailyGoal}
+          suggested={SUGGESTED_MINUTES}
+          range={GOAL_MINUTES}
+          inWords={format.duration}
+          goal={goal}
+          onClose={() => setEditing(false)}
+        />
+      )}
     </HabitCard>
   );
 }

@@ -1,28 +1,45 @@
 import { useState, type ReactNode } from 'react';
-import { dailyGoal } from '@/data/stats/goal';
-import { useFormat, useTranslation } from '@/i18n';
+import type { SyncedSetting } from '@/data/settings/synced-setting';
+import { useTranslation } from '@/i18n';
 import { Button, Sheet, Slider, Text } from '@/ui';
 import { useSave } from '../live';
 
-const GOAL_MINUTES = { min: 5, max: 120, step: 5 };
-const SUGGESTED_MINUTES = 20;
+interface GoalSheetProps {
+  title: string;
+  note: string;
+  setting: SyncedSetting<number | null>;
+  goal: number | null;
+  /** Where the slider starts when there is no goal. */
+  suggested: number;
+  range: { min: number; max: number; step: number };
+  inWords(value: number): string;
+  onClose(): void;
+}
 
-export function GoalSheet({ goal, onClose }: { goal: number | null; onClose(): void }): ReactNode {
+export function GoalSheet({
+  title,
+  note,
+  setting,
+  goal,
+  suggested,
+  range,
+  inWords,
+  onClose,
+}: GoalSheetProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const save = useSave();
-  const [minutes, setMinutes] = useState(goal ?? SUGGESTED_MINUTES);
-  const choose = async (value: number | null) => {
-    if (await save((writer) => dailyGoal.set(writer, value))) onClose();
+  const [value, setValue] = useState(goal ?? suggested);
+  const choose = async (chosen: number | null) => {
+    if (await save((writer) => setting.set(writer, chosen))) onClose();
   };
 
   return (
     <Sheet
-      title={t('stats.goal.title')}
+      title={title}
       onClose={onClose}
       footer={
         <>
-          <Button kind="primary" label={t('common.save')} onPress={() => choose(minutes)} />
+          <Button kind="primary" label={t('common.save')} onPress={() => choose(value)} />
           {goal !== null && (
             <Button kind="plain" label={t('stats.goal.remove')} onPress={() => choose(null)} />
           )}
@@ -30,17 +47,11 @@ export function GoalSheet({ goal, onClose }: { goal: number | null; onClose(): v
       }
     >
       <Text variant="display" centred>
-        {format.duration(minutes)}
+        {inWords(value)}
       </Text>
-      <Slider
-        label={t('stats.goal.title')}
-        value={minutes}
-        valueText={format.duration(minutes)}
-        onChange={setMinutes}
-        {...GOAL_MINUTES}
-      />
+      <Slider label={title} value={value} valueText={inWords(value)} onChange={setValue} {...range} />
       <Text variant="small" tone="quiet" centred>
-        {t('stats.goal.note')}
+        {note}
       </Text>
     </Sheet>
   );

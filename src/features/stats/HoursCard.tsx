@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { MINUTE_MS } from '@/domain/duration';
-import { favouritePartOfDay } from '@/domain/totals';
+import { favouritePartOfDay, minutesThatAddUp } from '@/domain/totals';
 import { useFormat, useTranslation } from '@/i18n';
 import { Bars } from './Bars';
 import { ChartCard } from './ChartCard';
@@ -14,8 +13,8 @@ export function HoursCard({ hours }: { hours: number[] }): ReactNode {
     <ChartCard
       title={t('stats.hours.title')}
       summary={t(`stats.hours.${favouritePartOfDay(hours) ?? 'none'}`)}
-      values={hours.flatMap((ms, hour) =>
-        ms > 0 ? { label: format.time(hour), value: format.duration(Math.ceil(ms / MINUTE_MS)) } : [],
+      values={minutesThatAddUp(hours).flatMap((minutes, hour) =>
+        minutes > 0 ? { label: format.time(hour), value: format.duration(minutes) } : [],
       )}
     >
       <Bars

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import type { Report } from '@/data/stats/totals';
 import type { Day } from '@/domain/calendar';
 import { daysOf, monthsOf, WEEK_DAYS } from '@/domain/period';
-import { pagesByDay, totalsIn } from '@/domain/totals';
+import { daysInUse, pagesByDay, totalsIn } from '@/domain/totals';
 import { useFormat, useTranslation } from '@/i18n';
 import { IconButton, useWide } from '@/ui';
 import { Bars, type Bar } from './Bars';
@@ -20,6 +20,7 @@ export function PagesCard({ report, today }: { report: Report; today: Day }): Re
   const pagesOn = pagesByDay(report.days);
   const days = daysOf(period).map((day) => ({ day, pages: pagesOn(day) }));
   const elapsed = days.filter(({ day, pages }) => day <= today || pages > 0);
+  const daysUsed = daysInUse(report.days, period, report.firstDay, today).length;
   const monthly = period.unit === 'year' && !asLine;
 
   const columns = monthly
@@ -51,7 +52,7 @@ export function PagesCard({ report, today }: { report: Report; today: Day }): Re
     <ChartCard
       title={t(monthly ? 'stats.pages.perMonth' : 'stats.pages.perDay')}
       summary={t('stats.pages.average', {
-        pages: format.number(totalsIn(report.days, period).pages / Math.max(1, elapsed.length)),
+        pages: format.number(totalsIn(report.days, period).pages / Math.max(1, daysUsed)),
       })}
       values={columns
         .filter(({ value }) => value > 0)

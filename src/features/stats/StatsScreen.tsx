@@ -6,6 +6,8 @@ import { useFormat, useTranslation } from '@/i18n';
 import { Button, EmptyState, Screen } from '@/ui';
 import { useLiveSteady } from '../live';
 import { openTab } from '../routes';
+import { useToday } from '../use-today';
+import { AttentionCard } from './AttentionCard';
 import { CalendarCard } from './CalendarCard';
 import { Columns } from './Columns';
 import { FinishedBooks } from './FinishedBooks';
@@ -15,7 +17,7 @@ import { PagesCard } from './PagesCard';
 import { PeriodPicker } from './PeriodPicker';
 import { StreakCard } from './StreakCard';
 import { TotalsRow } from './TotalsRow';
-import { useToday } from './use-today';
+import { YearGoalCard } from './YearGoalCard';
 
 export function StatsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -45,6 +47,7 @@ export function StatsScreen(): ReactNode {
             onStep={(step) => setSteps(steps + step)}
           />
           <TotalsRow report={report} />
+          {report.period.unit === 'year' && <YearGoalCard finished={report.finished.length} />}
           {report.firstDay === null ? (
             <EmptyState glyph={ChartColumn} title={t('stats.empty.title')} message={t('stats.empty.body')}>
               <Button kind="primary" label={t('stats.empty.action')} onPress={() => openTab('Library')} />
@@ -52,11 +55,12 @@ export function StatsScreen(): ReactNode {
           ) : (
             <>
               <PagesCard report={report} today={today} />
-              <Columns stacked={report.period.unit === 'year'}>
+              <Columns stacked={report.period.unit !== 'month'}>
                 <CalendarCard report={report} today={today} />
                 <HoursCard hours={report.hours} />
               </Columns>
-              <FinishedBooks books={report.finished} />
+              <AttentionCard until={report.period.last < today ? report.period.last : today} />
+              <FinishedBooks books={report.finished} period={report.period} />
             </>
           )}
         </>

@@ -39,6 +39,11 @@ export function TotalsRow({ report }: { report: Report }): ReactNode {
             <Text variant={wide ? 'display' : 'title'} testID={testID}>
               {write(value)}
             </Text>
+            {name === 'focusMs' && report.withBookMs !== null && (
+              <Text variant="small" testID="stats-with-book">
+                {t('focus.withBook', { time: format.duration(report.withBookMs / MINUTE_MS) })}
+              </Text>
+            )}
             <View style={styles.trend}>
               <Icon glyph={trend} size={15} tone={value > earlier ? 'accent' : 'quiet'} />
               <Text variant="caption" tone="quiet" style={styles.before}>

@@ -1,7 +1,6 @@
 import type { Feature } from '../feature';
-
 import { StatsScreen } from './StatsScreen';
 
 export const stats: Feature = { screens: { Stats: { path: 'stats', component: () => StatsScreen } } };
 export { useMinutesLeft } from './use-minutes-left';
-export { useToday } from './use-today';
+export { useToday } from '../use-today';

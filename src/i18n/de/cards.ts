@@ -57,4 +57,6 @@ export const cards: Strings['cards'] = {
   saved: 'Gespeichert',
   noEncoder: 'Dieses Gerät kann keine Videos erstellen. Das Bild kannst du trotzdem speichern.',
   noPermission: 'Erlaube der App in den Systemeinstellungen, Fotos hinzuzufügen, oder nutze Teilen.',
+  heading: 'Überschrift',
+  yearTitle: 'Dein Jahr',
 };

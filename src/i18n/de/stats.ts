@@ -48,4 +48,21 @@ export const stats: Strings['stats'] = {
     body: 'Es zählen nur Seiten, die du wirklich liest. Durchblättern oder ein offen liegendes Buch bringt keine dazu.',
     action: 'Ein Buch wählen',
   },
+  attention: {
+    title: 'Am Stück gelesen',
+    typical: 'Meist {{time}} in der Woche ab {{day}}',
+    share: '{{share}} deiner Fokuszeiten blieben ohne Unterbrechung ({{unbroken}} von {{total}}).',
+    week: 'Woche ab {{day}}',
+  },
+  yearGoal: {
+    title: 'Bücher pro Jahr',
+    progress: '{{finished}} von {{goal}}',
+    none: 'Kein Jahresziel',
+    toGo: 'Noch {{books}}',
+    reached: 'Du hast dein Ziel erreicht',
+    set: 'Jahresziel festlegen',
+    change: 'Jahresziel ändern',
+    note: 'Jedes beendete Buch zählt, auch beim zweiten Lesen.',
+  },
+  yearPicture: { make: 'Ein Bild vom Jahr machen', heading: 'Mein Lesejahr {{year}}' },
 };

@@ -55,4 +55,6 @@ export const cards = {
   saved: 'Saved',
   noEncoder: 'This device can’t make videos. You can still save the image.',
   noPermission: 'Allow the app to add to Photos in the system’s settings, or use Share.',
+  heading: 'Heading',
+  yearTitle: 'Your year',
 };

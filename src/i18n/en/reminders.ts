@@ -9,4 +9,16 @@ export const reminders = {
   chooseBook: 'A good evening to begin a book.',
   keepStreak_one: 'One page keeps your {{count, number}}-day streak.',
   keepStreak_other: 'One page keeps your {{count, number}}-day streak.',
+  breaks: {
+    title: 'Your breaks',
+    note: 'At each break a notification brings your last lines, and a tap starts the Focus. It is skipped once the day’s goal is met.',
+    add: 'Add a break',
+    one: 'Break',
+    days: 'Days',
+    everyDay: 'Every day',
+    noDays: 'Choose at least one day.',
+    remove: 'Remove this break',
+    pages: '{{time}}: about {{pages}}, to page {{page}}.',
+    bookEnd: '{{time}} will take you to the end of the book.',
+  },
 };

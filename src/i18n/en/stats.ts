@@ -50,4 +50,21 @@ export const stats = {
     body: 'Only pages that you really read are counted. Flipping through, or leaving a book open, adds none.',
     action: 'Choose a book',
   },
+  attention: {
+    title: 'Unbroken stretch',
+    typical: 'Typically {{time}} in the week of {{day}}',
+    share: '{{share}} of your Focuses were unbroken ({{unbroken}} of {{total}}).',
+    week: 'Week of {{day}}',
+  },
+  yearGoal: {
+    title: 'Books a year',
+    progress: '{{finished}} of {{goal}}',
+    none: 'No goal for the year',
+    toGo: '{{books}} to go',
+    reached: 'You reached your goal',
+    set: 'Set a goal for the year',
+    change: 'Change the year’s goal',
+    note: 'Every book that you finish counts, a second reading too.',
+  },
+  yearPicture: { make: 'Make a picture of the year', heading: 'My {{year}} in books' },
 };

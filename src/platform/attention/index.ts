@@ -1,1 +1,1 @@
-export { watchAttention } from './attention';
+export { isAttended, watchAttention } from './attention';

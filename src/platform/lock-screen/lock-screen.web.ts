@@ -1,17 +1,21 @@
 import { SECOND_MS } from '@/domain/duration';
-import { clockFace } from '@/domain/focus';
-import type { LockScreen } from './types';
+import { clockFace, clockMinutes } from '@/domain/focus';
+import type { FocusDisplay, LockScreen } from './types';
 
 const plainTitle = document.title;
 let ticker: ReturnType<typeof setInterval> | undefined;
 
-export const lockScreen: LockScreen = {
-  async show(focus) {
-    const retitle = () => {
-      document.title = focus ? `${clockFace(focus, Date.now())} · ${focus.title}` : plainTitle;
-    };
-    clearInterval(ticker);
-    if (focus) ticker = setInterval(retitle, SECOND_MS);
-    retitle();
-  },
-};
+function titleOf(focus: FocusDisplay): string {
+  if (focus.clock === 'hidden') return `${focus.label} · ${focus.title}`;
+  const minutes = focus.minutesLabel.replace('#', String(clockMinutes(focus, Date.now())));
+  return `${focus.clock === 'seconds' ? clockFace(focus, Date.now()) : minutes} · ${focus.title}`;
+}
+
+function show(focus: FocusDisplay | null): void {
+  const retitle = () => void (document.title = focus ? titleOf(focus) : plainTitle);
+  clearInterval(ticker);
+  if (focus) ticker = setInterval(retitle, SECOND_MS);
+  retitle();
+}
+
+export const lockScreen: LockScreen = { show: async (focus) => show(focus), release: () => show(null) };

@@ -1,2 +1,2 @@
 export { notifications } from './notifications';
-export type { Notice, NoticeAccess } from './types';
+export type { Notice, NoticeAccess, TapAction } from './types';

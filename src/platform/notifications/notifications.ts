@@ -1,10 +1,41 @@
 import * as Expo from 'expo-notifications';
 import { Linking } from 'react-native';
+import * as v from 'valibot';
 import { SECOND_MS } from '@/domain/duration';
-import type { NoticeAccess, Notifications } from './types';
+import type { NoticeAccess, NoticeGroup, NoticeKind, Notifications } from './types';
 
 /** iOS cuts a date to whole seconds, and throws if that is no longer ahead. */
 const MIN_LEAD_MS = 2 * SECOND_MS;
+
+const TapActionSchema = v.union([
+  v.object({ startsFocus: v.literal(true), minutes: v.optional(v.number()) }),
+  v.object({ bookId: v.string() }),
+]);
+
+const isOfKind = (identifier: string, kind: NoticeKind): boolean => identifier.startsWith(`${kind}:`);
+
+async function schedule({ kind, channelName, notices }: NoticeGroup): Promise<void> {
+  const urgent = kind === 'focus';
+  const silent = kind === 'away';
+  await Expo.setNotificationChannelAsync(kind, {
+    name: channelName,
+    // Below the default importance, Android keeps a notification off the lock screen.
+    importance: urgent ? Expo.AndroidImportance.HIGH : Expo.AndroidImportance.DEFAULT,
+    ...(silent && { sound: null, enableVibrate: false }),
+  });
+  for (const { key, at, title, body, action } of notices) {
+    await Expo.scheduleNotificationAsync({
+      identifier: `${kind}:${key}`,
+      content: { title, body, sound: !silent, data: { ...action } },
+      trigger: {
+        type: Expo.SchedulableTriggerInputTypes.DATE,
+        date: Math.max(at, Date.now() + MIN_LEAD_MS),
+        channelId: kind,
+        delivery: urgent ? 'alarmClock' : 'bestEffort',
+      },
+    });
+  }
+}
 
 async function access(): Promise<NoticeAccess> {
   const { granted, canAskAgain } = await Expo.getPermissionsAsync();
@@ -25,39 +56,38 @@ export const notifications: Notifications = {
     await ((await access()) === 'late' ? Expo.requestExactAlarmPermissionsAsync() : Linking.openSettings());
   },
 
-  async replace(kind, channelName, notices) {
-    const wanted = new Map(notices.map((notice) => [`${kind}:${notice.key}`, notice]));
+  async replace(groups) {
+    const wanted = new Set(groups.flatMap(({ kind, notices }) => notices.map(({ key }) => `${kind}:${key}`)));
     for (const { identifier } of await Expo.getAllScheduledNotificationsAsync()) {
-      const stale = identifier.startsWith(`${kind}:`) && !wanted.has(identifier);
+      const stale = groups.some(({ kind }) => isOfKind(identifier, kind)) && !wanted.has(identifier);
       if (stale) await Expo.cancelScheduledNotificationAsync(identifier);
     }
-    if (notices.length === 0) return;
-
-    const urgent = kind === 'focus';
-    await Expo.setNotificationChannelAsync(kind, {
-      name: channelName,
-      importance: urgent ? Expo.AndroidImportance.HIGH : Expo.AndroidImportance.DEFAULT,
-    });
-    for (const [identifier, { at, title, body, bookId }] of wanted) {
-      await Expo.scheduleNotificationAsync({
-        identifier,
-        content: { title, body, sound: true, data: bookId ? { bookId } : {} },
-        trigger: {
-          type: Expo.SchedulableTriggerInputTypes.DATE,
-          date: Math.max(at, Date.now() + MIN_LEAD_MS),
-          channelId: kind,
-          delivery: urgent ? 'alarmClock' : 'bestEffort',
-        },
-      });
-    }
+    for (const group of groups) if (group.notices.length > 0) await schedule(group);
   },
 
-  onTap(open) {
+  async dismiss(kind) {
+    for (const { request } of await Expo.getPresentedNotificationsAsync())
+      if (isOfKind(request.identifier, kind)) await Expo.dismissNotificationAsync(request.identifier);
+  },
+
+  attach({ isReading, onTap }) {
+    // This is asked only while the app is in front, where a Focus's end has its summary.
+    Expo.setNotificationHandler({
+      async handleNotification({ request }) {
+        const show = !isReading() && !isOfKind(request.identifier, 'focus');
+        return {
+          shouldShowBanner: show,
+          shouldShowList: show,
+          shouldPlaySound: false,
+          shouldSetBadge: false,
+        };
+      },
+    });
     const take = (response: Expo.NotificationResponse | null) => {
       if (!response) return;
       Expo.clearLastNotificationResponse();
-      const bookId = response.notification.request.content.data?.bookId;
-      if (typeof bookId === 'string') open(bookId);
+      const action = v.safeParse(TapActionSchema, response.notification.request.content.data);
+      if (action.success) onTap(action.output);
     };
     take(Expo.getLastNotificationResponse());
     const subscription = Expo.addNotificationResponseReceivedListener(take);

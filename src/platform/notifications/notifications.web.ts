@@ -7,20 +7,23 @@ const MAX_LATE_MS = HOUR_MS;
 const MAX_WAIT_MS = MINUTE_MS;
 
 const pending = new Map<NoticeKind, Notice[]>();
-const tapListeners = new Set<(bookId: string) => void>();
+const lastShown = new Map<NoticeKind, Notification>();
+/** Null in a tab that does not hold the library, which shows none. */
+let app: Parameters<Notifications['attach']>[0] | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 const permission = (): NotificationPermission => globalThis.Notification?.permission ?? 'denied';
 
-function show(kind: NoticeKind, { key, title, body, bookId }: Notice): void {
-  if (permission() !== 'granted') return;
-  const options = { body, tag: `${kind}:${key}`, icon: '/icons/icon-192.png' };
+function show(kind: NoticeKind, { key, title, body, action }: Notice): void {
+  if (!app || permission() !== 'granted' || (kind !== 'focus' && app.isReading())) return;
+  const options = { body, tag: `${kind}:${key}`, icon: '/icons/icon-192.png', silent: kind === 'away' };
   try {
     const shown = new Notification(title, options);
+    lastShown.set(kind, shown);
     shown.onclick = () => {
       window.focus();
       shown.close();
-      if (bookId) tapListeners.forEach((open) => open(bookId));
+      if (action) app?.onTap(action);
     };
   } catch {
     // Phones' browsers let only a service worker show one.
@@ -49,14 +52,25 @@ export const notifications: Notifications = {
     if (permission() === 'default') await Notification.requestPermission();
   },
   openSettings: null,
-  async replace(kind, _channelName, notices) {
+  async replace(groups) {
     // The end of a Focus withdraws its alert at the very moment that it is due.
     deliverDue();
-    pending.set(kind, notices);
+    for (const { kind, notices } of groups) pending.set(kind, notices);
     deliverDue();
   },
-  onTap(open) {
-    tapListeners.add(open);
-    return () => void tapListeners.delete(open);
+  async dismiss(kind) {
+    const shown = lastShown.get(kind);
+    lastShown.delete(kind);
+    shown?.close();
+    const worker = await navigator.serviceWorker?.getRegistration();
+    for (const each of (await worker?.getNotifications?.()) ?? [])
+      if (each.tag.startsWith(`${kind}:`)) each.close();
+  },
+  attach(running) {
+    app = running;
+    return () => {
+      app = null;
+      pending.clear();
+    };
   },
 };

@@ -1,4 +1,8 @@
-export type NoticeKind = 'focus' | 'reminder';
+/** The end of a Focus, the call back to the book during one, the evening reminder, and a break. */
+export type NoticeKind = 'focus' | 'away' | 'reminder' | 'break';
+
+/** What a tap does: it opens a book, or starts a Focus, of the usual length unless one is given. */
+export type TapAction = { bookId: string } | { startsFocus: true; minutes?: number };
 
 export interface Notice {
   /** Unique within its kind. */
@@ -6,8 +10,15 @@ export interface Notice {
   at: number;
   title: string;
   body: string;
-  /** The book that a tap opens. */
-  bookId: string | null;
+  /** Null only opens the app. */
+  action: TapAction | null;
+}
+
+export interface NoticeGroup {
+  kind: NoticeKind;
+  /** Names the kind in Android's settings. */
+  channelName: string;
+  notices: Notice[];
 }
 
 /** `late` is Android's: notifications are allowed, but exact alarms are not. */
@@ -21,8 +32,13 @@ export interface Notifications {
   ask(): Promise<void>;
   /** Takes the reader to where a refusal can be undone. Null in a browser, which has no such call. */
   readonly openSettings: (() => Promise<void>) | null;
-  /** Makes these the only pending ones of their kind. `channelName` names the kind in Android's settings. */
-  replace(kind: NoticeKind, channelName: string, notices: Notice[]): Promise<void>;
-  /** Reports the book of a tapped one, also of the one that launched the app. Returns the way to stop. */
-  onTap(open: (bookId: string) => void): () => void;
+  /** Makes these the only pending ones of their kinds. All that go are cancelled first, since iOS has room for few. */
+  replace(groups: NoticeGroup[]): Promise<void>;
+  /** Takes away those of a kind that have already come. */
+  dismiss(kind: NoticeKind): Promise<void>;
+  /**
+   * Begins to serve the running app. One that falls due while `isReading` is dropped, but for the end of a Focus.
+   * `onTap` also hears of the one that launched the app. Returns the way to stop.
+   */
+  attach(app: { isReading(): boolean; onTap(action: TapAction): void }): () => void;
 }

@@ -18,7 +18,7 @@ function layout(content: Partial<WidgetContent>, environment: WidgetEnvironment)
   return (
     <VStack
       alignment="leading"
-      spacing={6}
+      spacing={4}
       modifiers={[containerBackground(colors.paper, 'widget'), widgetURL(content.url)]}
     >
       <Text
@@ -30,10 +30,13 @@ function layout(content: Partial<WidgetContent>, environment: WidgetEnvironment)
       >
         {content.title}
       </Text>
-      <Text modifiers={[font({ size: 13, design: 'serif' }), foregroundStyle(colors.quiet), lineLimit(4)]}>
+      <Text modifiers={[font({ size: 13, design: 'serif' }), foregroundStyle(colors.quiet), lineLimit(3)]}>
         {content.lines}
       </Text>
       <Spacer />
+      <Text modifiers={[font({ size: 13, weight: 'semibold' }), foregroundStyle(colors.ink), lineLimit(1)]}>
+        {content.action}
+      </Text>
       <HStack spacing={4}>
         <Image systemName={content.streak ? 'flame.fill' : 'book.fill'} color={colors.accent} size={13} />
         <Text

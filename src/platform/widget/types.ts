@@ -11,6 +11,8 @@ export interface WidgetContent {
   lines: string;
   /** Empty without a streak. */
   streak: string;
+  /** What a tap does, as "Read 10 min". Empty if it only opens the app or the book. */
+  action: string;
   url: string;
   light: WidgetColors;
   dark: WidgetColors;

@@ -9,8 +9,9 @@ import { radius, Text, usePalette } from '@/ui';
 /** The accent's strength for a light, a middling and a heavy day. Numbers keep their contrast on each. */
 const STRENGTHS = [0.2, 0.42, 1];
 
-interface MonthGridProps {
-  month: Period;
+interface DayGridProps {
+  /** A week or a month. */
+  period: Period;
   today: Day;
   pagesOn(day: Day): number;
   mostPages: number;
@@ -18,11 +19,11 @@ interface MonthGridProps {
   small?: boolean;
 }
 
-export function MonthGrid({ month, today, pagesOn, mostPages, small }: MonthGridProps): ReactNode {
+export function DayGrid({ period, today, pagesOn, mostPages, small }: DayGridProps): ReactNode {
   const format = useFormat();
   const palette = usePalette();
-  const blanks = daysIntoWeek(month.first, format.weekStart);
-  const weekdays = Array.from({ length: WEEK_DAYS }, (_, index) => addDays(month.first, index - blanks));
+  const blanks = daysIntoWeek(period.first, format.weekStart);
+  const weekdays = Array.from({ length: WEEK_DAYS }, (_, index) => addDays(period.first, index - blanks));
   const shades = STRENGTHS.map((strength) => colord(palette.accent).alpha(strength).toRgbString());
 
   return (
@@ -41,7 +42,7 @@ export function MonthGrid({ month, today, pagesOn, mostPages, small }: MonthGrid
           </Text>
         ))}
       <View style={{ width: `${blanks * CELL_PERCENT}%` }} />
-      {daysOf(month).map((day, index) => {
+      {daysOf(period).map((day) => {
         const level = Math.ceil((STRENGTHS.length * pagesOn(day)) / mostPages);
         const backgroundColor = shades[level - 1] ?? (day > today && !small ? undefined : palette.sunken);
         return (
@@ -59,7 +60,7 @@ export function MonthGrid({ month, today, pagesOn, mostPages, small }: MonthGrid
                   tone={level === STRENGTHS.length ? 'onAccent' : level > 0 ? 'ink' : 'quiet'}
                   maxFontSizeMultiplier={1.4}
                 >
-                  {index + 1}
+                  {Number(day.slice(-2))}
                 </Text>
               )}
             </View>

@@ -1,0 +1,43 @@
+import { ENOUGH_FOCUSES, MIN_COUNTED_MS, MIN_TELLING_MS, type PastFocus } from '@/domain/attention-growth';
+import { addDays, dateOn } from '@/domain/calendar';
+import type { Period } from '@/domain/period';
+import { sql } from 'kysely';
+import { query } from '../query';
+import type { Db } from '../schema';
+
+/** A Focus that was recorded without its attention can't be called broken or unbroken, so it is left out. */
+const focusesOfAtLeast = (db: Db, ms: number) =>
+  db
+    .selectFrom('focusSession')
+    .select([
+      'plannedMinutes',
+      sql<string>`slices ->> '$[0].day'`.as('day'),
+      sql<number>`"end" - start`.as('ms'),
+      sql<number>`attention ->> 'timesLeft'`.as('timesLeft'),
+      sql<number>`attention ->> 'longestMs'`.as('longestMs'),
+    ])
+    .where('deleted', '=', 0)
+    .where('attention', 'is not', null)
+    .where(sql`"end" - start`, '>=', ms);
+
+/** The index is on the start, and a Focus's own days may differ from that by midnight and by a time zone. */
+const startsNear = ({ first, last }: Period) =>
+  sql<boolean>`start BETWEEN ${dateOn(addDays(first, -2)).getTime()} AND ${dateOn(addDays(last, 2)).getTime()}`;
+
+/** The Focuses of a period, and some from the days around it. */
+export const getFocusesNear = query(['focusSession'], (db, period: Period): Promise<PastFocus[]> =>
+  focusesOfAtLeast(db, MIN_COUNTED_MS).where(startsNear(period)).execute(),
+);
+
+export const getLastFewFocuses = query(['focusSession'], (db): Promise<PastFocus[]> =>
+  focusesOfAtLeast(db, MIN_TELLING_MS).orderBy('start', 'desc').limit(ENOUGH_FOCUSES).execute(),
+);
+
+/** The time with the book in a period's Focuses. Null if none of them recorded it. */
+export async function getMsWithBook(db: Db, period: Period): Promise<number | null> {
+  const { rows } = await sql<{ ms: number | null }>`
+    SELECT sum(value ->> 'ms') AS ms FROM focusSession, json_each(attention, '$.slices')
+    WHERE deleted = 0 AND ${startsNear(period)} AND value ->> 'day' BETWEEN ${period.first} AND ${period.last}
+  `.execute(db);
+  return rows[0]?.ms ?? null;
+}

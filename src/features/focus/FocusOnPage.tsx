@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { Place } from '@protocol';
+import { endFocus } from '@/data/focus/state';
+import { endsBetween, type Focus } from '@/domain/focus';
+import { bookSurface } from '@/platform/surface';
+import { useSave } from '../live';
+import { ParkSheet } from './ParkSheet';
+import { usePage } from './presence';
+import { markSentence, useSentence } from './sentence';
+import { useRunningFocus, type InBook } from './use-focus';
+
+function useChapterEnd(focus: Focus | null, place: Place): void {
+  const save = useSave();
+  const end = useEffectEvent(() => void save((writer) => endFocus(writer, Date.now(), 'chapterEnd')));
+  const hearTurn = useEffectEvent((to: Place) => {
+    if (focus && endsBetween(focus, place.chapter?.id ?? null, to.chapter?.id ?? null)) end();
+  });
+  const listens = Boolean(focus?.chapter);
+  useEffect(() => {
+    if (!listens) return;
+    const stops = [
+      bookSurface.on('moved', (move) => move.cause === 'forward' && hearTurn(move.place)),
+      bookSurface.on('reachedEnd', () => end()),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [listens]);
+}
+
+/** Ties a Focus to the open book. `aloud` says that the voice is speaking. */
+export function FocusOnPage({ book, place, aloud }: InBook & { aloud: boolean }): ReactNode {
+  const focus = useRunningFocus();
+  const parking = usePage((page) => page.parking);
+  useSentence(focus, book.id, place);
+  useChapterEnd(focus, place);
+  useEffect(() => usePage.setState({ aloud }), [aloud]);
+  useEffect(() => () => usePage.setState({ aloud: false, parking: false }), []);
+  // A sheet that is open when the time runs out stays, with what was typed.
+  const refuseOutsideFocus = useEffectEvent(() => focus || usePage.setState({ parking: false }));
+  useEffect(
+    () => usePage.subscribe((page, before) => page.parking && !before.parking && refuseOutsideFocus()),
+    [],
+  );
+
+  function returnToLine(): void {
+    usePage.setState({ parking: false });
+    markSentence();
+    // The sheet has to be gone before the page can take the keyboard.
+    setTimeout(() => bookSurface.call('focus', null).catch(console.warn));
+  }
+
+  return parking && <ParkSheet onClose={returnToLine} />;
+}
