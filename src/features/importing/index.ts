@@ -6,7 +6,6 @@ export { importBook } from './import-book';
 export { passwords } from './passwords';
 export { locateAnchors, placeMarks, sourceOf } from './place-anchors';
 export { PasswordSheet } from './PasswordSheet';
-export { endPreview, usePreview } from './preview';
 export { importFiles, pickAndImport } from './queue';
 export { ReplaceFileRow } from './ReplaceFileRow';
 export { openSample } from './sample/open-sample';
