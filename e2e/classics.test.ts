@@ -1,21 +1,27 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { request as forward } from 'node:http';
-import { afterAll, afterEach, expect, it } from 'vitest';
+import { join } from 'node:path';
+import { afterAll, afterEach, expect, it, onTestFinished } from 'vitest';
 import { listen } from '@testing/listen';
+import { makeCatalogArchive } from '@testing/make-catalog';
 import { makeEpub } from '@testing/make-epub';
 import { samplePath } from '@testing/requirements';
 import { withDevices } from './support/devices';
 import { button, importAndOpen, openApp } from './support/app';
 import { leaveBook } from './support/reading';
+import { removeFolder, scratchFolder, startServer } from './support/server';
 
 const real = samplePath('books/classics/22367.epub');
 const BOOK = real ? readFileSync(real) : Buffer.from(makeEpub({ title: 'Die Verwandlung' }).bytes);
 
-let mirror;
+let mirror, secondHalf;
 const devices = withDevices(async () => {
-  mirror = await listen((request, response) =>
-    request.url.includes('/22367/') ? response.end(BOOK) : response.writeHead(503).end(),
-  );
+  mirror = await listen(async (request, response) => {
+    if (!request.url.includes('/22367/')) return response.writeHead(503).end();
+    response.writeHead(200, { 'content-length': BOOK.length }).write(BOOK.subarray(0, BOOK.length * 0.505));
+    await secondHalf;
+    response.end(BOOK.subarray(BOOK.length * 0.505));
+  });
   return { CLASSICS_MIRROR: mirror.url };
 });
 afterAll(() => mirror.stop());
@@ -27,7 +33,7 @@ async function preview(page, words) {
   await page.getByTestId('classic').click();
 }
 
-it('searches, downloads a classic through the server and reads it, and explains a mirror that is down', async () => {
+it('searches, downloads a classic from a slow mirror and reads it, and explains a mirror that is down', async () => {
   const { page } = await devices.open();
   await importAndOpen(page, makeEpub({ title: 'Current' }));
   await leaveBook(page);
@@ -38,7 +44,10 @@ it('searches, downloads a classic through the server and reads it, and explains 
   await page.goto(devices.server.url);
 
   await preview(page, 'kafka verwandlung');
+  const slow = Promise.withResolvers();
+  secondHalf = slow.promise;
   await button(page, 'Want to read').click();
+  await page.getByText('Downloading · 50%').waitFor().finally(slow.resolve);
   await button(page, 'Read').waitFor();
   await page.goto(devices.server.url);
   expect(await page.getByTestId('current-book').textContent()).toContain('Current');
@@ -96,4 +105,59 @@ it('acceptance 10: offline, Browse says to connect above its last results, books
   await page.getByText('Connect to browse').waitFor();
   await context.setOffline(false);
   await page.getByText('In your library', { exact: true }).waitFor();
+});
+
+const ghostStory = (id, more) => ({
+  id,
+  title: `Haunting ${id}`,
+  downloads: 900 - id,
+  subjects: ['Ghost stories'],
+  ...more,
+});
+const SHELVED = [
+  ghostStory(1, { title: 'The Orchard', pages: 20, summary: 'An &lt;b&gt;orchard&lt;/b&gt; is haunted.' }),
+  ghostStory(2, { title: 'The Orchard: Illustrated', pages: 20 }),
+  ...Array.from({ length: 40 }, (_, index) => ghostStory(index + 3, { pages: 300 })),
+];
+
+it('opens on shelves, filters by time, previews a work, and offline lists no old results for a search', async () => {
+  const folder = scratchFolder();
+  writeFileSync(join(folder, 'rdf.zip'), makeCatalogArchive(SHELVED));
+  const server = await startServer({ CATALOG_SOURCE: join(folder, 'rdf.zip') });
+  const { page, close, errors } = await openApp(server.url);
+  onTestFinished(async () => (await close(), server.stop(), removeFolder(folder)));
+  const tiles = page.getByTestId('classic').filter({ visible: true });
+
+  await importAndOpen(
+    page,
+    makeEpub({ title: 'Orchard', metadata: '<dc:identifier>http://www.gutenberg.org/2</dc:identifier>' }),
+  );
+  await leaveBook(page);
+  await button(page, 'Browse classics').click();
+  await button(page, 'Ghost stories: see all').click();
+  await page.getByRole('heading', { name: 'Ghost stories', level: 1 }).waitFor();
+  await expect
+    .poll(async () => (await tiles.last().scrollIntoViewIfNeeded(), tiles.last().textContent()))
+    .toMatch(/Haunting 42.*8 h$/);
+  await button(page, 'Any length').click();
+  await page.getByRole('radio', { name: 'Under an hour' }).click();
+  await expect
+    .poll(() => tiles.allTextContents())
+    .toEqual([expect.stringMatching(/The Orchard.*In your library$/)]);
+
+  await tiles.click();
+  await button(page, 'Read').waitFor();
+  await page.getByRole('button', { name: /No\. 1 · 30 min/ }).click();
+  await page.getByText('An <b>orchard</b> is haunted.').waitFor();
+  expect(await page.getByRole('main').innerText()).toMatch(
+    /Mira Lane \(1801–1866\)\s+30 min at your speed.*automatic summary.*Ghost stories.*Other editions.*More by Mira Lane/s,
+  );
+
+  await page.route(/catalog/, (route) => route.abort());
+  await page.goto(`${server.url}/classics`);
+  await page.getByText('Connect to browse').waitFor();
+  await page.getByRole('heading', { name: 'Last seen' }).waitFor();
+  await page.getByRole('searchbox').fill('whale');
+  await page.getByText('Searching needs a connection').waitFor();
+  expect([await tiles.count(), errors]).toEqual([0, []]);
 });

@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer';
 import { constants, crc32, deflateRawSync } from 'node:zlib';
 
 const u16 = (value) => Buffer.from([value & 255, value >> 8]);

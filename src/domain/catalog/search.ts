@@ -71,6 +71,8 @@ export class CatalogIndex implements ClassicsCatalog {
       const title = plainWords(main);
       const words = [title, plainWords(entry.title.slice(main.length)), umlautWords(entry.title)];
       const titleLength = words.join(' ').length + 2;
+      // A subject with a comma is a person, so "Sherlock Holmes" finds A Study in Scarlet.
+      for (const subject of entry.subjects ?? []) if (subject.includes(',')) words.push(plainWords(subject));
       let surnames = '';
       for (const author of entry.authors) {
         const key = authorKey(author);

@@ -5,7 +5,7 @@ import { plainWords, umlautWords } from './words';
 /** A book's words. In each text, every word has a space before and after it. */
 export interface Searchable {
   entry: CatalogEntry;
-  /** The title's words and then the names. */
+  /** The title's words, and then the names of its people and authors. */
   text: string;
   titleLength: number;
   surnames: string;
@@ -26,7 +26,7 @@ const WEIGHTS = {
   phrase: 2,
   unfinishedWord: 0.1,
   secondSlip: 0.1,
-  givenNameOnly: 0.1,
+  notInTitle: 0.1,
 };
 /** Lets the weights order books that nobody has downloaded yet. */
 const LEAST_POPULARITY = 50;
@@ -74,7 +74,7 @@ export function rate(
   else if (isWholeTitle) score *= WEIGHTS.wholeTitle;
   else if (query.length > 1 && text.includes(` ${phrase}`)) score *= WEIGHTS.phrase;
   const title = text.slice(0, titleLength);
-  if (!ownBook && !query.some((wanted) => holds(title, wanted))) score *= WEIGHTS.givenNameOnly;
+  if (!ownBook && !query.some((wanted) => holds(title, wanted))) score *= WEIGHTS.notInTitle;
   for (const { word, near } of query) {
     // "Alice" is a whole word in "Alice's".
     if (text.includes(` ${word} `) || text.includes(` ${word}s `)) continue;

@@ -56,6 +56,7 @@ export function ofLength(length: Length, pageMs: number): Filter {
 export function onShelf(shelf: Shelf, pageMs: number): Filter {
   if (shelf !== 'sitting' && shelf !== 'week') return ({ genres }) => genres?.includes(shelf) ?? false;
   const fits = ofLength(shelf, pageMs);
-  // A book of no genre, such as a manual or a word list, is short without being a good read.
-  return (entry) => entry.genres?.length !== 0 && !entry.minor && fits(entry);
+  // Manuals, guides and word lists are short without being good reads. They have no genre, or count as history.
+  return (entry) =>
+    (entry.genres?.some((genre) => genre !== 'history') ?? true) && !entry.minor && fits(entry);
 }

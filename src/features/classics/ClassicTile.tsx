@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getClassicsOwned } from '@/data/library/lists';
 import { authorsOf, type CatalogEntry } from '@/domain/catalog/entry';
 import type { CatalogIndex } from '@/domain/catalog/search';
+import { languageName } from '@/domain/languages';
 import { useTranslation } from '@/i18n';
 import { BookCover, ProgressBar, space, Text, Touchable } from '@/ui';
 import { useLive } from '../live';
@@ -13,13 +14,20 @@ import { useReadingTime } from './use-reading-time';
 interface TileProps {
   entry: CatalogEntry;
   width: number;
-  time: string | null;
+  /** Its reading time, and its language where that may surprise. */
+  facts: string;
   /** The id of the work's edition that is in the library. */
   ownedId: number | undefined;
   testID: string;
 }
 
-const ClassicTile = memo(function ClassicTile({ entry, width, time, ownedId, testID }: TileProps): ReactNode {
+const ClassicTile = memo(function ClassicTile({
+  entry,
+  width,
+  facts,
+  ownedId,
+  testID,
+}: TileProps): ReactNode {
   const { t } = useTranslation();
   const download = useDownloads((downloads) => downloads[entry.id]);
   const author = authorsOf(entry);
@@ -43,7 +51,7 @@ const ClassicTile = memo(function ClassicTile({ entry, width, time, ownedId, tes
           {author}
         </Text>
         <Text variant="caption" tone={failed ? 'danger' : ownedId ? 'accent' : 'quiet'} numberOfLines={2}>
-          {failed ? t('classics.failed') : ownedId ? t('classics.owned') : time}
+          {failed ? t('classics.failed') : ownedId ? t('classics.owned') : facts}
         </Text>
       </View>
     </Touchable>
@@ -57,8 +65,11 @@ export function useTiles(
 ): (entry: CatalogEntry, width: number) => ReactElement {
   const owned = useLive(getClassicsOwned);
   const timeOf = useReadingTime();
+  const { i18n } = useTranslation();
   return function tile(entry, width) {
     const ownedId = (index?.editionsOf(entry) ?? [entry]).find(({ id }) => owned?.[id])?.id;
-    return <ClassicTile key={entry.id} {...{ entry, width, ownedId, testID }} time={timeOf(entry)} />;
+    const foreign = entry.languages.filter((language) => language !== 'en' && language !== i18n.language);
+    const facts = [timeOf(entry) ?? [], foreign.slice(0, 1).map(languageName)].flat().join(' · ');
+    return <ClassicTile key={entry.id} {...{ entry, width, ownedId, testID }} facts={facts} />;
   };
 }

@@ -53,7 +53,7 @@ export const classics: Strings['classics'] = {
   moreShelves: 'Weitere Regale',
   seeAll: 'alle anzeigen',
   lastSeen: 'Zuletzt gesehen',
-  roughly: 'Grob {{time}}',
+  roughly: 'Etwa {{time}}',
   atYourSpeed: '{{time}} in deinem Tempo',
   summary: 'Zusammenfassung',
   automatic: 'Automatisch von Project Gutenberg erstellt, auf Englisch. Sie kann Fehler enthalten.',

@@ -1,7 +1,7 @@
 import type { Strings } from '../en';
 
 export const classics: Strings['classics'] = {
-  search: 'სათაურის ან ავტორის ძიება',
+  search: 'სათაური ან ავტორი',
   language: 'ენა',
   allLanguages: 'ყველა ენა',
   popular: 'ყველაზე პოპულარული',
