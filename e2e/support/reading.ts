@@ -16,10 +16,12 @@ export const textOf = (page, format = 'epub') =>
 
 /** The page number, and the hairline that moves with every turn. */
 const footer = (page) =>
-  page.evaluate(() => {
-    const part = (id) => document.querySelector<HTMLElement>(`[data-testid=${id}]`);
-    return `${part('reader-page')?.textContent} ${part('chapter-progress')?.style.width}`;
-  });
+  page.evaluate(() =>
+    [
+      document.querySelector('[data-testid=reader-page]')?.textContent,
+      document.querySelector<HTMLElement>('[data-testid=chapter-progress]')?.style.width,
+    ].join(),
+  );
 
 /** Turns, and waits until the footer says so. */
 export async function turn(page, key = 'ArrowRight') {

@@ -5,7 +5,7 @@ import type { Command } from '@/domain/reading-keys';
 import { onBackButton } from '@/platform/keys';
 import { bookSurface } from '@/platform/surface';
 import { AppearanceSheet, type AppearanceControl } from '../appearance';
-import { FocusSheet } from '../focus';
+import { FocusOnPage, FocusSheet, parkThought } from '../focus';
 import { reportFailedSave } from '../live';
 import { navigation } from '../routes';
 import { ContentsSheet } from './contents/ContentsSheet';
@@ -16,6 +16,7 @@ import { PageSheets } from './PageSheets';
 import type { Reading } from './reading';
 import { SearchSheet } from './SearchSheet';
 import { ShortcutsSheet } from './Shortcuts';
+import { isPlaying } from './speech/narrator';
 import { SpeechBar } from './speech/SpeechBar';
 import { useNarrator } from './speech/use-narrator';
 import { TextViewOffer } from './TextViewOffer';
@@ -36,6 +37,11 @@ type InBook = Pick<ChromeProps, 'book' | 'reading'>;
 function FocusSheetHere({ book, reading, onClose }: InBook & { onClose(): void }): ReactNode {
   const place = useStateOf(reading.state, (state) => state.place);
   return place && <FocusSheet book={book} place={place} onClose={onClose} />;
+}
+
+function FocusOnThisPage({ book, reading, aloud }: InBook & { aloud: boolean }): ReactNode {
+  const place = useStateOf(reading.state, (state) => state.place);
+  return place && <FocusOnPage book={book} place={place} aloud={aloud} />;
 }
 
 /** Everything around an open page. It does not follow the place itself, so a turn draws only the margins again. */
@@ -62,7 +68,7 @@ export function Chrome({ book, reading, control, onNoticesHeight }: ChromeProps)
     shortcuts: show,
     controls: () => setToolbar(!toolbar),
     bookmark: () => void reading.toggleBookmark().catch(reportFailedSave),
-    park() {},
+    park: () => parkThought(),
     // The menu hears this key itself.
     selectionMenu() {},
     speech() {
@@ -118,6 +124,7 @@ export function Chrome({ book, reading, control, onNoticesHeight }: ChromeProps)
         {voice !== 'off' && <SpeechBar narrator={narrator} reading={reading} />}
       </Notices>
       {!pictured && toolbar && <Toolbar book={book} reading={reading} control={control} run={run} />}
+      <FocusOnThisPage book={book} reading={reading} aloud={isPlaying(voice)} />
       <PageSheets bookId={book.id} reading={reading} />
       {sheet === 'contents' && <ContentsSheet book={book} reading={reading} onClose={close} />}
       {sheet === 'search' && <SearchSheet reading={reading} onClose={close} />}

@@ -81,7 +81,7 @@ export function Notices({ book, reading, toolbar, hidden, onHeight, children }: 
             <Button kind="primary" label={t('reader.end.finish')} onPress={() => reading.finish()} />
           </Banner>
         )}
-        {place && <FocusSummary book={book} place={place} />}
+        {place && <FocusSummary book={book} place={place} controlsShown={toolbar} />}
         {children}
       </ScrollView>
     </View>

@@ -41,11 +41,9 @@ export function PageSheets({ bookId, reading }: { bookId: string; reading: Readi
       else close();
     };
     return (
-      selected && (
-        <View ref={menu} style={[StyleSheet.absoluteFill, styles.menuLayer]}>
-          <SelectionMenu bookId={bookId} {...selected} onDone={done} />
-        </View>
-      )
+      <View ref={menu} style={[StyleSheet.absoluteFill, styles.menuLayer]}>
+        <SelectionMenu bookId={bookId} {...selected} onDone={done} />
+      </View>
     );
   }
   if ('highlight' in opened)

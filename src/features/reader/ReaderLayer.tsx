@@ -10,7 +10,7 @@ import { ThemeScope, toast, type Scheme } from '@/ui';
 import { HIDDEN } from '@/ui/web-input';
 import { BedLight, useAppearance, useNightAroundBook } from '../appearance';
 import { celebrate } from '../finishing';
-import { reportFailedAutosave, useLive, useStore } from '../live';
+import { reportFailedAutosave, reportFailedSave, useLive, useStore } from '../live';
 import { Reader } from './Reader';
 import { useRequest } from './request';
 import { SurfaceOwner } from './surface-owner';
@@ -62,7 +62,7 @@ export function ReaderLayer(): ReactNode {
   const ready = request && book && hasFile(book) && control;
   return (
     <View aria-hidden={hidden} role="main" style={[StyleSheet.absoluteFill, paper, hidden && styles.away]}>
-      <SurfaceView surface={bookSurface} label={t('reader.surface')} />
+      <SurfaceView surface={bookSurface} label={t('reader.surface')} onFailure={reportFailedSave} />
       <ThemeScope scheme={SCHEMES[theme]}>
         {ready && (
           <Reader key={book.edition.id} owner={owner} book={book} request={request} control={control} />

@@ -15,6 +15,7 @@ const COMMAND_LABELS = [
   ['playOrPause', 'reader.shortcuts.playOrPause'],
   ['previousSentence', 'reader.speech.back'],
   ['focus', 'focus.title'],
+  ['park', 'focus.park.title'],
   ['shortcuts', 'reader.shortcuts.title'],
   ['leave', 'common.back'],
 ] as const;

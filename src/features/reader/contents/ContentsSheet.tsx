@@ -6,13 +6,14 @@ import type { Book } from '@/data/library/books';
 import { getBookmarks } from '@/data/reading/bookmarks';
 import { useTranslation } from '@/i18n';
 import { GUTTER, Segmented, Sheet, space } from '@/ui';
+import { HighlightList } from '../../highlights';
 import { useLive } from '../../live';
 import type { Reading } from '../reading';
 import { Chapters } from './Chapters';
 import { GoToPage } from './GoToPage';
 import { Places } from './Places';
 
-const LISTS = ['title', 'bookmarks', 'recent'] as const;
+const LISTS = ['title', 'bookmarks', 'highlights', 'recent'] as const;
 
 interface ContentsSheetProps {
   book: Book;
@@ -29,6 +30,10 @@ export function ContentsSheet({ book, reading, onClose }: ContentsSheetProps): R
   function go(target: Target): void {
     onClose();
     void reading.jump(target);
+  }
+  function visit(locator: string): void {
+    onClose();
+    void reading.look(locator);
   }
 
   return (
@@ -51,6 +56,7 @@ export function ContentsSheet({ book, reading, onClose }: ContentsSheetProps): R
         {list === 'bookmarks' && (
           <Places places={bookmarks} labels={labels} empty={t('reader.contents.noBookmarks')} go={go} />
         )}
+        {list === 'highlights' && <HighlightList bookId={book.id} onOpen={visit} />}
         {list === 'recent' && (
           <Places places={recent} labels={labels} empty={t('reader.contents.noRecent')} go={go} />
         )}

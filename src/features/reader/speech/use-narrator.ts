@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { watchAttention } from '@/platform/attention';
-import { useFocusRunning } from '../../focus';
+import { useRunningFocus } from '../../focus';
 import type { Reading } from '../reading';
 import { createNarrator } from './listening';
 import type { Narrator } from './narrator';
@@ -8,7 +8,8 @@ import type { Narrator } from './narrator';
 /** The voice for an open book. It stops when the page is left or covered. */
 export function useNarrator(reading: Reading): Narrator {
   const [narrator] = useState(() => createNarrator(reading.book));
-  const focusEndsAt = useFocusRunning() ? Infinity : 0;
+  const focus = useRunningFocus();
+  const focusEndsAt = !focus ? 0 : focus.plannedMinutes === null ? Infinity : focus.endsAt;
   useEffect(() => narrator.setFocusEnd(focusEndsAt), [narrator, focusEndsAt]);
   useEffect(() => {
     const stops = [
