@@ -1,4 +1,4 @@
-/** How titles and authors are sorted, and when two spellings may name one work. */
+/** How titles and authors are sorted. */
 import type { BookDetails } from './book';
 import { fold } from './fold';
 
@@ -17,21 +17,21 @@ const NAME_SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|m\.?d|esq)\.?$/i;
 /** With a capital these begin the surname, as in "Le Guin". Without one they don't, as in "von Goethe". */
 const SURNAME_PREFIX = /^(Le|La|De|Del|Di|Du|Van|Von|Mac|St\.?)$/;
 const AUTHOR_SEPARATOR = /\s*[;&]\s*|\s+(?:and|und)\s+/;
-const BRACKETED = /\s*[([][^()[\]]*[)\]]/g;
+export const BRACKETED = /\s*[([][^()[\]]*[)\]]/g;
 const MARKS = /[\s!-/:-@[-`{-~\u00a1\u00ab\u00bb\u00bf\u2010-\u2027\u3001\u3002\u300c-\u300f]+/;
 const NUMBER_DIGITS = 8;
 /** Sorts after every name. */
 const LAST = '\ufffd';
 
-const wordsOf = (text: string): string[] => fold(text).split(MARKS).filter(Boolean);
+export const wordsOf = (text: string): string[] => fold(text).replace(/'/g, '').split(MARKS).filter(Boolean);
 
 /** Compares byte by byte as a reader would sort: without case, accents or marks, and with 2 before 10. */
 const sortKey = (text: string): string =>
-  wordsOf(text.replace(/['’]/g, ''))
+  wordsOf(text)
     .join(' ')
     .replace(/\d+/g, (digits) => digits.padStart(NUMBER_DIGITS, '0'));
 
-function withoutArticle(title: string, language: string | null): string {
+export function withoutArticle(title: string, language: string | null): string {
   const own = language ? (ARTICLES[language.slice(0, 2).toLowerCase()] ?? '') : LIKELY_ARTICLES;
   const [, first = '', rest] = /^["'„«\s]*([a-z]+'|[a-z]+ )\s*(\S.*)$/s.exec(fold(title)) ?? [];
   return rest && `${ARTICLES.en}|${own}`.split('|').includes(first.trim()) ? rest : title;
@@ -70,7 +70,7 @@ export function numberInSeries(text: string): number | null {
   return digits ? Number(digits.replace(',', '.')) : null;
 }
 
-interface Named {
+export interface Named {
   title: string;
   author: string;
 }
@@ -89,59 +89,3 @@ export function sortKeysOf(
     seriesKey: book.series ? sortKey(withoutArticle(book.series, null)) || book.series : LAST,
   };
 }
-
-/** The words of a title before its subtitle, without what shops add in brackets. */
-function mainTitle(title: string): string {
-  const [main = ''] = (title.replace(BRACKETED, '') || title).split(/[:;]| [-–—] |, (?:and|or|oder) /i);
-  const plain = main.replace(/_/g, ' ').replace(/, (the|an?|der|die|das)$/i, '');
-  return wordsOf(withoutArticle(plain, null).replace(/['’]/g, '')).join(' ');
-}
-
-interface Likeness {
-  /** `within` where one stands in the other, as in a file's name or the title of a collection. */
-  title: 'same' | 'within' | 'other';
-  author: 'same' | 'unknown' | 'other';
-}
-
-const spaced = (text: string): string => ` ${wordsOf(text.replace(/['’]/g, '')).join(' ')} `;
-
-/** A book is compared with every other in an import, so its forms are worked out once. */
-const forms = new WeakMap<Named, Record<'main' | 'title' | 'surname' | 'names', string>>();
-
-function formsOf(book: Named): Record<'main' | 'title' | 'surname' | 'names', string> {
-  const known = forms.get(book) ?? {
-    main: ` ${mainTitle(book.title) || book.title} `,
-    title: spaced(book.title),
-    surname: ` ${spaced(surnameFirst(book.author).split(',')[0] ?? '')
-      .trim()
-      .split(' ')
-      .at(-1)} `,
-    names: spaced(book.author),
-  };
-  forms.set(book, known);
-  return known;
-}
-
-/** How alike two books' names are, apart from case, marks, articles, subtitles and the order of an author's names. */
-export function likeness(one: Named, other: Named): Likeness {
-  const [a, b] = [formsOf(one), formsOf(other)];
-  const within = a.title.includes(b.main) || b.title.includes(a.main);
-  const sameAuthor = a.names.includes(b.surname) || b.names.includes(a.surname);
-  return {
-    title: a.main === b.main ? 'same' : within ? 'within' : 'other',
-    author: !one.author || !other.author ? 'unknown' : sameAuthor ? 'same' : 'other',
-  };
-}
-
-/** The same main title, and no authors that contradict each other. */
-export const mayBeSameWork = ({ title, author }: Likeness): boolean => title === 'same' && author !== 'other';
-
-/** SQLite limits the depth of an expression, and a pasted page is no search. */
-const MAX_SEARCH_WORDS = 40;
-
-/** What was typed into a search, as the folded words that all have to be found. */
-export const searchWords = (typed: string): string[] =>
-  fold(typed)
-    .split(/[\s\0]+/)
-    .filter(Boolean)
-    .slice(0, MAX_SEARCH_WORDS);

@@ -67,10 +67,18 @@ function useRatio(url: string | null, coverId: string): number | undefined {
 }
 
 /**
- * Decoration only: whatever holds it names the book. It always takes the room of a cover of the usual shape, and a
- * picture of another shape stands whole at the foot of that.
+ * Decoration only: whatever holds it names the book. A picture keeps its shape. Unless it stands `alone`, it takes the
+ * room of a cover of the usual shape and stands at the foot of that, so that a row is even.
  */
-export function BookCover({ book, width }: { book: Covered; width: number }): ReactNode {
+export function BookCover({
+  book,
+  width,
+  alone,
+}: {
+  book: Covered;
+  width: number;
+  alone?: boolean;
+}): ReactNode {
   const styles = stylesAt(width);
   const url = useFileUrl(book.coverId ? coverPath(book.coverId) : null);
   const ratio = useRatio(url, book.coverId ?? '');
@@ -79,7 +87,7 @@ export function BookCover({ book, width }: { book: Covered; width: number }): Re
     height: width * Math.min(COVER_RATIO, ratio),
   };
   return (
-    <Box aria-hidden style={styles.room}>
+    <Box aria-hidden style={[styles.room, !alone && styles.inRow]}>
       <Box style={[styles.cover, shape || null, { backgroundColor: coverColorOf(book) }]}>
         {url && ratio && <Image source={{ uri: url }} alt="" style={StyleSheet.absoluteFill} />}
         {!book.coverId && <Lettering title={mainPart(book.title)} author={book.author} width={width} />}
@@ -121,7 +129,8 @@ function Lettering({ title, author, width }: Covered & { width: number }): React
 }
 
 const stylesAt = stylesBy((width: number) => ({
-  room: { width, height: width * COVER_RATIO, alignItems: 'center', justifyContent: 'flex-end' },
+  room: { width, alignItems: 'center' },
+  inRow: { height: width * COVER_RATIO, justifyContent: 'flex-end' },
   cover: {
     width,
     height: width * COVER_RATIO,

@@ -15,7 +15,7 @@ interface BookHeadingProps {
 export function BookHeading({ book, coverWidth = 150, children }: BookHeadingProps): ReactNode {
   return (
     <View style={styles.heading}>
-      <BookCover book={book} width={coverWidth} />
+      <BookCover alone book={book} width={coverWidth} />
       <Text variant="title" level={2} centred direction={book.titleDirection} style={styles.title}>
         {book.title}
       </Text>

@@ -3,6 +3,7 @@ import { plainWords, type ClippedBook, type Clipping } from '@/domain/clippings'
 import { addBookWithoutFile } from '../library/adding';
 import type { Db } from '../schema';
 import type { Writer } from '../writer';
+import { setNote } from './notes';
 
 /** A shorter text may well stand in a book twice, so it is not taken for a highlight that was made here. */
 const DISTINCT_CHARS = 24;
@@ -49,15 +50,16 @@ export type Outcome = 'added' | 'updated' | 'known';
 
 /** Such a highlight comes back with an import. One that the reader deleted by itself does not. */
 async function wentWithItsBook(writer: Writer, id: string, bookId: string): Promise<boolean> {
-  const removedWith = (await writer.stamped('book', bookId))?.fields.removedWith as string[] | undefined;
-  return removedWith?.includes(`highlight:${id}`) ?? false;
+  const [book, highlight] = [await writer.stamped('book', bookId), await writer.stamped('highlight', id)];
+  if (!book || !highlight || (highlight.stamps.deleted ?? '') > (book.stamps.deleted ?? '')) return false;
+  return (book.fields.removedWith as string[]).includes(`highlight:${id}`);
 }
 
 async function saveClipping(
   writer: Writer,
   ids: string[],
   clipping: Clipping,
-  target: { bookId: string; now: number; madeHere: Map<string, string> },
+  target: { bookId: string; now: number; madeHere: Map<string, { id: string; note: string }> },
 ): Promise<Outcome> {
   const { text, note, pageLabel, pagesBefore, time } = clipping;
   const place = {
@@ -89,7 +91,11 @@ async function saveClipping(
     return extended || noted ? 'updated' : 'known';
   }
   const twin = target.madeHere.get(plainWords(text));
-  if (twin !== undefined && twin.includes(note)) return 'known';
+  if (twin?.note.includes(note)) return 'known';
+  if (twin) {
+    await setNote(writer, twin.id, `${twin.note}\n\n${note}`.trim(), twin.note);
+    return 'updated';
+  }
 
   const createdAt = Math.min(time ?? target.now, target.now);
   const fields = {
@@ -118,7 +124,7 @@ export async function saveClippings(
   const bookId = into ?? ownBookId(book);
   const present = await writer.db
     .selectFrom('highlight')
-    .select(['text', 'note'])
+    .select(['id', 'text', 'note'])
     .where('bookId', '=', bookId)
     .where('deleted', '=', (eb) => eb.lit(0))
     .where('id', 'not like', '%-kindle')
@@ -126,7 +132,7 @@ export async function saveClippings(
   const madeHere = new Map(
     present
       .filter(({ text }) => text.length >= DISTINCT_CHARS)
-      .map(({ text, note }) => [plainWords(text), note]),
+      .map((highlight) => [plainWords(highlight.text), highlight]),
   );
   const outcomes: Outcome[] = [];
   for (const clipping of book.clippings)

@@ -1,8 +1,9 @@
 import { expect, it } from 'vitest';
 import { highlightsMarkdown } from '@/domain/highlights-markdown';
 import { bookFields, openTestStore } from '@testing/store';
-import { addHighlight, findHighlights, getHighlight, indexHighlights } from './highlights';
+import { addHighlight, getHighlight } from './highlights';
 import { setNote } from './notes';
+import { findHighlights, indexHighlights } from './search';
 
 const TEXTS = ['Die Straße am Café', 'კარგი წიგნი', '山路を登りながら', 'say "NEAR" 100% * OR'];
 

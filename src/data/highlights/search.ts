@@ -1,7 +1,7 @@
 /** Lists of highlights, and the index that finds them by their words, note, label and book. */
 import { sql, type RawBuilder } from 'kysely';
 import { pagesBefore } from '@/domain/anchor';
-import { searchWords } from '@/domain/book-names';
+import { searchWords } from '@/domain/search-words';
 import { fold } from '@/domain/fold';
 import { knownLabel, LABEL_IDS } from '@/domain/labels';
 import { query } from '../query';

@@ -1,7 +1,7 @@
 /** How files become books, or editions of books. */
 import type { BookFacts } from '@/domain/book';
-import { likeness, mayBeSameWork } from '@/domain/book-names';
 import { gutenbergIdOf, likenessTest, type Likeness } from '@/domain/same-book';
+import { isSameWork, matchNames } from '@/domain/same-work';
 import type { Db, Input } from '../schema';
 import type { Writer } from '../writer';
 import { getBook, getEdition, type Book } from './books';
@@ -47,17 +47,18 @@ export async function findLookalike(db: Db, facts: FileFacts): Promise<Book | nu
     .leftJoin('edition', 'edition.id', 'book.editionId')
     .select(['book.id', 'title', 'author', 'editionId', 'gutenbergId', 'identifiers'])
     .where('book.deleted', '=', 0)
-    .orderBy((eb) => eb('editionId', 'is not', null))
     .orderBy('openedStamp', 'desc')
     .execute();
   const isAlike = likenessTest(likenessOf(facts));
   const names = { title: facts.title, author: facts.authors.join(', ') };
-  const match = rows.find((row) =>
-    // A Kindle or a reader's typing seldom has a title just as its file does.
-    row.editionId === null
-      ? mayBeSameWork(likeness(names, row))
-      : isAlike({ ...row, identifiers: JSON.parse(row.identifiers ?? '[]') }),
-  );
+  // A Kindle or a reader's typing seldom has a title just as its file does.
+  const fileless = rows
+    .filter((row) => row.editionId === null)
+    .map(({ id, ...row }) => ({ id, ...matchNames(names, row) }));
+  const match =
+    fileless.find(isSameWork) ??
+    rows.find((row) => isAlike({ ...row, identifiers: JSON.parse(row.identifiers ?? '[]') })) ??
+    fileless.find(({ title, author }) => title === 'sameMain' && author === 'same');
   return match ? getBook(db, match.id) : null;
 }
 

@@ -1,6 +1,6 @@
 /** A list of books as the reader has arranged it. SQLite sorts and filters, so only the books in view are read. */
 import { sql } from 'kysely';
-import { searchWords } from '@/domain/book-names';
+import { searchWords } from '@/domain/search-words';
 import { query } from '../query';
 import { STATUS, type Status } from '../reading/readings';
 import { LIST_TABLES, LISTED_COLUMNS, LISTED_JOINS, type BuiltInList, type ListedBook } from './lists';

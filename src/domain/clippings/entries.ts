@@ -23,7 +23,7 @@ export interface Entry {
 }
 
 const SEPARATOR = /^[^\S\n]*={10}[^\S\n]*$/m;
-const LIMIT_NOTICE = /\s*<(?=[^<>]{12})[^<>]*(?:l[ií]mit|grenze|maximal|massimo|上限)[^<>]*>$/i;
+const LIMIT_NOTICE = /\s*<(?=[^<>]{12})[^<>]*(?:l[ií]mit|erreicht|grenze|maximal|massimo|上限)[^<>]*>$/i;
 
 // These are matched against folded text.
 const KINDS: [Entry['kind'], RegExp][] = [
@@ -40,7 +40,7 @@ const PAGE = /\b(?:page|seite|pagina)\s+(\d+|[ivxlcdm]+)\b|(\d+)\s*(?:ページ|
 const MONTHS = [
   'jan|enero|gennaio',
   'feb|fev',
-  'march|marz|mars|marco|maart',
+  'mar\\b|march|marz|mars|marco|maart',
   'apr|avr|abr',
   'may|mai|maggio|mei',
   'jun|juin|giugno',
@@ -67,7 +67,7 @@ function timeIn(text: string): number | null {
   const month = inDigits ? Number(inDigits) - 1 : MONTHS.findIndex((name) => name.test(date));
   const [day, year] = [dayInDigits ?? /\b\d\d?\b/.exec(date)?.[0], /\d{4}/.exec(date)?.[0]];
   if (month < 0 || !day || !year) return null;
-  const [afternoon, morning] = [/\bpm\b|下午/.test(date), /\d\s+am\s*$|上午/.test(date)];
+  const [afternoon, morning] = [/\bpm\b|下午/.test(date), /\bam\s*$|上午/.test(date)];
   const hours = afternoon || morning ? (Number(hour) % 12) + (afternoon ? 12 : 0) : Number(hour);
   return new Date(Number(year), month, Number(day), hours, Number(minute), Number(second)).getTime();
 }

@@ -6,7 +6,7 @@ import { useTranslation } from '@/i18n';
 import { deviceSetting } from '@/platform/device-settings';
 import { Card, space, Text } from '@/ui';
 import { useLiveSteady } from '../live';
-import { useToday } from '../stats';
+import { useToday } from '../use-today';
 import { HighlightItem } from './HighlightItem';
 import { HighlightSheet } from './HighlightSheet';
 

@@ -1,11 +1,12 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { Book } from '@/data/library/books';
 import { readAgain, resumeReading } from '@/data/reading/readings';
 import type { Writer } from '@/data/writer';
 import { kindOf } from '@/domain/book';
 import { useTranslation } from '@/i18n';
 import { Button, Card, Text } from '@/ui';
+import { PageReachedSheet } from '../focus';
 import { ReplaceFileRow } from '../importing';
 import { useSave } from '../live';
 import { openListed } from '../open-listed';
@@ -14,6 +15,7 @@ import { openListed } from '../open-listed';
 export function BookActions({ book }: { book: Book }): ReactNode {
   const { t } = useTranslation();
   const save = useSave();
+  const [askingPage, setAskingPage] = useState(false);
   const openAfter = (work: (writer: Writer) => Promise<unknown>) => async () =>
     (await save(work)) && openListed(book);
 
@@ -40,6 +42,10 @@ export function BookActions({ book }: { book: Book }): ReactNode {
       ) : (
         <Button kind="primary" glyph={BookOpen} label={t('library.read')} onPress={() => openListed(book)} />
       )}
+      {kindOf(book) === 'paper' && !book.reading?.outcome && (
+        <Button label={t('library.paper.notePage')} onPress={() => setAskingPage(true)} />
+      )}
+      {askingPage && <PageReachedSheet book={book} onClose={() => setAskingPage(false)} />}
       {book.reading?.outcome && (
         <Button
           label={t(book.status === 'finished' ? 'library.readAgain' : 'library.startOver')}

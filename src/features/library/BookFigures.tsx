@@ -8,7 +8,8 @@ import { finishDay, pagesLeft, progress } from '@/domain/pace';
 import { useFormat, useTranslation } from '@/i18n';
 import { Row, Section } from '@/ui';
 import { useLive } from '../live';
-import { useMinutesLeft, useToday } from '../stats';
+import { useMinutesLeft } from '../stats';
+import { useToday } from '../use-today';
 
 export function BookFigures({ book }: { book: Book }): ReactNode {
   const { t } = useTranslation();

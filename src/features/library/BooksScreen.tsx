@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { arrangeBooks, GROUPINGS, ORDERS, type Arrangement } from '@/data/library/browse';
 import { BUILT_IN_LISTS, NO_LIMIT } from '@/data/library/lists';
+import { STATUSES } from '@/data/reading/readings';
 import { useTranslation } from '@/i18n';
 import { deviceSetting, useDeviceSetting } from '@/platform/device-settings';
 import { Button, IconButton, Screen, space, Text, useContentStyle } from '@/ui';
@@ -60,12 +61,14 @@ function SelectionBar({ arrangement, selected, onSelect, onMenu }: SelectionBarP
 export function BooksScreen({ route }: ScreenProps<'Books'>): ReactNode {
   const { t } = useTranslation();
   const list = BUILT_IN_LISTS.find((known) => known === route.params.list) ?? 'all';
+  // A status in place of a list opens All books with that filter on.
+  const status = STATUSES.find((known) => list === 'all' && known === route.params.list) ?? null;
   const asList = useDeviceSetting(asListSetting);
   const [changes, setChanges] = useState<Partial<Arrangement>>({});
   const [selected, setSelected] = useState<ReadonlySet<string> | null>(null);
   const [menuFor, setMenuFor] = useState<string[] | null>(null);
   const usual = list === 'all' ? orderSetting.get() : USUAL_ORDER;
-  const arrangement: Arrangement = { list, words: '', status: null, ...usual, ...changes };
+  const arrangement: Arrangement = { list, words: '', status, ...usual, ...changes };
 
   function arrange(more: Partial<Arrangement>): void {
     const { order, grouping } = { ...arrangement, ...more };

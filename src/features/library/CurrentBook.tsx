@@ -17,6 +17,7 @@ import {
   Touchable,
   useWide,
 } from '@/ui';
+import { FocusBar } from '../focus';
 import { openListed } from '../open-listed';
 import type { Current } from './home';
 
@@ -47,7 +48,7 @@ export function CurrentBook({ book, isNext, lastLines, pageMs, onMenu }: Current
         onMenu={() => onMenu(book.id)}
         style={[styles.book, wide && styles.wideBook]}
       >
-        <BookCover book={book} width={wide ? 148 : narrow ? 84 : 104} />
+        <BookCover alone book={book} width={wide ? 148 : narrow ? 84 : 104} />
         <Box style={styles.words}>
           <Text variant="label" style={[styles.lead, { color: tint.quiet }]}>
             {t(isNext ? 'library.upNext' : 'library.continue')}
@@ -94,6 +95,7 @@ export function CurrentBook({ book, isNext, lastLines, pageMs, onMenu }: Current
       >
         <Icon glyph={Ellipsis} color={tint.quiet} />
       </Touchable>
+      <FocusBar bookId={book.id} tint={tint} />
     </Box>
   );
 }

@@ -18,6 +18,7 @@ import {
   useContentStyle,
   useWide,
 } from '@/ui';
+import { ParkedThoughts } from '../focus';
 import { openSample, pickAndImport } from '../importing';
 import { reportFailedSave, useLive, useStore } from '../live';
 import { navigation } from '../routes';
@@ -106,6 +107,7 @@ export function LibraryScreen(): ReactNode {
             </EmptyState>
           )}
           {home?.current && <CurrentBook {...home.current} onMenu={openMenu} />}
+          {painted && <ParkedThoughts />}
           {hasBooks && painted && <Upsell />}
           {home?.rows.slice(0, painted ? undefined : FIRST_ROWS).map((row) => (
             <BookRow

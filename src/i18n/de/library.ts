@@ -61,6 +61,7 @@ export const library: Strings['library'] = {
   paper: {
     add: 'Gedrucktes Buch hinzufügen',
     name: 'Gedruckt',
+    notePage: 'Seite eintragen',
     pageRule: 'Gib eine ganze Zahl von 1 bis {{max, number}} an.',
   },
   discard: {
@@ -146,12 +147,5 @@ export const library: Strings['library'] = {
     pace: 'Tempo',
     noPace: 'Lies erst ein paar Seiten',
     finish: 'Voraussichtlich fertig',
-  },
-  finished: {
-    title: 'Geschafft',
-    days_one: 'An einem Tag gelesen',
-    days_other: 'In {{count}} Tagen gelesen',
-    pickNext: 'Nächstes Buch wählen',
-    undo: 'Doch noch nicht fertig',
   },
 };

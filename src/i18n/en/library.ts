@@ -59,6 +59,7 @@ export const library = {
   paper: {
     add: 'Add a paper book',
     name: 'On paper',
+    notePage: 'Note my page',
     pageRule: 'Give a whole number from 1 to {{max, number}}.',
   },
   discard: {
@@ -144,12 +145,5 @@ export const library = {
     pace: 'Pace',
     noPace: 'Read a few pages first',
     finish: 'Projected finish',
-  },
-  finished: {
-    title: 'You finished it',
-    days_one: 'Read in a day',
-    days_other: 'Read in {{count}} days',
-    pickNext: 'Pick next',
-    undo: 'Not finished yet',
   },
 };

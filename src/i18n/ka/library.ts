@@ -61,6 +61,7 @@ export const library: Strings['library'] = {
   paper: {
     add: 'ნაბეჭდი წიგნის დამატება',
     name: 'ნაბეჭდი',
+    notePage: 'გვერდის ჩანიშვნა',
     pageRule: 'მიუთითეთ მთელი რიცხვი 1-დან {{max, number}}-მდე.',
   },
   discard: {
@@ -146,12 +147,5 @@ export const library: Strings['library'] = {
     pace: 'ტემპი',
     noPace: 'ჯერ რამდენიმე გვერდი წაიკითხეთ',
     finish: 'სავარაუდო დასრულება',
-  },
-  finished: {
-    title: 'წიგნი დაასრულეთ',
-    days_one: 'წაკითხულია ერთ დღეში',
-    days_other: 'წაკითხულია {{count}} დღეში',
-    pickNext: 'აირჩიეთ შემდეგი',
-    undo: 'ჯერ არ დამისრულებია',
   },
 };

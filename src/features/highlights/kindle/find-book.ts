@@ -2,8 +2,8 @@
 import { getBook, hasFile } from '@/data/library/books';
 import type { Store } from '@/data/store';
 import { anchorOf } from '@/domain/anchor';
-import { likeness, mayBeSameWork } from '@/domain/book-names';
 import type { ClippedBook } from '@/domain/clippings';
+import { isSameWork, matchNames } from '@/domain/same-work';
 import { locateAnchors } from '../../importing';
 
 /** Each has its file read. */
@@ -34,9 +34,9 @@ export async function findBook(
   library: Candidate[],
 ): Promise<string | null> {
   const candidates = library
-    .map((book) => ({ id: book.id, ...likeness(clipped, book) }))
+    .map((book) => ({ id: book.id, ...matchNames(clipped, book) }))
     .filter(({ title, author }) => title !== 'other' || author === 'same')
-    .map((book) => ({ ...book, named: mayBeSameWork(book) }))
+    .map((book) => ({ ...book, named: isSameWork(book) }))
     .sort(
       (a, b) =>
         Number(b.named) - Number(a.named) || Number(b.title !== 'other') - Number(a.title !== 'other'),
