@@ -28,7 +28,9 @@ describe.skipIf(!books)('real books', () => {
       authors: expected.authors,
       language: expected.language,
     });
-    expect(facts.cover !== null).toBe(expected.hasCover ?? true);
+    // Gutenberg's generated pattern gives way to the app's own cover, and a locked PDF shows nothing of itself.
+ const withheld = /_\d+-cover\.png$/.test(expected.coverPath ?? '') || Boolean(expected.password);
+ expect(facts.cover !== null).toBe((expected.hasCover ?? true) && !withheld);
     expect(expected.format === 'pdf' ? facts.totalPages : facts.sectionLengths.length).toBe(
       expected.pageCount ?? expected.spineCount,
     );

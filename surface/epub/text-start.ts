@@ -8,12 +8,12 @@ import type { Publication } from './publication';
 
 /** These are matched against titles as a search folds them. */
 const FRONT_MATTER =
-  /^\W*(the )?(cover|title|half.?title|copyright|imprint|colophon|dedicat|epigraph|acknowledg|about |also by|praise|other (books|titles)|by the same|foreword|introduct|etymology|extracts|illustrations|list of|maps?$|notice|explanatory|dramatis|persons|characters|cast\b|inhalt|impressum|titel|widmung|vorwort|vorbemerkung|einleitung|personen|table\b|sommaire|couverture|page de titre|dedicace|avant-propos|avertissement|personnages|indice|portada|cubierta|copertina|prefa|სარჩევი|წინასიტყვაობა|შინაარსი|目次|表紙|содержание|оглавление|предисловие)|\b(contents|preface|transcriber|translator|(editor|publisher|author).s note)/;
+  /^(the )?(cover|title|half.?title|copyright|imprint|colophon|dedicat|epigraph|acknowledg|about |also by|praise|other (books|titles)|by the same|foreword|introduct|etymology|extracts|illustrations|list of|maps?$|notice|explanatory|dramatis|persons|characters|cast\b|inhalt|impressum|titel|widmung|vorwort|vorbemerkung|einleitung|personen|table\b|sommaire|couverture|page de titre|dedicace|avant-propos|avertissement|personnages|indice|portada|cubierta|copertina|prefa|სარჩევი|წინასიტყვაობა|შინაარსი|目次|表紙|содержание|оглавление|предисловие)|\b(contents|preface|transcriber|translator|(editor|publisher|author).s note)/;
 const DIVISION =
   'chapter|book|part|volume|act|letter|canto|stave|kapitel|buch|th?eil|akt|aufzug|brief|chapitre|livre|partie|acte|capitulo|capitolo|libro|parte|liber|глава|часть|თავი';
 const FIRST = '1|i|one|(the )?first|erste[rs]?|premiere?|prim[oa]|primer[oa]?|primeir[oa]|первая|პირველი';
 const OPENING = new RegExp(
-  `^\\W*((the )?(prolog|prelude|vorspiel)|((${DIVISION}) (${FIRST})|(${FIRST}) (${DIVISION}))(?![\\p{L}\\d])|(1|i|一)(\\.|:|$))`,
+  `^((the )?(prolog|prelude|vorspiel)|((${DIVISION}) (${FIRST})|(${FIRST}) (${DIVISION}))(?![\\p{L}\\d])|(1|i|一)(\\.|:|$))`,
   'u',
 );
 /** An entry with less text than this is a title or a dedication, and with less than `HEADING_CHARS` a bare heading. */
@@ -29,13 +29,13 @@ export async function firstEntryOfText(
   titles: string[],
   textOf: (index: number) => Promise<string>,
 ): Promise<number> {
-  const names = titles.map(plain);
+  const names = titles.map((title) => plain(title).replace(/^[^\p{L}\d]+/u, ''));
   let underFrontHeading = false;
   for (const [index, name] of names.slice(0, MAX_ENTRIES).entries()) {
     if (OPENING.test(name)) return index;
     const text = plain((await textOf(index)).slice(0, 20 * MIN_TEXT_CHARS));
     const isFront: boolean = underFrontHeading || FRONT_MATTER.test(name);
-    underFrontHeading = isFront && text.length < HEADING_CHARS && text.startsWith(name);
+    underFrontHeading = isFront && text.length < HEADING_CHARS && text.includes(name);
     const later = names.slice(index + 1, index + MAX_ENTRIES).filter((title) => title.length > 8);
     const listsContents = new Set(later.filter((title) => text.includes(title))).size >= 4;
     const precedesChapterOne = OPENING.test(names[index + 1] ?? '') && (names[index + 1] ?? '').length > 2;

@@ -60,11 +60,11 @@ function widen(block: HTMLElement): void {
 const styleOf = (element: Element): CSSStyleDeclaration =>
   (element.ownerDocument.defaultView as Window).getComputedStyle(element);
 
-/** How much of a block's longest line fits its box. Hanging punctuation and ruby reach a little past it. */
-function shareThatFits({ element }: TextBlock, { vertical, textSize }: Measure): number {
+/** How much of a block's longest line fits its box.  A slanted letter may reach a little past it. */
+function shareThatFits({ element }: TextBlock, { vertical }: Measure): number {
   const box = vertical ? element.clientHeight : element.clientWidth;
   const length = lengthOf(element, vertical);
-  return length <= box + (vertical ? textSize : OVERHANG / 2) ? 1 : box / length;
+  return length <= box + OVERHANG / 2 ? 1 : box / length;
 }
 
 /** The smaller sizes for a title, and for each thing in it. None for ordinary text. */

@@ -6,7 +6,8 @@ import { HYPHENATED_LANGUAGES } from './languages';
 export const SOFT_HYPHEN = '\u00ad';
 /** The least number of letters on either side of a break. */
 const MIN_LETTERS = 3;
-const LONG_WORD = /\p{L}{7,}/gu;
+/** In Latin or Georgian letters. Naming them is several times quicker than `\p{L}`. */
+const LONG_WORD = /[A-Za-zÀ-ÖØ-öø-ɏა-ჿ]{7,}/g;
 
 type Hyphenate = (word: string) => string;
 

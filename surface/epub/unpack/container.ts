@@ -151,7 +151,7 @@ export async function openContainer(file: BookFile): Promise<Container> {
         book.declaredCover()?.path ??
         shortest(zip.paths.filter((name) => IMAGE_NAME.test(name) && COVER_NAME.test(name))) ??
         (await pictureOfCoverPage());
-      return path ? selfContained(path) : null;
+      return path && !book.isGeneratedCover(path) ? selfContained(path) : null;
     },
     text: async (path) => (find(path) ? text(find(path) ?? path) : null),
     blob: (path) => selfContained(find(path) ?? path),

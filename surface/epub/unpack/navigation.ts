@@ -8,7 +8,7 @@ export const NOTES = ['endnotes', 'rearnotes', 'notes'];
 export const BACK_MATTER = ['backmatter', 'index', 'bibliography', 'glossary', 'colophon'];
 
 const NOTES_TITLE =
-  /^\W*((end|foot) ?)?notes?( (on|to) .*)?\W*$|^\W*(anmerkungen|fußnoten|endnoten|notas|შენიშვნები|примечания)\W*$/i;
+  /^(((end|foot) ?)?notes( (on|to) .*)?|anmerkungen|fußnoten|endnoten|notas|note|შენიშვნები|примечания)[.:]?$/i;
 const AFTER_NOTES_TITLE =
   /licen[sc]e|index|register|bibliograph|glossar|acknowledg|about the|copyright|colophon|transcriber/i;
 
