@@ -21,7 +21,7 @@ const SAMPLE_SCREENS = 4;
 
 let probe;
 
-/** Gives the faults of a book in one of the looks, and how many screens and words were checked. Null if it is refused. */
+/** Gives the faults of a book in one of the looks, and how many screens and words were checked.  */
 export async function checkBook(surface, file, look, { whole = false, seed = 1 } = {}) {
   const { viewport, ...appearance } = LOOKS[look];
   if (!(await surface.evaluate(() => 'checkScreens' in window))) {
@@ -29,7 +29,7 @@ export async function checkBook(surface, file, look, { whole = false, seed = 1 }
       .text;
     await surface.page.addScriptTag({ content: probe });
   }
-  if ((await surface.inspect(file)).refusal) return null;
+
   await surface.resize(viewport);
   const { totalPages } = (await surface.open(file, appearance)).facts;
   const random = randomFrom(seed);

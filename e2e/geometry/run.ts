@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { samplePath } from '@testing/requirements';
 import { openSurface } from '../surface/harness';
+import { convert } from '../support/conversion';
 import { checkBook, LOOKS } from './check';
 import { photograph, writeSheet } from './sheets';
 
@@ -20,23 +21,33 @@ const { values, positionals } = parseArgs({
   },
 });
 
-const epubsIn = (path) =>
+const CONVERTIBLE = /\.(mobi|azw3|fb2(\.zip)?|cbz)$/i;
+
+const booksIn = (path) =>
   statSync(path).isFile()
     ? [path]
     : globSync('**/*', { cwd: path })
         .map((name) => join(path, name))
-        .filter((file) => /\.epub(\.zip)?$/i.test(file) && statSync(file).isFile())
+        .filter(
+          (file) => (/\.epub(\.zip)?$/i.test(file) || CONVERTIBLE.test(file)) && statSync(file).isFile(),
+        )
         .sort();
+
+/** The EPUB that a file is, or is converted to. Null if it is refused. */
+async function epubOf(surface, path) {
+  const file = CONVERTIBLE.test(path) ? await convert(surface, path) : path;
+  const refusal = file.refusal ?? (await surface.inspect(file)).refusal;
+  if (refusal) console.log(`${basename(path)}: refused as ${refusal}`);
+  return refusal ? null : file;
+}
 
 async function check(surface, files) {
   const total = { screens: 0, words: 0, faults: 0 };
   for (const file of files) {
-    for (const look of values.look) {
-      const result = await checkBook(surface, file, look, { whole: values.whole, seed: Number(values.seed) });
-      if (!result) {
-        console.log(`${basename(file)}: refused`);
-        break;
-      }
+    const epub = await epubOf(surface, file);
+    for (const look of epub ? values.look : []) {
+      const result = await checkBook(surface, epub, look, { whole: values.whole, seed: Number(values.seed) });
+
       const { faults, screens, words } = result;
       if (faults.length > 0)
         console.log(
@@ -60,8 +71,8 @@ async function makeSheets(surface, files, folder) {
   for (const theme of ['paper', 'night']) {
     let [books, number] = [[], 0];
     for (const file of files) {
-      if (!(await surface.inspect(file)).refusal)
-        books.push({ name: basename(file), shots: await photograph(surface, file, theme) });
+      const epub = await epubOf(surface, file);
+      if (epub) books.push({ name: basename(file), shots: await photograph(surface, epub, theme) });
       if (books.flatMap(({ shots }) => shots).length < SHOTS_A_SHEET && file !== files.at(-1)) continue;
       await writeSheet(surface, books, join(folder, `${theme}-${String(++number).padStart(2, '0')}.png`));
       books = [];

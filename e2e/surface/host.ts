@@ -49,7 +49,15 @@ export const presentation = (appearance = {}) => ({
   appearance: { ...DEFAULT_APPEARANCE, ...appearance },
   insets: { top: 48, right: 0, bottom: 44, left: 0 },
   reducedMotion: false,
- labels: { close: 'Close', note: 'Note', goToNote: 'Go to note', enlarge: 'Enlarge the table', pageNotDrawn: 'Not drawn', figure: 'Figure', page: 'Page' },
+  labels: {
+    close: 'Close',
+    note: 'Note',
+    goToNote: 'Go to note',
+    enlarge: 'Enlarge the table',
+    pageNotDrawn: 'Not drawn',
+    figure: 'Figure',
+    page: 'Page',
+  },
 });
 
 /** The calls that tests share, over any browser's `evaluate(function, argument)`. */

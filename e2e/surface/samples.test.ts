@@ -29,8 +29,8 @@ describe.skipIf(!books)('real books', () => {
       language: expected.language,
     });
     // Gutenberg's generated pattern gives way to the app's own cover, and a locked PDF shows nothing of itself.
- const withheld = /_\d+-cover\.png$/.test(expected.coverPath ?? '') || Boolean(expected.password);
- expect(facts.cover !== null).toBe((expected.hasCover ?? true) && !withheld);
+    const withheld = /_\d+-cover\.png$/.test(expected.coverPath ?? '') || Boolean(expected.password);
+    expect(facts.cover !== null).toBe((expected.hasCover ?? true) && !withheld);
     expect(expected.format === 'pdf' ? facts.totalPages : facts.sectionLengths.length).toBe(
       expected.pageCount ?? expected.spineCount,
     );

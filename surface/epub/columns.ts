@@ -91,6 +91,15 @@ class Columns implements Leaf {
     return this.filledFrom(position, 'forward') ?? this.filledFrom(position, 'backward') ?? 0;
   }
 
+  positionWithin({ start, end }: Span): number | null {
+    const holder = this.positionOf(start);
+    const begins = (position: number | null) => {
+      const spot = position === null ? null : this.ruler.firstSpot(position, this.endOf(position));
+      return typeof spot === 'number' && spot >= start && spot < end;
+    };
+    return [holder, this.filledFrom(holder + this.extent, 'forward')].find(begins) ?? null;
+  }
+
   private endOf(position: number): number {
     return position < this.lastPosition ? position + this.extent : Infinity;
   }

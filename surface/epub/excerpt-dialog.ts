@@ -2,6 +2,7 @@
 import type { Presentation } from '@protocol';
 import { pageColours } from '@/domain/appearance';
 import { pageArea } from '../reading/area';
+import { contains } from '../reading/mark-layer';
 import { Frame, type Unit } from './frame';
 import { HORIZONTAL } from './piece';
 import type { Publication } from './publication';
@@ -49,10 +50,12 @@ function createDialog({ kind, visit }: Excerpt, { appearance, insets, labels }: 
   if (visit) addButton(labels?.goToNote ?? '→', visit);
   addButton(labels?.close ?? '✕');
   dialog.append(pane, buttons);
-  // Only the backdrop is the dialog itself.
-  dialog.addEventListener('click', ({ target, clientY }) => {
-    if (target === dialog && clientY < dialog.getBoundingClientRect().bottom - insets.bottom) dialog.close();
+  // The tap that opened it may end in a click on its backdrop.
+  let pressedOutside = false;
+  dialog.addEventListener('pointerdown', ({ clientX: x, clientY: y }) => {
+    pressedOutside = !contains(dialog.getBoundingClientRect(), { x, y });
   });
+  dialog.addEventListener('click', () => pressedOutside && dialog.close());
   return { dialog, pane };
 }
 
@@ -102,6 +105,8 @@ export async function showExcerpt(
   shown: Excerpt,
   presentation: Presentation,
 ): Promise<void> {
+  if (document.querySelector('dialog')) return;
+  const pageBehind = document.querySelector('.screen.current');
   const { dialog, pane } = createDialog(shown, presentation);
   document.body.append(dialog);
   const frame = await Frame.create(pane);
@@ -113,6 +118,9 @@ export async function showExcerpt(
     remove();
     throw error;
   });
+  if (pageBehind !== document.querySelector('.screen.current')) return remove();
+  const onResize = () => dialog.close();
+  addEventListener('resize', onResize);
   frame.element.title = frame.document.title = dialog.ariaLabel ?? '';
   frame.document.addEventListener('keydown', ({ key }) => key === 'Escape' && dialog.close());
   frame.document.addEventListener('click', (event) => {
@@ -123,10 +131,11 @@ export async function showExcerpt(
     dialog.close();
   });
   dialog.addEventListener('close', () => {
+    removeEventListener('resize', onResize);
     remove();
     shown.onToggle(false);
   });
-  Object.assign(pane, { tabIndex: 0 });
+  pane.tabIndex = 0;
   dialog.showModal();
   shown.onToggle(true);
 }

@@ -11,6 +11,8 @@ import type { Spot } from './ruler';
 export interface Destination {
   unit: Unit;
   spot?(frame: Frame): Spot | null | undefined;
+  /** For a page, which ends at this offset in its section: the view begins on it if it can, and not before it. */
+  pageEnd?: number;
 }
 
 /** The text of one frame that is in view. */

@@ -27,4 +27,6 @@ export interface Leaf {
   firstSpot(): Spot;
   /** The screen of a spot, or the nearest one that is not blank. */
   positionOf(spot: Spot): number;
+  /** The first screen that begins within some text, if one does. */
+  positionWithin?(span: Span): number | null;
 }

@@ -126,12 +126,12 @@ export async function destinationOf(
     if (start) return atOffset(book, start.section, start.offset);
     const section =
       Math.min(book.outline.spine.length, Math.max(1, countUpTo(book.firstPages, target.page))) - 1;
-    const { pageStarts } = await book.section(section);
-    return atOffset(
-      book,
-      section,
-      pageStarts[Math.max(0, target.page - (book.firstPages[section] ?? 1))] ?? pageStarts.at(-1) ?? 0,
-    );
+    const { pageStarts, length } = await book.section(section);
+    const index = Math.min(pageStarts.length - 1, Math.max(0, target.page - (book.firstPages[section] ?? 1)));
+    return {
+      ...(await atOffset(book, section, pageStarts[index] ?? 0)),
+      pageEnd: pageStarts[index + 1] ?? length,
+    };
   }
   if ('chapter' in target) {
     const link = contents.entries[target.chapter]?.link ?? null;

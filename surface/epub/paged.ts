@@ -61,13 +61,17 @@ export class Paged implements Layout {
     return this.screen.leaf.positionOf(spot) === this.screen.leaf.position;
   }
 
-  async go({ unit, spot }: Destination): Promise<void> {
+  async go({ unit, spot, pageEnd }: Destination): Promise<void> {
     const screen = await this.acquire(unit);
     const { leaf } = screen;
     const found = spot?.(leaf.frames.find((frame) => frame.unit.section === unit.section) ?? leaf.frames[0]);
     const start = leaf.entry('forward');
+    const onPage =
+      pageEnd !== undefined && typeof found === 'number'
+        ? leaf.positionWithin?.({ start: found, end: pageEnd - leaf.frames[0].start })
+        : null;
     if (start !== null)
-      return this.arrive({ screen, position: found == null ? start : leaf.positionOf(found) });
+      return this.arrive({ screen, position: onPage ?? (found == null ? start : leaf.positionOf(found)) });
     this.arrive(
       (await this.stopBeyond(unit, 'forward')) ??
         (await this.stopBeyond(unit, 'backward')) ?? { screen: await this.acquire(unit), position: 0 },

@@ -36,8 +36,9 @@ function isInNotes(book: Publication, { section, offset }: TextPoint): boolean {
 export function pointsOf(shown: [Shown, ...Shown[]]): { from: TextPoint; to: TextPoint } {
   const [first] = shown;
   const last = shown.at(-1) ?? first;
+  const space = Math.max(0, first.frame.map.text.slice(first.span.start, first.span.end).search(/\S/));
   return {
-    from: { section: first.frame.unit.section, offset: first.frame.start + first.span.start },
+    from: { section: first.frame.unit.section, offset: first.frame.start + first.span.start + space },
     to: { section: last.frame.unit.section, offset: last.frame.start + last.span.end },
   };
 }

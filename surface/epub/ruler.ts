@@ -39,6 +39,14 @@ export class Ruler {
     return rect ? this.along(rect) : { from: Infinity, middle: Infinity };
   }
 
+  /** The first offset from one on that begins a line. */
+  lineStartFrom(offset: number): number {
+    const { from, middle } = this.locate(offset);
+    return this.drawnFrom(this.offsetFrom(from)).offset >= offset
+      ? offset
+      : this.offsetFrom(2 * middle - from);
+  }
+
   /** The text between two positions. */
   span(from: number, to: number): Span {
     const start = this.offsetFrom(from);

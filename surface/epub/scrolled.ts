@@ -64,7 +64,7 @@ export class Scrolled implements Layout {
     return at >= 0 && at <= this.strip.extent;
   }
 
-  go({ unit, spot }: Destination): Promise<void> {
+  go({ unit, spot, pageEnd }: Destination): Promise<void> {
     return this.enqueue(async () => {
       const before = this.strip as Strip | undefined;
       const loaded = before?.pieces.find(
@@ -73,7 +73,11 @@ export class Scrolled implements Layout {
       const strip = before && loaded ? before : this.createStrip();
       try {
         const { frame, ruler, start, length } = loaded ?? (await strip.begin(unit));
-        const found = spot?.(frame);
+        let found = spot?.(frame);
+        if (ruler && pageEnd !== undefined && typeof found === 'number') {
+          const line = ruler.lineStartFrom(found);
+          if (frame.start + line < pageEnd) found = line;
+        }
         const position = start + (ruler && found != null ? Math.min(ruler.locate(found).from, length) : 0);
         await this.cover(strip, position);
         this.jump(strip, position);

@@ -61,6 +61,14 @@ function enlargeTable(scene: Scene, frame: Frame, table: HTMLTableElement): Prom
   return show(scene, { kind: 'table', unit: frame.unit, excerpt });
 }
 
+/** Enter on a table that has the focus is a tap on it. */
+export function enlargeByKey({ document }: Frame, tap: (tap: Tap) => void): void {
+  document.onkeydown = (event) => {
+    const target = event.target as Element;
+    if (event.key === 'Enter' && target.hasAttribute(ENLARGES)) tap({ target, x: 0, y: 0, atEdge: false });
+  };
+}
+
 /** False when there is nothing to act on. */
 export function actOnTap({ target, atEdge, ...point }: Tap, scene: Scene): boolean {
   const { layout, host } = scene;

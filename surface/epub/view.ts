@@ -14,7 +14,7 @@ import { bookText, describePassage, describePlace, pointsOf } from './place';
 import type { Publication } from './publication';
 import type { ScreenPool } from './screens';
 import { Scrolled } from './scrolled';
-import { actOnTap } from './taps';
+import { actOnTap, enlargeByKey } from './taps';
 
 /** The lines before a place are looked for past this many sections without text. */
 const MAX_SECTIONS_BACK = 4;
@@ -247,7 +247,10 @@ export class EpubView implements BookView {
     const host: LayoutHost = {
       book,
       presentation: this.presentation,
-      willShow: (frame) => this.drawMarks(book, frame),
+      willShow: (frame) => {
+        this.drawMarks(book, frame);
+        enlargeByKey(frame, (tap) => this.tap(tap));
+      },
       moved: (step) => {
         this.keptLocator = undefined;
         if (step) this.host.emit('moved', { place: this.place(), cause: step });
