@@ -68,7 +68,8 @@ function readPart(page) {
 
 function browserHyphenates(element) {
   const probe = element.ownerDocument.createElement('span');
-  probe.style.cssText = 'position: fixed; display: block; width: 0; line-height: 10px; overflow-wrap: normal';
+  probe.style.cssText =
+    'position: fixed; display: block; width: 0; line-height: 10px; overflow-wrap: normal; word-break: normal';
   probe.textContent = 'internationalisation';
   const breaks = element.appendChild(probe).offsetHeight > 15;
   probe.remove();

@@ -85,7 +85,7 @@ async function main() {
   if (unknown)
     throw new Error(`There is no look "${unknown}". Choose from ${Object.keys(LOOKS).join(', ')}.`);
   const files = (positionals.length > 0 ? positionals : [samplePath('books')].filter(Boolean)).flatMap(
-    epubsIn,
+    booksIn,
   );
   const surface = await openSurface();
   try {

@@ -55,6 +55,7 @@ export const presentation = (appearance = {}) => ({
     goToNote: 'Go to note',
     enlarge: 'Enlarge the table',
     pageNotDrawn: 'Not drawn',
+    pageEmpty: 'Empty',
     figure: 'Figure',
     page: 'Page',
   },

@@ -11,7 +11,7 @@ const store = createStore('book-index', 'entries');
 export class IndexStore {
   private readonly prefix: string;
 
-  /** Without an id it keeps nothing. */
+  /** Without an id, as for a generated book, it keeps nothing. */
   constructor(private readonly bookId: string | null) {
     this.prefix = `${VERSION}/${bookId}/`;
   }

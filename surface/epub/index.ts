@@ -1,8 +1,7 @@
 import { releaseProxy } from 'comlink';
 import type { Presentation, Target } from '@protocol';
-import type { BookFile } from '../book-file';
 import { pause } from '../load';
-import type { BookView, Format, ViewHost } from '../reading/book-view';
+import type { Format, ViewHost } from '../reading/book-view';
 import { loadTypeface } from '../reading/typefaces';
 import { worker } from '../worker';
 import { Contents } from './contents';
@@ -31,28 +30,9 @@ async function prepareFrame(
   if (family !== 'publisher') await loadTypeface(frame.document, family, '');
 }
 
-export async function prepareEpub(host: ViewHost, presentation: Presentation): Promise<void> {
+async function prepareEpub(host: ViewHost, presentation: Presentation): Promise<void> {
   void worker();
   for (const creating of (pool ??= new ScreenPool(host)).frames()) await prepareFrame(creating, presentation);
-}
-
-/** The first page of a file whose id and pages are not known yet. Nothing of it is indexed. */
-export async function previewEpub(
-  file: BookFile,
-  presentation: Presentation,
-  host: ViewHost,
-): Promise<BookView> {
-  const book = await Publication.open(`preview ${++openings}`, async () => file, [], new IndexStore(null));
-  const view = new EpubView(
-    book,
-    new Contents(book, []),
-    (pool ??= new ScreenPool(host)),
-    { title: '', presentation, marks: { highlights: [], bookmarks: [] } },
-    host,
-  );
-  await view.goTo({ locator: '' });
-  view.pause();
-  return view;
 }
 
 /** Each reading of a source has an id of its own, so that no screen that was laid out from an earlier one is used. */

@@ -27,7 +27,7 @@ function show(scene: Scene, shown: Pick<Excerpt, 'kind' | 'unit' | 'excerpt' | '
     book,
     {
       ...shown,
-      followLink: (link) => followLink(scene, shown.unit.section, link).catch(console.error),
+      followLink: (link) => followLink(scene, shown.unit.section, link).catch(host.failed),
       onToggle: (open) => host.emit('pictureShown', open),
     },
     presentation,
@@ -82,14 +82,14 @@ export function actOnTap({ target, atEdge, ...point }: Tap, scene: Scene): boole
   const inMiddle = Math.abs(point.y / innerHeight - 0.5) < 0.15;
   const onPlate = inMiddle && typeof layout.firstSpot() !== 'number';
   const tableFills = inMiddle && (table?.getBoundingClientRect().height ?? 0) > 0.7 * innerHeight;
-  if (link) followLink(scene, frame.unit.section, link).catch(console.error);
+  if (link) followLink(scene, frame.unit.section, link).catch(host.failed);
   else if (highlight)
     host.emit('highlightTapped', { id: highlight.id, rect: { ...point, width: 0, height: 0 } });
   else if (picture && !atEdge && !onPlate && picture.width >= MIN_PICTURE_SIZE)
     host.enlargePicture(picture.src, picture.alt);
   // The table itself is hit on the words that offer to enlarge it.
   else if (table && (target === table || (!atEdge && !tableFills)))
-    enlargeTable(scene, frame, table).catch(console.error);
+    enlargeTable(scene, frame, table).catch(host.failed);
   else return target.closest('audio, video, summary') !== null;
   return true;
 }

@@ -2,6 +2,7 @@ import type { ContentsEntry, Marks, Opening, Place, Presentation, Sentence, Step
 import type { BookText, BookView, Selected, Tap, Turn, ViewHost } from '../reading/book-view';
 import { boundsOf, drawingsOf, type Pointer } from '../reading/mark-layer';
 import { lastLines, sentencesFrom } from '../reading/passages';
+import { wholeWords } from '../reading/whole-words';
 import type { Zoom } from '../reading/zoom';
 import type { Contents } from './contents';
 import type { TextPoint } from './flow-source';
@@ -148,8 +149,9 @@ export class EpubView implements BookView {
   selection(): Selected | null {
     for (const { frame, span: shown } of this.layout.shown()) {
       const selection = frame.document.getSelection();
-      const span = selection?.type === 'Range' ? frame.map.spanOf(selection.getRangeAt(0)) : null;
-      if (!span || span.start >= span.end) continue;
+      const selected = selection?.type === 'Range' ? frame.map.spanOf(selection.getRangeAt(0)) : null;
+      if (!selected || selected.start >= selected.end) continue;
+      const span = wholeWords(frame.map.text, selected);
       const { map, unit, start } = frame;
       const rects = map.rects({
         start: Math.max(span.start, shown.start),
@@ -210,11 +212,6 @@ export class EpubView implements BookView {
     this.layout.shown()[0].frame.window.focus();
   }
 
-  /** Stops the work that it does while idle. */
-  pause(): void {
-    this.layout.pause();
-  }
-
   close(): void {
     this.clearSelection();
     this.layout.destroy();
@@ -255,7 +252,7 @@ export class EpubView implements BookView {
         this.keptLocator = undefined;
         if (step) this.host.emit('moved', { place: this.place(), cause: step });
       },
-      failed: console.error,
+      failed: (error) => this.host.failed(error),
     };
     return this.presentation.appearance.flow === 'scroll'
       ? new Scrolled(host, this.host)
