@@ -1,5 +1,5 @@
-import { defaultStamp, nextStamp, seedStamp } from '@/domain/stamp';
-import type { SqlConnection } from '@/platform/database/types';
+import { defaultStamp, nextStamp, seedStamp, type Stamp } from '@/domain/stamp';
+import { DatabaseUnavailableError, isDamage, type SqlConnection } from '@/platform/database/types';
 import { createKysely } from './kysely';
 import { getMeta, setMeta } from './meta';
 import { migrate } from './migrate';
@@ -26,8 +26,26 @@ export interface Store {
   /** Runs one transaction. It is on disk when the promise resolves. */
   write<Result>(work: (writer: Writer) => Promise<Result>): Promise<Result>;
   subscribe(listener: (change: Change) => void): () => void;
+  /** For damage that SQLite did not raise as an error. */
+  reportDamage(): void;
   /** Lets the writes under way finish first. */
   close(): Promise<void>;
+}
+
+/** How a store's owner learns of damage. A database that has lost its latest pages is still valid to SQLite. */
+export interface DamageWatch {
+  /** The clock that `onSaved` last gave. A database whose clock is behind it has lost changes. */
+  savedClock: Stamp | null;
+  onSaved(clock: Stamp): void;
+  /** For damage that shows once the store is open. Before that, `ready` rejects. */
+  onDamage(): void;
+}
+
+async function hasLostChanges(connection: SqlConnection, savedClock: Stamp): Promise<boolean> {
+  const [version] = await connection.execute('PRAGMA user_version');
+  if (!version?.user_version) return true;
+  const [clock] = await connection.execute('SELECT value FROM meta WHERE key = ?', [CLOCK_KEY]);
+  return String(clock?.value ?? '') < savedClock;
 }
 
 /** It can be used at once: reads and writes wait until it is `ready`. */
@@ -35,11 +53,25 @@ export function createStore(
   connecting: SqlConnection | Promise<SqlConnection>,
   deviceId: string,
   now: () => number = () => Date.now(),
+  watch?: DamageWatch,
 ): Store {
   const listeners = new Set<(change: Change) => void>();
   let latest = defaultStamp(deviceId);
-  const opening = Promise.resolve(connecting).then(async (connection) => {
+  let damaged = false;
+  const end = (connection: SqlConnection) =>
+    damaged && connection.abandon ? connection.abandon() : connection.close();
+
+  function reportDamage(): void {
+    if (damaged) return;
+    damaged = true;
+    watch?.onDamage();
+  }
+
+  const opening = Promise.resolve(connecting).then(async (connection): Promise<SqlConnection> => {
     try {
+      // Asked before migrating, which would write over what is left.
+      if (watch?.savedClock && (await hasLostChanges(connection, watch.savedClock)))
+        throw new DatabaseUnavailableError('damaged');
       const db = createKysely(Promise.resolve(connection));
       const readClock = async () => clock.witness((await getMeta(db, CLOCK_KEY)) ?? latest);
       await migrate(connection, async () => {
@@ -48,11 +80,19 @@ export function createStore(
         await setMeta(db, CLOCK_KEY, latest);
       });
       await readClock();
-      return connection;
     } catch (error) {
-      await connection.close();
+      damaged = isDamage(error);
+      await end(connection);
       throw error;
     }
+    return {
+      execute: (sql, parameters) =>
+        connection.execute(sql, parameters).catch((error: unknown) => {
+          if (isDamage(error)) reportDamage();
+          throw error;
+        }),
+      close: () => end(connection),
+    };
   });
   let closing: Promise<void> | undefined;
   let db: Db | undefined;
@@ -75,14 +115,16 @@ export function createStore(
       return getDb();
     },
     async write(work) {
-      const { result, writer } = await getDb()
+      const { result, writer, saved } = await getDb()
         .transaction()
         .execute(async (transaction) => {
           const writer = new Writer(transaction, clock);
           const result = await work(writer);
-          if (writer.touched.size > 0) await setMeta(transaction, CLOCK_KEY, latest);
-          return { result, writer };
+          const saved = writer.touched.size > 0 ? latest : null;
+          if (saved) await setMeta(transaction, CLOCK_KEY, saved);
+          return { result, writer, saved };
         });
+      if (saved) watch?.onSaved(saved);
       const change = { tables: writer.touched, hasUnsent: writer.hasUnsent, remote: writer.remote };
       if (change.tables.size > 0) listeners.forEach((listener) => listener(change));
       return result;
@@ -91,12 +133,14 @@ export function createStore(
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+    reportDamage,
     close: () =>
       (closing ??= opening.then(
         (connection) =>
           getDb()
             .connection()
             .execute(() => connection.close()),
+        // One that did not open is closed already, and `ready` has given the cause.
         () => {},
       )),
   };

@@ -48,3 +48,15 @@ export function noteConflict(
     ? { note: [...kept, ...missing].join('\n\n'), noteReplaces: notesSeen(a, b) }
     : null;
 }
+
+/**
+ * The order in which to merge many versions at once. An old conflict or deletion then arrives after what settled it,
+ * and is not dealt with a second time.
+ */
+export function newestFirst(records: StampedRecord[]): StampedRecord[] {
+  const latestOf = ({ stamps }: StampedRecord) => Object.values(stamps).reduce((a, b) => (a > b ? a : b), '');
+  return records
+    .map((record) => ({ record, stamp: latestOf(record) }))
+    .sort((a, b) => Number(a.stamp < b.stamp) - Number(a.stamp > b.stamp))
+    .map(({ record }) => record);
+}

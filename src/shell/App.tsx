@@ -4,15 +4,16 @@ import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore as useStateOf } from 'zustand';
+import { nightSetting } from '@/features/appearance';
 import { StoreContext } from '@/features/live';
 import { languageSetting, schemeSetting } from '@/features/settings';
 import { deviceLanguage, i18n } from '@/i18n';
 import { useDeviceSetting } from '@/platform/device-settings';
-import { dressWindow, revealWindow } from '@/platform/window';
-import { Box, nextPaint, PALETTES, ThemeScope, type Scheme } from '@/ui';
+import { matchWindow, revealWindow } from '@/platform/window';
+import { Box, PALETTES, ThemeScope, type Scheme } from '@/ui';
 import type { Launch } from './launch';
 import { Navigator } from './Navigator';
-import { CrashBoundary, Trouble } from './Trouble';
+import { CrashBoundary, Rebuilding, Trouble } from './Trouble';
 
 /** A browser tells its safe area only later, and without a first guess nothing would be rendered until then. */
 const UNMEASURED = {
@@ -23,7 +24,9 @@ const UNMEASURED = {
 function useScheme(): Scheme {
   const chosen = useDeviceSetting(schemeSetting);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return chosen === 'system' ? system : chosen;
+  const night = useDeviceSetting(nightSetting);
+  if (chosen !== 'system') return chosen;
+  return night ? 'dark' : system;
 }
 
 function useLanguage(): string {
@@ -38,20 +41,20 @@ export function App({ launch }: { launch: Launch }): ReactNode {
   const scheme = useScheme();
   const language = useLanguage();
   const { state, retry } = useStateOf(launch);
-  const { store, queries, onDrawn } = (typeof state === 'object' && state) || {};
+  const { store, queries } = state.stage === 'running' ? state : {};
   const palette = PALETTES[scheme];
 
-  useLayoutEffect(() => dressWindow({ ...palette, language }), [palette, language]);
+  useLayoutEffect(() => matchWindow({ ...palette, language }), [palette, language]);
   useEffect(() => {
-    if (state) revealWindow();
+    if (state.stage !== 'opening') revealWindow();
   }, [state]);
-  useEffect(() => void (onDrawn && nextPaint().then(onDrawn)), [onDrawn]);
   // This runs after the screens have unmounted, so their last writes are in the queue before the store closes.
   useEffect(
     () => () => {
       setTimeout(() => {
         queries?.clear();
-        void store?.close();
+        // What could not be written has been reported, and nothing else is lost if closing fails.
+        store?.close().catch(console.warn);
       });
     },
     [store, queries],
@@ -61,8 +64,11 @@ export function App({ launch }: { launch: Launch }): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
       <ThemeScope scheme={scheme}>
         <Box style={{ flex: 1, backgroundColor: palette.paper }}>
-          {typeof state === 'string' && <Trouble cause={state} onAction={retry} />}
-          {state && typeof state === 'object' && (
+          {state.stage === 'rebuilding' && <Rebuilding />}
+          {state.stage === 'stopped' && (
+            <Trouble cause={state.cause} detail={state.detail} onAction={retry} />
+          )}
+          {state.stage === 'running' && (
             <StoreContext value={state.store}>
               <QueryClientProvider client={state.queries}>
                 <CrashBoundary>

@@ -1,9 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore as createState, type StoreApi } from 'zustand';
 import { createStore, type Store } from '@/data/store';
+import { messageOf } from '@/domain/error-message';
 import type { LaunchRoute } from '@/features/feature';
 import { loadHome } from '@/features/library';
-import { DatabaseUnavailableError, openDatabase, type OpenOptions } from '@/platform/database';
+import { damageWatch, rebuildLibrary, releaseReserve } from '@/features/sync';
+import { DatabaseUnavailableError, isDamage, openDatabase, type OpenOptions } from '@/platform/database';
 import { deviceId } from '@/platform/device-id';
 import { isStorageFull } from '@/platform/files';
 import { launchedByLink } from '@/platform/links';
@@ -16,53 +18,94 @@ interface Running {
   store: Store;
   queries: QueryClient;
   route: LaunchRoute | null;
-  onDrawn?(): void;
 }
 
-async function findLaunchRoute(store: Store): Promise<LaunchRoute | null> {
-  const routes = await Promise.all(FEATURES.map((feature) => feature.launchRoute?.(store)));
-  return routes.find(Boolean) ?? null;
-}
+type Stage =
+  | { stage: 'opening' | 'rebuilding' }
+  | ({ stage: 'running' } & Running)
+  | { stage: 'stopped'; cause: Cause; detail?: string };
 
-async function open(options: OpenOptions, show: (running: Running) => void): Promise<void> {
-  const byLink = await launchedByLink();
+/** `retry` also takes the store from another tab. */
+export type Launch = StoreApi<{ state: Stage; retry(): void }>;
+
+async function openStore(options: OpenOptions, onDamage: () => void): Promise<Store> {
   const connecting = openDatabase(options);
+  // The store reports this failure, but is only made once the id is known.
+  connecting.catch(() => {});
   const [id] = await Promise.all([deviceId(), loadFonts()]).catch(async (error: unknown) => {
     // At an insecure address no id can be made, and it is the database that knows why.
     await (await connecting).close();
     throw error;
   });
-  const store = createStore(connecting, id);
+  return createStore(connecting, id, undefined, damageWatch(options.setAside, onDamage));
+}
+
+/** Does all that has to come before the first screen. */
+async function prepare(store: Store, rebuild: boolean): Promise<Running> {
+  const [byLink] = await Promise.all([launchedByLink(), store.ready]);
+  if (rebuild) await rebuildLibrary(store);
   const queries = new QueryClient();
   followStore(store, queries);
-
-  await store.ready;
-  const route = byLink ? null : await findLaunchRoute(store);
+  const routes = byLink ? [] : await Promise.all(FEATURES.map((feature) => feature.launchRoute?.(store)));
+  const route = routes.find(Boolean) ?? null;
   await loadHome(store, queries, !byLink && !route);
-  show({ store, queries, route });
+  return { store, queries, route };
 }
 
-function causeOf(error: unknown): Cause {
-  if (error instanceof DatabaseUnavailableError) return error.reason;
+function stoppedBy(error: unknown): Stage {
+  if (error instanceof DatabaseUnavailableError && error.reason !== 'damaged')
+    return { stage: 'stopped', cause: error.reason };
   console.error(error);
-  return isStorageFull(error) ? 'storageFull' : 'crash';
+  if (isStorageFull(error)) return { stage: 'stopped', cause: 'storageFull' };
+  return { stage: 'stopped', cause: 'notOpened', detail: messageOf(error) };
 }
-
-/** The state is null while there is nothing to show. `retry` also takes the store from another tab. */
-export type Launch = StoreApi<{ state: Running | Cause | null; retry(): void }>;
 
 export function beginLaunch(): Launch {
-  const launch: Launch = createState(() => ({ state: null, retry: () => attempt(true) }));
+  const launch: Launch = createState(() => ({
+    state: { stage: 'opening' },
+    retry: () => void attempt({ takeOver: true }),
+  }));
 
-  function attempt(takeOver: boolean): void {
-    let takenOver = false;
-    const set = (state: Running | Cause | null) => launch.setState({ state });
-    const onTakenOver = () => ((takenOver = true), set('otherTab'));
-    set(null);
-    open({ takeOver, onTakenOver }, (running) =>
-      takenOver ? void running.store.close() : set(running),
-    ).catch((error: unknown) => takenOver || set(causeOf(error)));
+  /** Damage, whenever it shows, leads to one more attempt with a new database. Full storage leads to one with the reserve freed. */
+  async function attempt({ takeOver = false, rebuild = false, freed = false }): Promise<void> {
+    let store: Store | undefined;
+    let ended = false;
+    /** Shows what comes after this attempt, and closes its store. False if it had ended already. */
+    async function end(state: Stage): Promise<boolean> {
+      if (ended) return false;
+      ended = true;
+      launch.setState({ state });
+      // The screens unmount first, so that their last writes are in the queue before the store closes.
+      await new Promise((resolve) => setTimeout(resolve));
+      await store?.close().catch(console.warn);
+      return true;
+    }
+    const onTakenOver = () => void end({ stage: 'stopped', cause: 'otherTab' });
+    const onDamage = async () => (await end({ stage: 'rebuilding' })) && attempt({ rebuild: true });
+
+    launch.setState({ state: { stage: rebuild ? 'rebuilding' : 'opening' } });
+    try {
+      let isRunning = false;
+      // A new database that is damaged at once would only be made again and again.
+      store = await openStore(
+        { takeOver, onTakenOver, setAside: rebuild },
+        () => (isRunning || !rebuild) && onDamage(),
+      );
+      const running = await prepare(store, rebuild);
+      isRunning = true;
+      if (ended) await store.close();
+      else launch.setState({ state: { stage: 'running', ...running } });
+    } catch (error) {
+      if (isDamage(error) && !rebuild) await onDamage();
+      else if (!isStorageFull(error) || freed) await end(stoppedBy(error));
+      else if (await end({ stage: 'opening' })) {
+        // Without that room, the next attempt names the cause.
+        await releaseReserve().catch(console.warn);
+        await attempt({ rebuild, freed: true });
+      }
+    }
   }
-  attempt(false);
+
+  void attempt({});
   return launch;
 }

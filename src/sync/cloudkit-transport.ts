@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { SECOND_MS } from '@/domain/duration';
+import { MINUTE_MS, SECOND_MS } from '@/domain/duration';
 import { keyOf, type StampedRecord } from '@/domain/record';
 import { formatRecords, NewerFormatError, parseRecords } from '@/domain/record-file';
 import {
@@ -9,8 +9,11 @@ import {
   type PauseReason,
   type RemoteFolder,
 } from '@/platform/remote/types';
+import { limitedFolder } from './limit';
 import type { CreateTransport } from './transport';
 
+/** CloudKit reports no progress, and has timeouts and retries of its own. */
+const PATIENCE_MS = 2 * MINUTE_MS;
 const TOKEN_KEY = 'token';
 const REASONS: Record<string, PauseReason> = {
   networkUnavailable: 'offline',
@@ -30,16 +33,17 @@ function explain(error: unknown): never {
   if (error instanceof NewerFormatError) throw new SyncPausedError('newerFormat');
   if (!v.is(FailureSchema, error)) throw error;
   const seconds = /retry after ([\d.]+)/.exec(error.message)?.[1];
-  throw new SyncPausedError(
-    REASONS[error.code] ?? 'server',
-    seconds ? Number(seconds) * SECOND_MS : undefined,
-  );
+  throw new SyncPausedError(REASONS[error.code] ?? 'server', {
+    detail: error.message,
+    retryAfterMs: Number(seconds ?? 0) * SECOND_MS,
+  });
 }
 
-/** One CloudKit record for each of the app's, of a type named after its entity. */
+/** One CloudKit record for each of the app's; all have one type, so that a new entity needs no new schema. */
 export const cloudKitTransport =
   (cloud: CloudKit, folder: RemoteFolder): CreateTransport =>
-  ({ notes }) => {
+  ({ notes, limit }) => {
+    const call = <Result>(work: () => Promise<Result>) => limit(work, { patienceMs: PATIENCE_MS });
     const remember = (records: CloudRecord[]) =>
       notes.set(records.map(({ name, system }) => [`record:${name}`, system ?? '']));
     const unpack = (records: CloudRecord[]) =>
@@ -48,16 +52,17 @@ export const cloudKitTransport =
           return parseRecords(payload);
         } catch (error) {
           if (error instanceof NewerFormatError) throw error;
+          // CloudKit stores a record whole or not at all, so this is not one of the app's.
           return [];
         }
       });
 
     async function pull(apply: (records: StampedRecord[]) => Promise<void>): Promise<{ lost: boolean }> {
       let token = (await notes.get([TOKEN_KEY])).get(TOKEN_KEY) || null;
-      if (!token) await cloud.ensureZone();
+      if (!token) await call(() => cloud.ensureZone());
       for (let more = true; more;) {
         try {
-          const page = await cloud.fetchChanges(token);
+          const page = await call(() => cloud.fetchChanges(token));
           await apply(unpack(page.records));
           await remember(page.records);
           ({ token, more } = page);
@@ -75,13 +80,14 @@ export const cloudKitTransport =
     async function push(records: StampedRecord[]): Promise<StampedRecord[]> {
       const known = await notes.get(records.map((record) => `record:${keyOf(record)}`));
       try {
-        const { saved, conflicts } = await cloud.save(
-          records.map((record) => ({
-            type: record.entity.replace(/^./, (letter) => letter.toUpperCase()),
-            name: keyOf(record),
-            payload: formatRecords([record]),
-            system: known.get(`record:${keyOf(record)}`) || null,
-          })),
+        const { saved, conflicts } = await call(() =>
+          cloud.save(
+            records.map((record) => ({
+              name: keyOf(record),
+              payload: formatRecords([record]),
+              system: known.get(`record:${keyOf(record)}`) || null,
+            })),
+          ),
         );
         await remember(saved);
         return records.filter((record) => conflicts.some(({ name }) => name === keyOf(record)));
@@ -93,9 +99,9 @@ export const cloudKitTransport =
     }
 
     return {
-      folder,
+      folder: limitedFolder(folder, limit),
       async identify() {
-        const account = await cloud.account().catch(explain);
+        const account = await call(() => cloud.account()).catch(explain);
         if (!account) throw new SyncPausedError('account');
         return `icloud:${account}`;
       },

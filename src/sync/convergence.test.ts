@@ -40,7 +40,7 @@ function unreliable(folder, world) {
     },
     read: async (path) =>
       world.fault === 'partial' && world.time++ % 2
-        ? '{"format":1,"rec'
+        ? new TextEncoder().encode('{"format":1,"rec')
         : folder.read(path.replace(/again-\d+-/, '')),
     async write(path, text) {
       if (world.fault !== 'cutBeforeWrite') await folder.write(path, text);

@@ -6,18 +6,22 @@
  * part of the archive a device keeps one marker in the log, whose name says how many segments that has.
  */
 import * as v from 'valibot';
-import { mergeFields } from '@/domain/merge';
+import { mergeFields, newestFirst } from '@/domain/merge';
 import { keyOf, type StampedRecord } from '@/domain/record';
-import { formatRecords, NewerFormatError, parseRecords } from '@/domain/record-file';
+import { formatRecords } from '@/domain/record-file';
 import { SyncPausedError, type RemoteFolder } from '@/platform/remote/types';
-import type { CreateTransport } from './transport';
+import { limitedFolder } from './limit';
+import { isSegment, readSegment } from './segment';
+import type { CreateTransport, Pulled, PullOptions } from './transport';
 
 const LOG = 'log';
 const ARCHIVE = 'archive';
-const MARKER = /^log\/(.+)\.(\d+)\.archived$/;
+const MARKER = /^log\/([^.]+)\.(\d+)(\.[\w-]+)?\.archived$/;
 const STATE_KEY = 'log';
 const COMPACT_AT = 20;
 const LARGE_BYTES = 64 * 1024;
+/** Stands for the size of a segment that was found damaged, so that the next pull takes it for lost. */
+const DAMAGED_SIZE = -1;
 
 const StateSchema = v.pipe(
   v.string(),
@@ -26,48 +30,70 @@ const StateSchema = v.pipe(
   v.object({ seen: v.array(v.string()), own: v.record(v.string(), v.number()) }),
 );
 type State = v.InferOutput<typeof StateSchema>;
+type Apply = (records: StampedRecord[]) => Promise<void>;
 
 const countFrom = (paths: Iterable<string>, prefix: string): number =>
   [...paths].filter((path) => path.startsWith(prefix)).length;
 
 export const logTransport =
-  (remoteId: string, folder: RemoteFolder, newId: () => string): CreateTransport =>
-  ({ deviceId, notes }) => {
+  (remoteId: string, unlimited: RemoteFolder, newId: () => string): CreateTransport =>
+  ({ deviceId, notes, limit }) => {
+    const folder = limitedFolder(unlimited, limit);
     const load = async (): Promise<State> =>
       v.parse(StateSchema, (await notes.get([STATE_KEY])).get(STATE_KEY) ?? '{"seen":[],"own":{}}');
     const save = (state: State) => notes.set([[STATE_KEY, JSON.stringify(state)]]);
-    /** The archive is also looked over once in each run of the app, for damage. */
-    let archiveChecked = false;
-
-    /** Null for one that is gone, or that is damaged or still on its way. */
-    async function read(path: string): Promise<StampedRecord[] | null> {
-      const text = await folder.read(path);
-      try {
-        return text === null ? null : parseRecords(text);
-      } catch (error) {
-        if (error instanceof NewerFormatError) throw new SyncPausedError('newerFormat');
-        return null;
-      }
-    }
+    const isOwn = (path: string) => ['-', '.'].some((mark) => path.includes(`/${deviceId}${mark}`));
+    /** The markers as they were when the archive was last read whole. It is read once in each run, to find damage. */
+    let archiveReadAt: string | null = null;
 
     async function pullFrom(
       name: string,
-      apply: (records: StampedRecord[]) => Promise<void>,
-    ): Promise<{ paths: string[]; lost: boolean }> {
+      apply: Apply,
+      { thorough, skipDamaged }: PullOptions,
+    ): Promise<Pulled & { paths: string[]; vanished: boolean }> {
       const [files, state] = await Promise.all([folder.list(name), load()]);
       const listed = new Map([...files].map(([file, size]) => [`${name}/${file}`, size]));
       const here = (path: string) => path.startsWith(`${name}/`);
       const seen = new Set(state.seen.filter((path) => !here(path) || listed.has(path)));
-      for (const path of listed.keys()) {
-        const records = path.endsWith('.json') && !seen.has(path) && (await read(path));
-        if (!records) continue;
-        await apply(records);
-        await save({ ...state, seen: [...seen.add(path)] });
-      }
-      const lost = Object.entries(state.own).some(
+      const { own } = state;
+      const found = { paths: [...listed.keys()], vanished: false, unread: undefined as Pulled['unread'] };
+      let lost = Object.entries(own).some(
         ([path, size]) => here(path) && (!listed.has(path) || (listed.get(path) ?? size) !== size),
       );
-      return { paths: [...listed.keys()], lost };
+      if (lost) return { ...found, lost };
+
+      let gathered: StampedRecord[] = [];
+      let changed = false;
+      async function handOver(): Promise<void> {
+        if (gathered.length > 0) await apply(newestFirst(gathered));
+        if (changed) await save({ own, seen: [...seen] });
+        [gathered, changed] = [[], false];
+      }
+
+      for (const [path, size] of listed) {
+        // What this device wrote before it last started over is its to join and remove.
+        if (MARKER.test(path) && isOwn(path) && !(path in own)) [own[path], changed] = [size ?? 1, true];
+        const rereads = thorough && name === LOG && path in own;
+        if (!isSegment(path) || (seen.has(path) && !rereads)) continue;
+        const segment = await readSegment(folder, path, size);
+        if (segment.state === 'read') {
+          gathered = gathered.concat(segment.records);
+          if (isOwn(path)) own[path] = segment.size;
+          seen.add(path);
+          changed = true;
+          if (name === ARCHIVE) await handOver();
+        } else if (segment.state === 'gone') found.vanished = true;
+        else if (segment.state === 'failed') {
+          found.unread = segment.cause;
+          if (segment.cause.reason === 'timeout') break;
+        } else if (path in own) lost = true;
+        // All that it held is in the database, and has been sent again or is about to be.
+        else if (isOwn(path)) await folder.remove(path);
+        else if (skipDamaged) changed = Boolean(seen.add(path));
+        else found.unread ??= new SyncPausedError('damagedLog', { detail: path });
+      }
+      await handOver();
+      return { ...found, lost };
     }
 
     async function append(records: StampedRecord[], joined: string[] = []): Promise<void> {
@@ -78,8 +104,9 @@ export const logTransport =
       await folder.write(path, text);
       own[path] = size;
       if (size >= LARGE_BYTES) {
-        const marker = `${LOG}/${deviceId}.${countFrom(await folder.list(ARCHIVE).then((files) => files.keys()), `${deviceId}-`)}.archived`;
-        replaced.push(...Object.keys(own).filter((other) => MARKER.test(other) && other !== marker));
+        const count = countFrom((await folder.list(ARCHIVE)).keys(), `${deviceId}-`);
+        const marker = `${LOG}/${deviceId}.${count}.${newId()}.archived`;
+        replaced.push(...Object.keys(own).filter((other) => MARKER.test(other)));
         await folder.write(marker, '\n');
         own[marker] = 1;
       }
@@ -87,43 +114,53 @@ export const logTransport =
         seen: [...seen.filter((other) => !joined.includes(other)), path],
         own: Object.fromEntries(Object.entries(own).filter(([other]) => !replaced.includes(other))),
       });
-      for (const old of replaced) await folder.remove(old);
+      // One that stays is found again by the next pull, and goes with the next joining.
+      for (const old of replaced) await folder.remove(old).catch(() => {});
     }
 
     async function compact(): Promise<void> {
-      const small = Object.keys((await load()).own).filter(
-        (path) => path.startsWith(LOG) && !MARKER.test(path),
-      );
+      const state = await load();
+      const small = Object.entries(state.own).filter(([path]) => path.startsWith(LOG) && isSegment(path));
       if (small.length < COMPACT_AT) return;
       const latest = new Map<string, StampedRecord>();
       const joined: string[] = [];
-      for (const path of small) {
-        const records = await read(path);
-        for (const record of records ?? [])
+      for (const [path, size] of small) {
+        const segment = await readSegment(folder, path, size);
+        if (segment.state === 'failed' && segment.cause.reason === 'timeout') break;
+        if (segment.state === 'damaged')
+          await save({ ...state, own: { ...state.own, [path]: DAMAGED_SIZE } });
+        if (segment.state !== 'read') continue;
+        for (const record of segment.records)
           latest.set(keyOf(record), mergeFields(latest.get(keyOf(record)) ?? record, record));
-        if (records) joined.push(path);
+        joined.push(path);
       }
-      await append([...latest.values()], joined);
+      if (joined.length > 1) await append([...latest.values()], joined);
     }
 
     return {
       folder,
       identify: async () => remoteId,
-      async pull(apply) {
-        const log = await pullFrom(LOG, apply);
+      async pull(apply, options = {}) {
+        let log = await pullFrom(LOG, apply, options);
+        // A segment that went between the listing and the reading was joined into one that was not listed yet.
+        if (log.vanished) log = await pullFrom(LOG, apply, options);
         const { seen } = await load();
-        const behind = log.paths.some((path) => {
+        const markers = log.paths.filter((path) => MARKER.test(path)).sort();
+        const behind = markers.some((path) => {
           const [, device, count] = MARKER.exec(path) ?? [];
-          return device !== undefined && countFrom(seen, `${ARCHIVE}/${device}-`) < Number(count);
+          return countFrom(seen, `${ARCHIVE}/${device}-`) < Number(count);
         });
-        const archive = behind || !archiveChecked ? await pullFrom(ARCHIVE, apply) : null;
+        const due = !log.lost && (behind || options.thorough || archiveReadAt !== markers.join());
+        const archive = due ? await pullFrom(ARCHIVE, apply, options) : null;
         const lost = log.lost || Boolean(archive?.lost);
-        archiveChecked = !lost;
-        return { lost };
+        archiveReadAt = lost || archive?.unread ? null : markers.join();
+        const unlisted = log.vanished ? new SyncPausedError('busy') : undefined;
+        return { lost, unread: log.unread ?? archive?.unread ?? unlisted };
       },
       async push(records) {
-        await compact();
         await append(records);
+        // The changes are out. Joining only keeps the log short, and is tried again after the next push.
+        await compact().catch(() => {});
         return [];
       },
     };

@@ -1,20 +1,33 @@
-/** Servers disagree about conditional writes, so none are used: a file goes up under a passing name and is then moved. */
+/**
+ * Servers disagree about conditional writes, so none are used: a file goes up as a draft, is measured there, and is
+ * then moved into place. A status of 200 proves nothing, since a hotel's login page answers everything with it.
+ */
 import { base64 } from '@scure/base';
-import { AuthType, createClient } from 'webdav';
-import { MINUTE_MS } from '@/domain/duration';
+import { parseXML } from 'webdav';
+import { HOUR_MS, SECOND_MS } from '@/domain/duration';
 import { SYNC_FOLDER } from '@/domain/sync-address';
-import { SyncPausedError, type PauseReason, type RemoteFolder, type Transfer } from '@/platform/remote/types';
+import { isStorageFull } from '@/platform/files/storage-full';
+import {
+  SyncPausedError,
+  type PauseReason,
+  type RemoteFolder,
+  type Transfer,
+  type Watch,
+} from '@/platform/remote/types';
 
+const MOVED = [201, 204];
 const NOT_FOUND = 404;
 const ALREADY_THERE = 405;
 const REASONS: Record<number, PauseReason> = {
   401: 'credentials',
-  403: 'credentials',
-  413: 'quota',
-  507: 'quota',
+  403: 'forbidden',
+  413: 'tooLarge',
+  423: 'busy',
   429: 'busy',
-  503: 'busy',
+  507: 'quota',
+  511: 'foreignPage',
 };
+const READ_ATTEMPTS = 3;
 const DRAFT = '.part';
 
 export interface WebDavAccount {
@@ -23,28 +36,52 @@ export interface WebDavAccount {
   password: string;
 }
 
-/** Gives null for the statuses that are expected, and names the cause of any other failure. */
-async function request<Result>(
-  send: (options: { signal: AbortSignal }) => Promise<Result>,
-  ...expected: number[]
-): Promise<Result | null> {
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), 2 * MINUTE_MS);
-  try {
-    return await send({ signal: timeout.signal });
-  } catch (error) {
-    const { status, name } = error as Error & { status?: number };
-    if (status !== undefined && expected.includes(status)) return null;
-    if (name === 'QuotaExceededError') throw error;
-    throw new SyncPausedError(status === undefined ? 'unreachable' : (REASONS[status] ?? 'server'));
-  } finally {
-    clearTimeout(timer);
+interface Answer {
+  status: number;
+  body: Uint8Array;
+}
+
+/** Throws for a status that is neither a success nor among the expected ones. */
+function check(status: number, expected: number[] = [], retryAfter: string | null = null): number {
+  if (status < 300 || expected.includes(status)) return status;
+  throw new SyncPausedError(REASONS[status] ?? (status >= 500 ? 'down' : 'server'), {
+    detail: `HTTP ${status}`,
+    retryAfterMs: Math.min(HOUR_MS, (Number(retryAfter) || 0) * SECOND_MS),
+  });
+}
+
+function asUnreachable(error: unknown): never {
+  throw isStorageFull(error) ? error : new SyncPausedError('unreachable');
+}
+
+/** Reading changes nothing, so a passing fault is simply tried again. */
+async function retrying<Result>(read: () => Promise<Result>, watch?: Watch): Promise<Result> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await read();
+    } catch (error) {
+      const passing =
+        error instanceof SyncPausedError &&
+        ['unreachable', 'down'].includes(error.reason) &&
+        !error.retryAfterMs;
+      if (!passing || attempt === READ_ATTEMPTS || watch?.signal.aborted) throw error;
+    }
   }
 }
 
-function succeed(status: number): true {
-  if (status >= 300) throw Object.assign(new Error(`HTTP ${status}`), { status });
-  return true;
+async function sizesIn(body: Uint8Array): Promise<Map<string, number>> {
+  try {
+    const { multistatus } = await parseXML(new TextDecoder().decode(body));
+    return new Map(
+      multistatus.response.flatMap(({ href, propstat }) => {
+        const name = href.split('/').pop();
+        const size = parseInt(String(propstat?.prop.getcontentlength), 10);
+        return name && size >= 0 ? [[decodeURIComponent(name), size] as const] : [];
+      }),
+    );
+  } catch {
+    throw new SyncPausedError('foreignPage');
+  }
 }
 
 export function webDavFolder(
@@ -57,44 +94,90 @@ export function webDavFolder(
     : {};
   const name = encodeURIComponent(SYNC_FOLDER);
   const root = url.endsWith(`/${name}`) ? url : `${url}/${name}`;
-  const client = createClient(root.slice(0, -name.length - 1), { headers, authType: AuthType.None });
-  const at = (path: string) => `/${SYNC_FOLDER}/${path}`;
+  const at = (path: string) => `${root}/${path.split('/').map(encodeURIComponent).join('/')}`;
+  const draftsInUse = new Set<string>();
 
-  /** A device has one draft in each folder, so that a killed upload leaves no growing litter. */
+  async function send(
+    path: string,
+    init: RequestInit,
+    watch?: Watch,
+    ...expected: number[]
+  ): Promise<Answer> {
+    const response = await fetch(at(path), {
+      ...init,
+      headers: { ...headers, ...init.headers },
+      cache: 'no-store',
+      signal: watch?.signal,
+    }).catch(asUnreachable);
+    watch?.onProgress(0);
+    const body = new Uint8Array(await response.arrayBuffer().catch(asUnreachable));
+    return { status: check(response.status, expected, response.headers.get('Retry-After')), body };
+  }
+
+  /** The sizes of a folder's files, or of one file. Null when there is none such. */
+  async function find(path: string, depth: '0' | '1', watch?: Watch): Promise<Map<string, number> | null> {
+    const ask = () => send(path, { method: 'PROPFIND', headers: { Depth: depth } }, watch, NOT_FOUND);
+    const { status, body } = await retrying(ask, watch);
+    return status === NOT_FOUND ? null : sizesIn(body);
+  }
+
+  async function expectSize(path: string, size: number, watch?: Watch): Promise<void> {
+    const [found] = (await find(path, '0', watch))?.values() ?? [];
+    if (found !== size) throw new SyncPausedError('notKept');
+  }
+
   async function put(
     path: string,
-    send: (draft: string, options: { signal: AbortSignal }) => Promise<unknown>,
+    size: number,
+    fill: (draft: string) => Promise<unknown>,
+    watch?: Watch,
   ): Promise<void> {
-    const draft = path.replace(/[^/]*$/, deviceId + DRAFT);
-    await request((options) => send(draft, options));
-    await request((options) => client.moveFile(at(draft), at(path), options));
+    const draft = `${path}.${deviceId}${DRAFT}`;
+    draftsInUse.add(draft);
+    try {
+      await fill(draft);
+      await expectSize(draft, size, watch);
+      const move = { method: 'MOVE', headers: { Destination: at(path), Overwrite: 'T' } };
+      if (!MOVED.includes((await send(draft, move, watch)).status)) await expectSize(path, size, watch);
+    } finally {
+      draftsInUse.delete(draft);
+    }
   }
+
+  const remove = async (path: string, watch?: Watch) =>
+    void (await send(path, { method: 'DELETE' }, watch, NOT_FOUND));
 
   return {
     // Sync lists a folder before it writes there, so this is where a missing one is made.
-    async list(folder) {
-      const entries = await request((options) => client.getDirectoryContents(at(folder), options), NOT_FOUND);
-      for (const path of entries ? [] : ['', folder])
-        await request((options) => client.createDirectory(at(path), options), ALREADY_THERE);
-      return new Map(
-        (entries ?? [])
-          .filter(({ type, basename }) => type === 'file' && !basename.endsWith(DRAFT))
-          .map(({ basename, size }) => [basename, size]),
-      );
+    async list(folder, watch) {
+      const sizes = await find(`${folder}/`, '1', watch);
+      for (const path of sizes ? [] : ['', `${folder}/`])
+        await send(path, { method: 'MKCOL' }, watch, ALREADY_THERE);
+      const found = [...(sizes ?? [])];
+      for (const [file] of found)
+        if (file.endsWith(deviceId + DRAFT) && !draftsInUse.has(`${folder}/${file}`))
+          // What a failed upload left is only litter, and the next listing tries again.
+          await remove(`${folder}/${file}`, watch).catch(() => {});
+      return new Map(found.filter(([file]) => !file.endsWith(DRAFT)));
     },
-    read: (path) =>
-      request(
-        (options) => client.getFileContents(at(path), { ...options, format: 'text' }) as Promise<string>,
-        NOT_FOUND,
-      ),
-    write: (path, text) => put(path, (draft, options) => client.putFileContents(at(draft), text, options)),
-    remove: async (path) =>
-      void (await request((options) => client.deleteFile(at(path), options), NOT_FOUND)),
-    upload: (path) => put(path, (draft) => transfer.upload(`${root}/${draft}`, headers, path).then(succeed)),
-    download: async (path, to, onProgress) =>
-      (await request(
-        () => transfer.download(`${root}/${path}`, headers, to, onProgress).then(succeed),
-        NOT_FOUND,
-      )) ?? false,
+    async read(path, watch) {
+      const { status, body } = await retrying(() => send(path, { method: 'GET' }, watch, NOT_FOUND), watch);
+      return status === NOT_FOUND ? null : body;
+    },
+    write(path, text, watch) {
+      const size = new TextEncoder().encode(text).length;
+      const init = { method: 'PUT', body: text, headers: { 'Content-Type': 'application/octet-stream' } };
+      return put(path, size, (draft) => send(draft, init, watch), watch);
+    },
+    remove,
+    upload(path, size, watch) {
+      const fill = async (draft: string) =>
+        check(await transfer.upload(at(draft), headers, path, watch).catch(asUnreachable));
+      return put(path, size, fill, watch);
+    },
+    async download(path, to, watch) {
+      const status = await transfer.download(at(path), headers, to, watch).catch(asUnreachable);
+      return check(status, [NOT_FOUND]) !== NOT_FOUND;
+    },
   };
 }

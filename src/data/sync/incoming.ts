@@ -2,11 +2,12 @@ import { sql } from 'kysely';
 import { deletesUnseenNote, mergeFields, noteConflict } from '@/domain/merge';
 import { keyOf, type StampedRecord } from '@/domain/record';
 import { toStampedRecord } from '../codec';
-import { reviveBook } from '../library/deletion';
 import { asReadable } from '../readable';
 import type { EntityName, Row } from '../schema';
 import type { Store } from '../store';
 import type { Writer } from '../writer';
+import { noticeRevival, reviveDeletedBook, reviveForOwnHighlights } from './revival';
+import { markUnsettled, settle } from './settle';
 import { ENTITY_NAMES, RESEND } from './tables';
 
 /** Few enough that a page turn never waits long behind one transaction. */
@@ -28,17 +29,18 @@ async function rescueNote(writer: Writer, local: StampedRecord, incoming: Stampe
   if (conflict) await writer.update('highlight', local.id, conflict);
   if (!deletesUnseenNote(local, incoming)) return conflict !== null;
   await writer.revive('highlight', local.id);
-  const bookId = String(local.fields.bookId);
-  if (!(await writer.get('book', bookId))) await reviveBook(writer, bookId);
+  await reviveDeletedBook(writer, String(local.fields.bookId));
   return true;
 }
 
+/** Gives the records that were changed here, and that a deletion from elsewhere has overwritten. */
 async function mergeEntity(
   writer: Writer,
   entity: EntityName,
   records: StampedRecord[],
   send: boolean,
-): Promise<void> {
+): Promise<StampedRecord[]> {
+  const overwritten: StampedRecord[] = [];
   const { rows } = await sql<
     Row<EntityName>
   >`SELECT * FROM ${sql.table(entity)} WHERE id IN (${sql.join(records.map(({ id }) => id))})`.execute(
@@ -52,29 +54,28 @@ async function mergeEntity(
     const merged = local ? mergeFields(local.record, incoming) : incoming;
     const unsent = send || Boolean(local?.unsent);
     if (merged !== local?.record) await writer.adopt(entity, merged, { unsent });
+    if (local?.unsent && !local.record.fields.deleted && merged.fields.deleted)
+      overwritten.push(local.record);
+    if (local && entity === 'book') await noticeRevival(writer, local.record, merged);
     const rescued = local && entity === 'highlight' && (await rescueNote(writer, local.record, incoming));
     const edited = rescued && (await writer.stamped(entity, incoming.id));
     known.set(incoming.id, edited ? { record: edited, unsent: true } : { record: merged, unsent });
   }
+  return overwritten;
 }
 
-/** A highlight that was made unaware of its book's deletion brings the book back. */
-async function reviveBooks(writer: Writer, records: StampedRecord[]): Promise<void> {
-  const ids = records.flatMap(({ entity, id, fields }) =>
-    entity === 'book' ? id : entity === 'highlight' ? String(fields.bookId) : [],
-  );
-  const { rows } = await sql<{ id: string }>`
-    SELECT id FROM book WHERE id IN (${sql.join(ids)}) AND deleted = 1 AND EXISTS (
-      SELECT 1 FROM highlight WHERE bookId = book.id AND highlight.deleted = 0 AND highlight.id NOT IN (SELECT value FROM json_each(deletedWith))
-    )`.execute(writer.db);
-  for (const { id } of rows) await reviveBook(writer, id);
+interface MergeOptions {
+  /** The records also go on to the other devices, as those of a backup do. */
+  send?: boolean;
+  /** More records follow, and the caller calls `settle` after the last. */
+  more?: boolean;
 }
 
-/** Merges records from elsewhere into the store. With `send`, as for a backup, they also go on to the other devices. */
+/** Merges records from elsewhere into the store. */
 export async function mergeRecords(
   store: Store,
   records: StampedRecord[],
-  { send = false } = {},
+  { send = false, more = false }: MergeOptions = {},
 ): Promise<void> {
   for (let start = 0; start < records.length; start += BATCH_RECORDS) {
     const batch = records.slice(start, start + BATCH_RECORDS);
@@ -83,11 +84,14 @@ export async function mergeRecords(
     await store.write(async (writer) => {
       for (const [index, record] of batch.entries())
         if (!read[index]) await keepForeign(writer, record, send);
+      const overwritten: StampedRecord[] = [];
       for (const entity of ENTITY_NAMES) {
         const own = readable.filter((record) => record.entity === entity);
-        if (own.length > 0) await mergeEntity(writer, entity, own, send);
+        if (own.length > 0) overwritten.push(...(await mergeEntity(writer, entity, own, send)));
       }
-      await reviveBooks(writer, readable);
+      await reviveForOwnHighlights(writer, readable, overwritten);
+      await markUnsettled(writer);
     });
   }
+  if (!more) await settle(store);
 }

@@ -5,7 +5,7 @@ import type { Db, EntityName, Row } from '../schema';
 import { RECORD_TABLES, RESEND } from './tables';
 
 type Table = (typeof RECORD_TABLES)[number];
-type AnyRow = Row<EntityName> & { json: string };
+export type AnyRow = Row<EntityName> & { json: string };
 
 const PAGE_RECORDS = 1000;
 
@@ -16,7 +16,7 @@ export interface Unsent {
   record: StampedRecord;
 }
 
-const recordIn = (table: Table, row: AnyRow): StampedRecord =>
+export const recordIn = (table: Table, row: AnyRow): StampedRecord =>
   table === 'foreignRecord' ? JSON.parse(row.json) : toStampedRecord(table, row);
 
 /** Books come first, so that what belongs to them seldom arrives without them. */

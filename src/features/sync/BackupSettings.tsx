@@ -1,79 +1,83 @@
 import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState, type ReactNode } from 'react';
 import { dayOf } from '@/domain/calendar';
-import { NewerFormatError } from '@/domain/record-file';
 import { useFormat, useTranslation } from '@/i18n';
 import { exportFile } from '@/platform/export-file';
-import { pickFiles, readableOf } from '@/platform/file-picker';
-import { isStorageFull } from '@/platform/files';
-import { Row, Section, toast } from '@/ui';
-import { reportFailedSave, useStore } from '../live';
+import type { LeftOut } from '@/sync/backup';
+import { Button, Card, Row, Section, Sheet, Text, toast } from '@/ui';
+import { failureText, useStore } from '../live';
+import { FileRows } from './FileRows';
 import { localFiles } from './local-files';
+import { reasonText } from './reason-text';
+import { RestoreRow } from './RestoreRow';
+import { useSync } from './state';
+import { StrayFilesRow } from './storage/StrayFiles';
 
-export function BackupSettings(): ReactNode {
+function ExportRow(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const store = useStore();
-  const [exporting, setExporting] = useState(false);
-  const [restored, setRestored] = useState<number | null>(null);
+  const [progress, setProgress] = useState<string>();
+  const [leftOut, setLeftOut] = useState<LeftOut[]>([]);
 
   async function exportAll(): Promise<void> {
-    const { writeBackup } = await import('@/sync/backup');
-    await exportFile({
-      name: `${t('common.appName')} ${dayOf(Date.now())}.zip`,
-      type: 'application/zip',
-      content: writeBackup(store, localFiles),
-    });
-  }
-
-  async function restore(): Promise<void> {
-    const [file] = await pickFiles({ multiple: false });
-    if (!file) return;
-    setRestored(0);
+    setProgress(format.percent(0));
     try {
-      const { restoreBackup } = await import('@/sync/backup');
-      const count = await restoreBackup(store, localFiles, await readableOf(file.url), setRestored);
-      toast(
-        t('sync.backup.restored'),
-        count > 0 ? { message: t('sync.backup.damagedBooks', { count }), problem: true } : {},
-      );
+      const { gatherFiles, writeBackup } = await import('@/sync/backup');
+      const { runner } = useSync.getState();
+      const gathered = await gatherFiles(store, localFiles, {
+        fetch: runner ? (file) => runner.files.fetch(file) : null,
+        onProgress: (share) => setProgress(format.percent(share)),
+      });
+      setProgress(t('sync.backup.working'));
+      await exportFile({
+        name: `${t('common.appName')} ${dayOf(Date.now())}.zip`,
+        type: 'application/zip',
+        content: writeBackup(store, localFiles, gathered.paths),
+      });
+      setLeftOut(gathered.leftOut);
     } catch (error) {
-      const message = t(
-        isStorageFull(error)
-          ? 'common.storageFull'
-          : error instanceof NewerFormatError
-            ? 'sync.backup.newer'
-            : 'sync.backup.notABackup',
-      );
-      toast(t('sync.backup.failed'), { message, problem: true });
+      toast(t('sync.backup.notExported'), { message: failureText(error), problem: true });
     }
-    file.release?.();
-    setRestored(null);
+    setProgress(undefined);
   }
 
-  const busy = exporting || restored !== null;
+  const close = () => setLeftOut([]);
   return (
-    <Section title={t('sync.backup.title')} note={t('sync.backup.help')}>
+    <>
       <Row
         glyph={Archive}
         label={t('sync.backup.export')}
-        value={exporting ? t('sync.backup.working') : undefined}
-        disabled={busy}
-        onPress={() => {
-          setExporting(true);
-          void exportAll()
-            .catch(reportFailedSave)
-            .finally(() => setExporting(false));
-        }}
+        value={progress}
+        disabled={progress !== undefined}
+        onPress={exportAll}
       />
-      <Row
-        glyph={ArchiveRestore}
-        label={t('sync.backup.restore')}
-        value={restored === null ? undefined : format.percent(restored)}
-        disabled={busy}
-        onPress={restore}
-      />
+      {leftOut.length > 0 && (
+        <Sheet
+          title={t('sync.backup.incomplete')}
+          onClose={close}
+          footer={<Button label={t('common.done')} onPress={close} />}
+        >
+          <Text tone="quiet">{t('sync.backup.leftOut')}</Text>
+          <Card>
+            <FileRows
+              files={leftOut}
+              explain={({ failure }) => (failure ? reasonText(failure) : t('sync.files.missing'))}
+            />
+          </Card>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function BackupSettings(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('sync.backup.title')} note={t('sync.backup.help')}>
+      <ExportRow />
+      <RestoreRow />
+      <StrayFilesRow />
     </Section>
   );
 }

@@ -8,18 +8,28 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { iCloud, syncedFolders } from '@/platform/remote';
-import { Icon, Row, Section, Text, Touchable } from '@/ui';
+import { Icon, Row, Section, Touchable } from '@/ui';
 import { reportFailedSave, useLive, useStore } from '../live';
 import { BackupSettings } from './BackupSettings';
 import { getProvider, setProvider } from './provider';
 import { useSync } from './state';
+import { StatusRows } from './StatusRows';
 import { WebDavSheet } from './WebDavSheet';
 
 export function SyncSettings(): ReactNode {
+  return (
+    <>
+      <CloudSettings />
+      <BackupSettings />
+    </>
+  );
+}
+
+function CloudSettings(): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const provider = useLive(getProvider);
-  const { status, runner } = useSync();
+  const runner = useSync((state) => state.runner);
   const [connecting, setConnecting] = useState(false);
   if (!provider) return null;
 
@@ -29,7 +39,7 @@ export function SyncSettings(): ReactNode {
   }
   async function syncNow(): Promise<void> {
     if (provider?.kind === 'folder') await syncedFolders.allow();
-    runner?.now();
+    runner?.syncNow();
   }
   const choices = [
     {
@@ -45,20 +55,7 @@ export function SyncSettings(): ReactNode {
   return (
     <>
       <Section title={t('sync.title')} note={t('sync.help')}>
-        <Row
-          label={t('sync.statusLabel')}
-          detail={status.state === 'paused' ? t(`sync.reasons.${status.reason}`) : undefined}
-          trailing={
-            <Text
-              variant="label"
-              tone={status.state === 'paused' ? 'danger' : 'quiet'}
-              testID="sync-status"
-              aria-live="polite"
-            >
-              {t(`sync.status.${status.state}`)}
-            </Text>
-          }
-        />
+        <StatusRows />
         {choices.map(
           ({ kind, glyph, available, choose }) =>
             available && (
@@ -79,7 +76,9 @@ export function SyncSettings(): ReactNode {
               </View>
             ),
         )}
-        {runner && <Row glyph={RefreshCw} label={t('sync.now')} onPress={syncNow} />}
+        {runner && (
+          <Row glyph={RefreshCw} label={t('sync.now')} onPress={() => syncNow().catch(reportFailedSave)} />
+        )}
         {runner && (
           <Row
             glyph={CloudOff}
@@ -88,7 +87,6 @@ export function SyncSettings(): ReactNode {
           />
         )}
       </Section>
-      <BackupSettings />
       {connecting && <WebDavSheet provider={provider} onClose={() => setConnecting(false)} />}
     </>
   );

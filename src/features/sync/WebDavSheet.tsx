@@ -1,11 +1,12 @@
-import { useState, type ReactNode } from 'react';
-import { BOOKS_FOLDER } from '@/domain/book-files';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { checkAddress } from '@/domain/sync-address';
 import { useTranslation } from '@/i18n';
-import { SyncPausedError } from '@/platform/remote';
+import { asPause } from '@/sync/failure';
 import { Button, Sheet, TextField } from '@/ui';
 import { useStore } from '../live';
-import { openWebDav, setProvider, type Provider } from './provider';
+import { setProvider, tryWebDav, type Provider } from './provider';
+import { reasonText } from './reason-text';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -18,18 +19,33 @@ export function WebDavSheet({ provider, onClose }: { provider: Provider; onClose
   const [busy, setBusy] = useState(false);
   const [errors, setErrors] = useState<{ address?: string; password?: string }>({});
 
+  const attempt = useRef<AbortController>(null);
+  useEffect(() => () => attempt.current?.abort(), []);
+
   async function connect(): Promise<void> {
+    if (busy) return;
     const checked = checkAddress(address);
     if ('problem' in checked) return setErrors({ address: t(`sync.form.${checked.problem}`) });
     setBusy(true);
+    setErrors({});
+    attempt.current = new AbortController();
     try {
       const account = { url: checked.url, user: user.trim(), password };
-      await (await openWebDav(store, account)).list(BOOKS_FOLDER);
+      await tryWebDav(store, account, attempt.current.signal);
       await setProvider(store, { kind: 'webdav', place: account.url, user: account.user }, password);
       onClose();
     } catch (error) {
-      const reason = error instanceof SyncPausedError ? error.reason : 'server';
-      setErrors({ [reason === 'credentials' ? 'password' : 'address']: t(`sync.reasons.${reason}`) });
+      const failure = asPause(error);
+      const { reason } = failure;
+      // Advice on the address is for a server that has never answered. One that has is simply down.
+      const isNew = provider.kind !== 'webdav' || provider.place !== checked.url;
+      const advice =
+        reason === 'unreachable'
+          ? t(Platform.OS === 'web' ? 'sync.form.unreachableInBrowser' : 'sync.form.unreachable')
+          : (reason === 'server' || reason === 'foreignPage') && t('sync.form.notWebDav');
+      setErrors({
+        [reason === 'credentials' ? 'password' : 'address']: (isNew && advice) || reasonText(failure),
+      });
       setBusy(false);
     }
   }

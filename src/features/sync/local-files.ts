@@ -1,5 +1,4 @@
-import { files } from '@/platform/files';
-import { bookSurface } from '@/platform/surface';
-import type { LocalFiles } from '@/sync/book-files';
+import { digest, files } from '@/platform/files';
+import type { LocalFiles } from '@/sync/receive';
 
-export const localFiles: LocalFiles = { ...files, hash: (url) => bookSurface.call('hash', { url }) };
+export const localFiles: LocalFiles = { ...files, hash: (url) => digest(url) };

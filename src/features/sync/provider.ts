@@ -2,10 +2,13 @@ import * as v from 'valibot';
 import { getMeta, setMeta } from '@/data/meta';
 import { query } from '@/data/query';
 import type { Store } from '@/data/store';
+import { BOOKS_FOLDER } from '@/domain/book-files';
+import { deviceSetting } from '@/platform/device-settings';
 import { newId } from '@/platform/ids';
 import { iCloud, secret, syncedFolders, transfer, type RemoteFolder } from '@/platform/remote';
 import { cloudKitTransport } from '@/sync/cloudkit-transport';
 import { forgetRemote } from '@/sync/engine';
+import { createLimit, limitedFolder } from '@/sync/limit';
 import { logTransport } from '@/sync/log-transport';
 import type { CreateTransport } from '@/sync/transport';
 import type { WebDavAccount } from '@/sync/webdav';
@@ -39,17 +42,30 @@ export async function setProvider(
   });
 }
 
-export async function openWebDav(store: Store, account: WebDavAccount): Promise<RemoteFolder> {
+/** A copy outside the database, so that sync goes on after that was damaged. */
+const lastProvider = deviceSetting(KEY, v.nullable(ProviderSchema), null);
+
+/** For a database that was made anew. */
+export async function resumeLastProvider(store: Store): Promise<void> {
+  const provider = lastProvider.get();
+  if (provider) await store.write(({ db }) => setMeta(db, KEY, JSON.stringify(provider)));
+}
+
+async function openWebDav(store: Store, account: WebDavAccount): Promise<RemoteFolder> {
   return (await import('@/sync/webdav')).webDavFolder(account, transfer, store.deviceId);
+}
+
+/** Rejects with the cause unless the account can list and make folders there. */
+export async function tryWebDav(store: Store, account: WebDavAccount, signal: AbortSignal): Promise<void> {
+  await limitedFolder(await openWebDav(store, account), createLimit(signal)).list(BOOKS_FOLDER);
 }
 
 const STARTED_KEY = 'syncProviderStarted';
 
 /** Null when sync is off. A provider that was newly chosen gets everything sent to it. */
-export async function transportFor(
-  store: Store,
-  { kind, place, user, chosenAt }: Provider,
-): Promise<CreateTransport | null> {
+export async function transportFor(store: Store, provider: Provider): Promise<CreateTransport | null> {
+  const { kind, place, user, chosenAt } = provider;
+  lastProvider.set(provider);
   if ((await getMeta(store.db, STARTED_KEY)) !== String(chosenAt)) {
     await forgetRemote(store);
     await setMeta(store.db, STARTED_KEY, String(chosenAt));

@@ -14,7 +14,7 @@ export const shell: Strings['shell'] = {
   },
   crash: {
     title: 'Etwas ist schiefgegangen',
-    body: 'Deine Bücher, Lesestellen und Notizen sind sicher.',
+    body: 'Die Ansicht wurde durch einen Fehler beendet: {{detail}}',
     action: 'Zurück zur Bibliothek',
   },
   otherTab: {
@@ -39,7 +39,16 @@ export const shell: Strings['shell'] = {
   },
   storageFull: {
     title: 'Der Speicher ist voll',
-    body: 'Deine Bibliothek ist sicher, lässt sich aber erst öffnen, wenn auf diesem Gerät wieder Platz ist.',
+    body: 'Deine Bibliothek lässt sich erst öffnen, wenn auf diesem Gerät wieder Platz ist.',
     action: 'Erneut versuchen',
+  },
+  notOpened: {
+    title: 'Deine Bibliothek ließ sich nicht öffnen',
+    body: 'Die App ist auf einen Fehler gestoßen und hat nichts entfernt: {{detail}}',
+    action: 'Erneut versuchen',
+  },
+  rebuilding: {
+    title: 'Deine Bibliothek wird repariert',
+    body: 'Ihre Daten sind beschädigt. Was sich retten lässt, wird gerade gesammelt.',
   },
 };

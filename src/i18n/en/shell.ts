@@ -12,7 +12,7 @@ export const shell = {
   },
   crash: {
     title: 'Something went wrong',
-    body: 'Your books, places and notes are safe.',
+    body: 'The screen stopped with an error: {{detail}}',
     action: 'Back to the Library',
   },
   otherTab: {
@@ -37,7 +37,16 @@ export const shell = {
   },
   storageFull: {
     title: 'The storage is full',
-    body: 'Your library is safe, but it can’t open until there is some free space on this device.',
+    body: 'Your library can’t open until there is some free space on this device.',
     action: 'Try again',
+  },
+  notOpened: {
+    title: 'Your library could not be opened',
+    body: 'The app met an error, and has removed nothing: {{detail}}',
+    action: 'Try again',
+  },
+  rebuilding: {
+    title: 'Repairing your library',
+    body: 'Its records are damaged. Whatever can be saved is being gathered.',
   },
 };

@@ -1,2 +1,2 @@
-export { openDatabase } from './open';
+export { openDamaged, openDatabase } from './open';
 export * from './types';

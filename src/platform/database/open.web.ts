@@ -1,5 +1,5 @@
 import { wrap } from 'comlink';
-import { DatabaseUnavailableError, type OpenDatabase, type OpenOptions } from './types';
+import { DatabaseUnavailableError, type OpenDamaged, type OpenDatabase, type OpenOptions } from './types';
 import type { DatabaseWorker } from './worker.web';
 
 const LOCK = 'database';
@@ -30,10 +30,12 @@ async function holdLock(options: OpenOptions): Promise<() => void> {
   throw new DatabaseUnavailableError('otherTab');
 }
 
+const startWorker = (): Worker => new Worker('/sqlite/worker.js', { type: 'module' });
+
 export const openDatabase: OpenDatabase = async (options) => {
   if (!isSecureContext) throw new DatabaseUnavailableError('insecure');
   // SQLite loads while the lock is asked for. It touches no file before `open`.
-  const worker = new Worker('/sqlite/worker.js', { type: 'module' });
+  const worker = startWorker();
   let release: (() => void) | undefined;
   const database = wrap<DatabaseWorker>(worker);
   const end = () => {
@@ -43,7 +45,8 @@ export const openDatabase: OpenDatabase = async (options) => {
 
   try {
     release = await holdLock(options);
-    if (!(await database.open())) throw new DatabaseUnavailableError('noStorage');
+    const refusal = await database.open(options.setAside);
+    if (refusal) throw new DatabaseUnavailableError(refusal);
   } catch (error) {
     end();
     throw error;
@@ -51,5 +54,24 @@ export const openDatabase: OpenDatabase = async (options) => {
   return {
     execute: (sql, parameters = []) => database.execute(sql, parameters),
     close: () => database.close().finally(end),
+    abandon: async () => end(),
   };
+};
+
+export const openDamaged: OpenDamaged = async (time) => {
+  const worker = startWorker();
+  const database = wrap<DatabaseWorker>(worker);
+  const close = () =>
+    database
+      .close()
+      .finally(() => database.removeScratchPool())
+      .finally(() => worker.terminate());
+  try {
+    await database.openDamaged(time);
+  } catch (error) {
+    // Closing what did not open fails too, and the first failure is the one to report.
+    await close().catch(() => {});
+    throw error;
+  }
+  return { execute: (sql, parameters = []) => database.execute(sql, parameters), close };
 };

@@ -1,45 +1,68 @@
 /** SQLite on the origin's private file system, whose fast file access exists only in a worker. */
 import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
+import {
+  DATABASE_PATH,
+  fillScratchPool,
+  isPoolDamaged,
+  POOL,
+  removeScratchPool,
+  SCRATCH_POOL,
+  setPoolAside,
+} from './pool-files.web';
 import type { SqlRow, SqlValue } from './types';
 
 const RETRY_MS = 50;
 const MAX_ATTEMPTS = 200;
+const POOL_FILES = 4;
 
 const sqlite = initSqlite();
 let pool: SAHPoolUtil;
 let database: Database;
 
 /** A tab that has just closed, or handed the database over, can hold its files a moment longer. */
-async function openPool(): Promise<SAHPoolUtil> {
-  const options = {
-    directory: 'database',
-    initialCapacity: 4,
-    // By default, a pool that fails to open one of its files deletes them all.
-    preserveOnInitFailure: true,
-    forceReinitIfPreviouslyFailed: true,
-  };
-  const library = await sqlite;
+async function whenFree<Result>(work: () => Promise<Result>): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await library.installOpfsSAHPoolVfs(options);
+      return await work();
     } catch (error) {
-      if (attempt === MAX_ATTEMPTS) throw error;
+      if (attempt === MAX_ATTEMPTS || (error as Error).name === 'QuotaExceededError') throw error;
       await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
     }
   }
 }
 
+async function openPool(directory: string): Promise<void> {
+  const options = {
+    directory,
+    initialCapacity: POOL_FILES,
+    // By default, a pool that fails to open one of its files deletes them all.
+    preserveOnInitFailure: true,
+    forceReinitIfPreviouslyFailed: true,
+  };
+  const library = await sqlite;
+  pool = await whenFree(() => library.installOpfsSAHPoolVfs(options));
+  await pool.reserveMinimumCapacity(POOL_FILES);
+  database = new pool.OpfsSAHPoolDb(DATABASE_PATH);
+  // Without shared memory, the write-ahead log needs the exclusive lock.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
+}
+
 const worker = {
-  /** False where the browser gives the site no storage, as in some private windows. */
-  async open(): Promise<boolean> {
-    if (!(await navigator.storage.getDirectory().catch(() => null))) return false;
-    pool = await openPool();
-    database = new pool.OpfsSAHPoolDb('/library.db');
-    // Without shared memory, the write-ahead log needs the exclusive lock.
-    database.exec(`PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
-      PRAGMA temp_store = MEMORY`);
-    return true;
+  /** Gives the reason if it can't. Some private windows give the site no storage. */
+  async open(setAside: boolean): Promise<'noStorage' | 'damaged' | null> {
+    if (!(await navigator.storage.getDirectory().catch(() => null))) return 'noStorage';
+    const time = Date.now();
+    if (setAside) await whenFree(() => setPoolAside(time));
+    else if (await whenFree(isPoolDamaged)) return 'damaged';
+    await openPool(POOL);
+    database.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY');
+    return null;
+  },
+
+  async openDamaged(time: string): Promise<void> {
+    await fillScratchPool(time);
+    await openPool(SCRATCH_POOL);
   },
 
   execute(sql: string, parameters: readonly SqlValue[]): SqlRow[] {
@@ -50,6 +73,8 @@ const worker = {
     database.close();
     pool.pauseVfs();
   },
+
+  removeScratchPool,
 };
 
 export type DatabaseWorker = typeof worker;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
 import { announceFileChange } from './changes';
 import { fileAt, folderAt } from './location';
 import type { Files } from './types';
@@ -22,16 +22,41 @@ function existing(path: string): File | null {
   return file.exists ? file : null;
 }
 
+const PIECE_BYTES = 1024 * 1024;
+
+/** The library's own stream asks the system for 1 KiB at a time, and leaves the file open at its end. */
+function streamOf(file: File): ReadableStream<Uint8Array<ArrayBuffer>> {
+  const handle = file.open(FileMode.ReadOnly);
+  return new ReadableStream({
+    async pull(controller) {
+      try {
+        const piece = await handle.readBytes(PIECE_BYTES);
+        if (piece.length > 0) return controller.enqueue(piece);
+        controller.close();
+      } catch (error) {
+        controller.error(error);
+      }
+      handle.close();
+    },
+    cancel: () => handle.close(),
+  });
+}
+
 export const files: Files = {
   url: async (path) => existing(path)?.uri ?? null,
   size: async (path) => existing(path)?.size ?? null,
-  read: async (path) => fileAt(path).readableStream(),
+  read: async (path) => streamOf(fileAt(path)),
+  bytes: (path) => fileAt(path).bytes(),
   write: (path, content) =>
     replace(path, async (draft) => {
       draft.create();
       await ('pipeTo' in content ? content.pipeTo(draft.writableStream()) : draft.write(content));
     }),
   copyIn: (url, path) => replace(path, (draft) => new File(url).copy(draft)),
+  async move(from, to) {
+    await fileAt(from).move(fileAt(to), { overwrite: true });
+    announceFileChange(to);
+  },
   async remove(path) {
     existing(path)?.delete();
     announceFileChange(path);

@@ -1,10 +1,6 @@
 import { announceFileChange } from './changes';
-import { folderAt } from './location.web';
+import { folderAt, nullIfMissing, type MovableHandle } from './location.web';
 import type { Files } from './types';
-
-type MovableHandle = FileSystemFileHandle & {
-  move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-};
 
 const DRAFTS_FOLDER = 'drafts';
 const urls = new Map<string, string>();
@@ -15,17 +11,18 @@ async function locate(path: string): Promise<{ folder: FileSystemDirectoryHandle
   return { folder: await folderAt(folder), name };
 }
 
-function nullIfMissing(error: unknown): null {
-  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
-  throw error;
-}
-
 async function existing(path: string): Promise<File | null> {
   const { folder, name } = await locate(path);
   return folder
     .getFileHandle(name)
     .then((handle) => handle.getFile())
     .catch(nullIfMissing);
+}
+
+export async function requiredFile(path: string): Promise<File> {
+  const file = await existing(path);
+  if (!file) throw new Error(`There is no file ${path}`);
+  return file;
 }
 
 function changed(path: string): void {
@@ -39,7 +36,7 @@ function changed(path: string): void {
 const openDrafts = (): Promise<FileSystemDirectoryHandle> =>
   (drafts ??= navigator.storage
     .getDirectory()
-    .then((root) => root.removeEntry(DRAFTS_FOLDER, { recursive: true }).catch(() => null))
+    .then((root) => root.removeEntry(DRAFTS_FOLDER, { recursive: true }).catch(nullIfMissing))
     .then(() => folderAt(DRAFTS_FOLDER))
     .catch((error: unknown) => {
       drafts = undefined;
@@ -78,13 +75,16 @@ export const files: Files = {
     return urls.get(path) ?? null;
   },
   size: async (path) => (await existing(path))?.size ?? null,
-  async read(path) {
-    const file = await existing(path);
-    if (!file) throw new Error(`There is no file ${path}`);
-    return file.stream();
-  },
+  read: async (path) => (await requiredFile(path)).stream(),
+  bytes: async (path) => new Uint8Array(await (await requiredFile(path)).arrayBuffer()),
   write: replace,
   copyIn: async (url, path) => replace(path, await (await fetch(url)).blob()),
+  async move(from, to) {
+    const [source, target] = await Promise.all([locate(from), locate(to)]);
+    const handle = (await source.folder.getFileHandle(source.name)) as MovableHandle;
+    await handle.move(target.folder, target.name);
+    [from, to].forEach(changed);
+  },
   async remove(path) {
     const { folder, name } = await locate(path);
     await folder.removeEntry(name).catch(nullIfMissing);

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { MINUTE_MS } from '@/domain/duration';
 import { native } from '../../../modules/icloud';
 import { fileAt } from '../files/location';
 import { newId } from '../ids';
@@ -24,11 +25,13 @@ function explain(error: { code?: string }): never {
 
 function folderOf(module: NonNullable<typeof native>): RemoteFolder {
   return {
+    // The system fetches a placeholder without telling how far it is.
+    patienceMs: 5 * MINUTE_MS,
     list: async (folder) =>
       new Map((await module.listFiles(folder).catch(explain)).map(({ name, size }) => [name, size ?? null])),
     read: (path) =>
       withDraft(async (draft) =>
-        (await module.getFile(path, draft.uri).catch(explain)) ? draft.text() : null,
+        (await module.getFile(path, draft.uri).catch(explain)) ? draft.bytes() : null,
       ),
     write: (path, text) =>
       withDraft(async (draft) => {

@@ -1,26 +1,43 @@
-import { files } from '../files';
-import type { Transfer } from './types';
+import { requiredFile, files } from '../files/files.web';
+import type { Transfer, Watch } from './types';
 
-export function counting(
-  onProgress: (bytes: number) => void,
-): TransformStream<Uint8Array<ArrayBuffer>, Uint8Array<ArrayBuffer>> {
+type Bytes = Uint8Array<ArrayBuffer>;
+
+/** The same bytes, counted as they pass. */
+export function watched(
+  stream: ReadableStream<Bytes>,
+  { signal, onProgress }: Partial<Watch> = {},
+): ReadableStream<Bytes> {
   let bytes = 0;
-  return new TransformStream({
+  const counter = new TransformStream<Bytes, Bytes>({
     transform(chunk, controller) {
-      onProgress((bytes += chunk.length));
+      bytes += chunk.length;
+      onProgress?.(bytes);
       controller.enqueue(chunk);
     },
   });
+  return stream.pipeThrough(counter, { signal });
 }
 
 export const transfer: Transfer = {
-  async upload(url, headers, path) {
-    const body = await new Response(await files.read(path)).blob();
-    return (await fetch(url, { method: 'PUT', headers, body })).status;
+  // Only XMLHttpRequest tells how far an upload is, which is what sets a slow one apart from a dead one.
+  async upload(url, headers, path, { signal, onProgress } = {}) {
+    const body = await requiredFile(path);
+    signal?.throwIfAborted();
+    return new Promise((resolve, reject) => {
+      const request = new XMLHttpRequest();
+      request.open('PUT', url);
+      for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+      request.upload.onprogress = ({ loaded }) => onProgress?.(loaded);
+      request.onload = () => resolve(request.status);
+      request.onerror = request.onabort = () => reject(new TypeError('The upload was cut off'));
+      signal?.addEventListener('abort', () => request.abort());
+      request.send(body);
+    });
   },
-  async download(url, headers, path, onProgress) {
-    const { ok, status, body } = await fetch(url, { headers, cache: 'no-store' });
-    if (ok && body) await files.write(path, body.pipeThrough(counting(onProgress)));
+  async download(url, headers, path, watch) {
+    const { ok, status, body } = await fetch(url, { headers, cache: 'no-store', signal: watch?.signal });
+    if (ok && body) await files.write(path, watched(body, watch));
     return status;
   },
 };

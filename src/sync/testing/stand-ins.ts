@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { openTestStore } from '@testing/store';
+import { openTestStore, putBook } from '@testing/store';
 import { forAllRecords } from '@/data/sync/outgoing';
 import { connect, syncRecords } from '../engine';
 
@@ -15,6 +15,8 @@ export function memoryFiles() {
     size: async (path) => stored.get(path)?.length ?? null,
     read: async (path) => new Response(stored.get(path)).body,
     write: async (path, content) => void stored.set(path, await bytesOf(content)),
+    bytes: async (path) => stored.get(path),
+    move: async (from, to) => void stored.set(to, stored.get(from)).delete(from),
     copyIn: async (url, path) => void stored.set(path, stored.get(url)),
     remove: async (path) => void stored.delete(path),
     list: async (folder) =>
@@ -31,7 +33,7 @@ export const memoryFolder = (remote, local) => ({
         .filter(([path]) => path.startsWith(`${folder}/`))
         .map(([path, bytes]) => [path.split('/')[1], bytes.length]),
     ),
-  read: async (path) => (remote.has(path) ? new TextDecoder().decode(remote.get(path)) : null),
+  read: async (path) => remote.get(path) ?? null,
   write: async (path, text) => void remote.set(path, await bytesOf(text)),
   remove: async (path) => void remote.delete(path),
   upload: async (path) => void remote.set(path, local.stored.get(path)),
@@ -39,10 +41,11 @@ export const memoryFolder = (remote, local) => ({
 });
 
 export const nodeTransfer = (local) => ({
-  upload: async (url, headers, path) =>
-    (await fetch(url, { method: 'PUT', headers, body: local.stored.get(path) })).status,
-  async download(url, headers, path) {
-    const response = await fetch(url, { headers });
+  upload: async (url, headers, path, watch) =>
+    (await fetch(url, { method: 'PUT', headers, body: local.stored.get(path), signal: watch?.signal }))
+      .status,
+  async download(url, headers, path, watch) {
+    const response = await fetch(url, { headers, signal: watch?.signal });
     if (response.ok) await local.write(path, response.body);
     return response.status;
   },
@@ -132,6 +135,26 @@ export async function openDevice(deviceId, remote, now = undefined) {
   };
   return Object.assign(device, { sync: () => syncRecords(store, device.transport) });
 }
+
+/** The smallest thing that passes for a whole JPEG. */
+export const COVER = Uint8Array.of(0xff, 0xd8, 1, 2, 3, 0xff, 0xd9);
+
+/** Gives a device a book with a file and a cover, both its own. Returns its id and the file's path. */
+export async function addBookWithFiles({ store, local }, title, { size = 2000, ...fields } = {}) {
+  const bytes = new Uint8Array(Buffer.alloc(size, `${title} `));
+  const id = sha256(bytes);
+  await local.write(`books/${id}.epub`, bytes);
+  await local.write(`covers/${id}.jpg`, COVER);
+  await store.write((writer) =>
+    putBook(writer, id, { title, fileBytes: size, coverColor: '#123456', ...fields }),
+  );
+  return { id, path: `books/${id}.epub`, cover: `covers/${id}.jpg`, bytes };
+}
+
+export const readable = (bytes) => ({
+  size: bytes.length,
+  read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
+});
 
 export const passage = (text) => ({
   locator: 'pdf:1',
