@@ -41,7 +41,7 @@ function useWaitForScreen(state: FocusState | undefined, controlsShown: boolean)
   return waits;
 }
 
-/** Lies over the page once a Focus has ended, until it is dismissed. */
+/** Stands under the page once a Focus has ended, until it is dismissed. */
 export function FocusSummary({
   controlsShown = false,
   ...inBook
@@ -61,7 +61,7 @@ function Summary({ outcome, book, place }: InBook & { outcome: Outcome }): React
   const toFinish = minutesToNearEnd(outlook);
   const count = toFinish ?? FOCUS_MINUTES.min;
   return (
-    <OutcomeBanner floating outcome={outcome}>
+    <OutcomeBanner outcome={outcome}>
       {!outcome.stopped && !place.atEnd && (
         <>
           <Button

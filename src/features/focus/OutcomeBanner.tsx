@@ -24,13 +24,12 @@ function timeInWords({ minutes, attention }: Outcome, t: TFunction): string {
 
 interface OutcomeBannerProps {
   outcome: Outcome;
-  floating?: boolean;
   /** The ways to go on. */
   children?: ReactNode;
 }
 
 /** The time, pages, streak and parked thoughts of a Focus that has ended. */
-export function OutcomeBanner({ outcome, floating, children }: OutcomeBannerProps): ReactNode {
+export function OutcomeBanner({ outcome, children }: OutcomeBannerProps): ReactNode {
   const { t } = useTranslation();
   const save = useSave();
   const streak = useLive(getStreak, useToday())?.days;
@@ -43,13 +42,7 @@ export function OutcomeBanner({ outcome, floating, children }: OutcomeBannerProp
     streak && t('focus.streak', { count: streak }),
   ].filter(Boolean);
   return (
-    <Banner
-      floating={floating}
-      testID="focus-summary"
-      glyph={CircleCheck}
-      title={title}
-      onDismiss={() => save(dismissOutcome)}
-    >
+    <Banner testID="focus-summary" glyph={CircleCheck} title={title} onDismiss={() => save(dismissOutcome)}>
       <View style={styles.body}>
         <Text variant="small">{time}</Text>
         {figures.length > 0 && (
