@@ -30,8 +30,8 @@ async function subscribe(page) {
   await button(page, 'Subscribe').click();
 }
 
-const saved = async (page, name) =>
-  (await Promise.all([page.waitForEvent('download'), button(page, name).click()]))[0].path();
+const saved = async (page, name, clickCount = 1) =>
+  (await Promise.all([page.waitForEvent('download'), button(page, name).click({ clickCount })]))[0].path();
 
 it('acceptance 8: Save Image opens the Paywall, and a subscriber gets the card that they designed', async () => {
   const { page } = await devices.open();
@@ -46,31 +46,34 @@ it('acceptance 8: Save Image opens the Paywall, and a subscriber gets the card t
   expect(await button(page, 'Save Image').isDisabled()).toBe(true);
 });
 
-it.skipIf(!ffmpeg)('exports an H.264 video in which the words come one by one', async () => {
-  const { page } = await devices.open();
-  await designCard(page);
-  await page.getByRole('radiogroup', { name: 'Highlighter' }).getByRole('radio', { name: 'None' }).click();
-  await subscribe(page);
-  const path = await saved(page, 'Save Video');
-  const { streams } = JSON.parse(
-    execFileSync('ffprobe', ['-v', 'error', '-show_streams', '-of', 'json', path]),
-  );
-  expect(streams).toMatchObject([{ codec_name: 'h264', width: 1080, height: 1080 }]);
-  expect(Number(streams[0].duration)).toBeCloseTo(0.4 + 6 * 0.3 + 2, 1);
+it.skipIf(!ffmpeg)(
+  'exports an H.264 video in which the words come one by one, on a double tap too',
+  async () => {
+    const { page } = await devices.open();
+    await designCard(page);
+    await page.getByRole('radiogroup', { name: 'Highlighter' }).getByRole('radio', { name: 'None' }).click();
+    await subscribe(page);
+    const path = await saved(page, 'Save Video', 2);
+    const { streams } = JSON.parse(
+      execFileSync('ffprobe', ['-v', 'error', '-show_streams', '-of', 'json', path]),
+    );
+    expect(streams).toMatchObject([{ codec_name: 'h264', width: 1080, height: 1080 }]);
+    expect(Number(streams[0].duration)).toBeCloseTo(0.4 + 6 * 0.3 + 2, 1);
 
-  const side = 270;
-  const frames = execFileSync(
-    ffmpeg,
-    ['-v', 'error', '-i', path, '-vf', `scale=${side}:${side}`, '-f', 'rawvideo', '-pix_fmt', 'gray', '-'],
-    { maxBuffer: 1e8 },
-  );
-  const inkAt = (seconds) => {
-    const start = Math.round(seconds * 24) * side ** 2;
-    return frames.subarray(start, start + side ** 2).filter((tone) => tone > 150).length;
-  };
-  const ink = [0.2, 0.6, 0.9, 1.2, 1.5, 1.8, 2.1].map(inkAt);
-  expect(ink.slice(1).filter((amount, index) => amount > ink[index] + 30)).toHaveLength(6);
-});
+    const side = 270;
+    const frames = execFileSync(
+      ffmpeg,
+      ['-v', 'error', '-i', path, '-vf', `scale=${side}:${side}`, '-f', 'rawvideo', '-pix_fmt', 'gray', '-'],
+      { maxBuffer: 1e8 },
+    );
+    const inkAt = (seconds) => {
+      const start = Math.round(seconds * 24) * side ** 2;
+      return frames.subarray(start, start + side ** 2).filter((tone) => tone > 150).length;
+    };
+    const ink = [0.2, 0.6, 0.9, 1.2, 1.5, 1.8, 2.1].map(inkAt);
+    expect(ink.slice(1).filter((amount, index) => amount > ink[index] + 30)).toHaveLength(6);
+  },
+);
 
 it.each([false, true])(
   'with statistics %s, a tour of the app sends nothing but event names to anyone else',
