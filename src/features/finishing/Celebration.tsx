@@ -59,7 +59,7 @@ function Celebration({ book, reading, undo }: { book: Book; reading: Reading; un
   const pickNext = () => {
     openTab('Library');
     if (next.length === 0) navigation.navigate('Classics');
-    else navigation.navigate('Books', { list: wanted.length > 0 ? 'want' : 'all' });
+    else navigation.navigate('Books', { list: wanted.length > 0 ? 'want' : 'unread' });
   };
 
   function takeBack(): void {
