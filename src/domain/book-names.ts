@@ -45,7 +45,11 @@ export function firstAuthor(authors: string): string {
     part
       .split(/\s+/)
       .filter((word) => !/^(.\.|(de|du|la|van|von|der|zu)$)/.test(word) && !SURNAME_PREFIX.test(word));
-  const inverted = !/(^|\s).\./.test(name) && (fullWords(name).length < 2 || fullWords(next).length < 2);
+  // Initials before a name make that part a whole name.
+  const inverted =
+    !/(^|\s).\./.test(name) &&
+    !/^.\..*\s[^\s.]{4,}$/.test(next) &&
+    (fullWords(name).length < 2 || fullWords(next).length < 2);
   return next && inverted && !NAME_SUFFIX.test(next) ? `${name}, ${next}` : name;
 }
 
@@ -61,7 +65,9 @@ export function surnameFirst(authors: string): string {
 
 /** "Lewis Carroll" for "Carroll, Lewis". */
 export function givenNameFirst(name: string): string {
-  return firstAuthor(name) === name ? name.split(', ').reverse().join(' ') : name;
+  const first = firstAuthor(name);
+  const isOneName = first.includes(',') && first === name.replace(BRACKETED, '').trim();
+  return isOneName ? first.split(', ').reverse().join(' ') : name;
 }
 
 /** From "2", "2.5", "2,5" or "Book 2". */

@@ -1,24 +1,18 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { deleteBook } from '@/data/library/deletion';
 import { useTranslation } from '@/i18n';
 import { Confirm, Row } from '@/ui';
-import { sweepFiles } from '../importing';
-import { useSave, useStore } from '../live';
+import { useStore } from '../live';
+import { deleteBooks } from '../sync';
 
 export function DeleteRow({ bookIds, onDeleted }: { bookIds: string[]; onDeleted(): void }): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
-  const save = useSave();
   const [asking, setAsking] = useState(false);
 
   async function remove(): Promise<void> {
     setAsking(false);
-    const deleted = await save(async (writer) => {
-      for (const id of bookIds) await deleteBook(writer, id);
-    });
-    if (deleted) onDeleted();
-    await sweepFiles(store);
+    if (await deleteBooks(store, bookIds)) onDeleted();
   }
 
   return (

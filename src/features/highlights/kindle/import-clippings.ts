@@ -1,4 +1,3 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { create } from 'zustand';
 import { getBookOfClippings, saveClippings, type Outcome } from '@/data/highlights/clippings';
 import { getBook, hasFile } from '@/data/library/books';
@@ -41,6 +40,7 @@ async function read(file: OutsideFile): Promise<Clippings | Problem> {
   const readable = await readableOf(file.url);
   if (readable.size > MAX_CLIPPINGS_MEGABYTES * 2 ** 20) return 'tooLarge';
   const bytes = await readable.read(0, readable.size);
+  const { getBOMEncoding, TextDecoder } = await import('@exodus/bytes/encoding-lite.js');
   let text: string;
   try {
     text = new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
