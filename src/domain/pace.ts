@@ -1,5 +1,6 @@
 import { addDays, daysBetween, type Day } from './calendar';
 import { MINUTE_MS, SECOND_MS } from './duration';
+import { median } from './median';
 import type { Slice } from './slices';
 
 export const DEFAULT_PAGE_MS = 90 * SECOND_MS;
@@ -11,10 +12,8 @@ export const PACE_DAYS = 14;
 
 /** The median time for a page over the latest sessions, none of them empty. */
 export function msPerPage(sessions: { pacedPages: number; pacedMs: number }[]): number {
-  if (sessions.length < MIN_SPEED_SESSIONS) return DEFAULT_PAGE_MS;
-  const speeds = sessions.map((session) => session.pacedMs / session.pacedPages).sort((a, b) => a - b);
-  const middle = (speeds.length - 1) / 2;
-  return ((speeds[Math.floor(middle)] ?? 0) + (speeds[Math.ceil(middle)] ?? 0)) / 2;
+  const speeds = sessions.map((session) => session.pacedMs / session.pacedPages);
+  return (sessions.length >= MIN_SPEED_SESSIONS && median(speeds)) || DEFAULT_PAGE_MS;
 }
 
 /** The page on screen is still to be read. */

@@ -74,6 +74,7 @@ export const editions: Migration = [
   ...addColumns('highlight', [...ANCHOR, "meaning TEXT NOT NULL DEFAULT ''"]),
   'UPDATE highlight SET editionId = bookId',
 
+  "DELETE FROM meta WHERE key LIKE 'return:%'",
   'DROP INDEX sessionSpeed',
   'ALTER TABLE session RENAME COLUMN format TO layout',
   ...addColumns('session', [

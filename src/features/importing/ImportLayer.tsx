@@ -7,13 +7,10 @@ import { Banner, Floating, Icon, makeStyles, ProgressBar, radius, space, Text } 
 import { useStore } from '../live';
 import { navigation } from '../routes';
 import { EditionSheet } from './EditionSheet';
-import { sweepFiles } from './file-lock';
 import { NotAddedBanner } from './NotAddedBanner';
 import { PasswordSheet } from './PasswordSheet';
 import { useQuestions } from './questions';
 import { beginImports, importFiles, useImports } from './queue';
-
-const SWEEP_DELAY_MS = 4000;
 
 export function ImportLayer(): ReactNode {
   const styles = useStyles();
@@ -35,10 +32,6 @@ export function ImportLayer(): ReactNode {
       }),
     [store],
   );
-  useEffect(() => {
-    const timer = setTimeout(() => sweepFiles(store), SWEEP_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [store]);
 
   return (
     <>
