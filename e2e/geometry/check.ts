@@ -27,7 +27,11 @@ export async function checkBook(surface, file, look, { whole = false, seed = 1 }
   if (!(await surface.evaluate(() => 'checkScreens' in window))) {
     probe ??= buildSync({ entryPoints: ['e2e/geometry/probe.ts'], bundle: true, write: false }).outputFiles[0]
       .text;
-    await surface.page.addScriptTag({ content: probe });
+    await surface.evaluate(
+      (textContent) =>
+        void document.head.append(Object.assign(document.createElement('script'), { textContent })),
+      probe,
+    );
   }
 
   await surface.resize(viewport);
@@ -36,7 +40,7 @@ export async function checkBook(surface, file, look, { whole = false, seed = 1 }
   const sample = () => ({ page: 1 + Math.floor(random() * totalPages), limit: SAMPLE_SCREENS });
   const stretches =
     whole || totalPages <= SHORT_PAGES
-      ? [{ page: 1, limit: Infinity }]
+      ? [{ page: 1, limit: Number.MAX_SAFE_INTEGER }]
       : [{ page: 1, limit: FIRST_SCREENS }, ...Array.from({ length: SAMPLES }, sample)];
   const total = { faults: [], screens: 0, words: 0 };
   for (const stretch of stretches) {

@@ -5,7 +5,7 @@ import { makeEpub, prose, xhtml } from '@testing/make-epub';
 import { samplePath } from '@testing/requirements';
 import { convert } from '../support/conversion';
 import { openSurface } from '../surface/harness';
-import { AWKWARD_BOOK } from './awkward-book';
+
 import { checkBook } from './check';
 
 const books = samplePath('books');
@@ -20,10 +20,6 @@ async function expectNoFaults(file, look, options) {
   expect(words).toBeGreaterThan(5);
   return words;
 }
-
-it.each(['upright', 'upright-large', 'rotated-small'])('fits awkward styles to the page, %s', (look) =>
-  expectNoFaults(AWKWARD_BOOK, look),
-);
 
 it('notices words that are overprinted, broken, cut off or left out', async () => {
   await checkBook(

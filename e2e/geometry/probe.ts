@@ -26,6 +26,31 @@ const inkOf = ({ x, y, width, height }, vertical) =>
     ? new DOMRect(x + width * 0.27, y + 1, width * 0.46, height - 2)
     : new DOMRect(x + 1, y + height * 0.27, width - 2, height * 0.46);
 
+/** The boxes of all that stands between the spaces around a character, in whatever elements. */
+function unspacedAround(node, index) {
+  const page = node.ownerDocument;
+  const block = node.parentElement.closest('p, div, li, td, pre, body');
+  const boxesOf = (text, start, end) => {
+    const range = page.createRange();
+    range.setStart(text, start);
+    range.setEnd(text, end);
+    return [...range.getClientRects()];
+  };
+  return ['previousNode', 'nextNode'].flatMap((step) => {
+    const walker = Object.assign(page.createTreeWalker(block, NodeFilter.SHOW_TEXT), { currentNode: node });
+    const boxes = [];
+    for (let text = node, from = index; text; text = walker[step](), from = undefined) {
+      const [start, end] =
+        step === 'nextNode'
+          ? [from ?? 0, (from ?? 0) + text.data.slice(from).search(/\s|$/)]
+          : [text.data.slice(0, from).search(/\S*$/), from ?? text.length];
+      boxes.push(...boxesOf(text, start, end));
+      if (step === 'nextNode' ? end < text.length : start > 0) break;
+    }
+    return boxes;
+  });
+}
+
 /** The words and pictures of the part in a frame, in their order. They are measured when they first come near. */
 function readPart(page) {
   const view = page.defaultView;
@@ -57,8 +82,7 @@ function readPart(page) {
           parent,
           rects: measure(index, index + text.length),
           measure: (start, end) => measure(index + start, index + end),
-          unspaced: () =>
-            measure(node.data.slice(0, index).search(/\S*$/), index + node.data.slice(index).search(/\s|$/)),
+          unspaced: () => unspacedAround(node, index),
         })));
       runs.push({ rects: measure(0, node.length), things });
     }

@@ -1,8 +1,10 @@
 import { expect, it } from 'vitest';
 import { listen } from '@testing/listen';
-import { makeEpub, xhtml } from '@testing/make-epub';
+import { chapter, makeEpub, xhtml } from '@testing/make-epub';
 import { makeHostileEpub } from '@testing/make-hostile-epub';
 import { makePdf } from '@testing/make-pdf';
+import { AWKWARD_BOOK } from '../geometry/awkward-book';
+import { checkBook } from '../geometry/check';
 
 /** What has to hold in every browser engine. `engine()` gives the driver, with its `evaluate`. */
 export function behavesAsAReader(engine) {
@@ -20,6 +22,29 @@ export function behavesAsAReader(engine) {
     await surface.open(makeEpub({ title: 'Another' }));
     await surface.open(file, { at: { locator } });
     expect(await surface.textInView()).toBe(third);
+  });
+
+  it.each(['upright', 'upright-large', 'rotated-small'])(
+    'fits awkward styles to the page, %s',
+    async (look) => {
+      const surface = engine();
+      const { faults, words } = await checkBook(surface, AWKWARD_BOOK, look);
+      await surface.resize(null);
+      expect(faults.slice(0, 10)).toEqual([]);
+      expect(words).toBeGreaterThan(700);
+    },
+  );
+
+  it('scrolls back over the start of a chapter, and on to the end', async () => {
+    const surface = engine();
+    let { place } = await surface.open(
+      makeEpub({ chapters: [1, 2, 3].map((number) => chapter(number, 6)) }),
+      { flow: 'scroll', at: { chapter: 1 } },
+    );
+    expect(place.quote.text).toMatch(/^Chapter 2/);
+    expect((await surface.turn('backward')).chapter.title).toBe('Chapter 1');
+    for (let next; (next = await surface.turn());) place = next;
+    expect(place).toMatchObject({ atEnd: true, chapter: { title: 'Chapter 3' } });
   });
 
   it('fits a wide formula to the page, with room for its fences', async () => {

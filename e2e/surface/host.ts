@@ -89,6 +89,14 @@ export function drive(host, evaluate) {
       });
       return { ...opened, facts };
     },
+    /** Closes the book and gives the surface a size, or with null that of the window. */
+    resize: (size) =>
+      evaluate(async (given) => {
+        await window.surface.call('close', null);
+        const { style } = window.stage;
+        [style.width, style.height] = given ? [`${given.width}px`, `${given.height}px`] : ['100%', '100%'];
+        await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+      }, size),
     /** The place after a turn, or null at the book's end. */
     turn: (step = 'forward') =>
       evaluate(async (way) => {

@@ -15,6 +15,8 @@ import { flowCss, force, LANGUAGE_GUESSED, OWN_FONT_YIELDS } from './style/reade
 import { TABLE_CSS } from './style/tables';
 
 const PROSE_CHARS = 80;
+const VERSE_CHARS = 20;
+const MIN_VERSE_LINES = 10;
 const PROSE_SAMPLES = 5;
 /** Less text than this is a title page or a specimen, whose own font is the point. */
 const MAIN_TEXT_CHARS = 2000;
@@ -45,10 +47,15 @@ export interface Setting extends Pick<Filling, 'excerpt'> {
 
 /** Makes the part's main text come out in the reader's size and typeface, whatever the book gave it. */
 function fitMainText({ document, window, map }: Frame, { size, family }: Appearance): void {
-  const prose = map.nodes.filter(
-    (node) =>
-      node.length >= PROSE_CHARS && !node.parentElement?.closest('h1, h2, h3, #pg-header, #pg-footer'),
-  );
+  const runsOf = (length: number) =>
+    map.nodes.filter(
+      (node) => node.length >= length && !node.parentElement?.closest('h1, h2, h3, #pg-header, #pg-footer'),
+    );
+  let prose = runsOf(PROSE_CHARS);
+  if (prose.length === 0) {
+    const lines = runsOf(VERSE_CHARS).filter(({ data }) => /\S/.test(data));
+    if (lines.length >= MIN_VERSE_LINES) prose = lines;
+  }
   const styles = prose
     .filter((_, index) => index % Math.ceil(prose.length / PROSE_SAMPLES) === 0)
     .map((node) => window.getComputedStyle(node.parentElement ?? document.body))

@@ -7,6 +7,7 @@ const MAX_UNBROKEN_CHARS = 16;
 /** An inline box with more text than this may be longer than a page. */
 const MAX_INLINE_BOX_CHARS = 120;
 const MAX_VERSE_CHARS = 100;
+const MAX_LINE_CHARS = 70;
 const RIGHT_TO_LEFT_LETTERS = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/g;
 const BLOCK_FORMS: Record<string, string> = {
   'inline-block': 'block',
@@ -89,9 +90,15 @@ export function isVerse({ element }: TextBlock): boolean {
   return breaks > 0 && element.textContent.length / (breaks + 1) <= MAX_VERSE_CHARS;
 }
 
+/** Verse is often marked up with a block for each line. */
+const isOneLine = ({ element }: TextBlock): boolean =>
+  element.localName !== 'p' && element.textContent.length <= MAX_LINE_CHARS;
+
 /** The text that may be hyphenated. Verse stays whole, and so do centred lines, which are titles and captions. */
 export function proseOf(blocks: TextBlock[]): Text[] {
-  const whole = new Set(blocks.filter((block) => block.style.textAlign.endsWith('center') || isVerse(block)));
+  const whole = new Set(
+    blocks.filter((block) => block.style.textAlign.endsWith('center') || isVerse(block) || isOneLine(block)),
+  );
   for (const { element } of whole) force(element, { '-webkit-hyphens': 'manual', hyphens: 'manual' });
   return blocks
     .flatMap((block) => (whole.has(block) ? [] : block.nodes))
