@@ -2,7 +2,7 @@
 import { around, gapAcross, widthOf, type Box } from './box';
 import { isContentsEntry, isNumberedCode, type Picture } from './displays';
 import { CAPTION } from './figures';
-import { isBold, monoShare, wordCount, type Line } from './lines';
+import { codeShare, isBold, monoShare, wordCount, type Line } from './lines';
 import {
   BULLET,
   continues,
@@ -52,13 +52,8 @@ function findCode(lines: Line[], measure: Measure, { font, leading, size }: Sett
   lines.forEach((line, index) => {
     const above = lines[index - 1];
     const close = above !== undefined && line.baseline - above.baseline < 1.15 * leading;
-    const glyphs = line.glyphs.slice(
-      Math.max(
-        0,
-        line.glyphs.findIndex(({ text, font }) => font.mono || !/\d/.test(text)),
-      ),
-    );
-    const share = monoShare({ glyphs });
+    const share = codeShare(line);
+    const startsAsCode = line.glyphs[0]?.font.mono;
     const isFull = (some: Line) => measure.right - some.right < (measure.justified ? size / 2 : 4 * size);
     const endsProse =
       close &&
@@ -71,13 +66,12 @@ function findCode(lines: Line[], measure: Measure, { font, leading, size }: Sett
       close &&
       code.has(above) &&
       !isFull(line) &&
-      (glyphs[0]?.font.mono ||
-        (line.left > above.left - size && share > 0) ||
-        line.left > measure.left + 2 * size);
+      (startsAsCode || (line.left > above.left - size && share > 0) || line.left > measure.left + 2 * size);
     const opens =
       share > 0.9 ||
       (share > 0.45 &&
-        glyphs[0]?.font.mono &&
+        startsAsCode &&
+        !close &&
         !isFull(line) &&
         CODE_SIGNS.test(line.text) &&
         !endsSentence(line));
@@ -91,8 +85,7 @@ function kindOf(line: Line, isCode: boolean, { size }: Setting): BlockKind {
   const role = tagOf(line)?.role ?? '';
   if (/^(H\d?|Title)$/.test(role)) return 'heading';
   if (isCode) return 'code';
-  if (CAPTION.test(line.text) && /^\S+ ?[\dIVX.-]+([.:—–](?!\d)| \p{Lu}|$)/u.test(line.text))
-    return 'caption';
+  if (CAPTION.test(line.text)) return 'caption';
   if (line.size > MIN_HEADING_SIZE_SHARE * size) return 'heading';
   return KINDS_OF_ROLES[role] ?? (MARKER.test(line.text) ? 'item' : 'paragraph');
 }
@@ -258,11 +251,15 @@ export function joinColumns(columns: Draft[][], setting: Setting): Draft[] {
         below &&
         !floats(draft) &&
         (atTop || (joined.at(-1) !== before && !endsSentence(above) && above.kind !== 'code'));
+      // What lies beneath, such as the text under a row of authors, is mostly a new part of the page.
+      const isBeneath = index === 0 && draft.box.top > (before?.lines.at(-1)?.top ?? 0);
       const goesOn =
         cut &&
         (before?.tag && draft.tag
           ? (before.tag === draft.tag && draft.tag.role !== 'Div') || runsOn(above, below)
-          : continues(above, below, setting));
+          : isBeneath
+            ? runsOn(above, below)
+            : continues(above, below, setting));
       if (!goesOn || !before?.edges || !draft.edges) return void joined.push(draft);
       before.lines.push(...draft.lines);
       before.edges.last = { ...draft.edges.last, kind: before.kind, opens: false };

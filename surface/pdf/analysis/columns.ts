@@ -1,6 +1,7 @@
 /** Cuts a page at its gutters, and puts the pieces in reading order. */
 import { around, bandsOf, widthOf, type Box } from './box';
 import type { Figure } from './figures';
+import { wordCount } from './lines';
 import type { Phrase } from './phrases';
 import { shareOf } from './tally';
 
@@ -112,11 +113,16 @@ function strengthOf(cut: Cut, size: number): number {
     const filled = (row: Phrase[]) => row.reduce((sum, phrase) => sum + widthOf(phrase), 0) > 0.7 * width;
     const isProse =
       rows.length >= MIN_PROSE_ROWS && width > MIN_PROSE_WIDTH * size && shareOf(rows, filled) > 0.55;
-    return { rows: rows.length, width, isProse, hasFigure: !pieces.every(isPhrase) };
+    return {
+      rows: rows.length,
+      width,
+      isProse,
+      words: rows.flat().reduce((sum, phrase) => sum + wordCount(phrase), 0),
+    };
   });
   const rows = sides.map((side) => side.rows);
   const [fewer, more] = [Math.min(...rows), Math.max(...rows)];
-  if (sides.some(({ width }) => !(width > MIN_COLUMN_WIDTH * size))) return 0;
+  if (sides.some(({ width, words }) => !(width > MIN_COLUMN_WIDTH * size) || words < 2)) return 0;
   const changes = changesSide(cut);
   const oneIsProse = sides.some(({ isProse }) => isProse);
   const drawnApart =

@@ -2,7 +2,7 @@
 import { around, gapAcross, gapDown, isNear, liesIn, widthOf, type Box } from './box';
 import { freeWithin } from './columns';
 import { CAPTION } from './figures';
-import { isRaised, monoShare, wordCount, type Line } from './lines';
+import { codeShare, isRaised, monoShare, wordCount, type Line } from './lines';
 import { MARKER } from './paragraphs';
 import { shareOf } from './tally';
 import type { Drawing, Setting, Tag } from './types';
@@ -43,7 +43,7 @@ function cellsOf(line: Line): Box[] {
   const [first, second, ...others] = line.cells;
   const labelled =
     first && widthOf(first) < 3 * line.size && (MARKER.test(line.text) || /^[\d.]+ \D/.test(line.text));
-  if (/ (…|\.) \w+$/.test(line.text) || isNumberedCode(line) || monoShare(line) > 0.8) return [line];
+  if (/ (…|\.) \w+$/.test(line.text) || isNumberedCode(line) || codeShare(line) > 0.8) return [line];
   return labelled && second && others.length === 0 ? [line] : line.cells;
 }
 
@@ -52,6 +52,8 @@ function tableFrom(lines: Line[], start: number, rules: Drawing[], { size, leadi
   const first = lines[start] as Line;
   let gaps = freeWithin(first, cellsOf(first), MIN_COLUMN_GAP * size);
   let end = start;
+  const straddles = (row: Line) =>
+    cellsOf(row).length > 1 && gaps.some((gap) => row.left < gap.left && row.right > gap.right);
   for (let at = start + 1, line; gaps.length > 0 && (line = lines[at]); at++) {
     if (gapDown(lines[at - 1] as Line, line) > MAX_ROW_GAP * size || CAPTION.test(line.text)) break;
     const cells = cellsOf(line);
@@ -62,10 +64,10 @@ function tableFrom(lines: Line[], start: number, rules: Drawing[], { size, leadi
       end === at - 1 &&
       line.left > first.left + size &&
       line.baseline - (lines[end] as Line).baseline < 1.1 * leading;
-    if (cells.length > 1 || (wraps && end > start)) end = at;
+    if (straddles(line) || (wraps && end > start)) end = at;
   }
   const rows = lines.slice(start, end + 1);
-  const full = rows.filter((row) => cellsOf(row).length > 1);
+  const full = rows.filter(straddles);
   const box = around(rows);
   const ruled = rules.some((rule) => isNear(rule, box, size) && widthOf(rule) > 0.8 * widthOf(box));
   const listsPages = !ruled && full.every(isContentsEntry);

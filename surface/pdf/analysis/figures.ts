@@ -1,5 +1,5 @@
 /** Finds the drawings that are figures or ruled tables, and the text that belongs to them. */
-import { areaOf, around, gapDown, heightOf, isNear, liesIn, widthOf, type Box } from './box';
+import { areaOf, around, gapAcross, gapDown, heightOf, isNear, liesIn, widthOf, type Box } from './box';
 import { monoShare, textOf, wordCount } from './lines';
 import type { Phrase } from './phrases';
 import { rounded, shareOf } from './tally';
@@ -10,10 +10,12 @@ export interface Figure extends Box {
   tag?: Tag;
 }
 
+/** "Figure 2.1:" or "Table 3 Results", but not "Figure 2.1 shows". */
 export const CAPTION =
-  /^(fig(ure|ura)?|tab(le|elle|leau|la)?|abb(ildung)?|listing|plate|図|表)\.? ?[\dIVX]+([.-]\d+)*([.:—– ]|$)/iu;
+  /^(Fig(ure|ura|URE)?|FIG(URE)?|Tab(le|elle|leau|la)?|TABLE|Abb(ildung)?|Listing|Plate|図|表)\.? ?[\dIVX]+([.-]\d+)*([.:—–](?!\d)| [\p{Lu}\p{Lo}—–-]|$)/u;
 
 const CLUSTER_REACH = 0.6;
+const CONNECTOR_REACH = 2.5;
 const LABEL_REACH = 1.3;
 const LONG_PHRASE_GLYPHS = 30;
 const PICTURE_ROLES = new Set(['Figure', 'Table', 'Formula']);
@@ -116,6 +118,29 @@ function taggedFigures(phrases: Phrase[], drawings: Drawing[]): Figure[] {
   );
 }
 
+/** Whatever stands between a caption and the text above it is one figure, if any of it is drawn. */
+function overCaptions(phrases: Phrase[], drawings: Drawing[], { size, font }: Setting): Figure[] {
+  const isCaption = ({ glyphs }: Phrase) => CAPTION.test(textOf(glyphs));
+  const isText = (phrase: Phrase) =>
+    isCaption(phrase) ||
+    phrase.size > 1.15 * size ||
+    (phrase.size > 0.8 * size &&
+      wordCount(phrase) > 3 &&
+      phrase.glyphs.some((glyph) => glyph.font.name === font?.name));
+  return phrases.filter(isCaption).flatMap((caption) => {
+    const isOver = (box: Box) => box.bottom <= caption.top + 1 && gapAcross(box, caption) < size;
+    const text = phrases.filter((phrase) => isOver(phrase) && isText(phrase));
+    const [last] = text.sort((a, b) => b.bottom - a.bottom);
+    // The text's last line may be a short one.
+    const ceiling = last ? last.bottom + 0.6 * size : -Infinity;
+    const drawn = drawings.filter((drawing) => isOver(drawing) && drawing.top > ceiling);
+    const { top } = around(drawn);
+    const labels = phrases.filter((phrase) => isOver(phrase) && phrase.top > top);
+    const isDrawn = drawn.some(({ kind }) => kind !== 'rule') && !/^T/.test(textOf(caption.glyphs));
+    return isDrawn ? { ...around([...drawn, ...labels]), phrases: [] } : [];
+  });
+}
+
 /** A scan with recognised text is one image, so its pictures are found as the room that the text leaves. */
 function gapsInScan(phrases: Phrase[], { leading }: Setting): Figure[] {
   const text = around(phrases);
@@ -152,6 +177,23 @@ export function findFigures(
   const drawn = clusters(shown, CLUSTER_REACH * size);
   for (const cluster of drawn)
     if (isFigure(cluster, phrases, setting)) add({ ...around([cluster]), phrases: [] });
+
+  overCaptions(phrases, shown, setting).forEach(add);
+  // The arrows or branches of a diagram may be no more than short strokes between its words.
+  const strokes = drawn
+    .filter(
+      (cluster) =>
+        !figures.some((figure) => isNear(figure, cluster, 0)) &&
+        !phrases.some((phrase) => wordCount(phrase) > 2 && isNear(phrase, cluster, size / 2)),
+    )
+    .flatMap((cluster) => cluster.drawings.filter(({ kind }) => kind === 'shape'));
+  for (const cluster of clusters(strokes, CONNECTOR_REACH * size))
+    if (
+      cluster.drawings.length > 1 &&
+      heightOf(cluster) > 2 * size &&
+      !phrases.some((phrase) => isLong(phrase) && isNear(phrase, cluster, 0))
+    )
+      add({ ...around([cluster]), phrases: [] });
 
   const rest = new Set(phrases);
   const loose = new Set<Box>(drawn.filter((cluster) => widthOf(cluster) < 12 * size));

@@ -35,41 +35,64 @@ function isSetOff({ rows }: Survey, side: Side, index: number, { leading, size }
   return !row || !next || gapDown(row.line, next.line) > leading - size + 0.35 * size;
 }
 
-function isFurniture(page: Survey, others: Survey[], side: Side, index: number, setting: Setting): boolean {
-  const line = page.rows[side][index]?.line;
-  if (!line) return false;
+/** The rows that stand at the same height on the other pages. */
+function peersOf(
+  page: Survey,
+  others: Survey[],
+  side: Side,
+  line: Line,
+): { other: Survey; peer: Line; index: number }[] {
   const depth = depthOf(page, side, line);
-  const share = depth / heightOf(page.page);
-  if (share > NUMBER_MARGIN_SHARE) return false;
-  if (line.tag === 'artifact') return true;
-
-  const peers = others.flatMap((other) =>
-    other.rows[side].flatMap(({ line: peer }, at) =>
+  return others.flatMap((other) =>
+    other.rows[side].flatMap(({ line: peer }, index) =>
       Math.abs(depthOf(other, side, peer) - depth) < line.size / 3 && Math.abs(peer.size - line.size) < 1
-        ? {
-            peer,
-            apart: other.content.number - page.content.number,
-            setOff: isSetOff(other, side, at, setting),
-          }
+        ? { other, peer, index }
         : [],
     ),
   );
-  const counts = peers.some(({ peer, apart }) =>
-    outerNumbers(line).some((number) => outerNumbers(peer).includes(number + apart)),
+}
+
+/** Whether a row begins or ends with a number that goes up from page to page. */
+const countsPages = (page: Survey, others: Survey[], side: Side, line: Line): boolean =>
+  peersOf(page, others, side, line).some(({ other, peer }) =>
+    outerNumbers(line).some((number) =>
+      outerNumbers(peer).includes(number + other.content.number - page.content.number),
+    ),
   );
+
+function isFurniture(page: Survey, others: Survey[], side: Side, index: number, setting: Setting): boolean {
+  const line = page.rows[side][index]?.line;
+  if (!line) return false;
+  const share = depthOf(page, side, line) / heightOf(page.page);
+  if (share > NUMBER_MARGIN_SHARE) return false;
+  if (line.tag === 'artifact') return true;
+
+  const counts = countsPages(page, others, side, line);
   const setOff = isSetOff(page, side, index, setting);
   const large = line.size > 1.2 * setting.size;
-  if (PAGE_NUMBER.test(line.text)) return counts || (setOff && !large && index === 0);
+  if (PAGE_NUMBER.test(line.text)) {
+    // A page has one number. Another is a chapter's, or a part of a figure.
+    const opposite = side === 'top' ? 'bottom' : 'top';
+    const [far] = page.rows[opposite];
+    const isSecond =
+      far &&
+      (countsPages(page, others, opposite, far.line) || (side === 'top' && PAGE_NUMBER.test(far.line.text)));
+    return counts || (setOff && !large && index === 0 && !isSecond);
+  }
   if (large || share > MARGIN_SHARE) return false;
 
   // Footnotes count up too, and may read alike.
   if (side === 'bottom' && opensNote(line)) return false;
-  const repeats = peers.filter(({ peer }) => wording(peer) === wording(line));
-  const shielded = setOff || isFurnitureBlock(page, others, side, index, setting);
-  if (!shielded) return false;
-  if (repeats.length > 0 || (counts && line.cells.length > 1)) return true;
+  if (!setOff && !isFurnitureBlock(page, others, side, index, setting)) return false;
+  const peers = peersOf(page, others, side, line);
+  if (peers.some(({ peer }) => wording(peer) === wording(line)) || (counts && line.cells.length > 1))
+    return true;
   // A head that names each page's own section stands where the other pages have theirs, and none has its text.
-  const alike = index === 0 && side === 'top' && peers.length > 1 && peers.every((peer) => peer.setOff);
+  const alike =
+    index === 0 &&
+    side === 'top' &&
+    peers.length > 1 &&
+    peers.every((peer) => isSetOff(peer.other, side, peer.index, setting));
   return alike && (counts || (line.size < 0.97 * setting.size && !/[.!?:,;”"]$/.test(line.text)));
 }
 

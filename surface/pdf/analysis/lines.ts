@@ -154,6 +154,19 @@ export function linesAsDrawn(phrases: Phrase[]): Line[] {
 export const monoShare = ({ glyphs }: { glyphs: Placed[] }): number =>
   shareOf(glyphs, ({ font }) => font.mono);
 
+/** How much of a line is in a typewriter's face, without its number and a comment, which are often not. */
+export function codeShare({ glyphs }: Line): number {
+  const start = Math.max(
+    0,
+    glyphs.findIndex(({ text, font }) => font.mono || !/\d/.test(text)),
+  );
+  const comment = glyphs.findIndex(
+    ({ text, spaced }, index) =>
+      index > start && spaced && /^([;#%]|\/[/*]|--)/.test(text + (glyphs[index + 1]?.text ?? '')),
+  );
+  return monoShare({ glyphs: glyphs.slice(start, comment < 0 ? undefined : comment) });
+}
+
 export const isBold = ({ glyphs }: Line): boolean =>
   shareOf(glyphs, ({ font, text }) => font.bold || font.mono || font.math || !/\p{L}/u.test(text)) > 0.95 &&
   glyphs.some(({ font }) => font.bold);
