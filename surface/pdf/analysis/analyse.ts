@@ -5,7 +5,7 @@ import { findColumns, isPhrase } from './columns';
 import { Composer } from './compose';
 import { findPictures, type Picture } from './displays';
 import { findFigures } from './figures';
-import { findFurniture } from './furniture';
+import { findFurniture, withoutOrnaments } from './furniture';
 import type { Dictionary } from './hyphens';
 import { findLines, RIGHT_TO_LEFT, type Line } from './lines';
 import { splitMargins } from './margins';
@@ -63,7 +63,7 @@ function inTaggedOrder(columns: Draft[][]): Draft[][] {
 function arrange(page: Survey, others: Survey[], setting: Setting, rightToLeft: boolean): Arranged {
   const furniture = findFurniture(page, others, setting);
   const body = page.phrases.filter((phrase) => !furniture.has(phrase));
-  const { figures, rest } = findFigures(body, page.drawings, page.page, setting);
+  const { figures, rest } = findFigures(body, withoutOrnaments(page, others), page.page, setting);
   const columns = findColumns([...rest, ...figures], setting.size, rightToLeft).map(({ pieces, aside }) => ({
     aside,
     box: around(pieces),

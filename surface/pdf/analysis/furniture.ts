@@ -3,7 +3,8 @@ import { gapDown, heightOf } from './box';
 import { isRaised, wordCount, type Line } from './lines';
 import type { Phrase } from './phrases';
 import type { Survey } from './survey';
-import type { Setting } from './types';
+import { shareOf } from './tally';
+import type { Drawing, Setting } from './types';
 
 type Side = keyof Survey['rows'];
 
@@ -15,7 +16,9 @@ const PAGE_NUMBER = new RegExp(
 /** The share of the page's height, from either edge, in which running heads lie. A page number may lie further in. */
 const MARGIN_SHARE = 0.2;
 const NUMBER_MARGIN_SHARE = 0.3;
+const ORNAMENT_MARGIN_SHARE = 0.14;
 const MAX_ROWS = 3;
+const MAX_ORNAMENT_PARTS = 200;
 
 const wording = ({ text }: Line): string => text.toLowerCase().replace(/[\d\s]+/g, '');
 const outerNumbers = ({ text }: Line): number[] =>
@@ -60,6 +63,23 @@ const countsPages = (page: Survey, others: Survey[], side: Side, line: Line): bo
     ),
   );
 
+/** Whether another page has its running text as near to the edge, where a running head would be in its way. */
+function isAmongText(others: Survey[], side: Side, depth: number, own: string, setting: Setting): boolean {
+  return others.some((other) =>
+    other.rows[side]
+      .slice(0, -1)
+      .some(
+        ({ line }, index) =>
+          depthOf(other, side, line) < depth + line.size / 2 &&
+          Math.abs(line.size - setting.size) < 0.3 &&
+          wordCount(line) > 5 &&
+          line.cells.length < 3 &&
+          wording(line) !== own &&
+          !isSetOff(other, side, index, setting),
+      ),
+  );
+}
+
 function isFurniture(page: Survey, others: Survey[], side: Side, index: number, setting: Setting): boolean {
   const line = page.rows[side][index]?.line;
   if (!line) return false;
@@ -70,6 +90,7 @@ function isFurniture(page: Survey, others: Survey[], side: Side, index: number, 
   const counts = countsPages(page, others, side, line);
   const setOff = isSetOff(page, side, index, setting);
   const large = line.size > 1.2 * setting.size;
+  if (!counts && isAmongText(others, side, depthOf(page, side, line), wording(line), setting)) return false;
   if (PAGE_NUMBER.test(line.text)) {
     // A page has one number. Another is a chapter's, or a part of a figure.
     const opposite = side === 'top' ? 'bottom' : 'top';
@@ -118,4 +139,25 @@ export function findFurniture(page: Survey, others: Survey[], setting: Setting):
   return bare
     ? new Set(rows.flatMap(({ line, phrases }) => (PAGE_NUMBER.test(line.text) ? phrases : [])))
     : all;
+}
+
+/** A page's drawings, without a logo or an ornament that the other pages have at the same place in their margin. */
+export function withoutOrnaments(page: Survey, others: Survey[]): Drawing[] {
+  const margin = ORNAMENT_MARGIN_SHARE * heightOf(page.page);
+  const isSame = (a: Drawing, b: Drawing) =>
+    a.kind === b.kind &&
+    Math.abs(a.left - b.left) + Math.abs(a.top - b.top) + Math.abs(a.right - b.right) < 1;
+  const inMargin = ({ drawings, page: { top, bottom } }: Survey) =>
+    drawings
+      .filter((drawing) => drawing.bottom < top + margin || drawing.top > bottom - margin)
+      .slice(0, MAX_ORNAMENT_PARTS);
+  const elsewhere = others.map(inMargin);
+  const ornaments = new Set(
+    inMargin(page).filter(
+      (drawing) =>
+        drawing.kind !== 'rule' &&
+        shareOf(elsewhere, (drawings) => drawings.some((other) => isSame(other, drawing))) > 0.7,
+    ),
+  );
+  return page.drawings.filter((drawing) => !ornaments.has(drawing));
 }

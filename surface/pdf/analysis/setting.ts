@@ -18,7 +18,12 @@ function mainSize(lines: Line[]): number {
 export function settingOf(pages: Survey[], dictionary: Dictionary | undefined): Setting {
   const all = pages.flatMap(({ lines }) => lines);
   const prose = all.filter((line) => monoShare(line) < 0.5);
-  const lines = prose.length > all.length / 12 ? prose : all;
+  const letters = (some: Line[]) => some.reduce((sum, { glyphs }) => sum + glyphs.length, 0);
+  // Where only running heads are in another face, the text is a typescript.
+  const isTypescript =
+    letters(prose) < letters(all) / 7 &&
+    !prose.some((line) => line.cells.length === 1 && line.glyphs.length > 50);
+  const lines = isTypescript ? all : prose;
   const size = mainSize(lines);
   const main = lines.filter((line) => Math.abs(line.size - size) < size / 25);
   const steps = main.slice(1).flatMap((line, index) => {
