@@ -76,5 +76,3 @@ export const pdfFormat = (openFlow: OpenFlow): Format => ({
     });
   },
 });
-
-export const pdf = pdfFormat(() => Promise.reject(new Error('The text view has no paginator')));

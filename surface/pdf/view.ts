@@ -2,6 +2,7 @@ import type { ContentsEntry, Marks, Opening, Place, Presentation, Sentence, Step
 import type { OpenFlow } from '../epub/flow-source';
 import type { BookView, Point, Selected, Tap, Turn, ViewHost } from '../reading/book-view';
 import type { Pointer } from '../reading/mark-layer';
+import { wholeWords } from '../reading/whole-words';
 import type { Zoom } from '../reading/zoom';
 import type { PdfBook } from './book';
 import { spanOf } from './geometry';
@@ -155,7 +156,8 @@ export class PdfView implements BookView {
 
   selection(): Selected | null {
     const selected = this.mode.selection();
-    const [first, ...others] = selected?.spans ?? [];
+    const [first, ...others] =
+      selected?.spans.map((span) => ({ ...span, ...wholeWords(span.page.text, span) })) ?? [];
     if (!selected || !first) return null;
     return {
       passage: this.text.passageOf([first, ...others]),

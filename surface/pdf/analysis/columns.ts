@@ -75,24 +75,41 @@ function cutAlong(
   };
 }
 
-/** What is drawn after both columns and lies under both begins the next part of the page, even if it is short. */
-function trimmed({ above, left, right, below }: Cut, rightToLeft: boolean): Cut {
-  const [first, second] = rightToLeft ? [right, left] : [left, right];
-  const orders = (pieces: Piece[]) => phrasesOf(pieces).map(({ order }) => order);
-  const [end, start] = [Math.max(...orders(second)), Math.min(...orders(first))];
-  const [bottom, top] = [around(second).bottom, around(first).top];
-  const later = new Set(first.filter((piece) => isPhrase(piece) && piece.order > end && piece.top > bottom));
-  const earlier = new Set(
-    second.filter((piece) => isPhrase(piece) && piece.order < start && piece.bottom < top),
-  );
+/**
+ * A short heading across the columns does not reach their gutter. It is known by being drawn after both columns and
+ * lying under both, and it begins the next part of the page.
+ */
+function trimmed(cut: Cut, rightToLeft: boolean): Cut {
+  const [first, second] = rightToLeft ? [cut.right, cut.left] : [cut.left, cut.right];
+  const drawn = phrasesOf([...first, ...second]).sort((a, b) => a.order - b.order);
   // In a file that draws row by row, the order says nothing.
-  if (changesSide({ left, right }) > 4) return { above, left, right, below };
-  const stays = (piece: Piece) => !later.has(piece) && !earlier.has(piece);
+  if (changesSide(cut) > 4 + bandsOf(drawn).length / 4) return cut;
+  const isFirst = new Set(first);
+  const returns = drawn.filter((phrase, index) => {
+    const before = drawn[index - 1];
+    return (
+      before &&
+      isFirst.has(phrase) &&
+      !isFirst.has(before) &&
+      phrase.top > around(drawn.slice(0, index)).bottom - 1
+    );
+  });
+  // What is drawn before the first column and lies above it, such as a date, ends the part before.
+  const opensLate =
+    !isFirst.has(drawn[0] as Phrase) && returns[0] === drawn.find((phrase) => isFirst.has(phrase));
+  const [top = -Infinity, bottom = Infinity] = [
+    opensLate ? returns[0]?.top : undefined,
+    returns[Number(opensLate)]?.top,
+  ];
+  const isAbove = (piece: Piece) => piece.bottom <= top + 1;
+  const isBelow = (piece: Piece) => piece.top >= bottom - 1;
+  const stays = (piece: Piece) => !isAbove(piece) && !isBelow(piece);
+  const beside = [...first, ...second];
   return {
-    above: [...above, ...earlier],
-    left: left.filter(stays),
-    right: right.filter(stays),
-    below: [...later, ...below],
+    above: [...cut.above, ...beside.filter(isAbove)],
+    left: cut.left.filter(stays),
+    right: cut.right.filter(stays),
+    below: [...beside.filter(isBelow), ...cut.below],
   };
 }
 

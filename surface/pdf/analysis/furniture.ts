@@ -1,6 +1,6 @@
 /** Running heads and page numbers. */
-import { gapDown, heightOf } from './box';
-import { isRaised, wordCount, type Line } from './lines';
+import { gapDown, heightOf, isNear } from './box';
+import { isBold, isRaised, wordCount, type Line } from './lines';
 import type { Phrase } from './phrases';
 import type { Survey } from './survey';
 import { shareOf } from './tally';
@@ -17,10 +17,13 @@ const PAGE_NUMBER = new RegExp(
 const MARGIN_SHARE = 0.2;
 const NUMBER_MARGIN_SHARE = 0.3;
 const ORNAMENT_MARGIN_SHARE = 0.14;
+/** A head this near to the edge may lie on a band of colour. */
+const BANNER_SHARE = 0.08;
 const MAX_ROWS = 3;
 const MAX_ORNAMENT_PARTS = 200;
 
 const wording = ({ text }: Line): string => text.toLowerCase().replace(/[\d\s]+/g, '');
+const numbersIn = ({ text }: Line): number[] => text.match(/\d+/g)?.map(Number) ?? [];
 const outerNumbers = ({ text }: Line): number[] =>
   [/^\d{1,4}\b/, /\b\d{1,4}$/].flatMap((pattern) => pattern.exec(text)?.map(Number) ?? []);
 
@@ -100,21 +103,37 @@ function isFurniture(page: Survey, others: Survey[], side: Side, index: number, 
       (countsPages(page, others, opposite, far.line) || (side === 'top' && PAGE_NUMBER.test(far.line.text)));
     return counts || (setOff && !large && index === 0 && !isSecond);
   }
-  if (large || share > MARGIN_SHARE) return false;
+  const isInFigure = page.drawings.some(
+    (drawing) =>
+      drawing.kind !== 'rule' &&
+      isNear(drawing, line, 0) &&
+      share > BANNER_SHARE &&
+      heightOf(drawing) > 3 * line.size &&
+      heightOf(drawing) < heightOf(page.page) / 2,
+  );
+  if (large || share > MARGIN_SHARE || (isInFigure && !counts)) return false;
 
   // Footnotes count up too, and may read alike.
   if (side === 'bottom' && opensNote(line)) return false;
   if (!setOff && !isFurnitureBlock(page, others, side, index, setting)) return false;
   const peers = peersOf(page, others, side, line);
-  if (peers.some(({ peer }) => wording(peer) === wording(line)) || (counts && line.cells.length > 1))
-    return true;
+  const isHeading = line.cells.length === 1 && (isBold(line) || line.size > 1.05 * setting.size);
+  const repeats = peers.some(({ other, peer }) => {
+    const steps = numbersIn(peer).map((number, at) => number - (numbersIn(line)[at] ?? 0));
+    // Short chapters have headings that count up as pages do.
+    const apart = isHeading ? 0 : other.content.number - page.content.number;
+    return wording(peer) === wording(line) && steps.every((step) => step === 0 || step === apart);
+  });
+  if (repeats || (counts && line.cells.length > 1)) return true;
   // A head that names each page's own section stands where the other pages have theirs, and none has its text.
   const alike =
     index === 0 &&
     side === 'top' &&
     peers.length > 1 &&
     peers.every((peer) => isSetOff(peer.other, side, peer.index, setting));
-  return alike && (counts || (line.size < 0.97 * setting.size && !/[.!?:,;”"]$/.test(line.text)));
+  return (
+    alike && !isHeading && (counts || (line.size < 0.97 * setting.size && !/[.!?:,;”"]$/.test(line.text)))
+  );
 }
 
 /** A head or foot of several lines is set off only after its last. */

@@ -1,5 +1,5 @@
 /** Tells a hyphen that only breaks a word at a line's end from one that belongs to it. */
-import { UNSPACED } from './lines';
+import { UNSPACED } from './scripts';
 import type { Setting } from './types';
 
 /** Whether an English word, in lower case, exists. */

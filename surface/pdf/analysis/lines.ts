@@ -1,6 +1,7 @@
 /** From phrases to lines of words. */
 import { around, gapAcross, widthOf, type Box } from './box';
 import { mainLine, type Phrase, type Placed } from './phrases';
+import { RIGHT_TO_LEFT, UNSPACED } from './scripts';
 import { commonest, median, shareOf, tally } from './tally';
 import type { Tag } from './types';
 
@@ -21,9 +22,6 @@ const MIN_CELL_GAP = 0.9;
 const MAX_RISE = 0.62;
 const MIN_LEADER_DOTS = 4;
 
-/** Scripts that are written without spaces. */
-export const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\u3000-\u30ff\uff00-\uffef]/u;
-export const RIGHT_TO_LEFT = /[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Syriac}\p{sc=Thaana}]/u;
 const LEFT_TO_RIGHT = /[\p{L}\p{N}]/u;
 
 function isSpace(before: Placed, after: Placed, tracking: number): boolean {

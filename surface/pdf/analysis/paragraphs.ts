@@ -1,6 +1,7 @@
 /** Where one paragraph ends and the next begins, within a column and from one column to the next. */
 import { around, widthOf, type Box } from './box';
-import { monoShare, UNSPACED, type Line } from './lines';
+import { monoShare, type Line } from './lines';
+import { UNSPACED } from './scripts';
 import { shareOf } from './tally';
 import type { BlockKind, Edge, Setting } from './types';
 
@@ -78,10 +79,13 @@ export const differInSize = (a: { size: number }, b: { size: number }): boolean 
   Math.abs(a.size - b.size) > 0.07 * Math.max(a.size, b.size);
 
 /** Whether the sentence plainly goes on from a line that is not short. */
-export const runsOn = (above: Edge, below: Edge): boolean =>
-  above.room < 0.6 * above.width &&
-  (/\p{L}[-‐\u00ad]$/u.test(above.text) ||
-    (!endsSentence(above) && LOWER_CASE.test(below.text) && !MARKER.test(below.text)));
+export function runsOn(above: Edge, below: Edge): boolean {
+  if (above.room > 0.6 * above.width) return false;
+  if (/\p{L}[-‐\u00ad]$/u.test(above.text)) return true;
+  // Chinese and Japanese have no capitals to go by.
+  const unspaced = above.room < above.width / 4 && UNSPACED.test(above.text.slice(-1) + below.text.charAt(0));
+  return !endsSentence(above) && !MARKER.test(below.text) && (unspaced || LOWER_CASE.test(below.text));
+}
 
 /** Whether a line stops although the next word had room on it. */
 export function stopsShort(above: Edge, below: Edge): boolean {

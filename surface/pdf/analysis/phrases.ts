@@ -1,5 +1,6 @@
 /** From glyphs to phrases: words that the file draws one after another, close together on one line. */
 import { around, type Box } from './box';
+import { UNSPACED } from './scripts';
 import { commonest, rounded, tally } from './tally';
 import type { Glyph } from './types';
 
@@ -86,9 +87,15 @@ function tidy(glyphs: Glyph[]): Placed[] {
 /** The size and the baseline of most of some glyphs. */
 export function mainLine(glyphs: Placed[]): { size: number; baseline: number } {
   const sizeOf = (glyph: Placed) => rounded(glyph.size, 0.1);
-  // Code is set smaller than the text around it, and a mark is smaller than a short word.
+  // Code and the Latin words in Japanese have sizes of their own, and a mark is smaller than a short word.
   const size =
-    commonest(tally(glyphs, sizeOf, (glyph) => glyph.size ** 3 * (glyph.font.mono ? 0.05 : 1))) ?? 1;
+    commonest(
+      tally(
+        glyphs,
+        sizeOf,
+        (glyph) => glyph.size ** 3 * (glyph.font.mono ? 0.05 : UNSPACED.test(glyph.text) ? 10 : 1),
+      ),
+    ) ?? 1;
   const usual = glyphs.filter((glyph) => sizeOf(glyph) === size);
   return { size, baseline: commonest(tally(usual, (glyph) => glyph.baseline)) ?? 0 };
 }

@@ -156,7 +156,7 @@ export class Recorder {
 
   private mark(name: string, id: unknown): void {
     const own = name === 'Artifact' ? 'artifact' : typeof id === 'number' ? this.tags.get(id) : undefined;
-    const respells = (name === 'Span' && id === null) || name === 'Artifact';
+    const respells = (name === 'Span' && typeof id !== 'number') || name === 'Artifact';
     this.marked.push({ tag: own ?? this.marked.at(-1)?.tag, respells, glyphsBefore: this.glyphs.length });
   }
 

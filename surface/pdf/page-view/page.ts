@@ -155,7 +155,7 @@ export class Page {
   }
 
   private say(label: 'pageNotDrawn' | 'pageEmpty'): void {
-    const message = (this.presentation.labels as Partial<Record<typeof label, string>> | undefined)?.[label];
+    const message = this.presentation.labels?.[label];
     if (this.element.querySelector('.pdf-message')) return;
     const element = this.element.appendChild(Object.assign(create('pdf-message'), { textContent: message }));
     element.setAttribute('role', 'note');

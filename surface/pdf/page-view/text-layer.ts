@@ -1,7 +1,7 @@
 /** An invisible copy of a page's text that lies over its picture, to be selected and read by screen readers. */
 import { TextMap } from '../../reading/text-map';
 import { turned, type Box } from '../analysis/box';
-import { RIGHT_TO_LEFT } from '../analysis/lines';
+import { RIGHT_TO_LEFT } from '../analysis/scripts';
 import type { PageText } from '../analysis/types';
 import { boxAround, linesOf } from '../geometry';
 import { contextOf } from '../paint';

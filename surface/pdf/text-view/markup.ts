@@ -122,7 +122,7 @@ class Writer {
     if (!note) return;
     this.notes.add(note);
     const id = noteId(page.number, label);
-    this.markup += `<sup><a id="to-${id}" epub:type="noteref" role="doc-noteref" href="#${id}">`;
+    this.markup += `<sup><a id="to-${id}" epub:type="noteref" href="#${id}">`;
     const at = this.text(label);
     for (const part of note.blocks.flatMap(({ parts }) => parts))
       this.runs.push({ ...part, at, length: label.length, kind: 'note' });
