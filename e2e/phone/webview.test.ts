@@ -51,6 +51,26 @@ describe.skipIf(!hasWebView())('the surface in the oldest phone’s WebView', ()
     expect((await view.open(file, { at: { locator } })).place.locator).toBe(locator);
   });
 
+  it.each([
+    ['an EPUB', async () => makeEpub()],
+    ['a PDF', () => makePdf({ pages: 4 })],
+  ])('follows the voice through %s while no frame is drawn, as on a locked phone', async (_, make) => {
+    const { facts } = await view.open(await make());
+    const [lastPage, inOrder] = await view.evaluate(async () => {
+      const real = window.requestAnimationFrame;
+      window.requestAnimationFrame = () => 0;
+      Object.defineProperty(document, 'hidden', { value: true, configurable: true });
+      window.events.length = 0;
+      for (let after = null, next; (next = await window.surface.call('sentences', { after })).length > 0; )
+        await window.surface.call('follow', (after = next.at(-1).locator));
+      window.requestAnimationFrame = real;
+      delete document.hidden;
+      const pages = window.events.map(({ data }) => data.place.lastPage);
+      return [pages.at(-1), pages.every((page, index) => page >= (pages[index - 1] ?? 0))];
+    });
+    expect([lastPage, inOrder]).toEqual([facts.totalPages, true]);
+  });
+
   it.skipIf(!samples).each(['japanese-jsclasses', 'cmyk-image', 'scan-book-page'])(
     'draws the real PDF %s',
     async (name) => {

@@ -33,7 +33,8 @@ export function standInSurface() {
   let send;
   device.surface = {
     inspect: () => ({ ...BOOK, authors: [], cover: null }),
-    preview: () => false,
+    beforeText: () => false,
+    linesBefore: () => '',
     search: () => ({ hits: [], total: 0 }),
     contents: () => [0, 1, 2].map((id) => ({ id, title: `Chapter ${id + 1}`, depth: 0, page: id * 7 + 1 })),
     open({ at }, emit) {
