@@ -15,7 +15,7 @@ const project = (platform, other) => {
     roots: ['<rootDir>/src', '<rootDir>/testing'],
     testMatch: ['**/*.test.tsx'],
     testPathIgnorePatterns: [`\\.${other}\\.test\\.tsx$`],
-    resolver: 'react-native-reanimated/jest/resolver',
+    resolver: '<rootDir>/testing/phone/resolver.js',
     transform: { ...preset.transform, [SCRIPTS]: babel, '\\.mjs$': babel },
     // Most packages here ship only ES modules. These are large and need no transform.
     transformIgnorePatterns: [

@@ -61,7 +61,7 @@ describe.skipIf(!hasWebView())('the surface in the oldest phone’s WebView', ()
       window.requestAnimationFrame = () => 0;
       Object.defineProperty(document, 'hidden', { value: true, configurable: true });
       window.events.length = 0;
-      for (let after = null, next; (next = await window.surface.call('sentences', { after })).length > 0; )
+      for (let after = null, next; (next = await window.surface.call('sentences', { after })).length > 0;)
         await window.surface.call('follow', (after = next.at(-1).locator));
       window.requestAnimationFrame = real;
       delete document.hidden;

@@ -1,11 +1,31 @@
+import { File, Paths } from 'expo-file-system';
 import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
 import { device, deviceState } from './device';
 
 const app = deviceState(() => ({ connections: new Set<{ database: DatabaseSync }>() }));
 
+function copyOf(database: DatabaseSync): DatabaseSync {
+  const copy = new DatabaseSync(':memory:');
+  copy.deserialize(database.serialize());
+  return copy;
+}
+
+/** A database is in memory, and its file holds its key. So the file can be moved, copied or spoilt like a real one. */
 export function databaseNamed(name: string): DatabaseSync {
-  const database = device.databases.get(name) ?? new DatabaseSync(':memory:');
-  device.databases.set(name, database);
+  const file = new File(Paths.document, 'SQLite', name);
+  const key = file.exists ? file.textSync() : null;
+  const found = key === null ? undefined : device.databases.get(key);
+  if (key !== null && !found) throw new Error('file is not a database');
+  if (found && key?.startsWith(`${name} `)) return found;
+
+  const [newKey, database] = [
+    `${name} ${device.databases.size}`,
+    found ? copyOf(found) : new DatabaseSync(':memory:'),
+  ];
+  device.databases.set(newKey, database);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  file.create({ overwrite: true });
+  file.writeSync(newKey);
   return database;
 }
 
@@ -26,8 +46,7 @@ export function connect(name: string): { database: DatabaseSync } {
 export function cutConnections(): void {
   for (const connection of app.connections) {
     const { database } = connection;
-    connection.database = new DatabaseSync(':memory:');
-    connection.database.deserialize(database.serialize());
+    connection.database = copyOf(database);
     if (!database.isTransaction) continue;
     connection.database.exec('BEGIN');
     database.exec('ROLLBACK');

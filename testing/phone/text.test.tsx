@@ -8,12 +8,24 @@ import { launchApp } from './app';
 import { addBookToPhone, BOOK } from './book';
 import { writeFile } from './files';
 
-const entry = (id, title, name, language) => ({ id, title, authors: [{ name }], languages: [language], epubFile: `${id}.epub`, popularity: id });
+const entry = (id, title, name, language) => ({
+  id,
+  title,
+  authors: [{ name }],
+  languages: [language],
+  epubFile: `${id}.epub`,
+  popularity: id,
+});
 
 it('finds a misspelt classic in the catalogue that the app carries', async () => {
-  const books = [entry(1, 'Wuthering Heights', 'Brontë, Emily', 'en'), entry(2, 'Moby Dick', 'Melville, Herman', 'en')];
+  const books = [
+    entry(1, 'Wuthering Heights', 'Brontë, Emily', 'en'),
+    entry(2, 'Moby Dick', 'Melville, Herman', 'en'),
+  ];
   writeFile(Paths.bundle, 'catalog.json', formatCatalog(books));
-  jest.spyOn(globalThis, 'fetch').mockResolvedValue({ json: async () => ({ version: '1', building: false }) });
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValue({ json: async () => ({ version: '1', building: false }) });
   await launchApp({ url: 'readingfocus://classics' });
   await screen.findAllByText('Moby Dick');
   await fireEvent.changeText(screen.getByLabelText('Search title or author'), 'bronte wutherng');
@@ -25,7 +37,10 @@ it('finds a misspelt classic in the catalogue that the app carries', async () =>
 it('finds highlights without their accents, and in Georgian', async () => {
   const store = await addBookToPhone();
   const quotes = ['Die Straße zum Café', 'ვეფხისტყაოსანი'];
-  for (const text of quotes) await store.write((writer) => addTypedQuote(writer, text, { bookId: BOOK.id, text, note: '', labelId: 'yellow', page: 1 }, 0));
+  for (const text of quotes)
+    await store.write((writer) =>
+      addTypedQuote(writer, text, { bookId: BOOK.id, text, note: '', labelId: 'yellow', page: 1 }, 0),
+    );
   await launchApp({ url: 'readingfocus://highlights' });
   for (const [index, query] of ['strasse cafe', 'ვეფხის'].entries()) {
     await fireEvent.changeText(await screen.findByLabelText(/^Search/), query);
@@ -41,5 +56,7 @@ it.each([
   await launchApp();
   await act(() => i18n.changeLanguage(language));
   const perDay = (count) => i18n.t('library.detail.perDay', { count });
-  expect([perDay(1), perDay(1200), currentFormat().date('2027-03-05', 'month')]).toEqual([one, many, month].map((text) => expect.stringContaining(text)));
+  expect([perDay(1), perDay(1200), currentFormat().date('2027-03-05', 'month')]).toEqual(
+    [one, many, month].map((text) => expect.stringContaining(text)),
+  );
 });
