@@ -9,6 +9,13 @@ const INFIX =
 const MIN_STEM_LETTERS = 3;
 const MIN_COMPOUND_PART = 4;
 
+/** FreeDict lists many verbs only with an object, and their past tense with its pronouns. */
+export const asListed = (word: string): string[] =>
+  (word.endsWith('n')
+    ? ['etw.', 'sich', 'jdn.', 'jdn./etw.', 'jdm.', 'ich/er/sie']
+    : ['ich/er/sie', 'er/sie']
+  ).map((before) => `${before} ${word}`);
+
 function withoutEndings(word: string, isNoun: boolean): string[] {
   const stems = ENDINGS.filter((ending) => word.endsWith(ending))
     .map((ending) => word.slice(0, -ending.length))
@@ -30,10 +37,9 @@ export function germanStems(word: string): string[] {
   const isCapitalised = lower !== word;
   return [
     ...new Set([
-      // FreeDict files the past tense under its pronouns.
-      ...[lower, lower.replace(/(e?n|st)$/, ''), lower.replace(/(n|st)$/, '')].flatMap((form) =>
-        isCapitalised ? [] : `ich/er/sie ${form}`,
-      ),
+      ...(isCapitalised
+        ? []
+        : [lower, lower.replace(/(e?n|st)$/, ''), lower.replace(/(n|st)$/, '')].flatMap(asListed)),
       ...withoutEndings(lower, isCapitalised),
       modern,
       ...withoutEndings(modern, isCapitalised),

@@ -4,7 +4,7 @@ import { keyOf, type Article } from './article';
 import { readArticle } from './article-text';
 import type { Readable } from './dictzip';
 import { englishStems, withoutApostrophe } from './english';
-import { compoundEnds, germanStems } from './german';
+import { asListed, compoundEnds, germanStems } from './german';
 import { stardictText } from './stardict';
 import { pointersFor, type Pointer } from './word-index';
 
@@ -19,7 +19,11 @@ export interface OpenDictionary extends Pick<AddedDictionary, 'fieldTypes'> {
 /** What to try for a word, in rounds. A later round is a wilder guess. */
 function formsOf(term: string, language: string | null): string[][] {
   const bare = withoutApostrophe(term);
-  if (language === 'de') return [[term, bare, ...germanStems(bare)], compoundEnds(bare)];
+  if (language === 'de') {
+    const stems = germanStems(bare);
+    const verbs = stems.filter((stem) => /^\S+n$/.test(stem)).flatMap(asListed);
+    return [[term, bare, ...stems], verbs, compoundEnds(bare)];
+  }
   if (language === 'en') return [[term, bare, ...englishStems(keyOf(bare)).map(({ stem }) => stem)]];
   // An elided article, and the plurals and feminines that many languages share.
   const word = term.replace(/^\w{1,4}['’](?=..)/, '');
@@ -42,7 +46,8 @@ async function readArticles(
       readArticle(fieldTypes === null ? strFromU8(bytes) : stardictText(bytes, fieldTypes), headword),
     );
   }
-  const isSpecial = ({ senses }: Article) => Number(senses[0]?.meaning.startsWith('[') ?? true);
+  const isSpecial = ({ headword, senses }: Article) =>
+    2 * Number(headword.endsWith('…')) + Number(senses[0]?.meaning.startsWith('[') ?? true);
   const joined = new Map<string, Article>();
   for (const { headword, kind, senses } of read.sort(
     (a, b) => isSpecial(a) - isSpecial(b) || b.examples - a.examples,

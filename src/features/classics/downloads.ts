@@ -21,6 +21,7 @@ import { toast } from '@/ui';
 import { importBook } from '../importing';
 import { useStore } from '../live';
 import { refusalText } from '../refusal-text';
+import { setOpensAtText } from '../text-start';
 import { isShowing } from './open';
 
 const MAX_BACKOFF_MS = 30 * SECOND_MS;
@@ -99,6 +100,7 @@ async function fulfil(
       const result = await importBook(store, file, {
         async alongside(writer, bookId) {
           await writer.update('book', bookId, { gutenbergId: id });
+          await setOpensAtText(writer.db, bookId);
           if (wanted) await setWanted(writer, bookId, true);
         },
       });

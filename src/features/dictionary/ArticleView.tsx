@@ -5,7 +5,7 @@ import { isKind } from '@/domain/dictionary/english';
 import { useTranslation } from '@/i18n';
 import { Button, makeStyles, radius, space, TARGET, Text, Touchable } from '@/ui';
 
-const SHOWN_AT_FIRST = 4;
+const SHOWN_AT_FIRST = 3;
 
 interface ArticleViewProps {
   article: Article;

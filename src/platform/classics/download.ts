@@ -2,6 +2,7 @@ import {
   completeHandler,
   createDownloadTask,
   getExistingDownloadTasks,
+  setConfig,
 } from '@kesha-antonov/react-native-background-downloader';
 import { AppState } from 'react-native';
 import { fileAt } from '../files/location';
@@ -12,6 +13,8 @@ type Task = ReturnType<typeof createDownloadTask>;
 export const createDownload: CreateDownload = (id, url) => {
   const file = () => fileAt(`downloads/${id}`);
   let task: Task | undefined;
+  // Otherwise progress comes only with each hundredth of the file, and a slow download looks stalled.
+  setConfig({ progressMinBytes: 1 });
 
   return {
     async attempt(onProgress, signal) {
