@@ -7,7 +7,7 @@ import { LINE_HEIGHT, typeset } from './typeset';
 
 const MARGIN = 88;
 const HEADING_HEIGHT = 110;
-const CAPTION = { size: 34, height: 84 };
+const CAPTION = { size: 42, height: 92 };
 const COVER_RATIO = 1.5;
 const MAX_COVER_WIDTH = 400;
 /** The room between covers, as a share of their width. */

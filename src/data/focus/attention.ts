@@ -33,11 +33,20 @@ export const getLastFewFocuses = query(['focusSession'], (db): Promise<PastFocus
   focusesOfAtLeast(db, MIN_TELLING_MS).orderBy('start', 'desc').limit(ENOUGH_FOCUSES).execute(),
 );
 
-/** The time with the book in a period's Focuses. Null if none of them recorded it. */
-export async function getMsWithBook(db: Db, period: Period): Promise<number | null> {
-  const { rows } = await sql<{ ms: number | null }>`
-    SELECT sum(value ->> 'ms') AS ms FROM focusSession, json_each(attention, '$.slices')
-    WHERE deleted = 0 AND ${startsNear(period)} AND value ->> 'day' BETWEEN ${period.first} AND ${period.last}
-  `.execute(db);
-  return rows[0]?.ms ?? null;
+export interface TimeWithBook {
+  ms: number;
+  /** The Focus time that it is a part of: that of the Focuses which recorded their attention. */
+  ofMs: number;
+}
+
+/** Null if no Focus of the period recorded it. */
+export async function getTimeWithBook(db: Db, period: Period): Promise<TimeWithBook | null> {
+  const sumOf = (slices: string) => sql`(
+    SELECT sum(value ->> 'ms') FROM focusSession, json_each(${sql.raw(slices)})
+    WHERE deleted = 0 AND attention IS NOT NULL AND ${startsNear(period)}
+      AND value ->> 'day' BETWEEN ${period.first} AND ${period.last})`;
+  const { rows } = await sql<{ ms: number | null; ofMs: number | null }>`
+    SELECT ${sumOf("attention, '$.slices'")} AS ms, ${sumOf('slices')} AS ofMs`.execute(db);
+  const [row] = rows;
+  return row?.ofMs ? { ms: row.ms ?? 0, ofMs: row.ofMs } : null;
 }

@@ -194,10 +194,10 @@ it('gives each period the time with the book that fell in it, on another device 
   });
   const tablet = await openTestStore({ deviceId: 'tablet' });
   await mergeRecords(tablet, [record]);
-  const inWeekOf = async (day) => (await getReport(tablet.db, periodOf('week', day, 1), 1)).withBookMs;
+  const inWeekOf = async (day) => (await getReport(tablet.db, periodOf('week', day, 1), 1)).withBook;
   expect([await inWeekOf('2027-03-07'), await inWeekOf('2027-03-08'), await inWeekOf('2027-03-15')]).toEqual([
-    4 * MINUTE_MS,
-    15 * MINUTE_MS,
+    { ms: 4 * MINUTE_MS, ofMs: 10 * MINUTE_MS },
+    { ms: 15 * MINUTE_MS, ofMs: 20 * MINUTE_MS },
     null,
   ]);
 });

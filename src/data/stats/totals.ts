@@ -1,7 +1,7 @@
 import type { Day } from '@/domain/calendar';
 import { periodOf, type CalendarPeriod, type Period } from '@/domain/period';
 import type { DayTotals } from '@/domain/totals';
-import { getMsWithBook } from '../focus/attention';
+import { getTimeWithBook, type TimeWithBook } from '../focus/attention';
 import { query } from '../query';
 import type { Db } from '../schema';
 
@@ -75,8 +75,7 @@ export interface Report {
   /** Of both periods. */
   days: DayTotals[];
   hours: number[];
-  /** The part of the period's Focus time that was spent with the book. Null where none was recorded. */
-  withBookMs: number | null;
+  withBook: TimeWithBook | null;
   finished: FinishedBook[];
   /** The first day with any reading or Focus. */
   firstDay: Day | null;
@@ -87,10 +86,10 @@ export const getReport = query(
   ['session', 'focusSession', 'reading', 'book'],
   async (db, period: CalendarPeriod, weekStart: number): Promise<Report> => {
     const before = periodOf(period.unit, period.first, weekStart, -1);
-    const [days, hours, withBookMs, finished, first, firstFinish] = await Promise.all([
+    const [days, hours, withBook, finished, first, firstFinish] = await Promise.all([
       getDayTotals(db, { first: before.first, last: period.last }),
       getHourTotals(db, period),
-      getMsWithBook(db, period),
+      getTimeWithBook(db, period),
       getFinishedBooks(db, period),
       db.selectFrom('hourTotal').select('day').orderBy('day').limit(1).executeTakeFirst(),
       db
@@ -107,7 +106,7 @@ export const getReport = query(
       before,
       days,
       hours,
-      withBookMs,
+      withBook,
       finished,
       firstDay: [first?.day, firstFinish?.day ?? undefined].sort()[0] ?? null,
     };

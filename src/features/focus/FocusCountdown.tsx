@@ -23,7 +23,12 @@ export function FocusCountdown({ color }: { color?: string }): ReactNode {
     return (
       <View style={styles.corner}>
         {!hidden && <Clock key={focus.id} focus={focus} color={color} />}
-        <Touchable aria-label={t('focus.park.title')} onPress={parkThought} style={styles.pencil}>
+        <Touchable
+          feedback="fade"
+          aria-label={t('focus.park.title')}
+          onPress={parkThought}
+          style={styles.pencil}
+        >
           <Icon glyph={PencilLine} size={ICON_SIZE} tone="quiet" color={color} />
         </Touchable>
       </View>

@@ -65,4 +65,5 @@ export const stats: Strings['stats'] = {
     note: 'Jedes beendete Buch zählt, auch beim zweiten Lesen.',
   },
   yearPicture: { make: 'Ein Bild vom Jahr machen', heading: 'Mein Lesejahr {{year}}' },
+  withBookInPart: '{{time}} beim Buch, von {{part}} erfassten',
 };

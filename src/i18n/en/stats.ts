@@ -67,4 +67,5 @@ export const stats = {
     note: 'Every book that you finish counts, a second reading too.',
   },
   yearPicture: { make: 'Make a picture of the year', heading: 'My {{year}} in books' },
+  withBookInPart: '{{time}} with the book, of {{part}} recorded',
 };

@@ -70,4 +70,5 @@ export const stats: Strings['stats'] = {
     note: 'ითვლება ყველა დასრულებული წიგნი, ხელახლა წაკითხულიც.',
   },
   yearPicture: { make: 'წლის სურათის შექმნა', heading: 'ჩემი {{year}} წელი წიგნებში' },
+  withBookInPart: '{{time}} წიგნთან (აღრიცხულია {{part}})',
 };

@@ -13,7 +13,8 @@ export function watchAttention(report: (attended: boolean) => void): () => void 
   const watching = new AbortController();
   document.addEventListener('visibilitychange', check, { signal: watching.signal });
   addEventListener('focus', check, { signal: watching.signal });
-  addEventListener('blur', check, { signal: watching.signal });
+  // Some browsers say that the focus is gone while it is only passing to a book's frame.
+  addEventListener('blur', () => setTimeout(check), { signal: watching.signal });
   return () => {
     clearInterval(timer);
     watching.abort();
