@@ -3,6 +3,7 @@ import type { Place } from '@protocol';
 import { endFocus } from '@/data/focus/state';
 import { endsBetween, type Focus } from '@/domain/focus';
 import { bookSurface } from '@/platform/surface';
+import { useCelebrated } from '../finishing';
 import { useSave } from '../live';
 import { ParkSheet } from './ParkSheet';
 import { usePage } from './presence';
@@ -21,6 +22,8 @@ function useChapterEnd(focus: Focus | null, place: Place): void {
     const stops = [
       bookSurface.on('moved', (move) => move.cause === 'forward' && hearTurn(move.place)),
       bookSurface.on('reachedEnd', () => end()),
+      // A book's last chapter may run on into its licence or its notes.
+      useCelebrated.subscribe(({ finish }) => finish && end()),
     ];
     return () => stops.forEach((stop) => stop());
   }, [listens]);

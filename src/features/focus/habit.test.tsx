@@ -7,7 +7,7 @@ import { endFocus, getFocusState, startFocus } from '@/data/focus/state';
 import { addBookWithoutFile } from '@/data/library/adding';
 import { MINUTE_MS, SECOND_MS } from '@/domain/duration';
 import { openTab } from '../routes';
-import { callBackSetting, clockSetting } from './preferences';
+import { callBackSetting, clockSetting, modeSetting } from './preferences';
 
 const START = new Date(2027, 2, 9, 12).getTime();
 const SENTENCE = 'The lamp was lit and the kettle was on.';
@@ -129,6 +129,21 @@ it('ends with the chapter, however long that takes', async () => {
   expect(await getFocusState(store.db)).toMatchObject({ status: 'running' });
   await surface.readPage();
   expect(await findSummary()).toHaveTextContent(/Focus complete19 min with the book, unbroken7 pages/);
+});
+
+it('credits an open Focus that was left running up to its last turn', async () => {
+  modeSetting.set('open');
+  await launchApp();
+  await press('Read until I stop');
+  await screen.findByTestId('focus-countdown');
+  for (let turns = 0; turns < 3; turns++) await surface.readPage();
+  await setAppState('background');
+  passTime(9 * 60 * MINUTE_MS);
+  await setAppState('active');
+  expect(await findSummary()).toHaveTextContent(/3 min with the book, unbroken/);
+  expect(await store.db.selectFrom('focusSession').select('end').execute()).toEqual([
+    { end: START + 3 * MINUTE_MS },
+  ]);
 });
 
 it('suggests more after three unbroken Focuses, and then starts that length from a link and a reminder', async () => {

@@ -122,7 +122,7 @@ export const focus: Strings['focus'] = {
     stars_one: '{{count}} ვარსკვლავი',
     stars_other: '{{count}} ვარსკვლავი',
     closingLine: 'ბოლო სიტყვა',
-    closingHint: 'რა დაგამახსოვრდათ? სურვილისამებრ.',
+    closingHint: 'სურვილისამებრ',
     next: 'შემდეგი წიგნები',
     pickNext: 'აირჩიეთ შემდეგი',
     undo: 'ჯერ არ დამისრულებია',
