@@ -5,6 +5,9 @@ import { putBook } from '@testing/store';
 import { endReading, getReading } from '@/data/reading/readings';
 import { celebrate } from './state';
 
+// The chart loads together with the confetti, and its gestures need the native runtime.
+jest.mock('@/ui/animated/CrosshairLine', () => ({}));
+
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
 async function finishAndRate() {

@@ -9,6 +9,9 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/duration';
 import { openTab } from '../routes';
 import { callBackSetting, clockSetting, modeSetting } from './preferences';
 
+// The chart loads together with the confetti, and its gestures need the native runtime.
+jest.mock('@/ui/animated/CrosshairLine', () => ({}));
+
 const START = new Date(2027, 2, 9, 12).getTime();
 const SENTENCE = 'The lamp was lit and the kettle was on.';
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
@@ -168,7 +171,7 @@ it('suggests more after three unbroken Focuses, and then starts that length from
   await app.kill();
 
   passTime(8 * 60 * MINUTE_MS);
-  tapNotification(system.delivered.at(-1));
+  tapNotification(system.delivered.find(({ data }) => data.startsFocus));
   const second = await launchApp();
   await waitFor(() => expect(screen.getByTestId('focus-countdown')).toHaveTextContent('15:00'));
   await second.kill();

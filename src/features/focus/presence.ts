@@ -22,7 +22,7 @@ export const usePage = create<OpenPage>(() => ({
 }));
 
 export const isBookOpen = (): boolean =>
-  ['Reader', 'Paper'].includes(navigation.getCurrentRoute()?.name ?? '');
+  navigation.isReady() && ['Reader', 'Paper'].includes(navigation.getCurrentRoute()?.name ?? '');
 
 export const isWithBook = (): boolean => usePage.getState().aloud || (isBookOpen() && isAttended());
 

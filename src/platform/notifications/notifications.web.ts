@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@/domain/duration';
-import type { Notice, NoticeKind, Notifications } from './types';
+import type { Notice, NoticeKind, Notifications, TapAction } from './types';
 
 /** One that fell due while the computer slept is dropped after this long. */
 const MAX_LATE_MS = HOUR_MS;
@@ -16,7 +16,13 @@ const permission = (): NotificationPermission => globalThis.Notification?.permis
 
 function show(kind: NoticeKind, { key, title, body, action }: Notice): void {
   if (!app || permission() !== 'granted' || (kind !== 'focus' && app.isReading())) return;
-  const options = { body, tag: `${kind}:${key}`, icon: '/icons/icon-192.png', silent: kind === 'away' };
+  const options = {
+    body,
+    tag: `${kind}:${key}`,
+    icon: '/icons/icon-192.png',
+    silent: kind === 'away',
+    data: action,
+  };
   try {
     const shown = new Notification(title, options);
     lastShown.set(kind, shown);
@@ -68,7 +74,12 @@ export const notifications: Notifications = {
   },
   attach(running) {
     app = running;
+    // From public/notification-taps.js.
+    const hearTap = ({ data }: MessageEvent<{ tapped?: TapAction | null }>) =>
+      data.tapped && running.onTap(data.tapped);
+    navigator.serviceWorker?.addEventListener('message', hearTap);
     return () => {
+      navigator.serviceWorker?.removeEventListener('message', hearTap);
       app = null;
       pending.clear();
     };
