@@ -162,6 +162,8 @@ export const readingCalls = {
   goTo: { input: TargetSchema, output: PlaceSchema },
   /** Acts as a tap at the edge does: it sends `moved`, or `reachedEnd`. */
   turn: { input: StepSchema, output: nothing },
+  /** While true, the next turn forward only sends `turnSkipped`: the app has something over the page to put away. */
+  skipNextTurn: { input: v.boolean(), output: nothing },
   /** A key for the page that was pressed while the app had the focus. */
   pressKey: { input: KeyPressSchema, output: nothing },
   zoom: { input: v.picklist(['in', 'out']), output: nothing },
@@ -207,14 +209,13 @@ export const readingEvents = {
   reachedEnd: nothing,
   /** A turn, a scroll or a link led into a part of the book that could not be read. */
   partUnreadable: nothing,
+  turnSkipped: nothing,
   centreTapped: nothing,
   /** A key for the app that was pressed while the surface had the focus. */
   keyPressed: KeyPressSchema,
   /** Null when the selection is gone. */
   selected: v.nullable(v.object({ passage: PassageSchema, rect: RectSchema })),
   highlightTapped: v.object({ id: v.string(), rect: RectSchema }),
-  /** A footnote as plain paragraphs, and where it stands. */
-  noteOpened: v.object({ paragraphs: v.array(v.string()), locator: Locator }),
   /** The reader pressed "Go to note" under a note. */
   noteFollowed: v.object({ locator: Locator }),
   /** An http, https or mailto link. */

@@ -79,14 +79,14 @@ export interface BookView {
   /** Whether the view is scrolling or zoomed in, so that drags and the wheel are its own. */
   readonly pans: boolean;
   /** It is asked again after every move and layout. */
-  readonly abilities?: Omit<Abilities, 'zooms' | 'showsTwoPages'>;
+  readonly abilities: Omit<Abilities, 'zooms' | 'showsTwoPages'>;
   /** The numbers that are printed on the pages, in order, where the book has its own. */
   readonly pageLabels?: string[] | null;
   place(): Place;
   /** Whether the book's text begins after the screen in view. The first answer may take a while. */
   beforeText?(): Promise<boolean>;
   /** The last sentences of the main text before the screen's first word. Empty where there are none. */
-  linesBefore?(): Promise<string>;
+  linesBefore(): Promise<string>;
   contents(): Promise<ContentsEntry[]>;
   goTo(target: Target): Promise<void>;
   /** Null at either end of the book. */
@@ -99,7 +99,7 @@ export interface BookView {
   present(presentation: Presentation): Promise<void>;
   mark(marks: Marks): void;
   /** Marks some words for a moment, without moving to them. */
-  flash?(locator: string): void;
+  flash(locator: string): void;
   /** Acts on a link, highlight, picture or control under a tap. False when there is none. */
   tap(tap: Tap): boolean;
   /** Only pages of a fixed size have one. */
@@ -107,7 +107,7 @@ export interface BookView {
   /** Zooms to the column under a point, or back out. */
   zoomAt?(point: Point): void;
   /** The screen's first character, where a selection by keyboard begins. Null on a screen without text. */
-  firstCharacter?(): Range | null;
+  firstCharacter(): Range | null;
   selection(): Selected | null;
   clearSelection(): void;
   readonly text: BookText;

@@ -46,7 +46,8 @@ export function listenToKeys(target: Document, turner: Turner, emit: Emit): void
     if (!press || !activeView(turner)) return;
     const age = (target.defaultView ?? window).performance.now() - event.timeStamp;
     if ((press.repeat && age > MAX_REPEAT_AGE_MS) || pressKey(turner, press)) return event.preventDefault();
-    if (!commandOf(press)) return;
+    const command = commandOf(press);
+    if (!command || (command === 'selectionMenu' && !turner.open?.view.selection())) return;
     // The browser's own search would look only at the pages that happen to be laid out.
     if (press.command) event.preventDefault();
     emit('keyPressed', press);

@@ -72,7 +72,7 @@ function move(owner: Document, { extend, way, by }: Move, view: BookView): void 
 }
 
 function begin(view: BookView): void {
-  const first = view.firstCharacter?.();
+  const first = view.firstCharacter();
   picking = first?.startContainer.ownerDocument ?? null;
   const selection = picking?.getSelection();
   if (!first || !selection) return;

@@ -23,9 +23,6 @@ function paint({ appearance }: Presentation): void {
 }
 
 const abilitiesOf = ({ view, presentation }: Open): Abilities => ({
-  reflows: true,
-  hasTextView: false,
-  adjustsPages: false,
   ...view.abilities,
   zooms: view.zoom !== undefined,
   showsTwoPages: showsTwoPages(presentation),
@@ -61,6 +58,10 @@ export function createReadingHandlers(send: Emit): Handlers<keyof typeof reading
   const ifOpen = async (work: (view: BookView) => unknown): Promise<null> => {
     await turner.enqueue(() => turner.open && work(turner.open.view));
     return null;
+  };
+  const reportAndThrow = (error: unknown): never => {
+    turner.fail(error);
+    throw error;
   };
   const close = () => {
     closeDialog();
@@ -115,20 +116,23 @@ export function createReadingHandlers(send: Emit): Handlers<keyof typeof reading
     closeDialog: () => (closeDialog(), null),
     contents: () => openView().contents(),
     beforeText: async () => (await turner.open?.view.beforeText?.()) ?? false,
-    linesBefore: async () => (await turner.open?.view.linesBefore?.()) ?? '',
+    linesBefore: async () => (await turner.open?.view.linesBefore()) ?? '',
     goTo: (target) =>
-      turner.enqueue(async () => {
-        openView().clearSelection();
-        await openView().goTo(target);
-        noteMove(true);
-        return openView().place();
-      }),
+      turner
+        .enqueue(async () => {
+          openView().clearSelection();
+          await openView().goTo(target);
+          noteMove(true);
+          return openView().place();
+        })
+        .catch(reportAndThrow),
     turn: (step) => turner.turn(step).then(() => null),
+    skipNextTurn: (skips) => ((turner.skipsNext = skips), null),
     pressKey: (press) => (pressKey(turner, press), null),
     zoom: (way) => ifOpen((view) => zoomOneStep(view, way)),
     present(presentation) {
       paint(presentation);
-      return layOut(presentation);
+      return layOut(presentation).catch(reportAndThrow);
     },
     mark: (marks) =>
       ifOpen((view) => {
@@ -137,7 +141,7 @@ export function createReadingHandlers(send: Emit): Handlers<keyof typeof reading
         const place = view.place();
         if (place.bookmarks.join() !== before) emit('moved', { place, cause: 'layout' });
       }),
-    flash: (locator) => ifOpen((view) => view.flash?.(locator)),
+    flash: (locator) => ifOpen((view) => view.flash(locator)),
     async search({ query, limit }) {
       const number = ++searches;
       if (!turner.open) return { hits: [], total: 0 };

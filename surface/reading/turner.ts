@@ -20,6 +20,7 @@ export interface HeldTurn {
 /** Does one thing at a time to the open book, so that quick turns are neither dropped nor mixed up. */
 export class Turner {
   open: Open | null = null;
+  skipsNext = false;
   private queue: Promise<unknown> = Promise.resolve();
   private motion: Motion | null = null;
   private waiting = 0;
@@ -45,6 +46,7 @@ export class Turner {
 
   turn(step: Step, { keepSelection = false } = {}): Promise<void> {
     this.turnedAt = performance.now();
+    if (this.skip(step)) return Promise.resolve();
     return this.enqueue(async () => {
       if (!keepSelection) this.open?.view.clearSelection();
       const turn = await this.open?.view.beginTurn(step);
@@ -60,6 +62,7 @@ export class Turner {
   }
 
   hold(step: Step): HeldTurn {
+    if (this.skip(step)) return { follow() {}, release() {} };
     let motion: Motion | null = null;
     let release: (complete: boolean) => void = () => {};
     const released = new Promise<boolean>((resolve) => (release = resolve));
@@ -71,6 +74,13 @@ export class Turner {
       if (complete) await this.complete(turn, step);
     }).catch(this.fail);
     return { follow: (distance, up) => motion?.follow(distance, up), release };
+  }
+
+  private skip(step: Step): boolean {
+    if (!this.skipsNext || step !== 'forward') return false;
+    this.skipsNext = false;
+    this.emit('turnSkipped', null);
+    return true;
   }
 
   /** The page is drawn first. The app hears of it straight afterwards, and not only when its animation ends. */

@@ -14,7 +14,7 @@ const bedLightSetting = deviceSetting('bedLight', v.object({ dimming: Share, war
 
 /** How opaque each layer is at most. */
 const MAX_DIMMING = 0.55;
-const MAX_WARMTH = 0.5;
+const MAX_WARMTH = 0.4;
 
 export function BedLight(): ReactNode {
   const { dimming, warmth } = useDeviceSetting(bedLightSetting);

@@ -66,6 +66,7 @@ export function Footer({ book, reading, theme }: { book: Book; reading: Reading;
       ? t(`reader.footer.${where}`, { time: format.duration(minutes[where]).replace(/ /g, '\u00a0') })
       : '';
   const showsChapter = detail === 'all' || detail === 'chapter';
+  const hasChapters = Boolean(place?.chapter) || state.chapterEnd < book.totalPages - 1;
   return (
     <View style={[styles.footer, { bottom, left, right }]}>
       <Touchable
@@ -85,7 +86,7 @@ export function Footer({ book, reading, theme }: { book: Book; reading: Reading;
           </Text>
         )}
         <Text {...MARGIN_TEXT} numberOfLines={2} style={[styles.side, styles.ending, { color }]}>
-          {showsChapter && timeLeft('chapter')}
+          {showsChapter && hasChapters && timeLeft('chapter')}
         </Text>
       </Touchable>
       {place && showsChapter && (

@@ -1,5 +1,4 @@
 import BookCheck from 'lucide-react-native/icons/book-check';
-import History from 'lucide-react-native/icons/history';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,10 +7,11 @@ import { useStore as useStateOf } from 'zustand';
 import type { Book } from '@/data/library/books';
 import { labelOf } from '@/domain/page-labels';
 import { useTranslation } from '@/i18n';
-import { Banner, Button, space, Text } from '@/ui';
+import { Banner, Button, space } from '@/ui';
 import { HIDDEN } from '@/ui/web-input';
 import { FocusSummary } from '../focus';
 import type { Reading } from './reading';
+import { Recap } from './Recap';
 import { TOOLBAR_HEIGHT } from './Toolbar';
 import { FOOTER_HEIGHT } from './use-presentation';
 
@@ -30,7 +30,10 @@ interface NoticesProps {
   children: ReactNode;
 }
 
-/** What stands between the page and the footer. The page makes room for it. */
+/**
+ * What stands above the footer. The page makes room for what stays while the reader goes on. The recap and a Focus's
+ * summary lie over it until they are put away, since making room would change the words that it begins with.
+ */
 export function Notices({ book, reading, toolbar, hidden, onHeight, children }: NoticesProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -43,9 +46,6 @@ export function Notices({ book, reading, toolbar, hidden, onHeight, children }: 
   return (
     <View
       aria-hidden={hidden}
-      onLayout={({ nativeEvent: { layout } }) =>
-        onHeight(layout.height && Math.ceil(layout.height) + space.s)
-      }
       style={[
         styles.stack,
         { bottom, left: insets.left + space.l, right: insets.right + space.l },
@@ -53,16 +53,16 @@ export function Notices({ book, reading, toolbar, hidden, onHeight, children }: 
       ]}
     >
       <ScrollView style={[styles.column, { maxHeight }]} contentContainerStyle={styles.notices}>
-        {recap && (
-          <Banner
-            testID="recap"
-            glyph={History}
-            title={t('reader.recap')}
-            onDismiss={() => setState({ recap: null })}
-          >
-            <Text variant="aside">{recap}</Text>
-          </Banner>
-        )}
+        {recap && <Recap lines={recap} onDismiss={() => setState({ recap: null })} />}
+        {place && <FocusSummary book={book} place={place} controlsShown={toolbar} />}
+      </ScrollView>
+      <ScrollView
+        onLayout={({ nativeEvent: { layout } }) =>
+          onHeight(layout.height && Math.ceil(layout.height) + space.s)
+        }
+        style={[styles.column, { maxHeight }]}
+        contentContainerStyle={styles.notices}
+      >
         {offer && (
           <Banner
             glyph={MonitorSmartphone}
@@ -81,7 +81,6 @@ export function Notices({ book, reading, toolbar, hidden, onHeight, children }: 
             <Button kind="primary" label={t('reader.end.finish')} onPress={() => reading.finish()} />
           </Banner>
         )}
-        {place && <FocusSummary book={book} place={place} controlsShown={toolbar} />}
         {children}
       </ScrollView>
     </View>
@@ -89,7 +88,7 @@ export function Notices({ book, reading, toolbar, hidden, onHeight, children }: 
 }
 
 const styles = StyleSheet.create({
-  stack: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
+  stack: { position: 'absolute', alignItems: 'center', gap: space.xs, pointerEvents: 'box-none' },
   column: { width: '100%', maxWidth: 480, flexGrow: 0 },
   notices: { gap: space.s },
   hidden: { opacity: 0, pointerEvents: 'none', ...HIDDEN },

@@ -1,4 +1,4 @@
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import type { EventData } from '@protocol';
 import { commandOf } from '@/domain/reading-keys';
@@ -17,15 +17,18 @@ export function PageSheets({ bookId, reading }: { bookId: string; reading: Readi
   const { t } = useTranslation();
   const [selected, setSelected] = useState<EventData<'selected'>>(null);
   const [opened, setOpened] = useState<Opened | null>(null);
+  const [menuWanted, setMenuWanted] = useState(false);
   const menu = useRef<ComponentRef<typeof View>>(null);
-  useSurfaceEvent('selected', setSelected);
+  useSurfaceEvent('selected', (next) => {
+    setSelected(next);
+    if (selected) setMenuWanted(false);
+  });
   useSurfaceEvent('moved', ({ cause }) => cause !== 'layout' && setSelected(null));
   useSurfaceEvent('highlightTapped', ({ id }) => setOpened({ highlight: id, writing: false }));
   useSurfaceEvent('noteFollowed', ({ locator }) => reading.look(locator));
-  useSurfaceEvent(
-    'keyPressed',
-    (press) => commandOf(press) === 'selectionMenu' && focusFirstControl(menu.current),
-  );
+  useSurfaceEvent('keyPressed', (press) => setMenuWanted(commandOf(press) === 'selectionMenu'));
+  // The key may come before the surface has told of the selection.
+  useEffect(() => void (menuWanted && selected && focusFirstControl(menu.current)), [menuWanted, selected]);
   useSurfaceEvent('outsideLinkTapped', setOpened);
 
   const close = () => {
@@ -36,6 +39,7 @@ export function PageSheets({ bookId, reading }: { bookId: string; reading: Readi
   if (!opened) {
     const done = (noteFor?: string) => {
       setSelected(null);
+      setMenuWanted(false);
       void bookSurface.call('clearSelection', null);
       if (noteFor) setOpened({ highlight: noteFor, writing: true });
       else close();

@@ -32,9 +32,15 @@ export function Reader({ owner, book, request, control }: ReaderProps): ReactNod
   const locked = cause === 'needsPassword' || cause === 'wrongPassword';
   const [noticesHeight, setNoticesHeight] = useState(0);
   const presentation = usePresentation(control.appearance, noticesHeight);
-  const file = useBookFile(book.edition);
+  // Once a book or a part of it could not be read, its file is checked, and fetched again if it is damaged.
+  const [suspect, setSuspect] = useState(false);
+  if (cause && !locked && !suspect) setSuspect(true);
+  const file = useBookFile(book.edition, suspect);
   const url = file.state === 'here' ? file.url : null;
-  useSurfaceEvent('partUnreadable', () => toast(t('reader.trouble.part'), { problem: true }));
+  useSurfaceEvent('partUnreadable', () => {
+    setSuspect(true);
+    toast(t('reader.trouble.part'), { problem: true });
+  });
 
   const openedAt = useRef(request.look);
   const begin = useEffectEvent(() => owner.read(book, request.look));
@@ -61,7 +67,7 @@ export function Reader({ owner, book, request, control }: ReaderProps): ReactNod
       style={[StyleSheet.absoluteFill, { backgroundColor: pageColours(control.appearance.theme).background }]}
     >
       {file.state === 'fetching' && <Fetching title={book.title} share={file.share} />}
-      {file.state === 'missing' && <Trouble message={t('reader.trouble.missing')} onRetry={file.retry} />}
+      {file.state === 'missing' && <Trouble message={file.message} onRetry={file.retry} />}
       {cause && !locked && <Trouble message={refusalText(cause)} onRetry={() => owner.open()} />}
       {locked && (
         <PasswordSheet

@@ -1,12 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SurfaceLostError } from '@protocol';
 import { getBook, getCurrentBook, hasFile } from '@/data/library/books';
 import type { Store } from '@/data/store';
 import { pageColours, type Theme } from '@/domain/appearance';
-import { i18n, useTranslation } from '@/i18n';
+import { useTranslation } from '@/i18n';
 import { bookSurface, SurfaceView } from '@/platform/surface';
-import { ThemeScope, toast, type Scheme } from '@/ui';
+import { ThemeScope, type Scheme } from '@/ui';
 import { HIDDEN } from '@/ui/web-input';
 import { BedLight, useAppearance, useNightAroundBook } from '../appearance';
 import { celebrate } from '../finishing';
@@ -26,11 +25,6 @@ const createOwner = (store: Store): SurfaceOwner =>
     surface: bookSurface,
     onFinished: (bookId, undo) => celebrate({ bookId, undo }),
     onFailedSave: reportFailedAutosave,
-    onUnreadable(error) {
-      console.error(error);
-      // A surface that was restarted opens the book again by itself.
-      if (!(error instanceof SurfaceLostError)) toast(i18n.t('reader.trouble.part'), { problem: true });
-    },
   });
 
 /** Holds the surface for as long as the app runs: in view while a book is read, and out of sight otherwise. */

@@ -6,6 +6,9 @@ import { Banner, Button } from '@/ui';
 import type { AppearanceControl } from '../appearance';
 import type { Reading } from './reading';
 
+/** A reader who goes on for this many turns has declined. */
+const TURNS_SHOWN = 5;
+
 /** Offers the text view once for a book on a device: the first time that its pages show too small to read. */
 export function TextViewOffer({
   reading,
@@ -25,6 +28,10 @@ export function TextViewOffer({
   useEffect(() => {
     if (offer === 'shown' && !control.hasChosenView) control.change({ textView: false }, true);
   }, [offer, control]);
+  useEffect(() => {
+    let turns = 0;
+    if (offer === 'shown') return reading.onMove(() => ++turns === TURNS_SHOWN && setOffer('answered'));
+  }, [offer, reading]);
 
   if (offer !== 'shown') return null;
   return (

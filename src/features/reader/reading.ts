@@ -34,9 +34,10 @@ export interface ReadingHost {
   surface: SurfaceClient;
   onFinished(bookId: string, undo: Undo): void;
   onFailedSave(error: unknown): void;
-  /** A part of the open book could not be shown. */
-  onUnreadable(error: unknown): void;
 }
+
+/** For calls on an open book. The surface sends `partUnreadable` itself, and one that was restarted is opened anew. */
+export const ignoreFailure = (error: unknown): void => console.warn(error);
 
 type Opened = Extract<CallOutput<'open'>, { place: Place }>;
 
@@ -105,7 +106,7 @@ export class Reading {
 
     const recorderHost = {
       ...host,
-      show: this.state.setState,
+      show: (saved: Partial<SavedState>) => this.show(saved),
       onFinished: (undo: Undo) => host.onFinished(book.id, undo),
     };
     this.recorder = new Recorder(recorderHost, book, past, place, firstLook !== undefined);
@@ -172,9 +173,7 @@ export class Reading {
   }
 
   private async go(target: Target, cause: Cause): Promise<void> {
-    await this.host.surface
-      .call('goTo', target)
-      .then((place) => this.moved(place, cause), this.host.onUnreadable);
+    await this.host.surface.call('goTo', target).then((place) => this.moved(place, cause), ignoreFailure);
   }
 
   private async moved(place: Place, cause: Cause, spoken = false): Promise<void> {
@@ -184,9 +183,16 @@ export class Reading {
     await this.recorder.moved(place, cause);
   }
 
+  private show(saved: Partial<SavedState>): void {
+    const place = saved.movedTo && saved.place;
+    this.state.setState(
+      place ? { ...saved, chapterEnd: place.chapterSpan?.to ?? place.chapterEndPage } : saved,
+    );
+  }
+
   private arriveAt(place: Place): void {
     this.moves++;
-    this.change({ recap: null, chapterEnd: place.chapterSpan?.to ?? place.chapterEndPage });
+    this.change({ recap: null });
     this.ask('beforeText', (beforeText) => ({ beforeText }));
   }
 

@@ -1,13 +1,13 @@
 /** The one object that opens and closes books in the surface, and knows what it shows. */
 import { createStore } from 'zustand';
-import { SurfaceLostError, type Presentation, type Refusal, type Target } from '@protocol';
+import { type Presentation, type Refusal, type Target } from '@protocol';
 import { getMarks } from '@/data/highlights/highlights';
 import { hasFile, type Book, type BookWithFile } from '@/data/library/books';
 import { getPosition } from '@/data/reading/positions';
 import { bookPath } from '@/domain/book-files';
 import { files } from '@/platform/files';
 import { sourceOf } from '../importing';
-import { Reading, startOf, type ReadingHost } from './reading';
+import { ignoreFailure, Reading, startOf, type ReadingHost } from './reading';
 
 export type SurfaceState =
   | { name: 'idle' }
@@ -80,8 +80,7 @@ export class SurfaceOwner {
 
   present(presentation: Presentation): void {
     this.presentation = presentation;
-    if (this.now.name === 'open')
-      this.host.surface.call('present', presentation).catch(this.host.onUnreadable);
+    if (this.now.name === 'open') this.host.surface.call('present', presentation).catch(ignoreFailure);
   }
 
   /** Opens the book that is being read, or tries that again. */
@@ -139,7 +138,7 @@ export class SurfaceOwner {
     if (now.name !== 'open') return;
     getMarks(this.host.store.db, now.reading.book.id)
       .then((marks) => this.now === now && this.host.surface.call('mark', marks))
-      // A surface that was restarted gets its marks with the book.
-      .catch((error: unknown) => error instanceof SurfaceLostError || this.host.onUnreadable(error));
+      // The page stays readable with the marks that it has, and the next change sends them all again.
+      .catch(console.warn);
   }
 }

@@ -93,8 +93,6 @@ export const reader: Strings['reader'] = {
   trouble: {
     title: 'Dieses Buch lässt sich nicht öffnen',
     fetching: 'Das Buch wird geholt',
-    missing:
-      'Die Datei ist nicht auf diesem Gerät. Verbinde dich mit deiner Cloud oder importiere sie erneut.',
     gone: 'Es ist nicht mehr in deiner Bibliothek.',
     noFile: 'Es hat keine Datei. Füge in seinen Details eine hinzu.',
     part: 'Dieser Teil des Buchs lässt sich nicht lesen. Die Datei ist vielleicht beschädigt.',

@@ -91,7 +91,6 @@ export const reader = {
   trouble: {
     title: 'This book can’t be opened',
     fetching: 'Fetching the book',
-    missing: 'Its file is not on this device. Connect to your cloud, or import the file again.',
     gone: 'It is no longer in your library.',
     noFile: 'It has no file. Add one in its details.',
     part: 'This part of the book can’t be read. Its file may be damaged.',

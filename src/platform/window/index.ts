@@ -1,2 +1,1 @@
 export { matchStatusBar, matchWindow, revealWindow } from './window';
-export { matchWindow as dressWindow } from './window';

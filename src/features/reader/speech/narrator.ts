@@ -121,6 +121,8 @@ export class Narrator {
 
   private async speak(script: Script, isWanted: () => boolean): Promise<void> {
     let problem: SpeechProblem = 'noVoice';
+    // The top of the screen is asked for at once, before the page makes room for the controls.
+    script.loadAhead();
     try {
       await Promise.all([this.host.hush(), this.host.prepare()]);
       while (isWanted()) {

@@ -29,6 +29,10 @@ export class Script {
 
   move(by: number): void {
     this.index = Math.max(0, this.index + by);
+    this.loadAhead();
+  }
+
+  loadAhead(): void {
     // A failure here shows when the voice gets there, and asks again.
     if (!this.ended && this.sentences.length - this.index < SENTENCES_AHEAD) this.loadMore().catch(() => {});
   }
