@@ -17,6 +17,8 @@ const BYTES = new Uint8Array(randomBytes(2_000_000));
 const hashOf = (bytes) => createHash('sha256').update(bytes).digest('hex');
 const ID = hashOf(BYTES);
 const PATH = bookPath({ id: ID, format: 'epub' });
+/** The marks with which one begins and ends, in base64. */
+const JPEG = '/9j/2Q==';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -30,7 +32,7 @@ function useSurface() {
   const surface = standInSurface();
   const facts = device.surface.inspect();
   Object.assign(device.surface, {
-    inspect: () => ({ ...facts, id: ID, fileBytes: BYTES.length, cover: 'AQID', coverColor: '#804020' }),
+    inspect: () => ({ ...facts, id: ID, fileBytes: BYTES.length, cover: JPEG, coverColor: '#804020' }),
     hash: ({ url }) => new File(url).digest('SHA-256'),
   });
   return surface;

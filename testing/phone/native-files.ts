@@ -9,8 +9,9 @@ File.prototype.digest = async function (algorithm) {
     .digest('hex');
 };
 
-File.prototype.upload = async function (url, { httpMethod: method = 'POST', headers = {} } = {}) {
+File.prototype.upload = async function (url, { httpMethod: method = 'POST', headers = {}, onProgress } = {}) {
   const answer = await send(url, { method, headers: Object.entries(headers) }, await this.bytes());
+  onProgress?.({ bytesSent: this.size, totalBytes: this.size });
   return {
     status: answer.status,
     headers: Object.fromEntries(answer.headers),
