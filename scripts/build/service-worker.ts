@@ -14,6 +14,7 @@ export async function buildServiceWorker(): Promise<void> {
     inlineWorkboxRuntime: true,
     sourcemap: false,
     clientsClaim: true,
+    importScripts: ['/notification-taps.js'],
     navigateFallback: '/index.html',
     // Files of the server's own, such as a classic, are no screens.
     navigateFallbackDenylist: [/^[^?]*\.\w+(\?|$)/],

@@ -9,12 +9,13 @@ const INFIX =
 const MIN_STEM_LETTERS = 3;
 const MIN_COMPOUND_PART = 4;
 
-/** FreeDict lists many verbs only with an object, and their past tense with its pronouns. */
-export const asListed = (word: string): string[] =>
-  (word.endsWith('n')
-    ? ['etw.', 'sich', 'jdn.', 'jdn./etw.', 'jdm.', 'ich/er/sie']
-    : ['ich/er/sie', 'er/sie']
-  ).map((before) => `${before} ${word}`);
+/** FreeDict lists many verbs only with an object. */
+export const withObjects = (verb: string): string[] =>
+  ['etw.', 'sich', 'jdn.', 'jdn./etw.', 'jdm.'].map((object) => `${object} ${verb}`);
+
+/** It lists a past tense under its pronouns. */
+const pastForms = (word: string): string[] =>
+  [word, word.replace(/(e?n|st)$/, ''), word.replace(/(n|st)$/, '')].map((form) => `ich/er/sie ${form}`);
 
 function withoutEndings(word: string, isNoun: boolean): string[] {
   const stems = ENDINGS.filter((ending) => word.endsWith(ending))
@@ -37,9 +38,7 @@ export function germanStems(word: string): string[] {
   const isCapitalised = lower !== word;
   return [
     ...new Set([
-      ...(isCapitalised
-        ? []
-        : [lower, lower.replace(/(e?n|st)$/, ''), lower.replace(/(n|st)$/, '')].flatMap(asListed)),
+      ...(isCapitalised ? [] : pastForms(lower)),
       ...withoutEndings(lower, isCapitalised),
       modern,
       ...withoutEndings(modern, isCapitalised),

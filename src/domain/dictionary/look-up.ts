@@ -4,7 +4,7 @@ import { keyOf, type Article } from './article';
 import { readArticle } from './article-text';
 import type { Readable } from './dictzip';
 import { englishStems, withoutApostrophe } from './english';
-import { asListed, compoundEnds, germanStems } from './german';
+import { compoundEnds, germanStems, withObjects } from './german';
 import { stardictText } from './stardict';
 import { pointersFor, type Pointer } from './word-index';
 
@@ -21,7 +21,7 @@ function formsOf(term: string, language: string | null): string[][] {
   const bare = withoutApostrophe(term);
   if (language === 'de') {
     const stems = germanStems(bare);
-    const verbs = stems.filter((stem) => /^\S+n$/.test(stem)).flatMap(asListed);
+    const verbs = [bare, ...stems].filter((stem) => /^\S+n$/.test(stem)).flatMap(withObjects);
     return [[term, bare, ...stems], verbs, compoundEnds(bare)];
   }
   if (language === 'en') return [[term, bare, ...englishStems(keyOf(bare)).map(({ stem }) => stem)]];
