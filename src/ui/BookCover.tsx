@@ -87,7 +87,7 @@ export function BookCover({
     height: width * Math.min(COVER_RATIO, ratio),
   };
   return (
-    <Box aria-hidden style={[styles.room, !alone && styles.inRow]}>
+    <Box aria-hidden style={!alone && styles.room}>
       <Box style={[styles.cover, shape || null, { backgroundColor: coverColorOf(book) }]}>
         {url && ratio && <Image source={{ uri: url }} alt="" style={StyleSheet.absoluteFill} />}
         {!book.coverId && <Lettering title={mainPart(book.title)} author={book.author} width={width} />}
@@ -129,8 +129,7 @@ function Lettering({ title, author, width }: Covered & { width: number }): React
 }
 
 const stylesAt = stylesBy((width: number) => ({
-  room: { width, alignItems: 'center' },
-  inRow: { height: width * COVER_RATIO, justifyContent: 'flex-end' },
+  room: { width, height: width * COVER_RATIO, alignItems: 'center', justifyContent: 'flex-end' },
   cover: {
     width,
     height: width * COVER_RATIO,

@@ -8,8 +8,6 @@ import type { Writer } from '../writer';
 
 export type Highlight = Stored<'highlight'>;
 
-export { indexHighlights } from './search';
-
 /** The same words have one highlight: marking them again changes its colour. Gives the highlight's id. */
 export async function addHighlight(
   writer: Writer,

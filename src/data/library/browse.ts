@@ -36,13 +36,12 @@ const GROUPS = {
   series: { key: 'seriesKey', order: `${BY_SERIES},` },
 };
 
-export const arrangeBooks = query(
-  [...LIST_TABLES, 'bookIndex'],
-  async (
-    db,
-    { list, words, status, order, grouping }: Arrangement,
-    limit: number,
-  ): Promise<ArrangedBook[]> => {
+const TABLES = [...LIST_TABLES, 'bookIndex'] as const;
+
+/** Only the ids, in order. SQLite leaves out each join that an arrangement does not use. */
+export const arrangeIds = query(
+  TABLES,
+  async (db, { list, words, status, order, grouping }: Arrangement, limit: number) => {
     const orderBy = {
       latest: LISTS[list].latest,
       title: 'titleKey',
@@ -57,11 +56,23 @@ export const arrangeBooks = query(
     // The table on the left is the one whose index gives the order.
     const tables =
       order === 'latest' && grouping === 'none' ? 'book CROSS JOIN bookIndex' : 'bookIndex CROSS JOIN book';
+    const { rows } = await sql<{ id: string; groupKey: string }>`
+    SELECT book.id, ${sql.raw(GROUPS[grouping].key)} AS groupKey
+    FROM ${sql.raw(tables)} ON book.id = bookIndex.bookId ${sql.raw(LISTED_JOINS)}
+    WHERE ${sql.join(conditions, sql` AND `)}
+    ORDER BY ${sql.raw(`${GROUPS[grouping].order} ${orderBy}`)} LIMIT ${limit}`.execute(db);
+    return rows;
+  },
+);
+
+export const arrangeBooks = query(
+  TABLES,
+  async (db, arrangement: Arrangement, limit: number): Promise<ArrangedBook[]> => {
+    const ids = JSON.stringify(await arrangeIds(db, arrangement, limit));
     const { rows } = await sql<ArrangedBook>`
-      SELECT ${sql.raw(LISTED_COLUMNS)}, ${sql.raw(GROUPS[grouping].key)} AS groupKey
-      FROM ${sql.raw(tables)} ON book.id = bookIndex.bookId ${sql.raw(LISTED_JOINS)}
-      WHERE ${sql.join(conditions, sql` AND `)}
-      ORDER BY ${sql.raw(`${GROUPS[grouping].order} ${orderBy}`)} LIMIT ${limit}`.execute(db);
+    SELECT ${sql.raw(LISTED_COLUMNS)}, picked.value ->> 'groupKey' AS groupKey
+    FROM json_each(${ids}) AS picked CROSS JOIN book ON book.id = picked.value ->> 'id' ${sql.raw(LISTED_JOINS)}
+    ORDER BY picked.key`.execute(db);
     return rows;
   },
 );

@@ -41,5 +41,6 @@ export const libraryDetails: Migration = [
   `CREATE TRIGGER bookRenamed AFTER UPDATE ON book WHEN ${changed(['title', 'author'])} BEGIN ${QUEUE_HIGHLIGHTS} END`,
 
   'INSERT OR IGNORE INTO highlightQueue SELECT rowid FROM highlight WHERE deleted = 0',
+  'CREATE INDEX highlightLabel ON highlight (labelId, bookId, page) WHERE deleted = 0',
   "CREATE INDEX highlightKeptWord ON highlight (bookId, page) WHERE deleted = 0 AND meaning != ''",
 ];

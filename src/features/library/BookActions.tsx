@@ -43,7 +43,7 @@ export function BookActions({ book }: { book: Book }): ReactNode {
         <Button kind="primary" glyph={BookOpen} label={t('library.read')} onPress={() => openListed(book)} />
       )}
       {kindOf(book) === 'paper' && !book.reading?.outcome && (
-        <Button label={t('library.paper.notePage')} onPress={() => setAskingPage(true)} />
+        <Button label={t('focus.paper.update')} onPress={() => setAskingPage(true)} />
       )}
       {askingPage && <PageReachedSheet book={book} onClose={() => setAskingPage(false)} />}
       {book.reading?.outcome && (

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
-import { arrangeBooks, GROUPINGS, ORDERS, type Arrangement } from '@/data/library/browse';
+import { arrangeIds, GROUPINGS, ORDERS, type Arrangement } from '@/data/library/browse';
 import { BUILT_IN_LISTS, NO_LIMIT } from '@/data/library/lists';
 import { STATUSES } from '@/data/reading/readings';
 import { useTranslation } from '@/i18n';
@@ -35,7 +35,7 @@ interface SelectionBarProps {
 /** A selected book that the filters have hidden, or that is gone, is not acted on. */
 function SelectionBar({ arrangement, selected, onSelect, onMenu }: SelectionBarProps): ReactNode {
   const { t } = useTranslation();
-  const shown = (useLiveSteady(arrangeBooks, arrangement, NO_LIMIT) ?? []).map(({ id }) => id);
+  const shown = (useLiveSteady(arrangeIds, arrangement, NO_LIMIT) ?? []).map(({ id }) => id);
   const chosen = shown.filter((id) => selected.has(id));
   return (
     <View style={[useContentStyle('page'), styles.bar]}>

@@ -1,7 +1,7 @@
 /** Reads series and the like from the files of books that lack them, one at a time and never while a page is open. */
 import { listUndescribed, takeDetails } from '@/data/library/details';
 import type { Store } from '@/data/store';
-import { bookPath } from '@/domain/book-files';
+import { bookPath, BOOKS_FOLDER } from '@/domain/book-files';
 import { files, onFileChange } from '@/platform/files';
 import { bookSurface } from '@/platform/surface';
 import { inTurn } from '../in-turn';
@@ -15,19 +15,23 @@ const isReading = (): boolean => navigation.getCurrentRoute()?.name === 'Reader'
 /** Returns the way to stop. */
 export function keepDetailsRead(store: Store): () => void {
   const running = new AbortController();
-  /** Editions whose file is not here or could not be read. They are tried again when it changes, or at the next launch. */
+  /** Files that could not be read. They are tried again when they change, or at the next launch. */
   const skipped = new Set<string>();
 
+  let interrupted = false;
+
   const readAll = inTurn(async () => {
-    if (isReading()) return;
-    for (const { bookId, id } of await listUndescribed(store.db)) {
-      if (running.signal.aborted || isReading()) return;
+    const books = await listUndescribed(store.db);
+    if (books.length === 0) return;
+    const present = new Set((await files.list(BOOKS_FOLDER)).map((name) => `${BOOKS_FOLDER}/${name}`));
+    for (const { bookId, id } of books) {
+      if (running.signal.aborted || (interrupted = isReading())) return;
       const path = bookPath({ id, format: 'epub' });
-      if (skipped.has(path)) continue;
+      if (skipped.has(path) || !present.has(path)) continue;
       skipped.add(path);
       const url = await files.url(path);
-      const facts = url && (await bookSurface.call('inspect', { url, fileName: '' }));
-      // Opening a book whose file is refused tells the reader why.
+      const facts = url && (await bookSurface.call('inspect', { url, fileName: '' }).catch(console.error));
+      // Opening a book whose file can't be read tells the reader why.
       if (!facts || 'refusal' in facts || facts.id !== id) continue;
       await store.write((writer) => takeDetails(writer, bookId, facts));
       skipped.delete(path);
@@ -42,8 +46,11 @@ export function keepDetailsRead(store: Store): () => void {
   soon();
   const stops = [
     store.subscribe(({ tables }) => tables.has('book') && soon()),
-    onFileChange((path) => skipped.delete(path) && soon()),
-    navigation.addListener('state', soon),
+    onFileChange((path) => {
+      skipped.delete(path);
+      soon();
+    }),
+    navigation.addListener('state', () => interrupted && soon()),
   ];
   return () => {
     running.abort();

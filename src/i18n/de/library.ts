@@ -61,7 +61,6 @@ export const library: Strings['library'] = {
   paper: {
     add: 'Gedrucktes Buch hinzufügen',
     name: 'Gedruckt',
-    notePage: 'Seite eintragen',
     pageRule: 'Gib eine ganze Zahl von 1 bis {{max, number}} an.',
   },
   discard: {

@@ -59,7 +59,6 @@ export const library = {
   paper: {
     add: 'Add a paper book',
     name: 'On paper',
-    notePage: 'Note my page',
     pageRule: 'Give a whole number from 1 to {{max, number}}.',
   },
   discard: {

@@ -61,7 +61,6 @@ export const library: Strings['library'] = {
   paper: {
     add: 'ნაბეჭდი წიგნის დამატება',
     name: 'ნაბეჭდი',
-    notePage: 'გვერდის ჩანიშვნა',
     pageRule: 'მიუთითეთ მთელი რიცხვი 1-დან {{max, number}}-მდე.',
   },
   discard: {
