@@ -45,9 +45,8 @@ describe.skipIf(!rclone)('two browsers and a WebDAV server', () => {
     await join(b.page, dav.url);
     await syncNow(a.page);
     for (const { page } of [a, b]) {
-      await expect
-        .poll(() => page.getByRole('region', { name: 'All books' }).getByTestId('book').count())
-        .toBe(1);
+      // A library's only book is on the card, and in no row.
+      await expect.poll(() => page.getByTestId('book').count()).toBe(0);
       await page.getByTestId('current-book').click();
       expect(await pageText(page)).toBe('5 / 20');
       await leaveBook(page);

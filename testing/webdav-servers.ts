@@ -37,6 +37,9 @@ export const startRclone = (program, origin = 'http://127.0.0.1') =>
     ACCOUNT.user,
     '--pass',
     ACCOUNT.password,
+    // Tests change its files behind its back.
+    '--dir-cache-time',
+    '0s',
     '--allow-origin',
     origin,
   ]);

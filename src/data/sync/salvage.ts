@@ -10,8 +10,9 @@ import { RECORD_TABLES } from './tables';
 type Table = (typeof RECORD_TABLES)[number];
 
 const PAGE_ROWS = 256;
-/** After this many failures in a row, with a stride that doubles each time, the rest of a table counts as gone. */
-const MAX_SKIPS = 20;
+/** Rows are stepped over one by one for about a page's worth, then in strides that double, and then the table counts as gone. */
+const SINGLE_SKIPS = 40;
+const MAX_SKIPS = 60;
 
 function recordsIn(table: Table, row: SqlRow): StampedRecord[] {
   try {
@@ -33,7 +34,7 @@ async function* rowsOf(connection: SqlConnection, table: Table): AsyncGenerator<
       after = Math.max(after + 1, Number(rows.at(-1)?.rowNumber));
       [limit, skips] = [Math.min(PAGE_ROWS, limit * 2), 0];
     } else if (limit > 1) limit >>= 1;
-    else after += 2 ** skips++;
+    else after += 2 ** Math.max(0, skips++ - SINGLE_SKIPS);
   }
 }
 
