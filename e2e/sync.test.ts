@@ -9,7 +9,7 @@ import { startRclone } from '@testing/webdav-servers';
 import { withDevices } from './support/devices';
 import { button, importAndOpen, importFiles } from './support/app';
 import { annotate, leaveBook, select, sheetsClosed, turnTo } from './support/reading';
-import { connect, inSettings, join, status, syncNow } from './support/sync';
+import { connect, exportBackup, inSettings, join, restoreBackup, status, syncNow } from './support/sync';
 
 const rclone = programPath('rclone');
 const devices = withDevices();
@@ -147,14 +147,7 @@ it('writes the same files to a synced folder', async () => {
 });
 
 it('restores a backup into a fresh profile with equal data', async () => {
-  const backUp = (page) =>
-    inSettings(page, async () => {
-      const [download] = await Promise.all([
-        page.waitForEvent('download'),
-        button(page, 'Export a backup').click(),
-      ]);
-      return download.path();
-    });
+  const backUp = (page) => inSettings(page, () => exportBackup(page));
   const a = await devices.open();
   await importAndOpen(a.page, makeEpub());
   await annotate(a.page, 'Part 1 paragraph 1', 'Kept');
@@ -166,11 +159,7 @@ it('restores a backup into a fresh profile with equal data', async () => {
 
   const { page } = await devices.open();
   await inSettings(page, async () => {
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      button(page, 'Restore from a backup').click(),
-    ]);
-    await chooser.setFiles(first);
+    await restoreBackup(page, first);
     await page.getByText('The backup was restored').waitFor();
   });
   const contentOf = (path) =>

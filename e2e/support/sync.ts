@@ -27,3 +27,14 @@ export async function connect(page, url, password = ACCOUNT.password) {
 
 export const join = (page, url) =>
   inSettings(page, () => connect(page, url).then(() => status(page, 'Up to date')));
+
+/** In Settings. Gives the path of the zip. */
+export async function exportBackup(page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export a backup').click()]);
+  return download.path();
+}
+
+export async function restoreBackup(page, path) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Restore from a backup').click()]);
+  await chooser.setFiles(path);
+}
