@@ -13,7 +13,6 @@ import { connect, exportBackup, inSettings, restoreBackup, status } from './supp
 
 const rclone = programPath('rclone');
 const devices = withDevices();
-const shot = (page, name) => page.screenshot({ path: `/tmp/scratch/sync/${name}.png` }); //SHOT
 
 describe.skipIf(!rclone)('a server that refuses one book', () => {
   let dav, proxy;
@@ -25,7 +24,9 @@ describe.skipIf(!rclone)('a server that refuses one book', () => {
 
   it('is named by sync and by the backup, and what is deleted or damaged afterwards comes back', async () => {
     const books = ['Emma', 'Heavy'].map((title) => makeEpub({ title }));
-    const [emma, heavy] = books.map(({ bytes }) => `books/${createHash('sha256').update(bytes).digest('hex')}.epub`);
+    const [emma, heavy] = books.map(
+      ({ bytes }) => `books/${createHash('sha256').update(bytes).digest('hex')}.epub`,
+    );
     proxy.fault = ({ method, url }) => method === 'PUT' && url.includes(heavy) && 413;
     const [{ page: first }, { page }] = [await devices.open(), await devices.open()];
     await importFiles(first, ...books);
@@ -36,22 +37,24 @@ describe.skipIf(!rclone)('a server that refuses one book', () => {
       await status(device, 'Partly synced');
     }
     await first.getByText('HeavyThe server refuses a file this large').waitFor();
-    await first.getByText('Turn sync off').scrollIntoViewIfNeeded(); await shot(first, 's1'); //SHOT
 
     const backup = await exportBackup(page);
-    expect(Object.keys(unzipSync(readFileSync(backup))).filter((name) => name.startsWith('books/'))).toEqual([emma]);
+    expect(Object.keys(unzipSync(readFileSync(backup))).filter((name) => name.startsWith('books/'))).toEqual([
+      emma,
+    ]);
     expect(await page.getByRole('dialog').textContent()).toMatch(/not in the backup.*Heavy/);
-    await shot(page, 's2'); //SHOT
     await button(page, 'Done').click();
     await button(page, 'Back').click();
 
     await page.getByRole('button', { name: /^Emma/ }).first().click({ button: 'right' });
     await button(page, 'Delete').click();
-    await page.getByRole('dialog', { name: /^Delete/ }).getByRole('button', { name: 'Delete' }).click();
+    await page
+      .getByRole('dialog', { name: /^Delete/ })
+      .getByRole('button', { name: 'Delete' })
+      .click();
     await inSettings(page, async () => {
       await restoreBackup(page, backup);
       await page.getByRole('checkbox', { name: /^Emma/ }).waitFor();
-      await page.waitForTimeout(300); await shot(page, 's3'); //SHOT
       await button(page, 'Bring back').click();
       await button(page, 'Done').click();
     });

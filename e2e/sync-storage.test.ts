@@ -20,17 +20,21 @@ it('rebuilds a damaged database, keeps it aside, and removes no book’s file', 
   async function relaunchDamaged(damageFor, removed = []) {
     await page.goto(`${devices.server.url}/terms.html`);
     await page.evaluate(async (names) => {
-      for (const name of names) await (await navigator.storage.getDirectory()).removeEntry(name, { recursive: true });
+      for (const name of names)
+        await (await navigator.storage.getDirectory()).removeEntry(name, { recursive: true });
     }, removed);
     const files = Object.entries(await storedFiles(page, POOL)).sort((a, b) => b[1] - a[1]);
     for (const [rank, [name, size]] of files.slice(0, 2).entries()) {
       const damage = damageFor(size, rank);
       // The last page's worker may hold the file a moment longer.
-      if (damage) await expect.poll(() => spoilFile(page, `${POOL}/${name}`, damage).then(() => true)).toBe(true);
+      if (damage)
+        await expect.poll(() => spoilFile(page, `${POOL}/${name}`, damage).then(() => true)).toBe(true);
     }
     await page.goto(devices.server.url);
     const text = await page.getByTestId('recovery').textContent();
-    expect(Object.values(await storedFiles(page, 'damaged'))).toContain(damageFor(files[0][1], 0)?.cutTo ?? files[0][1]);
+    expect(Object.values(await storedFiles(page, 'damaged'))).toContain(
+      damageFor(files[0][1], 0)?.cutTo ?? files[0][1],
+    );
     return text;
   }
 
@@ -60,9 +64,15 @@ it('names full storage once, and deletes a book all the same', async () => {
   expect(await notices.count()).toBe(1);
 
   await leaveBook(page);
-  await page.getByRole('button', { name: /^More for/ }).first().click();
+  await page
+    .getByRole('button', { name: /^More for/ })
+    .first()
+    .click();
   await button(page, 'Delete').click();
-  await page.getByRole('dialog', { name: /^Delete/ }).getByRole('button', { name: 'Delete' }).click();
+  await page
+    .getByRole('dialog', { name: /^Delete/ })
+    .getByRole('button', { name: 'Delete' })
+    .click();
   await expect.poll(() => storedFiles(page, 'books')).toEqual({});
   await expect.poll(usage).toBeLessThan(quotaSize - 3_000_000);
   await page.getByTestId('current-book').waitFor({ state: 'detached' });

@@ -30,11 +30,17 @@ export const join = (page, url) =>
 
 /** In Settings. Gives the path of the zip. */
 export async function exportBackup(page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export a backup').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export a backup').click(),
+  ]);
   return download.path();
 }
 
 export async function restoreBackup(page, path) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Restore from a backup').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Restore from a backup').click(),
+  ]);
   await chooser.setFiles(path);
 }

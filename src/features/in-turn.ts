@@ -1,6 +1,7 @@
 /**
  * Makes a trigger for work that must not overlap itself. Triggers during a run lead to one more run,
- * and none starts once the signal is aborted.
+ * and none starts once the signal is aborted. It is for work that only derives something from the records, such as an
+ * index or the reminders: a run that fails loses nothing, and the next trigger does it all again.
  */
 export function inTurn(work: () => Promise<void>, signal: AbortSignal): () => void {
   let last = Promise.resolve();

@@ -104,9 +104,9 @@ export function webDavFolder(
     ...expected: number[]
   ): Promise<Answer> {
     const response = await fetch(at(path), {
+      ...transfer.fresh,
       ...init,
-      headers: { ...headers, ...init.headers },
-      cache: 'no-store',
+      headers: { ...headers, ...transfer.fresh.headers, ...init.headers },
       signal: watch?.signal,
     }).catch(asUnreachable);
     watch?.onProgress(0);

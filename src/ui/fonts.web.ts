@@ -15,6 +15,7 @@ const FACES: Record<Face, TextStyle> = StyleSheet.create({
 /** Asks early for the files that the first screen needs, and does not wait. Other scripts' load when they are used. */
 export async function loadFonts(): Promise<void> {
   const { serifItalic, serifBold, sans, sansBold } = FACES;
+  // A face that fails to load leaves its text in the next font of the stack.
   for (const { fontStyle = '', fontWeight = '', fontFamily } of [serifBold, sans, sansBold, serifItalic])
     document.fonts.load(`${fontStyle} ${fontWeight} 1em ${fontFamily?.split(',')[0]}`).catch(console.warn);
 }

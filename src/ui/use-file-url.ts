@@ -7,7 +7,12 @@ export function useFileUrl(path: string | null): string | null {
   useEffect(() => {
     if (!path) return;
     let wanted = true;
-    const look = () => void files.url(path).then((url) => wanted && setFound({ path, url }));
+    // A picture that can't be read is shown as one that is not there.
+    const look = () =>
+      void files
+        .url(path)
+        .catch(() => null)
+        .then((url) => wanted && setFound({ path, url }));
     look();
     const stop = onFileChange((changed) => changed === path && look());
     return () => {

@@ -19,7 +19,11 @@ export function watched(
   return stream.pipeThrough(counter, { signal });
 }
 
+/** A header of its own would need the server's leave (CORS). */
+const fresh = { cache: 'no-store' } as const;
+
 export const transfer: Transfer = {
+  fresh,
   // Only XMLHttpRequest tells how far an upload is, which is what sets a slow one apart from a dead one.
   async upload(url, headers, path, { signal, onProgress } = {}) {
     const body = await requiredFile(path);
@@ -36,7 +40,7 @@ export const transfer: Transfer = {
     });
   },
   async download(url, headers, path, watch) {
-    const { ok, status, body } = await fetch(url, { headers, cache: 'no-store', signal: watch?.signal });
+    const { ok, status, body } = await fetch(url, { ...fresh, headers, signal: watch?.signal });
     if (ok && body) await files.write(path, watched(body, watch));
     return status;
   },

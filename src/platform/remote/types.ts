@@ -63,10 +63,19 @@ export interface RemoteFolder {
 }
 
 /** Moves large files over HTTP without holding them in memory. Each gives the response's status. */
-export type Transfer = Record<
-  'upload' | 'download',
-  (url: string, headers: Record<string, string>, path: string, watch?: Partial<Watch>) => Promise<number>
->;
+type Move = (
+  url: string,
+  headers: Record<string, string>,
+  path: string,
+  watch?: Partial<Watch>,
+) => Promise<number>;
+
+export interface Transfer {
+  upload: Move;
+  download: Move;
+  /** What `fetch` needs here so that no answer comes from a cache, or by another account's cookie. */
+  fresh: RequestInit & { headers?: Record<string, string> };
+}
 
 /** A folder that the system or another program keeps in step with a cloud. */
 export interface SyncedFolders {

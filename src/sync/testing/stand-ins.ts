@@ -41,6 +41,7 @@ export const memoryFolder = (remote, local) => ({
 });
 
 export const nodeTransfer = (local) => ({
+  fresh: {},
   upload: async (url, headers, path, watch) =>
     (await fetch(url, { method: 'PUT', headers, body: local.stored.get(path), signal: watch?.signal }))
       .status,
