@@ -49,7 +49,7 @@ export interface Layout {
   beginTurn(step: Step): Promise<Turn | null>;
   /** Whether a drag or the wheel has no further to go. */
   atLimit(step: Step): boolean;
-  /** Stops the work that it does while idle. */
+  /** Before another layout takes over: reports any last movement, and leaves the shared screens alone. */
   pause(): void;
   /** Takes it off the screen. */
   destroy(): void;

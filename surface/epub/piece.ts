@@ -70,6 +70,7 @@ export async function layOutPiece(
   unit: Unit,
   presentation: Presentation,
   scroll: { writingMode: string; chooseMode(wanted: string): string },
+  hasTime?: () => boolean,
 ): Promise<Piece> {
   const area = pageArea(presentation);
   const root = frame.document.documentElement;
@@ -81,7 +82,7 @@ export async function layOutPiece(
   const shape = (vertical: boolean) => scrollShape(presentation, vertical);
   const lengthOf = (vertical: boolean) =>
     Math.ceil(root.getBoundingClientRect()[vertical ? 'width' : 'height']);
-  let writing = await typeset(frame, book, unit, presentation, { shape });
+  let writing = await typeset(frame, book, unit, presentation, { shape, hasTime });
   const screenful = shape(writing.vertical).box[writing.vertical ? 'width' : 'height'];
   if (writing.mode !== scroll.writingMode && lengthOf(writing.vertical) > screenful) {
     const writingMode = scroll.chooseMode(writing.mode);

@@ -23,8 +23,9 @@ export class Scrolled implements Layout {
   private strip!: Strip;
   /** Changes to a strip's pieces run one at a time. */
   private work: Promise<unknown> = Promise.resolve();
+  private queued = 0;
   private refilling = false;
-  private paused = false;
+  private closed = false;
   private readonly failures = new Set<Step>();
   private reported = { position: 0, time: 0 };
   private settleTimer = 0;
@@ -98,9 +99,8 @@ export class Scrolled implements Layout {
     const { strip } = this;
     const stride = Math.max(strip.extent - this.lines(OVERLAP_LINES), strip.extent / 2);
     const position = strip.position + (step === 'forward' ? stride : -stride);
-    await this.enqueue(async () => {
-      while (strip.reserve(step, position) < 0 && !strip.complete[step]) await strip.extend(step);
-    });
+    const isLacking = () => strip.reserve(step, position) < 0 && !strip.complete[step];
+    while (isLacking()) await this.enqueue(async () => isLacking() && strip.extend(step));
     if (this.atLimit(step)) return null;
     return {
       screens: async () => ({ from: strip.screen, to: strip.screen }),
@@ -116,12 +116,12 @@ export class Scrolled implements Layout {
   }
 
   pause(): void {
-    this.paused = true;
-    clearTimeout(this.settleTimer);
+    this.settle();
   }
 
   destroy(): void {
-    this.pause();
+    this.closed = true;
+    clearTimeout(this.settleTimer);
     this.strip?.destroy();
   }
 
@@ -190,7 +190,6 @@ export class Scrolled implements Layout {
   }
 
   private onScroll(): void {
-    if (this.paused) return;
     const idle = this.settleTimer === 0;
     clearTimeout(this.settleTimer);
     if (idle) this.reported.time = performance.now();
@@ -216,10 +215,10 @@ export class Scrolled implements Layout {
     this.refilling = true;
     const run = async () => {
       await pause(delay);
-      while (!this.paused && (await this.enqueue(() => this.changeOnePiece()))) await pause();
+      while (!this.closed && (await this.enqueue(() => this.changeOnePiece()))) await pause();
     };
     run()
-      .catch((error: unknown) => this.paused || this.host.failed(error))
+      .catch((error: unknown) => this.closed || this.host.failed(error))
       .finally(() => (this.refilling = false));
   }
 
@@ -235,8 +234,9 @@ export class Scrolled implements Layout {
     const [step] = STEPS.filter((each) => !strip.complete[each] && !this.failures.has(each))
       .filter((each) => strip.reserve(each) < wanted)
       .sort((a, b) => strip.reserve(a) - strip.reserve(b));
-    if (!step || this.paused) return false;
-    await strip.extend(step).catch((error: unknown) => {
+    if (!step || this.closed) return false;
+    const hasTime = () => this.queued === 1 && strip.reserve(step) > strip.extent / 2;
+    await strip.extend(step, hasTime).catch((error: unknown) => {
       this.failures.add(step);
       throw error;
     });
@@ -244,7 +244,8 @@ export class Scrolled implements Layout {
   }
 
   private enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.work.then(work);
+    this.queued++;
+    const result = this.work.then(work).finally(() => this.queued--);
     // Whoever asked for the work hears of its failure.
     this.work = result.catch(() => {});
     return result;

@@ -89,11 +89,11 @@ export class Strip {
     return piece;
   }
 
-  /** Adds the next part at one end. Calls must not overlap. */
-  async extend(step: Step): Promise<void> {
+  /** Adds the next part at one end. Calls must not overlap.  */
+  async extend(step: Step, hasTime?: () => boolean): Promise<void> {
     const edge = this.pieces.at(step === 'forward' ? -1 : 0);
     const unit = edge && (await neighbourOf(this.host.book, edge.frame.unit, step));
-    if (unit) this.insert(await this.layOut(unit, step), step);
+    if (unit) this.insert(await this.layOut(unit, step, hasTime), step);
     else this.complete[step] = true;
   }
 
@@ -123,13 +123,13 @@ export class Strip {
     this.screen.remove();
   }
 
-  private async layOut(unit: Unit, step: Step): Promise<Placed> {
+  private async layOut(unit: Unit, step: Step, hasTime?: () => boolean): Promise<Placed> {
     // Frames stand in reading order for screen readers, and an iframe can't be moved.
     const element = div('strip-piece');
     this.sheet[step === 'forward' ? 'append' : 'prepend'](element);
     const frame = await Frame.create(element);
     try {
-      const piece = await layOutPiece(frame, this.host.book, unit, this.host.presentation, this);
+      const piece = await layOutPiece(frame, this.host.book, unit, this.host.presentation, this, hasTime);
       this.stage.listenTo(frame.element);
       this.listenTo(frame);
       return { ...piece, element, start: 0 };

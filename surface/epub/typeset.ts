@@ -12,6 +12,7 @@ import { gutenbergCss, setParagraphs } from './style/gutenberg';
 import { hyphenate, hyphenatorFor } from './style/hyphenation';
 import { showBackgrounds, suitDarkPage } from './style/pictures';
 import { flowCss, force, LANGUAGE_GUESSED, OWN_FONT_YIELDS } from './style/reader-css';
+import { layOutInSlices } from './style/slices';
 import { TABLE_CSS } from './style/tables';
 
 const PROSE_CHARS = 80;
@@ -43,6 +44,8 @@ export interface Setting extends Pick<Filling, 'excerpt'> {
   shape(vertical: boolean): PageShape;
   /** In place of the book's own. */
   writingMode?: string;
+  /** Given for a part that nobody waits for yet. While it holds, the work is spread over frames. */
+  hasTime?(): boolean;
 }
 
 /** Makes the part's main text come out in the reader's size and typeface, whatever the book gave it. */
@@ -149,11 +152,13 @@ export async function typeset(
 
   const styles = stylesOf(body);
   const blocks = textBlocksOf(frame.map.nodes, styles);
-  if (appearance.hyphenate) await hyphenate(proseOf(blocks));
+  const prose = appearance.hyphenate ? proseOf(blocks) : [];
+  if (!setting.hasTime) await hyphenate(prose);
   if (undirected) directBlocks(blocks);
   letTextFlow(styles);
   if (book.known.get(unit.section)?.fromGutenberg) setParagraphs(blocks);
   await showBackgrounds(styles);
+  if (setting.hasTime) await layOutInSlices(blocks, prose, setting.hasTime);
   if (appearance.theme === 'night' && !book.generated) suitDarkPage(body);
   // A cover or a plate stands in the middle of its page.
   if (shape.columns && !frame.map.text.trim() && body.querySelectorAll('img, svg').length === 1)

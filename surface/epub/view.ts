@@ -219,10 +219,11 @@ export class EpubView implements BookView {
 
   /** The old layout stays on screen until the new one is ready, and for good if that fails. */
   async layOutAgain(book = this.book): Promise<void> {
+    this.layout.pause();
     const { locator, layout: before } = this;
     const key = layoutKey(this.presentation);
     const hadFocus = this.host.element.contains(document.activeElement);
-    before.pause();
+
     const layout = this.createLayout(book);
     await layout.go(await destinationOf(book, { locator }, this.chapters));
     [this.book, this.layout, this.layoutKey, this.keptLocator] = [book, layout, key, locator];

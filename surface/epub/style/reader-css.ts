@@ -30,6 +30,9 @@ export const STARTS_OPPOSITE = 'data-reader-opposite';
 /** Set on an element that shows a picture as its background. */
 export const BACKGROUND_PICTURE = 'data-reader-picture';
 
+/** Set on a block whose turn to be laid out has not come. */
+export const WAITING = 'data-reader-waiting';
+
 export const HEADINGS = 'h1, h2, h3, h4, h5, h6';
 export const NEVER_HYPHENATED = `${HEADINGS}, table, pre, code, kbd, samp, ruby`;
 
@@ -87,5 +90,6 @@ export function flowCss(appearance: Appearance, inks: string): string {
       box-sizing: border-box !important; object-fit: contain !important; break-inside: avoid;
     }
     :where(img[width][height]) { height: auto; }
+    [${WAITING}] { display: none !important; }
     ${LINE_END_CSS}`;
 }

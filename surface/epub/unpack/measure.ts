@@ -35,14 +35,14 @@ export function measure(markup: string, ids: string[]): Measure {
     {
       onopentag(name, attributes) {
         const tag = localName(name);
-        const kinds = `${attributes['epub:type']} ${attributes.role}`;
+        const kinds = tag === 'a' ? undefined : (attributes['epub:type'] ?? attributes.role);
         depth++;
         if (unseenDepth > 0 || UNSEEN_TAGS.has(tag) || 'hidden' in attributes) unseenDepth++;
         if (BLOCK_TAGS.has(tag)) count.endBlock();
         if (attributes.id === LICENCE_ID) found.licenceAt ??= count.length;
         if (attributes.id && ids.includes(attributes.id)) found.offsets.set(attributes.id, count.length);
-        if (tag !== 'a' && kinds.includes('backmatter')) found.backMatterAt ??= count.length;
-        if (tag !== 'a' && notesDepth === 0 && holdsNotes(kinds)) {
+        if (kinds?.includes('backmatter')) found.backMatterAt ??= count.length;
+        if (kinds && notesDepth === 0 && holdsNotes(kinds)) {
           notesDepth = depth;
           found.notes = { start: count.length, end: Infinity };
         }
