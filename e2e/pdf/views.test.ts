@@ -118,9 +118,10 @@ it('zooms to a column, steps down it and on, and keeps the zoom in another theme
   // The footnote is read last.
   expect((await surface.turn()).page).toBe(2);
   expect((await surface.turn()).page).toBe(3);
-  expect(await isInView(3, 'left', 1)).toBe(true);
+  await expect.poll(() => isInView(3, 'left', 1)).toBe(true);
   expect((await surface.turn('backward')).page).toBe(2);
-  expect(await isInView(2, 'left', 47)).toBe(true);
+  expect((await surface.turn('backward')).page).toBe(2);
+  await expect.poll(() => isInView(2, 'right', 47)).toBe(true);
 
   await surface.call('goTo', { locator: 'pdf:6@0.53,0.8,0.1,0.013', flash: true });
   expect(await isInView(6, 'right', 45)).toBe(true);

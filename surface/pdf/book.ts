@@ -11,6 +11,7 @@ import { rectsOf, type PageSpan } from './geometry';
 import { locatorOf } from './locators';
 import { readOutline } from './outline';
 import { PageTexts } from './page-texts';
+import { pieceOf, spansOfPiece } from './pieces';
 
 /** How many pages lie before an offset, with the part of its own page. */
 export const pagesBefore = ({ number, mainEnd }: PageText, offset: number): number =>
@@ -22,7 +23,7 @@ export function partsOf(spans: PageSpan[]): Part[] {
   parts.forEach((part, index) => {
     const before = parts[index - 1];
     if (!before) return;
-    const seam = seamOf(before.page, part.page);
+    const seam = seamOf(before.page, part.page, part.start > part.page.mainEnd ? 'notes' : 'main');
     part.glue = seam?.glue ?? BLOCK_BREAK;
     if (seam?.cut && before.page.text[before.end - 1] === '-') before.end--;
   });
@@ -70,13 +71,14 @@ export class PdfBook implements BookText {
 
   piece(index: number): Promise<Searchable> {
     const piece =
-      this.searchables.get(index) ?? this.texts.of(index + 1).then(({ text }) => searchable(text));
+      this.searchables.get(index) ?? this.partsOfPiece(index).then((parts) => searchable(wordsOf(parts)));
     this.searchables.set(index, piece);
     return piece;
   }
 
   async passage(index: number, span: Span): Promise<Passage> {
-    return this.passageOf([{ ...span, page: await this.texts.of(index + 1) }]);
+    const [first, ...others] = spansOfPiece(await this.partsOfPiece(index), span);
+    return this.passageOf([first ?? { page: await this.texts.of(index + 1), start: 0, end: 0 }, ...others]);
   }
 
   passageOf(spans: [PageSpan, ...PageSpan[]]): Passage {
@@ -103,5 +105,15 @@ export class PdfBook implements BookText {
 
   close(): void {
     void this.pdf.loadingTask.destroy();
+  }
+
+  private async partsOfPiece(index: number): Promise<Part[]> {
+    const { of } = this.texts;
+    const [before, page, after] = await Promise.all([
+      index > 0 ? of(index) : null,
+      of(index + 1),
+      index + 1 < this.count ? of(index + 2) : null,
+    ]);
+    return pieceOf(before, page, after);
   }
 }

@@ -17,7 +17,7 @@ export async function paint(
   page: PDFPageProxy,
   box: Rect,
   height: number,
-  intent: 'display' | 'print' = 'display',
+  intent: 'display' | 'print' = document.hidden ? 'print' : 'display',
 ): Promise<{ canvas: HTMLCanvasElement; complete: boolean }> {
   const size = page.getViewport({ scale: 1 });
   const [boxWidth, boxHeight] = [size.width * box.width, size.height * box.height];

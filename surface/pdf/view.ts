@@ -213,10 +213,13 @@ export class PdfView implements BookView {
   }
 
   private arrive(target: Target): void {
-    // Words are somewhere on the screen, but the place is its top.
+    // The place is the top of the screen that shows the words, or on a whole page the words themselves.
     if (this.at.rects ?? this.at.span) {
       const { start } = this.mode.shown();
-      this.at = start.page === this.at.page ? start : { page: this.at.page, point: this.at.rects?.[0] };
+      this.at =
+        start.page === this.at.page && start.point
+          ? start
+          : { page: this.at.page, point: this.at.rects?.[0] };
     }
     if ('locator' in target && target.flash) this.flash(target.locator);
   }

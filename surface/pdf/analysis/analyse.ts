@@ -5,7 +5,7 @@ import { findColumns, isPhrase } from './columns';
 import { Composer } from './compose';
 import { findPictures, type Picture } from './displays';
 import { findFigures } from './figures';
-import { findFurniture, withoutOrnaments } from './furniture';
+import { findFurniture, isStamp, withoutOrnaments } from './furniture';
 import type { Dictionary } from './hyphens';
 import { findLines, type Line } from './lines';
 import { splitMargins } from './margins';
@@ -74,7 +74,7 @@ function arrange(page: Survey, others: Survey[], setting: Setting, rightToLeft: 
     ),
   }));
   const allLines = columns.flatMap(({ lines }) => lines);
-  const strays = new Set(page.strays.filter(({ line }) => line.tag !== 'artifact'));
+  const strays = new Set(page.strays.filter((stray) => !isStamp(stray, others)));
 
   const blocksOf = (lines: Line[], within: Picture[], measured: Line[]) => {
     const { pictures, rest: text } = findPictures(lines, within, page.drawings, setting);
@@ -118,13 +118,11 @@ function arrange(page: Survey, others: Survey[], setting: Setting, rightToLeft: 
     }
     return aside ? drafts.map((draft): Draft => (draft.edges ? { ...draft, kind: 'aside' } : draft)) : drafts;
   });
-  const asides = [...strays]
-    .filter(({ line }) => !/^\d+$/.test(line.text))
-    .map(({ line, box }): Draft => ({
-      ...draftOfPicture({ ...box, kind: 'figure', lines: [line] }),
-      kind: 'aside',
-      centred: false,
-    }));
+  const asides = [...strays].map(({ line, box }): Draft => ({
+    ...draftOfPicture({ ...box, kind: 'figure', lines: [line] }),
+    kind: 'aside',
+    centred: false,
+  }));
   return {
     main: [...joinColumns(inTaggedOrder(flows), setting), ...asides],
     // A note that goes on in the next column is one note.

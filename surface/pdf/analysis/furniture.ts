@@ -180,3 +180,10 @@ export function withoutOrnaments(page: Survey, others: Survey[]): Drawing[] {
   );
   return page.drawings.filter((drawing) => !ornaments.has(drawing));
 }
+
+/** A watermark, or a head or number that runs in another direction than the text, as in vertical Japanese. */
+export function isStamp({ line, box }: Survey['strays'][number], others: Survey[]): boolean {
+  const repeats = ({ strays }: Survey) =>
+    strays.some((other) => wording(other.line) === wording(line) && isNear(other.box, box, 0));
+  return line.tag === 'artifact' || (others.length > 0 && shareOf(others, repeats) >= 0.5);
+}

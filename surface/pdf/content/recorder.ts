@@ -20,6 +20,7 @@ interface PdfGlyph {
 }
 
 const IDENTITY: Matrix = [1, 0, 0, 1, 0, 0];
+const MAX_SKEW_QUARTERS = 0.1;
 const MAX_RULE_POINTS = 2.5;
 /** A rectangle has a move, three or four lines and a close: this many numbers at most. */
 const MAX_RECTANGLE_NUMBERS = 16;
@@ -45,6 +46,13 @@ function boxOf([a, b, c, d, e, f]: Matrix, [left, top, right, bottom]: Corners):
   };
   const [across, down] = [span(a, c, e), span(b, d, f)];
   return { left: across[0], right: across[1], top: down[0], bottom: down[1] };
+}
+
+/** Slanting text, such as a watermark, counts as turned, which keeps it out of the lines that it crosses. */
+function turnOf(x: number, y: number): number {
+  const quarters = Math.atan2(y, x) / (Math.PI / 2);
+  const nearest = Math.abs(quarters) < MAX_SKEW_QUARTERS ? 0 : Math.round(quarters) || Math.sign(quarters);
+  return (nearest + 4) % 4;
 }
 
 function characterOf(unicode: string): string {
@@ -205,7 +213,7 @@ export class Recorder {
       ? [-c, -d]
       : [a * Math.sign(fontSize * stretch), b * Math.sign(fontSize * stretch)];
     const scale = Math.hypot(alongX, alongY);
-    const turn = (Math.round(Math.atan2(alongY, alongX) / (Math.PI / 2)) + 4) % 4;
+    const turn = turnOf(alongX, alongY);
     // The bitmap fonts of old TeX are drawn at size 1, in units of their own.
     const ownHeight =
       source.isType3Font && Math.abs(fontSize) <= 1 && high !== low ? Math.abs((high - low) * unitHeight) : 1;

@@ -2,9 +2,7 @@ import type { Marks, Presentation, Rect, Step } from '@protocol';
 import { isOutsideLink, type Point, type Tap, type Turn } from '../../reading/book-view';
 import { boundsOf, contains, drawingsOf, type Pointer } from '../../reading/mark-layer';
 import type { Zoom } from '../../reading/zoom';
-import type { PageText } from '../analysis/types';
-import { pagesBefore } from '../book';
-import { middleOf, rectsOf, spanWithin, type PageSpan } from '../geometry';
+import { middleOf, rectsOf } from '../geometry';
 import { parseLocator, type OnPage } from '../locators';
 import type { Mode, ModeContext, Shown } from '../mode';
 import { pageOf } from '../outline';
@@ -15,14 +13,10 @@ import { Page } from './page';
 import { Paged } from './paged';
 import { Scrolled } from './scrolled';
 import { listenToSelecting, pageNear, selectedSpans } from './selection';
-
-/** Type that shows smaller than this is worth reflowing, if there is enough of it. */
-const SMALL_TEXT_PIXELS = 13.5;
-const ENOUGH_LETTERS = 200;
+import { describeShown } from './shown';
 
 const rectsAt = ({ text }: Page, { rects, span }: OnPage): Rect[] =>
   span && text ? rectsOf(text, span) : (rects ?? []);
-const share = (value: number): number => Math.min(1, Math.max(0, value));
 
 /** All that a layout depends on. */
 function keyOf({ appearance, insets }: Presentation): string {
@@ -80,46 +74,7 @@ export class PageMode implements Mode {
   }
 
   shown(): Shown {
-    const pages = this.layout.shown();
-    const area = this.layout.pane().readingArea(pages);
-    const parts = pages.map((page) => {
-      const [text, seen, { crop }] = [page.text as PageText, page.fromSheet(area), page];
-      const whole = { start: 0, end: text.mainEnd };
-      const [from, to] = [seen.y, seen.y + seen.height].map((y) => share((y - crop.y) / crop.height)) as [
-        number,
-        number,
-      ];
-      const inView = this.pans ? spanWithin(text, [seen], text.mainEnd) : whole;
-      const offset = from > 0.5 ? text.mainEnd : 0;
-      const span: PageSpan = { page: text, ...(inView ?? { start: offset, end: offset }) };
-      // Zoomed in, the way through a page runs down its columns, and not just down.
-      const byText = inView && this.zoom.level > 1;
-      return {
-        span,
-        seen,
-        isBeside: seen.x > crop.x + crop.width || seen.x + seen.width < crop.x,
-        before: byText ? pagesBefore(text, span.start) : page.number - 1 + (this.pans ? from : 0),
-        through: byText ? pagesBefore(text, span.end) : page.number - 1 + (this.pans && to < 0.99 ? to : 1),
-        isSmall:
-          text.mainEnd > ENOUGH_LETTERS &&
-          text.columns.length > 0 &&
-          (text.setting.size * page.pixelsPerPoint) / this.zoom.level < SMALL_TEXT_PIXELS,
-      };
-    });
-    const visible = parts.some(({ isBeside }) => !isBeside)
-      ? parts.filter(({ isBeside }) => !isBeside)
-      : parts;
-    const [first, ...others] = visible as [(typeof parts)[number], ...typeof parts];
-    const point = this.pans
-      ? { x: this.zoom.level > 1 ? Math.max(0, first.seen.x) : 0, y: first.seen.y }
-      : undefined;
-    return {
-      spans: [first.span, ...others.map(({ span }) => span)],
-      start: { page: first.span.page.number, point },
-      pagesBefore: first.before,
-      pagesThrough: (others.at(-1) ?? first).through,
-      smallText: visible.some(({ isSmall }) => isSmall),
-    };
+    return describeShown(this.layout.shown(), this.layout.pane());
   }
 
   shows(at: OnPage): boolean {

@@ -122,8 +122,10 @@ export class Pane {
     );
     const strip = this.zoom.level > 1 ? strips[this.currentStrip(strips)] : undefined;
     if (!strip) return view;
-    const x = Math.max(view.x, strip.x - PADDING);
-    return { ...view, x, width: Math.min(view.x + view.width, strip.x + strip.width + PADDING) - x };
+    const [x, y] = [Math.max(view.x, strip.x - PADDING), Math.max(view.y, strip.y - PADDING)];
+    const right = Math.min(view.x + view.width, strip.x + strip.width + PADDING);
+    const bottom = Math.min(view.y + view.height, strip.y + strip.height + PADDING);
+    return right > x && bottom > y ? { x, y, width: right - x, height: bottom - y } : view;
   }
 
   /** Brings a part of a page into view, along with its column. With `toTop` it comes to the window's top. */
