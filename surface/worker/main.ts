@@ -15,7 +15,7 @@ const jobs = {
     }
     return hasher.digest();
   },
-  openEpub: async (file: BookFile) => proxy(await openContainer(file as Blob)),
+  openEpub: async (file: BookFile) => proxy(await openContainer(file)),
 };
 
 export type Jobs = typeof jobs;

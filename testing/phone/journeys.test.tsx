@@ -28,7 +28,7 @@ function pick(name, bytes) {
   picker.assets = [{ name, size: bytes.length, uri: writeFile(Paths.cache, name, bytes).uri }];
 }
 
-function useSurface() {
+function setUpSurface() {
   const surface = standInSurface();
   const facts = device.surface.inspect();
   Object.assign(device.surface, {
@@ -39,7 +39,7 @@ function useSurface() {
 }
 
 async function importAndRead() {
-  const surface = useSurface();
+  const surface = setUpSurface();
   const app = await launchApp();
   pick('Salz & Licht.epub', BYTES);
   await press('Import a file');
@@ -52,7 +52,7 @@ async function takeAnotherPhone(app) {
   await app.kill();
   resetDevice();
   resetFiles();
-  useSurface();
+  setUpSurface();
 }
 
 /** Opens the book on this phone, where it has to be whole and at the page that was read on the other. */

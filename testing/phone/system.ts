@@ -6,7 +6,7 @@ import type * as Notifee from 'react-native-notify-kit';
 import { deviceState } from './device';
 import type { StandIn } from './stand-in';
 
-declare const jest: typeof import('@jest/globals').jest;
+declare const jest: { spyOn(date: DateConstructor, name: 'now'): { mockReturnValue(time: number): void } };
 
 type Content = Notifications.NotificationContentInput;
 type Tap = StandIn<Notifications.NotificationResponse>;
