@@ -7,6 +7,9 @@ import { RefusedError } from './refusal';
 
 const pdfScript = lazyScript<typeof import('./pdf/lazy')>('pdf');
 
+/** The one whose code is always there, and which can be readied before any book is opened. */
+export const BUILT_IN_FORMAT: Format = epub;
+
 export const loadFormat = async (format: BookFormat): Promise<Format> =>
   format === 'epub' ? epub : (await pdfScript()).pdfFormat(openFlow);
 

@@ -21,6 +21,12 @@ interface Searching {
   isWanted(): boolean;
 }
 
+/** Its failure is reported where it is awaited, and is of no interest if the search ends before that. */
+function awaitedLater<Value>(promise: Promise<Value>): Promise<Value> {
+  promise.catch(() => {});
+  return promise;
+}
+
 export async function searchBook(
   text: BookText,
   { query, limit, report, isWanted }: Searching,
@@ -34,10 +40,12 @@ export async function searchBook(
 
   for (let index = 0; index < text.count && query.trim() !== '' && isWanted(); index++) {
     for (let next = index + reading.length; next < Math.min(text.count, index + PIECES_AHEAD); next++)
-      reading.push(text.piece(next));
+      reading.push(awaitedLater(text.piece(next)));
     const found = search([await (reading.shift() as Promise<Searchable>)], query, limit - hits.length);
     hits.push(
-      ...found.hits.map(({ start, end }) => text.passage(index, { start, end }).then(withShortContext)),
+      ...found.hits.map(({ start, end }) =>
+        awaitedLater(text.passage(index, { start, end }).then(withShortContext)),
+      ),
     );
     total += found.total;
 

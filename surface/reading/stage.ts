@@ -1,7 +1,7 @@
 /** Answers the app's reading calls with whichever view is open. */
 import type { Abilities, Emit, Handlers, Presentation, readingCalls } from '@protocol';
 import { pageColours } from '@/domain/appearance';
-import { loadFormat } from '../formats';
+import { BUILT_IN_FORMAT, loadFormat } from '../formats';
 import { once } from '../load';
 import { openFile } from '../open-file';
 import { refusalOf } from '../refusal';
@@ -88,8 +88,7 @@ export function createReadingHandlers(send: Emit): Handlers<keyof typeof reading
   return {
     async prepare(presentation) {
       paint(presentation);
-      // The other format's script is loaded only for a book that needs it.
-      await (await loadFormat('epub')).prepare?.(host, presentation);
+      await BUILT_IN_FORMAT.prepare?.(host, presentation);
       return null;
     },
     open: (opening) =>
@@ -128,7 +127,11 @@ export function createReadingHandlers(send: Emit): Handlers<keyof typeof reading
         .catch(reportAndThrow),
     turn: (step) => turner.turn(step).then(() => null),
     skipNextTurn: (skips) => ((turner.skipsNext = skips), null),
-    pressKey: (press) => (pressKey(turner, press), null),
+    pressKey(press) {
+      // A key that scrolls works only where the focus is.
+      if (!pressKey(turner, press) && !document.querySelector('dialog')) turner.open?.view.focus();
+      return null;
+    },
     zoom: (way) => ifOpen((view) => zoomOneStep(view, way)),
     present(presentation) {
       paint(presentation);
@@ -153,7 +156,9 @@ export function createReadingHandlers(send: Emit): Handlers<keyof typeof reading
       });
     },
     clearSelection: () => ifOpen((view) => view.clearSelection()),
-    sentences: ({ after }) => turner.enqueue(() => openView().sentences(after)),
+    // Later sentences don't wait in line: on a locked phone, a page that is being drawn may not finish.
+    sentences: ({ after }) =>
+      after === null ? turner.enqueue(() => openView().sentences(null)) : openView().sentences(after),
     follow: (locator) =>
       ifOpen(async (view) => {
         if (locator === null) leftVoice = false;

@@ -72,6 +72,8 @@ export class Reading {
   private past: Past | null = null;
   private recorder: Recorder | null = null;
   private moves = 0;
+  /** Once the text has begun, no turn forward needs to ask again. */
+  private mayBeBeforeText = true;
   private bookmarked = { locator: '', at: 0 };
   private readonly moveListeners = new Set<() => void>();
   private readonly stops: (() => void)[];
@@ -110,7 +112,7 @@ export class Reading {
       onFinished: (undo: Undo) => host.onFinished(book.id, undo),
     };
     this.recorder = new Recorder(recorderHost, book, past, place, firstLook !== undefined);
-    this.arriveAt(place);
+    this.afterMove('jump');
     const lastHere = Math.max(past.positions[0]?.updatedAt ?? Infinity, book.openedAt ?? 0);
     if (!firstLook && Date.now() - lastHere >= RECAP_AFTER_MS)
       this.ask('linesBefore', (lines) => ({ recap: lines || null }));
@@ -178,7 +180,7 @@ export class Reading {
 
   private async moved(place: Place, cause: Cause, spoken = false): Promise<void> {
     if (!this.recorder) return;
-    if (cause !== 'layout') this.arriveAt(place);
+    if (cause !== 'layout') this.afterMove(cause);
     if (cause !== 'layout' && !spoken) this.moveListeners.forEach((listener) => listener());
     await this.recorder.moved(place, cause);
   }
@@ -190,10 +192,15 @@ export class Reading {
     );
   }
 
-  private arriveAt(place: Place): void {
+  private afterMove(cause: Cause): void {
     this.moves++;
     this.change({ recap: null });
-    this.ask('beforeText', (beforeText) => ({ beforeText }));
+    if (cause !== 'forward' || this.mayBeBeforeText) this.askWhereTextBegins();
+  }
+
+  private askWhereTextBegins(): void {
+    this.mayBeBeforeText = true;
+    this.ask('beforeText', (beforeText) => ({ beforeText: (this.mayBeBeforeText = beforeText) }));
   }
 
   /** Asks the surface about the screen on show, and drops an answer that comes after the reader has moved on. */

@@ -83,6 +83,7 @@ export class Narrator {
     if (this.status === 'off') return;
     this.forgetPlace();
     if (isPlaying(this.status)) this.start();
+    else this.state.setState({ status: 'paused' });
   }
 
   /** Shows the sentence again, on a page that could not follow while the phone was locked. */
