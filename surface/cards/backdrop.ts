@@ -21,7 +21,7 @@ function blurred(picture: ImageBitmap): CanvasImageSource {
   }, picture);
 }
 
-/** A card is made without a cover that can't be read. */
+/** A cover that can't be read is left out, or drawn as cloth. The preview shows that before anything is saved. */
 export const loadCover = async (url: string | null): Promise<ImageBitmap | null> =>
   url
     ? loadBlob(url)

@@ -70,14 +70,14 @@ function Habit({ tint }: { tint: Tint }): ReactNode {
 }
 
 /** The foot of the current book's card: one tap to a Focus beside the day so far, or the running Focus and Stop. */
-export function FocusBar({ bookId, tint }: { bookId: string; tint: Tint }): ReactNode {
+export function FocusBar({ tint }: { bookId?: string; tint: Tint }): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const focus = useRunningFocus();
   const inView = useIsFocused();
   const open = useDeviceSetting(modeSetting) === 'open';
   const minutes = useDeviceSetting(minutesSetting);
-  const read = useSingleTap(() => void readWithFocus(store, { bookId }).catch(reportFailedSave));
+  const read = useSingleTap(() => void readWithFocus(store).catch(reportFailedSave));
   const stop = useSingleTap(useStopFocus());
 
   return (
@@ -110,17 +110,24 @@ export function FocusBar({ bookId, tint }: { bookId: string; tint: Tint }): Reac
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.l, rowGap: space.m },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.m },
   button: {
     minHeight: TARGET,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
-    paddingHorizontal: space.l,
+    paddingHorizontal: space.m,
     borderRadius: radius.control,
   },
-  habit: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.s },
+  habit: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 124,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+  },
   clock: { flexGrow: 1, maxWidth: 240, flexDirection: 'row', alignItems: 'baseline', gap: space.s },
   shrinks: { flexShrink: 1 },
 });

@@ -47,7 +47,7 @@ export function FocusOnPage({ book, place, aloud }: InBook & { aloud: boolean })
   function returnToLine(): void {
     usePage.setState({ parking: false });
     markSentence();
-    // The sheet has to be gone before the page can take the keyboard.
+    // The sheet has to be gone before the page can take the keyboard. If it can't, keys still reach the reader.
     setTimeout(() => bookSurface.call('focus', null).catch(console.warn));
   }
 

@@ -20,7 +20,7 @@ export function StartScreen({ route }: ScreenProps<'Focus'>): null {
     void store.ready
       .then(() => {
         openTab('Library');
-        return readWithFocus(store, { minutes });
+        return readWithFocus(store, minutes);
       })
       .catch(reportFailedSave);
   }, [store, minutes]);

@@ -7,7 +7,7 @@ import { i18n } from '@/i18n';
 import { lockScreen } from '@/platform/lock-screen';
 import { notifications, type TapAction } from '@/platform/notifications';
 import { inTurn } from '../in-turn';
-import { reportFailedSave } from '../live';
+import { reportFailedAutosave, reportFailedSave } from '../live';
 import { openListed } from '../open-listed';
 import { planCallBack, type Leaving } from './call-back';
 import { accessChanges } from './notice-access';
@@ -21,7 +21,7 @@ import { catchUpOnLaunch, readWithFocus } from './start';
 const MAX_WAIT_MS = MINUTE_MS;
 
 async function followTap(store: Store, action: TapAction): Promise<void> {
-  if ('startsFocus' in action) return readWithFocus(store, action);
+  if ('startsFocus' in action) return readWithFocus(store, action.minutes);
   const book = await getBook(store.db, action.bookId);
   if (book) openListed(book);
 }
@@ -42,7 +42,7 @@ export function keepFocus(store: Store): () => void {
 
   function recordPresence(withBook: boolean): void {
     const now = Date.now();
-    store.write((writer) => notePresence(writer, withBook, now)).catch(reportFailedSave);
+    store.write((writer) => notePresence(writer, withBook, now)).catch(reportFailedAutosave);
     // Straight from memory, since a phone soon suspends an app that was left.
     if (running) setLeaving(withBook ? null : { ...running, at: now });
   }

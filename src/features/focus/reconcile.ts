@@ -12,7 +12,7 @@ import { blocking, type Block } from '@/platform/blocking';
 import { lockScreen, type FocusDisplay } from '@/platform/lock-screen';
 import { notifications, type Notice } from '@/platform/notifications';
 import { PALETTES } from '@/ui';
-import { reportFailedSave } from '../live';
+import { reportFailedAutosave } from '../live';
 import { clockSetting } from './preferences';
 import { publicWords } from './public-words';
 
@@ -82,7 +82,7 @@ export async function reconcileFocus(store: Store, signal?: AbortSignal): Promis
     lockScreen.show(focus && displayFor(focus, book)),
   ];
   if (state.status === 'running' && !focus)
-    parts.push(store.write((writer) => endFocusIfOver(writer, now)).catch(reportFailedSave));
+    parts.push(store.write((writer) => endFocusIfOver(writer, now)).catch(reportFailedAutosave));
   // The page and its countdown do without any of the others, and the next run tries again.
   await Promise.all(parts.map((part) => part.catch(console.error)));
   return focus && { focus, book };

@@ -1,12 +1,12 @@
 /** Every way to start a Focus leads here. */
 import { noteAppWasClosed, startFocus } from '@/data/focus/state';
-import { getBook, type Book } from '@/data/library/books';
+import type { Book } from '@/data/library/books';
 import { getBookToRead } from '@/data/library/next';
 import type { Store } from '@/data/store';
 import type { FocusPlan } from '@/domain/focus';
 import { blocking } from '@/platform/blocking';
 import { newId } from '@/platform/ids';
-import { reportFailedSave } from '../live';
+import { reportFailedAutosave, reportFailedSave } from '../live';
 import { openListed } from '../open-listed';
 import { askForNotices } from './notice-access';
 import { deepSetting, usualMinutes } from './preferences';
@@ -20,7 +20,7 @@ const caughtUp = new WeakSet<Store>();
 export function catchUpOnLaunch(store: Store): void {
   if (caughtUp.has(store)) return;
   caughtUp.add(store);
-  store.write((writer) => noteAppWasClosed(writer, Date.now())).catch(reportFailedSave);
+  store.write((writer) => noteAppWasClosed(writer, Date.now())).catch(reportFailedAutosave);
 }
 
 /** Resolves to whether a Focus is running now. */
@@ -39,17 +39,9 @@ export function start(store: Store, book: Book, length: Length): Promise<boolean
     );
 }
 
-/**
- * One tap: opens a book with a Focus running. Without a `bookId` it is the book of the running Focus, or else that of
- * the Library's card. With no book to read, nothing happens.
- */
-export async function readWithFocus(
-  store: Store,
-  { bookId, minutes }: { bookId?: string; minutes?: number },
-): Promise<void> {
-  const book = bookId
-    ? await getBook(store.db, bookId)
-    : ((await bookInFocus(store)) ?? (await getBookToRead(store.db)));
+/** One tap: opens the book to read, if there is one, with a Focus running. During a Focus it only leads back. */
+export async function readWithFocus(store: Store, minutes?: number): Promise<void> {
+  const book = (await bookInFocus(store)) ?? (await getBookToRead(store.db));
   if (!book) return;
   openListed(book);
   await start(store, book, { plannedMinutes: minutes ?? usualMinutes() });
