@@ -17,8 +17,8 @@ const PAGE_NUMBER = new RegExp(
 const MARGIN_SHARE = 0.2;
 const NUMBER_MARGIN_SHARE = 0.3;
 const ORNAMENT_MARGIN_SHARE = 0.14;
-/** A head this near to the edge may lie on a band of colour. */
-const BANNER_SHARE = 0.08;
+/** This near to the edge no heading or figure stands, so a running head there may be large, or lie on a band of colour. */
+const RIM_SHARE = 0.06;
 const MAX_ROWS = 3;
 const MAX_ORNAMENT_PARTS = 200;
 
@@ -92,7 +92,8 @@ function isFurniture(page: Survey, others: Survey[], side: Side, index: number, 
 
   const counts = countsPages(page, others, side, line);
   const setOff = isSetOff(page, side, index, setting);
-  const large = line.size > 1.2 * setting.size;
+  const atRim = share < RIM_SHARE;
+  const large = !atRim && line.size > 1.2 * setting.size;
   if (!counts && isAmongText(others, side, depthOf(page, side, line), wording(line), setting)) return false;
   if (PAGE_NUMBER.test(line.text)) {
     // A page has one number. Another is a chapter's, or a part of a figure.
@@ -107,7 +108,7 @@ function isFurniture(page: Survey, others: Survey[], side: Side, index: number, 
     (drawing) =>
       drawing.kind !== 'rule' &&
       isNear(drawing, line, 0) &&
-      share > BANNER_SHARE &&
+      !atRim &&
       heightOf(drawing) > 3 * line.size &&
       heightOf(drawing) < heightOf(page.page) / 2,
   );
@@ -117,7 +118,7 @@ function isFurniture(page: Survey, others: Survey[], side: Side, index: number, 
   if (side === 'bottom' && opensNote(line)) return false;
   if (!setOff && !isFurnitureBlock(page, others, side, index, setting)) return false;
   const peers = peersOf(page, others, side, line);
-  const isHeading = line.cells.length === 1 && (isBold(line) || line.size > 1.05 * setting.size);
+  const isHeading = !atRim && line.cells.length === 1 && (isBold(line) || line.size > 1.05 * setting.size);
   const repeats = peers.some(({ other, peer }) => {
     const steps = numbersIn(peer).map((number, at) => number - (numbersIn(line)[at] ?? 0));
     // Short chapters have headings that count up as pages do.

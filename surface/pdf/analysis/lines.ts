@@ -28,7 +28,8 @@ function isSpace(before: Placed, after: Placed, tracking: number): boolean {
   const gap = (after.left - before.right) / Math.max(before.size, after.size);
   // Japanese sets a little room around Latin words and punctuation, and spreads its letters to fill a line.
   if (gap > 0.1 && !after.spaced && UNSPACED.test(before.text + after.text)) return gap > 0.7;
-  return after.spaced ? gap > -0.2 : gap > MIN_SPACE + tracking;
+  // A space that takes up no room stands for a soft hyphen.
+  return after.spaced ? gap > MIN_SPACE / 4 : gap > MIN_SPACE + tracking;
 }
 
 /** A page draws from left to right, so Arabic and Hebrew are turned round, but for the numbers and Latin words in them. */

@@ -16,7 +16,7 @@ export function splitMargins(phrases: Phrase[], { size }: Setting): { lines: Lin
   const nearby = (phrase: Phrase) =>
     phrases.filter(
       (other) =>
-        Math.abs(other.baseline - phrase.baseline) < 1.3 * size &&
+        Math.abs(other.baseline - phrase.baseline) < (phrase.size < 0.95 * size ? 1.3 : 0.3) * size &&
         other.size <= 1.1 * size &&
         other.left >= text.left - 1 &&
         other.right <= text.right + 1,

@@ -129,5 +129,8 @@ export function continues(above: Edge, below: Edge, setting: Setting): boolean {
   if (differInSize(above, below)) return false;
   if (runsOn(above, below)) return true;
   if (stopsShort(above, below) || indentBreaks(above, below, setting)) return false;
-  return setting.indent > 0 || !(ENDS_SPEECH.test(above.text) && OPENS_SPEECH.test(below.text));
+  if (setting.indent > 0 || !endsSentence(above)) return true;
+  // Nothing in the layout tells, but speeches mostly have paragraphs of their own.
+  const signs = Number(ENDS_SPEECH.test(above.text)) + Number(OPENS_SPEECH.test(below.text));
+  return signs < (above.justified ? 2 : 1);
 }

@@ -1,4 +1,4 @@
-import { UNKNOWN, type Font } from '../analysis/types';
+import type { Font } from '../analysis/types';
 
 /** What pdf.js knows of a font. */
 export interface PdfFont {
@@ -37,31 +37,4 @@ export function describeFont({ name: full = '', italic, bold }: PdfFont): Font {
 /** `widths` are those of the Latin letters that a page uses. Japanese fonts are of one width, and are no code. */
 export function isOfOneWidth(widths: Map<string, number>): boolean {
   return widths.size >= ENOUGH_LETTERS && new Set(widths.values()).size === 1 && !widths.has('');
-}
-
-const TEX_SYMBOLS = /^CMB?SY|^(r|n|new)?[tp]xb?sy/i;
-const TEX_LARGE_SYMBOLS = /^CMEX|^(r|n|new)?[tp]xex/i;
-/** The commonest of TeX's symbols, by their codes in its OMS encoding. */
-const SYMBOLS_BY_CODE = new Map([
-  ...Array.from(
-    '−·×∗÷⋄±∓⊕⊖⊗⊘⊙○∘•≍≡⊆⊇≤≥⪯⪰∼≈⊂⊃≪≫≺≻←→↑↓↔↗↘≃⇐⇒⇑⇓⇔↖↙∝′∞∈∋',
-    (symbol, code) => [code, symbol] as const,
-  ),
-  ...Array.from('⌊⌋⌈⌉{}⟨⟩|∥↕⇕\\≀√', (symbol, index) => [98 + index, symbol] as const),
-]);
-
-/**
- * TeX's symbol fonts often don't say what their glyphs mean, and pdf.js then gives each the character of its code.
- * Their roots and large signs hang down from the baseline, which `hangs` tells.
- */
-export function texSymbol(
-  { name }: Font,
-  code: number,
-  unicode: string,
-): { text: string; hangs: boolean } | null {
-  const large = TEX_LARGE_SYMBOLS.test(name);
-  if (!large && !TEX_SYMBOLS.test(name)) return null;
-  const text =
-    unicode === String.fromCharCode(code) ? (!large && SYMBOLS_BY_CODE.get(code)) || UNKNOWN : unicode;
-  return { text, hangs: large || text === '√' };
 }

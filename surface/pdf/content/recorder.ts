@@ -2,11 +2,13 @@
  * Follows a page's drawing operators (PDF 32000, 8.4 and 9.4), and notes where each glyph and drawing lands.
  * pdf.js's own text content won't do: it drops soft hyphens, and has neither fonts' names nor the places of letters.
  */
-import { normalizeUnicode, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { common, heightOf, widthOf, type Box } from '../analysis/box';
 import { SOFT_HYPHEN } from '../analysis/hyphens';
+import { commonest, tally } from '../analysis/tally';
 import { UNKNOWN, type Drawing, type Font, type Glyph, type Tag } from '../analysis/types';
-import { describeFont, isOfOneWidth, texSymbol, type PdfFont } from './fonts';
+import { characterOf, TEX_TEXT_BY_CODE, texSymbol } from './characters';
+import { describeFont, isOfOneWidth, type PdfFont } from './fonts';
 
 type Matrix = [number, number, number, number, number, number];
 type Corners = [number, number, number, number];
@@ -26,9 +28,6 @@ const MAX_RULE_POINTS = 2.5;
 const MAX_RECTANGLE_NUMBERS = 16;
 const FILLS = new Set<number>([OPS.fill, OPS.eoFill]);
 const WHITE = /^#(f[c-f]){3}$/;
-/** What Word's symbol fonts have for bullets. */
-const SYMBOL_BULLETS = /^[\uf0b7\uf0a7\uf0d8\uf076\uf0fc]$/;
-const NO_CHARACTER = /[\0-\x08\x0b\x0e-\x1f\x7f-\x9f\p{Co}]/u;
 
 const multiply = (outer: Matrix, inner: ArrayLike<number>): Matrix =>
   Util.transform(outer, Array.from(inner)) as Matrix;
@@ -55,16 +54,6 @@ function turnOf(x: number, y: number): number {
   return (nearest + 4) % 4;
 }
 
-function characterOf(unicode: string): string {
-  if (unicode.length === 1 && unicode >= ' ' && unicode <= '~') return unicode;
-  if (SYMBOL_BULLETS.test(unicode)) return '•';
-  if (NO_CHARACTER.test(unicode)) return UNKNOWN;
-  // Some fonts give a Han character the code of the radical that looks like it.
-  return (normalizeUnicode(unicode) as string).replace(/[\u2f00-\u2fd5]/g, (radical) =>
-    radical.normalize('NFKC'),
-  );
-}
-
 export class Recorder {
   readonly glyphs: Glyph[] = [];
   readonly drawings: Drawing[] = [];
@@ -72,6 +61,7 @@ export class Recorder {
   private readonly saved: Recorder['state'][] = [];
   private readonly marked: { tag: Glyph['tag']; respells: boolean; glyphsBefore: number }[] = [];
   private readonly described = new Map<PdfFont, { font: Font; slanted: Font; widths: Map<string, number> }>();
+  private readonly unnamed = new Map<Glyph, number>();
   private textMatrix = IDENTITY;
   private lineStart = { x: 0, y: 0 };
   private pen = { x: 0, y: 0 };
@@ -155,6 +145,10 @@ export class Recorder {
     codes.forEach((code, index) => byCode.get(code)?.(...((values[index] ?? []) as never[])));
     for (const { font, slanted, widths } of this.described.values())
       font.mono = slanted.mono = font.mono || isOfOneWidth(widths);
+    // In a font of symbols, the same codes mean other things.
+    const textFont = this.unnamed.size > 0 && commonest(tally(this.glyphs, ({ font }) => font));
+    for (const [glyph, code] of this.unnamed)
+      if (glyph.font === textFont) glyph.text = TEX_TEXT_BY_CODE.get(code) ?? UNKNOWN;
     return this;
   }
 
@@ -182,7 +176,7 @@ export class Recorder {
       !/^[-‐\u00ad]$/.test(glyph.text)
     )
       return;
-    glyph.text = glyph.text === '-' || glyph.tag === 'artifact' ? SOFT_HYPHEN : '-';
+    glyph.text = glyph.text === SOFT_HYPHEN && glyph.tag !== 'artifact' ? '-' : SOFT_HYPHEN;
     glyph.tag = before?.tag;
   }
 
@@ -262,6 +256,8 @@ export class Recorder {
         font,
         tag,
       });
+      if (text === UNKNOWN && source.isType3Font)
+        this.unnamed.set(this.glyphs.at(-1) as Glyph, glyph.originalCharCode);
     }
   }
 

@@ -1,0 +1,53 @@
+/** What a glyph means, where the file says so badly or not at all. */
+import { normalizeUnicode } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { UNKNOWN, type Font } from '../analysis/types';
+
+/** What Word's symbol fonts have for bullets. */
+const SYMBOL_BULLETS = /^[\uf0b7\uf0a7\uf0d8\uf076\uf0fc]$/;
+const NO_CHARACTER = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\p{Co}]/u;
+
+export function characterOf(unicode: string): string {
+  if (unicode.length === 1 && unicode >= ' ' && unicode <= '~') return unicode;
+  if (SYMBOL_BULLETS.test(unicode)) return '•';
+  if (NO_CHARACTER.test(unicode)) return UNKNOWN;
+  // Some fonts give a Han character the code of the radical that looks like it.
+  return (normalizeUnicode(unicode) as string).replace(/[\u2f00-\u2fd5]/g, (radical) =>
+    radical.normalize('NFKC'),
+  );
+}
+
+const TEX_SYMBOLS = /^CMB?SY|^(r|n|new)?[tp]xb?sy/i;
+const TEX_LARGE_SYMBOLS = /^CMEX|^(r|n|new)?[tp]xex/i;
+/** The commonest of TeX's symbols, by their codes in its OMS encoding. */
+const SYMBOLS_BY_CODE = new Map([
+  ...Array.from(
+    '−·×∗÷⋄±∓⊕⊖⊗⊘⊙○∘•≍≡⊆⊇≤≥⪯⪰∼≈⊂⊃≪≫≺≻←→↑↓↔↗↘≃⇐⇒⇑⇓⇔↖↙∝′∞∈∋',
+    (symbol, code) => [code, symbol] as const,
+  ),
+  ...Array.from('⌊⌋⌈⌉{}⟨⟩|∥↕⇕\\≀√', (symbol, index) => [98 + index, symbol] as const),
+]);
+
+/**
+ * TeX's symbol fonts often don't say what their glyphs mean, and pdf.js then gives each the character of its code.
+ * Their roots and large signs hang down from the baseline, which `hangs` tells.
+ */
+export function texSymbol(
+  { name }: Font,
+  code: number,
+  unicode: string,
+): { text: string; hangs: boolean } | null {
+  const large = TEX_LARGE_SYMBOLS.test(name);
+  if (!large && !TEX_SYMBOLS.test(name)) return null;
+  const text =
+    unicode === String.fromCharCode(code) ? (!large && SYMBOLS_BY_CODE.get(code)) || UNKNOWN : unicode;
+  return { text, hangs: large || text === '√' };
+}
+
+/** Ligatures, quotation marks and dashes in TeX's text encodings, OT1 and T1, which its bitmap fonts do not name. */
+export const TEX_TEXT_BY_CODE = new Map([
+  ...['ff', 'fi', 'fl', 'ffi', 'ffl'].flatMap((letters, index) => [
+    [11 + index, letters] as const,
+    [27 + index, letters] as const,
+  ]),
+  ...Array.from('“”„«»–—', (sign, index) => [16 + index, sign] as const),
+]);
