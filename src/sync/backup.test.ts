@@ -1,3 +1,4 @@
+import { unzipSync, zipSync } from 'fflate';
 import { beforeEach, expect, it } from 'vitest';
 import { addHighlight, getHighlight } from '@/data/highlights/highlights';
 import { setNote } from '@/data/highlights/notes';
@@ -69,6 +70,19 @@ it('repairs a damaged file on the device, and names what is damaged in the backu
     damagedRecords: [expect.stringMatching(/^records/)],
   });
   expect(other.local.stored.has(walden.path)).toBe(false);
+});
+
+it('takes a backup that was unpacked and zipped again in a folder, even with a spoiled entry', async () => {
+  const entries = Object.entries(unzipSync((await backUp(device)).zip));
+  const zip = Buffer.from(
+    zipSync(Object.fromEntries(entries.map(([name, bytes]) => [`Backup/${name}`, bytes]))),
+  );
+  const content = zip.indexOf(walden.path) + walden.path.length;
+  zip.fill(0xff, content, content + 8);
+  expect(await restore(await openDevice(), zip)).toMatchObject({
+    ...WHOLE,
+    missing: [{ title: 'Walden', cause: 'damaged' }],
+  });
 });
 
 it('lists what was deleted since, and brings back only what is asked for', async () => {

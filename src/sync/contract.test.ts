@@ -153,8 +153,17 @@ describe.each(Object.keys(REMOTES))('sync through %s', (name) => {
     const wanted = await addBookWithFiles(a, 'Wanted', { wanted: true, size: 70_000 });
     const spoiled = await addBookWithFiles(a, 'Spoiled', { wanted: true });
     const other = await addBookWithFiles(a, 'Other');
-    const pass = ({ store, local, transport }) =>
-      new FileSync(store, local, transport.folder).pass({ force: true, mayGoOn: () => true, onChange() {} });
+    async function pass({ store, local, transport }) {
+      const files = new FileSync({
+        store,
+        local,
+        remote: transport.folder,
+        mayGoOn: () => true,
+        onChange() {},
+        onTransferred() {},
+      });
+      await files.pass({ force: true }).then(() => files.idle());
+    }
     await syncAll(a, b).then(() => pass(a));
     await a.transport.folder.write(spoiled.path, 'x'.repeat(spoiled.bytes.length));
     await pass(b);

@@ -36,41 +36,53 @@ export interface PendingFile extends ListedFile {
   failure: SyncPausedError | null;
 }
 
-interface PassOptions {
-  /** Lists the cloud and tries every failed file now. */
-  force: boolean;
-  /** False while some records could not be read, since one of them may bring a deleted book back. */
-  mayRemove: boolean;
+interface FileSyncHost {
+  store: Store;
+  local: LocalFiles;
+  remote: RemoteFolder;
   /** Asked before each file. */
   mayGoOn(): boolean;
   onChange(): void;
+  /** Some transfers have ended, and a pass has to check them. */
+  onTransferred(): void;
+}
+
+interface PassOptions {
+  /** Lists the cloud, and tries every failed file afresh. */
+  force: boolean;
+  /** False while some records could not be read, since one of them may bring a deleted book back. */
+  mayRemove: boolean;
 }
 
 export class FileSync {
+  /** Every file that is waiting, under way or has failed, by its path. */
   private readonly queue = new Map<string, PendingFile>();
+  private waiting: PendingFile[] = [];
+  private readonly underWay = new Map<string, Promise<void>>();
+  /** The files that were transferred since the last pass began. */
+  private readonly transferred = new Map<string, PendingFile>();
   private readonly retries = new Map<string, { failure: SyncPausedError; count: number; at: number }>();
   private readonly fetching = new Map<string, Promise<void>>();
   private readonly watchers = new Map<string, (bytes: number) => void>();
   /** The sizes of the cloud's files, by their paths, as last listed. */
   private listed = new Map<string, number | null>();
-  private readonly sent: PendingFile[] = [];
   private listedAt = -Infinity;
   private recheckMs = MIN_RECHECK_MS;
 
-  constructor(
-    private readonly store: Store,
-    private readonly local: LocalFiles,
-    private readonly remote: RemoteFolder,
-    private readonly now: () => number = () => Date.now(),
-  ) {}
+  constructor(private readonly host: FileSyncHost) {}
 
   get pending(): PendingFile[] {
     return [...this.queue.values()];
   }
 
-  /** Whether some file was sent that no listing has shown since. */
+  /** Whether some file was transferred that no pass has checked since. */
   get isUnchecked(): boolean {
-    return this.sent.length > 0;
+    return this.transferred.size > 0;
+  }
+
+  /** Resolves when no transfer of a pass is under way. */
+  async idle(): Promise<void> {
+    while (this.underWay.size > 0) await Promise.all(this.underWay.values());
   }
 
   /** Fetches a file, also over a damaged one. Rejects with the cause if no sound copy came. */
@@ -84,46 +96,61 @@ export class FileSync {
     return fetching;
   }
 
-  /** Transfers whatever is due, each file by itself. Gives the time until the next pass is due. */
-  async pass({ force, mayRemove, mayGoOn, onChange }: PassOptions): Promise<number> {
-    const [files, here] = await Promise.all([listLibraryFiles(this.store.db), this.listLocal()]);
-    const isDue = ({ path }: LibraryFile) => force || (this.retries.get(path)?.at ?? 0) <= this.now();
+  /** Finds what has to be transferred and sets it going, without waiting for it. Gives the time until the next pass is due. */
+  async pass({ force, mayRemove }: PassOptions): Promise<number> {
+    const toCheck = [...this.transferred.values()];
+    const [files, here] = await Promise.all([listLibraryFiles(this.host.store.db), this.listLocal()]);
+    if (force)
+      for (const path of this.retries.keys()) if (!this.underWay.has(path)) this.retries.delete(path);
     this.recheckMs = Math.max(MIN_RECHECK_MS, files.length * SECOND_MS);
-    const stale = force || Math.abs(this.now() - this.listedAt) >= this.recheckMs;
-    const lists = stale || this.plan(files, here).some(isDue);
+    const lists =
+      force ||
+      Math.abs(Date.now() - this.listedAt) >= this.recheckMs ||
+      toCheck.some(({ direction }) => direction === 'up') ||
+      (this.waiting.length === 0 && this.plan(files, here).some((file) => this.isDue(file)));
     if (lists) await this.listRemote();
 
-    const planned = this.plan(files, here);
+    for (const file of toCheck) {
+      this.transferred.delete(file.path);
+      if (file.direction === 'up' && !this.isInCloud(file)) this.fail(file, new SyncPausedError('notKept'));
+    }
     this.queue.clear();
-    for (const file of planned) this.queue.set(file.path, file);
-    for (const path of this.retries.keys()) if (!this.queue.has(path)) this.retries.delete(path);
-    onChange();
-
-    const due = planned.filter(isDue);
-    const transferInTurn = async () => {
-      for (let file = due.shift(); file && mayGoOn(); file = due.shift()) {
-        try {
-          await this.transfer(file);
-          this.queue.delete(file.path);
-          if (file.direction === 'up') this.sent.push(file);
-        } catch (error) {
-          this.fail(file, asPause(error));
-        }
-        onChange();
-      }
-    };
-    await Promise.all(Array.from({ length: PARALLEL_TRANSFERS }, transferInTurn));
-
-    if (this.isUnchecked) await this.listRemote();
-    for (const file of this.sent.splice(0))
-      if (!this.isInCloud(file)) this.fail(file, new SyncPausedError('notKept'));
+    for (const file of this.plan(files, here))
+      if (!this.transferred.has(file.path)) this.queue.set(file.path, file);
+    for (const path of this.retries.keys())
+      if (!this.queue.has(path) && !this.transferred.has(path)) this.retries.delete(path);
+    const due = this.pending.filter((file) => this.isDue(file));
+    this.waiting = [...due.filter(({ failure }) => !failure), ...due.filter(({ failure }) => failure)];
+    this.startTransfers();
     if (lists && mayRemove) await this.removeExpired();
 
-    const waits = this.pending.map(({ path }) => (this.retries.get(path)?.at ?? 0) - this.now());
-    return Math.max(
-      0,
-      waits.reduce((a, b) => Math.min(a, b), this.recheckMs),
-    );
+    const waits = [...this.retries.values()].map(({ at }) => at - Date.now()).filter((ms) => ms > 0);
+    // A retry that fell due during this pass is found by the next.
+    const overdue = this.pending.some((file) => this.isDue(file)) && this.waiting.length === 0;
+    return waits.reduce((a, b) => Math.min(a, b), overdue ? SECOND_MS : this.recheckMs);
+  }
+
+  private isDue({ path }: LibraryFile): boolean {
+    return !this.underWay.has(path) && (this.retries.get(path)?.at ?? 0) <= Date.now();
+  }
+
+  private startTransfers(): void {
+    while (this.underWay.size < PARALLEL_TRANSFERS && this.host.mayGoOn()) {
+      const file = this.waiting.shift();
+      if (!file) return;
+      const ended = this.transfer(file).then(
+        () => void (this.queue.delete(file.path), this.transferred.set(file.path, file)),
+        (error: unknown) => this.fail(file, asPause(error)),
+      );
+      const next = () => {
+        this.underWay.delete(file.path);
+        const wasLast = this.waiting.length === 0;
+        this.startTransfers();
+        this.host.onChange();
+        if (wasLast) this.host.onTransferred();
+      };
+      this.underWay.set(file.path, ended.then(next));
+    }
   }
 
   private plan(files: ListedFile[], here: Set<string>): PendingFile[] {
@@ -147,23 +174,23 @@ export class FileSync {
       if (this.isInCloud(file)) return this.fetch(file);
       throw new SyncPausedError(this.listed.has(path) ? 'damagedThere' : 'notThere');
     }
-    const size = await this.local.size(path);
-    if (size === null || !(await isSound(this.local, file))) throw new SyncPausedError('damagedHere');
-    await this.remote.upload(path, size);
-    if (this.listed.has(damageNote(path))) await this.remote.remove(damageNote(path));
+    const size = await this.host.local.size(path);
+    if (size === null || !(await isSound(this.host.local, file))) throw new SyncPausedError('damagedHere');
+    await this.host.remote.upload(path, size);
+    if (this.listed.has(damageNote(path))) await this.host.remote.remove(damageNote(path));
   }
 
   private async download(file: LibraryFile): Promise<void> {
     const { path } = file;
     const onProgress = (bytes: number) => this.watchers.get(path)?.(bytes);
-    const { sound, size } = await receive(this.local, file, (draft) =>
-      this.remote.download(path, draft, { onProgress }),
+    const { sound, size } = await receive(this.host.local, file, (draft) =>
+      this.host.remote.download(path, draft, { onProgress }),
     );
     if (sound) return;
     if (size === null) throw new SyncPausedError('notThere');
     // With another size than the listed one, what came is not the file.
     if (size !== (this.listed.get(path) ?? file.bytes)) throw new SyncPausedError('foreignPage');
-    await this.remote.write(damageNote(path), '\n');
+    await this.host.remote.write(damageNote(path), '\n');
     throw new SyncPausedError('damagedThere');
   }
 
@@ -172,30 +199,30 @@ export class FileSync {
     // Looking whether another device has sent a file costs only a listing.
     const maxMs = failure.reason === 'notThere' ? this.recheckMs / 8 : MAX_RETRY_MS;
     const waitMs = LASTING.includes(failure.reason) ? LASTING_RETRY_MS : backoffMs(count, maxMs);
-    this.retries.set(file.path, { failure, count, at: this.now() + Math.max(waitMs, failure.retryAfterMs) });
+    this.retries.set(file.path, { failure, count, at: Date.now() + Math.max(waitMs, failure.retryAfterMs) });
     this.queue.set(file.path, { ...file, failure });
   }
 
   private async listLocal(): Promise<Set<string>> {
     const paths = new Set<string>();
     for (const folder of [BOOKS_FOLDER, COVERS_FOLDER])
-      for (const name of await this.local.list(folder)) paths.add(`${folder}/${name}`);
+      for (const name of await this.host.local.list(folder)) paths.add(`${folder}/${name}`);
     return paths;
   }
 
   private async listRemote(): Promise<void> {
     const listed = new Map<string, number | null>();
     for (const folder of [BOOKS_FOLDER, COVERS_FOLDER])
-      for (const [name, size] of await this.remote.list(folder)) listed.set(`${folder}/${name}`, size);
-    [this.listed, this.listedAt] = [listed, this.now()];
+      for (const [name, size] of await this.host.remote.list(folder)) listed.set(`${folder}/${name}`, size);
+    [this.listed, this.listedAt] = [listed, Date.now()];
   }
 
   private async removeExpired(): Promise<void> {
-    const deletedAt = await listDeletedFiles(this.store.db);
+    const deletedAt = await listDeletedFiles(this.host.store.db);
     for (const path of this.listed.keys()) {
-      if (this.now() - (deletedAt.get(fileIdOf(path)) ?? Infinity) < KEEP_DELETED_MS) continue;
+      if (Date.now() - (deletedAt.get(fileIdOf(path)) ?? Infinity) < KEEP_DELETED_MS) continue;
       // A file that stays only takes up room, and the next listing finds it again.
-      await this.remote.remove(path).catch(() => {});
+      await this.host.remote.remove(path).catch(() => {});
       this.listed.delete(path);
     }
   }

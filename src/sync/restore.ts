@@ -6,6 +6,7 @@ import { bringBack, findUndone, listDeleted, type DeletedItem } from '@/data/syn
 import { mergeRecords } from '@/data/sync/incoming';
 import { listLibraryFiles, type ListedFile } from '@/data/sync/library-files';
 import { settle } from '@/data/sync/settle';
+import { MAX_BOOK_BYTES } from '@/domain/limits';
 import type { StampedRecord } from '@/domain/record';
 import { NewerFormatError, parseRecords } from '@/domain/record-file';
 import { ZIP_OPTIONS } from './backup';
@@ -39,7 +40,7 @@ export interface Restored {
 /** Gives null for a fault in the zip's content, and passes on any other. */
 function nullIfDamaged(error: unknown): null {
   if (error instanceof SourceError) throw error.cause;
-  if (error instanceof NewerFormatError) throw error;
+  if ([NewerFormatError, TypeError, ReferenceError].some((kind) => error instanceof kind)) throw error;
   return null;
 }
 
@@ -51,11 +52,16 @@ async function openZip(source: Readable): Promise<FileEntry[]> {
   return (entries ?? []).filter((entry): entry is FileEntry => !entry.directory);
 }
 
-const recordsIn = (entry: FileEntry): Promise<StampedRecord[] | null> =>
-  entry
-    .getData(new Uint8ArrayWriter(), { checkSignature: true })
-    .then((bytes) => parseRecords(new TextDecoder().decode(bytes)))
-    .catch(nullIfDamaged);
+/** No backup holds a file larger than a book may be, so one that claims to is not unpacked. */
+const isTooLarge = (entry: FileEntry): boolean => entry.uncompressedSize > MAX_BOOK_BYTES;
+
+const recordsIn = async (entry: FileEntry): Promise<StampedRecord[] | null> =>
+  isTooLarge(entry)
+    ? null
+    : entry
+        .getData(new Uint8ArrayWriter(), { checkSignature: true })
+        .then((bytes) => parseRecords(new TextDecoder().decode(bytes)))
+        .catch(nullIfDamaged);
 
 /** A damaged entry gives a short file, which then fails its check. Only a failure to read or write is thrown. */
 async function unpack(entry: FileEntry, local: LocalFiles, path: string): Promise<void> {
@@ -109,7 +115,9 @@ export async function restoreBackup(
       const entry = byPath.get(root + file.path);
       const isBack =
         (await isSound(local, file)) ||
-        (entry && (await receive(local, file, (draft) => unpack(entry, local, draft))).sound);
+        (entry &&
+          !isTooLarge(entry) &&
+          (await receive(local, file, (draft) => unpack(entry, local, draft))).sound);
       if (isBack) checked.add(file.path);
       else missing.push({ ...file, cause: entry ? 'damaged' : 'absent' });
       step();

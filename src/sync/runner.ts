@@ -61,7 +61,14 @@ export class SyncRunner {
   constructor(private readonly options: RunnerOptions) {
     const { store, transport, local, patienceMs } = options;
     this.transport = connect(store, transport, createLimit(this.stopping.signal, patienceMs));
-    this.files = new FileSync(store, local, this.transport.folder);
+    this.files = new FileSync({
+      store,
+      local,
+      remote: this.transport.folder,
+      mayGoOn: () => this.connected && !this.stopping.signal.aborted,
+      onChange: () => this.report(),
+      onTransferred: () => this.fileLoop.runWithin(0),
+    });
     this.unsubscribe = store.subscribe((change) => this.onChange(change));
     this.recordLoop.runWithin(0);
     this.report();
@@ -84,7 +91,7 @@ export class SyncRunner {
   async stop(): Promise<void> {
     this.unsubscribe();
     this.stopping.abort();
-    await Promise.all([this.recordLoop.stop(), this.fileLoop.stop()]);
+    await Promise.all([this.recordLoop.stop(), this.fileLoop.stop(), this.files.idle()]);
   }
 
   private onChange({ tables, hasUnsent }: Change): void {
@@ -133,8 +140,6 @@ export class SyncRunner {
       delayMs = await this.files.pass({
         force,
         mayRemove: this.recordWork.problem === null,
-        mayGoOn: () => this.connected && !this.stopping.signal.aborted,
-        onChange: () => this.report(),
       });
       [work.met, work.problem, work.failures] = [made, null, 0];
     } catch (error) {

@@ -1,7 +1,7 @@
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { useTranslation } from '@/i18n';
-import { Row, Text } from '@/ui';
+import { Row, space, Text } from '@/ui';
 import { FileRows } from './FileRows';
 import { reasonText } from './reason-text';
 import { useSync } from './state';
@@ -9,27 +9,33 @@ import { useSync } from './state';
 const MAX_FAILED_ROWS = 30;
 const MAX_WAITING_ROWS = 5;
 
-/** How far sync is, with the title of each book that has failed or is waiting. */
+/** How far sync is, and why it is no further. */
 export function StatusRows(): ReactNode {
   const { t } = useTranslation();
   const { status, runner } = useSync();
-  const { state, problem, files } = status ?? { state: status === null ? 'off' : 'syncing', files: [] };
+  const { state, problem } = status ?? { state: status === null ? 'off' : 'syncing' };
+  const trouble = problem ? reasonText(problem) : state === 'partial' && t('sync.partial');
   return (
     <>
       <Row
         label={t('sync.statusLabel')}
-        detail={problem ? reasonText(problem) : state === 'partial' ? t('sync.partial') : undefined}
         trailing={
           <Text
             variant="label"
-            tone={state === 'paused' || state === 'partial' ? 'danger' : 'quiet'}
+            tone={trouble ? 'danger' : 'quiet'}
             testID="sync-status"
             aria-live="polite"
+            style={{ flexShrink: 1, textAlign: 'right' }}
           >
             {t(`sync.status.${state}`)}
           </Text>
         }
       />
+      {trouble && (
+        <Text variant="small" tone="quiet" style={{ paddingHorizontal: space.l, paddingBottom: space.m }}>
+          {trouble}
+        </Text>
+      )}
       {problem?.reason === 'damagedLog' && (
         <Row
           glyph={SkipForward}
@@ -37,6 +43,16 @@ export function StatusRows(): ReactNode {
           onPress={() => runner?.syncNow({ skipDamaged: true })}
         />
       )}
+    </>
+  );
+}
+
+/** The title of each book that has failed or is waiting. */
+export function PendingFileRows(): ReactNode {
+  const { t } = useTranslation();
+  const files = useSync((state) => state.status?.files) ?? [];
+  return (
+    <>
       <FileRows
         files={files.filter(({ failure }) => failure)}
         explain={({ failure }) => (failure ? reasonText(failure) : '')}

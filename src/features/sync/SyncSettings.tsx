@@ -13,7 +13,7 @@ import { reportFailedSave, useLive, useStore } from '../live';
 import { BackupSettings } from './BackupSettings';
 import { getProvider, setProvider } from './provider';
 import { useSync } from './state';
-import { StatusRows } from './StatusRows';
+import { PendingFileRows, StatusRows } from './StatusRows';
 import { WebDavSheet } from './WebDavSheet';
 
 export function SyncSettings(): ReactNode {
@@ -86,6 +86,8 @@ function CloudSettings(): ReactNode {
             onPress={() => setProvider(store, { kind: 'off' }).catch(reportFailedSave)}
           />
         )}
+        {/* Last, since these rows come and go and would move the buttons under a finger. */}
+        <PendingFileRows />
       </Section>
       {connecting && <WebDavSheet provider={provider} onClose={() => setConnecting(false)} />}
     </>

@@ -80,7 +80,7 @@ export const sync: Strings['sync'] = {
     incomplete: 'Einige Dateien fehlen in der Sicherung',
     leftOut: 'Sie enthält alle Lesestellen, Notizen und Regale, diese Dateien wurden aber ausgelassen.',
     partly: 'Ein Teil der Sicherung ist nicht zurück',
-    missing: 'Das hier konnte die Sicherung nicht liefern. Alles andere daraus ist in deiner Bibliothek.',
+    missing: 'Das hier konnte die Sicherung nicht liefern.',
     damagedRecords: 'Einige Einträge, deren Teil der Sicherung beschädigt ist',
     causes: {
       absent: 'Die Datei ist nicht in der Sicherung.',
@@ -100,7 +100,7 @@ export const sync: Strings['sync'] = {
     chooseAll: 'Alle auswählen',
     chooseNone: 'Keine auswählen',
   },
-  partial: 'Lesestellen, Notizen und Regale sind synchronisiert, diese Dateien aber nicht.',
+  partial: 'Lesestellen, Notizen und Regale sind synchronisiert, die unten genannten Dateien aber nicht.',
   skip: 'Ohne diese Datei fortfahren',
   files: {
     up: 'Wartet auf das Senden',

@@ -76,7 +76,7 @@ export const sync = {
     incomplete: 'Some files are not in the backup',
     leftOut: 'It holds all your places, notes and shelves, but these files were left out.',
     partly: 'Some of the backup is not back',
-    missing: 'The backup could not give these. Everything else in it is in your library.',
+    missing: 'The backup could not give these.',
     damagedRecords: 'Some records, whose part of the backup is damaged',
     causes: {
       absent: 'Its file is not in the backup.',
@@ -96,7 +96,7 @@ export const sync = {
     chooseAll: 'Choose all',
     chooseNone: 'Choose none',
   },
-  partial: 'Places, notes and shelves are synced, but these files are not.',
+  partial: 'Places, notes and shelves are synced, but the files named below are not.',
   skip: 'Go on without that file',
   files: {
     up: 'Waiting to be sent',

@@ -17,11 +17,11 @@ const PARTS = ['', '-wal', '-shm'];
 const databaseFile = (name: string): File => new File(new Directory(Paths.document, 'SQLite'), name);
 const damagedFile = (time: string, part: string): File => fileAt(`${DAMAGED_FOLDER}/${time}-${NAME}${part}`);
 
-async function connect(name: string, setUp: string): Promise<SqlConnection> {
+async function connect(name: string, setUp?: string): Promise<SqlConnection> {
   // Closing would otherwise finalise FTS5's own statements a second time.
   const database = await openDatabaseAsync(name, { finalizeUnusedStatementsBeforeClosing: false });
   try {
-    await database.execAsync(setUp);
+    if (setUp) await database.execAsync(setUp);
   } catch (error) {
     await database.closeAsync();
     throw error;
@@ -51,7 +51,7 @@ export const openDamaged: OpenDamaged = async (time) => {
     const file = damagedFile(time, part);
     if (file.exists) await file.copy(databaseFile(SCRATCH_NAME + part));
   }
-  const connection = await connect(SCRATCH_NAME, 'PRAGMA synchronous = OFF').catch((error: unknown) => {
+  const connection = await connect(SCRATCH_NAME).catch((error: unknown) => {
     removeScratch();
     throw error;
   });
