@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { openPhoneStore } from '@testing/phone/app';
 import { addBookToPhone, BOOK } from '@testing/phone/book';
 import { resetDevice } from '@testing/phone/device';
+import { resetFiles } from '@testing/phone/files';
 import { passTime, setClock, system } from '@testing/phone/system';
 import { endFocus, getFocusState, startFocus } from '@/data/focus/state';
 import { DAY_MS, MINUTE_MS } from '@/domain/duration';
@@ -31,6 +32,7 @@ const step = fc.oneof(
 
 function freshPhone(fields) {
   resetDevice();
+  resetFiles();
   setClock(START);
   Object.assign(system, {
     notificationAccess: 'granted',

@@ -3,4 +3,3 @@ import { StatsScreen } from './StatsScreen';
 
 export const stats: Feature = { screens: { Stats: { path: 'stats', component: () => StatsScreen } } };
 export { useMinutesLeft } from './use-minutes-left';
-export { useToday } from '../use-today';
