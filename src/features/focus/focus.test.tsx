@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { currentRoute, launchApp, setAppState } from '@testing/phone/app';
 import { addBookToPhone, BOOK, BOOK_LINK, findPage, linesOn, standInSurface } from '@testing/phone/book';
 import { passTime, runActions, setClock, system, tapNotification } from '@testing/phone/system';
+import { addBookWithoutFile } from '@/data/library/adding';
 import { MINUTE_MS } from '@/domain/duration';
 import { openTab } from '../routes';
 import { hideTextSetting } from './preferences';
@@ -125,6 +126,18 @@ if (ios) {
     await waitFor(() => expect(system.blocked).toEqual([]));
     passTime(30 * MINUTE_MS);
     expect(alerts()).toEqual([]);
+  });
+
+  it('blocks during a paper book’s Focus too', async () => {
+    await store.write((writer) =>
+      addBookWithoutFile(writer, 'paper', { title: 'On Paper', author: '', paperPages: 30 }, START),
+    );
+    await launchApp({ url: 'readingfocus://paper/paper' });
+    await press(/Allow Screen Time/);
+    await fireEvent(await screen.findByTestId('app-picker'), 'pick', ['Feed']);
+    await press('Start');
+    await waitFor(() => expect([system.blocked, system.shield?.title]).toEqual([['Feed'], 'On Paper']));
+    expect(system.activities[0].url).toBe('readingfocus://paper/paper');
   });
 
   it('lifts the block after 10 minutes, across midnight, with the app dead', async () => {

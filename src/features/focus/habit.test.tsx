@@ -91,6 +91,19 @@ it('does not call when switched off, and can show its clock without seconds or n
   expect(system.delivered).toEqual([]);
 });
 
+it('does not count listening with the screen off as leaving', async () => {
+  await startFromLibrary();
+  await surface.tapCentre();
+  await press('Read aloud');
+  await screen.findByRole('button', { name: 'Pause' });
+  await setAppState('background');
+  passTime(11 * MINUTE_MS);
+  expect(system.delivered.map(({ title }) => title)).toEqual(['Focus complete']);
+  await setAppState('active');
+  await hasStatus('ended');
+  expect((await getFocusState(store.db)).attention).toEqual({ minutes: 10, timesLeft: 0 });
+});
+
 it('brings a parked thought back with the summary, and keeps it in the Library until it is cleared', async () => {
   const app = await startFromLibrary();
   await press('Park a thought');
