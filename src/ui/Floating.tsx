@@ -7,9 +7,9 @@ import { space } from './tokens';
 const BOTTOM = 68;
 
 /** Holds banners over the bottom of whatever screen is open. */
-export function Floating({ children, lift = 0 }: { children: ReactNode; lift?: number }): ReactNode {
+export function Floating({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
-  return <View style={[styles.stack, { bottom: BOTTOM + lift + insets.bottom }]}>{children}</View>;
+  return <View style={[styles.stack, { bottom: BOTTOM + insets.bottom }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ import { FocusSummary } from '../focus';
 import type { Reading } from './reading';
 import { Recap } from './Recap';
 import { TOOLBAR_HEIGHT } from './Toolbar';
-import { FOOTER_HEIGHT } from './use-presentation';
+import { FOOTER_HEIGHT, HEADER_HEIGHT } from './use-presentation';
 
 /** The most of the window that notices take from the page. Beyond it they scroll. */
 const MAX_SHARE = 0.5;
@@ -37,12 +37,14 @@ interface NoticesProps {
 export function Notices({ book, reading, toolbar, hidden, onHeight, children }: NoticesProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const maxHeight = useWindowDimensions().height * MAX_SHARE;
+  const { height } = useWindowDimensions();
   const { place, offer, recap, offersFinish, pageLabels } = useStateOf(reading.state);
   const { setState } = reading.state;
   useEffect(() => () => onHeight(0), [onHeight]);
 
   const bottom = insets.bottom + FOOTER_HEIGHT + (toolbar ? TOOLBAR_HEIGHT : 0);
+  const maxHeight = height * MAX_SHARE;
+  const belowHeader = height - bottom - insets.top - HEADER_HEIGHT;
   return (
     <View
       aria-hidden={hidden}
@@ -52,7 +54,10 @@ export function Notices({ book, reading, toolbar, hidden, onHeight, children }: 
         hidden && styles.hidden,
       ]}
     >
-      <ScrollView style={[styles.column, { maxHeight }]} contentContainerStyle={styles.notices}>
+      <ScrollView
+        style={[styles.column, { maxHeight: Math.min(maxHeight, belowHeader) }]}
+        contentContainerStyle={styles.notices}
+      >
         {recap && <Recap lines={recap} onDismiss={() => setState({ recap: null })} />}
         {place && <FocusSummary book={book} place={place} controlsShown={toolbar} />}
       </ScrollView>

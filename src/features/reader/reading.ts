@@ -11,7 +11,15 @@ import type { Cause, Spot } from '@/domain/sitting';
 import { newId } from '@/platform/ids';
 import { placeMarks } from '../importing';
 import { opensAtText } from '../text-start';
-import { loadPast, NOTHING_SAVED, Recorder, screenOf, type Past, type SavedState } from './sitting';
+import {
+  loadPast,
+  NOTHING_SAVED,
+  Recorder,
+  screenOf,
+  type Past,
+  type RecorderHost,
+  type SavedState,
+} from './sitting';
 
 const RECAP_AFTER_MS = 3 * DAY_MS;
 /** A second press within this time is the same wish, and not a change of mind. */
@@ -29,11 +37,9 @@ export interface ReadingState extends SavedState {
   recap: string | null;
 }
 
-export interface ReadingHost {
-  store: Store;
+export interface ReadingHost extends Pick<RecorderHost, 'store' | 'onFailedSave'> {
   surface: SurfaceClient;
   onFinished(bookId: string, undo: Undo): void;
-  onFailedSave(error: unknown): void;
 }
 
 /** For calls on an open book. The surface sends `partUnreadable` itself, and one that was restarted is opened anew. */

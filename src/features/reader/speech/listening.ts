@@ -36,7 +36,10 @@ export function createNarrator(book: Book): Narrator {
     hush,
     prepare: async () => void (await (controls ??= takeControls())),
     now: () => Date.now(),
-    onProblem: (problem) => toast(i18n.t(`reader.speech.${problem}`), { problem: true }),
+    onProblem(problem, cause) {
+      if (cause) console.error(cause);
+      toast(i18n.t(`reader.speech.${problem}`), { problem: true });
+    },
   });
 
   narrator.state.subscribe(({ status }, before) => {

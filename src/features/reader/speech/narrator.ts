@@ -22,7 +22,7 @@ export interface NarratorHost {
   /** Readies the device's sound. It is called before every start. */
   prepare(): Promise<void>;
   now(): number;
-  onProblem(problem: SpeechProblem): void;
+  onProblem(problem: SpeechProblem, cause?: unknown): void;
 }
 
 export const isPlaying = (status: VoiceStatus): boolean => status === 'speaking' || status === 'waiting';
@@ -143,9 +143,9 @@ export class Narrator {
         if (!heard) return this.pause();
         script.move(1);
       }
-    } catch {
+    } catch (error) {
       // A browser reports a sentence that was cut short as an error, and then this run is no longer wanted.
-      if (isWanted()) this.end(problem);
+      if (isWanted()) this.end(problem, error);
     }
   }
 
@@ -169,8 +169,8 @@ export class Narrator {
     this.setSleep(null);
   }
 
-  private end(problem: SpeechProblem | null): void {
+  private end(problem: SpeechProblem | null, cause?: unknown): void {
     this.stop();
-    if (problem) this.host.onProblem(problem);
+    if (problem) this.host.onProblem(problem, cause);
   }
 }
