@@ -1,7 +1,7 @@
 /** Whether two spellings of title and author name one work, as a Kindle's and a file's may. */
 import { BRACKETED, surnameFirst, withoutArticle, wordsOf, type Named } from './book-names';
 
-const SUBTITLE = /[:;]| [-–—] |, (?:and|or|oder) /i;
+const SUBTITLE = /[:;]| [-–—/] |, (?:and|or|oder) /i;
 
 export interface NameMatch {
   /**

@@ -1,7 +1,9 @@
 /** Stores a Kindle's clippings. Their ids follow from their words, so any device and any later copy of the file agree. */
+import { sql } from 'kysely';
 import { plainWords, type ClippedBook, type Clipping } from '@/domain/clippings';
 import { addBookWithoutFile } from '../library/adding';
-import type { Db } from '../schema';
+import { getBook } from '../library/books';
+import type { Db, Row } from '../schema';
 import type { Writer } from '../writer';
 import { setNote } from './notes';
 
@@ -27,23 +29,25 @@ function idFrom(text: string): string {
 
 const ownBookId = ({ title, author }: ClippedBook): string =>
   idFrom(`${plainWords(title)} ${plainWords(author)}`);
-const idsOf = (book: ClippedBook, { keys }: Clipping): string[] =>
-  keys.map((key) => idFrom(`${ownBookId(book)} ${key}`));
+/** For each clipping, the ids of its versions. */
+function idsOf(book: ClippedBook): string[][] {
+  const bookId = ownBookId(book);
+  return book.clippings.map(({ keys }) => keys.map((key) => idFrom(`${bookId} ${key}`)));
+}
+
+type Known = Pick<Row<'highlight'>, 'id' | 'bookId' | 'text' | 'note' | 'deleted'>;
+
+async function getKnown(db: Db, ids: string[][]): Promise<Known[]> {
+  const { rows } = await sql<Known>`
+    SELECT highlight.id, bookId, text, note, deleted
+    FROM json_each(${JSON.stringify(ids.flat())}) CROSS JOIN highlight ON highlight.id = value`.execute(db);
+  return rows;
+}
 
 /** The book of the library that an earlier import put these clippings in. */
 export async function getBookOfClippings(db: Db, book: ClippedBook): Promise<string | null> {
-  for (const clipping of book.clippings) {
-    const row = await db
-      .selectFrom('highlight')
-      .innerJoin('book', 'book.id', 'highlight.bookId')
-      .select('bookId')
-      .where('highlight.id', 'in', idsOf(book, clipping))
-      .where('highlight.deleted', '=', 0)
-      .where('book.deleted', '=', 0)
-      .executeTakeFirst();
-    if (row) return row.bookId;
-  }
-  return null;
+  const bookId = (await getKnown(db, idsOf(book))).find(({ deleted }) => !deleted)?.bookId;
+  return bookId && (await getBook(db, bookId)) ? bookId : null;
 }
 
 export type Outcome = 'added' | 'updated' | 'known';
@@ -55,11 +59,19 @@ async function wentWithItsBook(writer: Writer, id: string, bookId: string): Prom
   return (book.fields.removedWith as string[]).includes(`highlight:${id}`);
 }
 
+interface Target {
+  bookId: string;
+  now: number;
+  /** What earlier imports stored, by id, and the highlights that were made in this app, by their plain words. */
+  known: Map<string, Known>;
+  madeHere: Map<string, { id: string; note: string }>;
+}
+
 async function saveClipping(
   writer: Writer,
   ids: string[],
   clipping: Clipping,
-  target: { bookId: string; now: number; madeHere: Map<string, { id: string; note: string }> },
+  target: Target,
 ): Promise<Outcome> {
   const { text, note, pageLabel, pagesBefore, time } = clipping;
   const place = {
@@ -70,12 +82,8 @@ async function saveClipping(
     pageLabel,
     pagesBefore,
   };
-  const known = await writer.db
-    .selectFrom('highlight')
-    .selectAll()
-    .where('id', 'in', ids)
-    .orderBy('deleted')
-    .executeTakeFirst();
+  const versions = ids.flatMap((id) => target.known.get(id) ?? []);
+  const known = versions.find(({ deleted }) => !deleted) ?? versions[0];
 
   if (known?.deleted) {
     if (!(await wentWithItsBook(writer, known.id, known.bookId))) return 'known';
@@ -135,8 +143,10 @@ export async function saveClippings(
       .map((highlight) => [plainWords(highlight.text), highlight]),
   );
   const outcomes: Outcome[] = [];
-  for (const clipping of book.clippings)
-    outcomes.push(await saveClipping(writer, idsOf(book, clipping), clipping, { bookId, now, madeHere }));
+  const ids = idsOf(book);
+  const known = new Map((await getKnown(writer.db, ids)).map((row) => [row.id, row]));
+  for (const [index, clipping] of book.clippings.entries())
+    outcomes.push(await saveClipping(writer, ids[index] ?? [], clipping, { bookId, now, known, madeHere }));
 
   if (outcomes.includes('added') && !(await writer.get('book', bookId))) {
     const { title, author, authorSort } = book;

@@ -20,7 +20,18 @@ import { useLabelName } from './labels';
 import { Results } from './Results';
 import { useExport } from './use-export';
 
+/** The list waits while an import runs, since drawing it again for each book would take longer than the import. */
 export function HighlightsScreen(): ReactNode {
+  const { t } = useTranslation();
+  if (!useClippingsImport(({ share }) => share !== null)) return <AllHighlights />;
+  return (
+    <Screen tab title={t('shell.highlights')}>
+      <ImportReport />
+    </Screen>
+  );
+}
+
+function AllHighlights(): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const content = useContentStyle();
@@ -32,7 +43,6 @@ export function HighlightsScreen(): ReactNode {
   if (chosen.bookId && book === null) setChosen({ ...chosen, bookId: null });
   const filter = { ...chosen, labelNames: Object.fromEntries(LABEL_IDS.map((id) => [id, nameOf(id)])) };
   const { items, more } = usePaged(findHighlights, filter);
-  const importRuns = useClippingsImport(({ share }) => share !== null);
   const filtered = Object.values(chosen).some(Boolean);
   const none = !filtered && items?.length === 0;
   const importing = {
@@ -69,8 +79,6 @@ export function HighlightsScreen(): ReactNode {
         onChange={(changes) => setChosen({ ...chosen, ...changes })}
       />
       <Results
-        // An import's report stands at the top, so the list starts there again.
-        key={String(importRuns)}
         byBook
         items={items}
         more={more}

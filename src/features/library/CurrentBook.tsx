@@ -95,7 +95,7 @@ export function CurrentBook({ book, isNext, lastLines, pageMs, onMenu }: Current
       >
         <Icon glyph={Ellipsis} color={tint.quiet} />
       </Touchable>
-      <FocusBar bookId={book.id} tint={tint} />
+      <FocusBar tint={tint} />
     </Box>
   );
 }

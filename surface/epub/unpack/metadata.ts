@@ -86,7 +86,10 @@ export function describeBook(document: ParentNode): Description {
     authorDirection: direction(creators[0]),
     authorSort: authorSort(creators[0]),
     ...series(),
-    subjects: [...new Set(all('subject').map(textOf))].slice(0, MAX_SUBJECTS),
+    subjects: [...new Set(all('subject').map((subject) => textOf(subject).replace(/ -- /g, ' – ')))].slice(
+      0,
+      MAX_SUBJECTS,
+    ),
     description: plainText(textOf(all('description')[0])),
   };
 }
