@@ -70,7 +70,7 @@ function Habit({ tint }: { tint: Tint }): ReactNode {
 }
 
 /** The foot of the current book's card: one tap to a Focus beside the day so far, or the running Focus and Stop. */
-export function FocusBar({ tint }: { bookId?: string; tint: Tint }): ReactNode {
+export function FocusBar({ tint }: { tint: Tint }): ReactNode {
   const { t } = useTranslation();
   const store = useStore();
   const focus = useRunningFocus();
