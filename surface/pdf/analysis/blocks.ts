@@ -170,10 +170,9 @@ function finish(draft: Draft, setting: Setting): Draft {
       ? edges.first.indent > setting.indent + 2 * first.size
       : Math.abs(edges.first.width - edges.last.width) > 2 * first.size &&
         edges.first.indent !== edges.last.indent);
-  const inset =
-    kind === 'item'
-      ? Math.floor(edges.first.indent / (2.6 * first.size))
-      : Number(lines.length > 1 && Math.min(edges.first.indent, edges.last.indent) > first.size);
+  const inset = Number(
+    kind === 'paragraph' && lines.length > 1 && Math.min(edges.first.indent, edges.last.indent) > first.size,
+  );
   const level = isHeading
     ? taggedLevel || (ratio > 1.65 ? 1 : ratio > 1.25 ? 2 : ratio > 1.05 ? 3 : 4)
     : centred
@@ -187,6 +186,18 @@ function finish(draft: Draft, setting: Setting): Draft {
     centred,
     edges: { first: { ...edges.first, kind }, last: { ...edges.last, kind } },
   };
+}
+
+/** An item that is set further in than the one before it belongs to a list within the list. */
+function nestItems(drafts: Draft[]): Draft[] {
+  let indents: number[] = [];
+  return drafts.map((draft) => {
+    const first = draft.kind === 'item' ? draft.edges?.first : undefined;
+    indents = first
+      ? [...indents.filter((indent) => indent < first.indent - 0.7 * first.size), first.indent]
+      : [];
+    return first ? { ...draft, level: Math.min(2, indents.length - 1) } : draft;
+  });
 }
 
 export const draftOfPicture = (picture: Picture): Draft => ({
@@ -231,7 +242,7 @@ export function findBlocks(lines: Line[], pictures: Picture[], measure: Measure,
     };
     drafts.push(open);
   }
-  return [...drafts.map((draft) => finish(draft, setting)), ...waiting.map(draftOfPicture)];
+  return [...nestItems(drafts.map((draft) => finish(draft, setting))), ...waiting.map(draftOfPicture)];
 }
 
 /** What a typesetter moves to where there is room, even into the middle of a sentence. */

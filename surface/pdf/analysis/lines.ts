@@ -22,6 +22,7 @@ const MIN_CELL_GAP = 0.9;
 const MAX_RISE = 0.62;
 const MIN_LEADER_DOTS = 4;
 
+const BRACKETS = ['()', '[]'];
 const LEFT_TO_RIGHT = /[\p{L}\p{N}]/u;
 
 function isSpace(before: Placed, after: Placed, tracking: number): boolean {
@@ -48,12 +49,18 @@ function inReadingOrder(glyphs: Placed[]): Placed[] {
     order.splice(start, end + 1 - start, ...order.slice(start, end + 1).reverse());
     start = end;
   }
-  return order.map((index, step) => {
+  const read = order.map((index, step) => {
     const before = order[step - 1];
     const spaced =
       before !== undefined &&
       (Math.abs(index - before) > 1 || (glyphs[Math.max(index, before)]?.spaced ?? false));
     return { ...(glyphs[index] as Placed), spaced };
+  });
+  // Some files name a bracket by its shape, which is mirrored here. The spaces around it tell which it is.
+  return read.map((glyph, index) => {
+    const pair = BRACKETS.find((brackets) => brackets.includes(glyph.text));
+    const opens = (glyph.spaced || index === 0) && read[index + 1]?.spaced === false;
+    return pair && mostlyRtl ? { ...glyph, text: pair.charAt(opens ? 0 : 1) } : glyph;
   });
 }
 

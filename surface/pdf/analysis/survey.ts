@@ -3,8 +3,9 @@ import { bandsOf, heightOf, turned, widthOf, type Box } from './box';
 import { countWords, type WordCounts } from './hyphens';
 import { lineOf, linesAsDrawn, type Line } from './lines';
 import { findPhrases, phraseOf, place, type Phrase } from './phrases';
+import { UNSPACED } from './scripts';
 import { commonest, tally } from './tally';
-import { UNKNOWN, type Drawing, type PageContent } from './types';
+import { UNKNOWN, type Drawing, type Glyph, type PageContent } from './types';
 
 /** All of it is turned so that its main text runs from left to right. */
 export interface Survey {
@@ -81,10 +82,32 @@ function joinInitials(phrases: Phrase[]): Phrase[] {
   return phrases.filter((phrase) => !initials.includes(phrase));
 }
 
+/** Some programs set vertical writing by placing each upright character under the last. */
+function withVerticalWriting(glyphs: Glyph[]): Glyph[] {
+  const isUpright = ({ turn, text }: Glyph) => turn === 0 && text >= '\u3000' && UNSPACED.test(text);
+  const upright = glyphs.filter(isUpright);
+  const isUnderLast = (glyph: Glyph, index: number) => {
+    const last = upright[index - 1];
+    return (
+      last !== undefined &&
+      Math.abs(glyph.x - last.x) < glyph.size / 3 &&
+      glyph.baseline - last.baseline > glyph.size / 2
+    );
+  };
+  if (upright.filter(isUnderLast).length <= 0.6 * upright.length) return glyphs;
+  return glyphs.map((glyph) => {
+    const { x, baseline, width, size } = glyph;
+    return isUpright(glyph)
+      ? { ...glyph, turn: 1, x: baseline - 0.88 * size, baseline: 0.3 * size - x - width / 2, width: size }
+      : glyph;
+  });
+}
+
 export function survey(content: PageContent): Survey {
-  const turns = tally(content.glyphs, ({ turn }) => turn);
+  const glyphs = withVerticalWriting(content.glyphs);
+  const turns = tally(glyphs, ({ turn }) => turn);
   const turn = commonest(turns) ?? 0;
-  const phrasesOf = (wanted: number) => findPhrases(content.glyphs.filter((glyph) => glyph.turn === wanted));
+  const phrasesOf = (wanted: number) => findPhrases(glyphs.filter((glyph) => glyph.turn === wanted));
   const phrases = joinInitials(phrasesOf(turn));
   const all = content.drawings.map((drawing) => ({ ...drawing, ...turned(drawing, turn) }));
   const drawings = all.filter((drawing) => {

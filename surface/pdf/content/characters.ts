@@ -4,16 +4,15 @@ import { UNKNOWN, type Font } from '../analysis/types';
 
 /** What Word's symbol fonts have for bullets. */
 const SYMBOL_BULLETS = /^[\uf0b7\uf0a7\uf0d8\uf076\uf0fc]$/;
+/** Radicals that look like Han characters, and the shapes that Arabic letters and vertical punctuation take. */
+const PRINTED_FORMS = /[\u2f00-\u2fd5\ufb50-\ufdff\ufe10-\ufe19\ufe30-\ufe48\ufe70-\ufefc]/g;
 const NO_CHARACTER = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\p{Co}]/u;
 
 export function characterOf(unicode: string): string {
   if (unicode.length === 1 && unicode >= ' ' && unicode <= '~') return unicode;
   if (SYMBOL_BULLETS.test(unicode)) return '•';
   if (NO_CHARACTER.test(unicode)) return UNKNOWN;
-  // Some fonts give a Han character the code of the radical that looks like it.
-  return (normalizeUnicode(unicode) as string).replace(/[\u2f00-\u2fd5]/g, (radical) =>
-    radical.normalize('NFKC'),
-  );
+  return (normalizeUnicode(unicode) as string).replace(PRINTED_FORMS, (form) => form.normalize('NFKC'));
 }
 
 const TEX_SYMBOLS = /^CMB?SY|^(r|n|new)?[tp]xb?sy/i;
