@@ -47,7 +47,12 @@ async function hasIndex(file: BookFile): Promise<boolean> {
   return new TextDecoder().decode(tail).includes('startxref');
 }
 
-export async function openDocument(file: BookFile, password: string | undefined): Promise<PDFDocumentProxy> {
+/** `withoutImages` is for reading only the text, where decoding a scan's pictures would be wasted. */
+export async function openDocument(
+  file: BookFile,
+  password: string | undefined,
+  { withoutImages = false } = {},
+): Promise<PDFDocumentProxy> {
   const isLarge = !(file instanceof Blob) || file.size > WHOLE_FILE_BYTES;
   const inRanges = isLarge && (await hasIndex(file));
   const range = new PDFDataRangeTransport(file.size, null);
@@ -61,6 +66,7 @@ export async function openDocument(file: BookFile, password: string | undefined)
     useWorkerFetch: false,
     // The text view tells italics and code by their fonts' names.
     fontExtraProperties: true,
+    maxImageSize: withoutImages ? 1 : -1,
     verbosity: 0,
   });
   // pdf.js can't be told of a failed read, and would wait for ever. Closing the document fails whatever waits.
