@@ -72,12 +72,12 @@ export function createStore(
       // Asked before migrating, which would write over what is left.
       if (watch?.savedClock && (await hasLostChanges(connection, watch.savedClock)))
         throw new DatabaseUnavailableError('damaged');
-      const db = createKysely(Promise.resolve(connection));
-      const readClock = async () => clock.witness((await getMeta(db, CLOCK_KEY)) ?? latest);
+      const early = createKysely(Promise.resolve(connection));
+      const readClock = async () => clock.witness((await getMeta(early, CLOCK_KEY)) ?? latest);
       await migrate(connection, async () => {
         await readClock();
-        await takeUpKept(new Writer(db, clock));
-        await setMeta(db, CLOCK_KEY, latest);
+        await takeUpKept(new Writer(early, clock));
+        await setMeta(early, CLOCK_KEY, latest);
       });
       await readClock();
     } catch (error) {
@@ -85,19 +85,10 @@ export function createStore(
       await end(connection);
       throw error;
     }
-    return {
-      execute: (sql, parameters) =>
-        connection.execute(sql, parameters).catch((error: unknown) => {
-          if (isDamage(error)) reportDamage();
-          throw error;
-        }),
-      close: () => end(connection),
-    };
+    return { ...connection, close: () => end(connection) };
   });
   let closing: Promise<void> | undefined;
-  let db: Db | undefined;
-  // Kysely takes a while to load, and the first screen may be drawn without it.
-  const getDb = () => (db ??= createKysely(opening));
+  const db = createKysely(opening, (error) => isDamage(error) && reportDamage());
 
   const clock: Clock = {
     deviceId,
@@ -111,19 +102,15 @@ export function createStore(
   return {
     deviceId,
     ready: opening.then(() => {}),
-    get db() {
-      return getDb();
-    },
+    db,
     async write(work) {
-      const { result, writer, saved } = await getDb()
-        .transaction()
-        .execute(async (transaction) => {
-          const writer = new Writer(transaction, clock);
-          const result = await work(writer);
-          const saved = writer.touched.size > 0 ? latest : null;
-          if (saved) await setMeta(transaction, CLOCK_KEY, saved);
-          return { result, writer, saved };
-        });
+      const { result, writer, saved } = await db.transaction().execute(async (transaction) => {
+        const writer = new Writer(transaction, clock);
+        const result = await work(writer);
+        const saved = writer.touched.size > 0 ? latest : null;
+        if (saved) await setMeta(transaction, CLOCK_KEY, saved);
+        return { result, writer, saved };
+      });
       if (saved) watch?.onSaved(saved);
       const change = { tables: writer.touched, hasUnsent: writer.hasUnsent, remote: writer.remote };
       if (change.tables.size > 0) listeners.forEach((listener) => listener(change));
@@ -136,10 +123,7 @@ export function createStore(
     reportDamage,
     close: () =>
       (closing ??= opening.then(
-        (connection) =>
-          getDb()
-            .connection()
-            .execute(() => connection.close()),
+        (connection) => db.connection().execute(() => connection.close()),
         // One that did not open is closed already, and `ready` has given the cause.
         () => {},
       )),

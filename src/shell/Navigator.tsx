@@ -90,7 +90,7 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
         <Box style={styles.fill} aria-hidden={state?.routes[state.index]?.name === 'Reader'}>
           {stack}
         </Box>
-        {state && <Layers immersive={immersive} />}
+        {state && <Layers route={state.routes[state.index]?.name} />}
       </Box>
     </NavigationContainer>
   );

@@ -1,13 +1,13 @@
 import { createElement, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n';
 import { Screen } from '@/ui';
-import { FEATURES } from './features';
+import { SETTINGS_ORDER } from './features';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('shell.settings')}>
-      {FEATURES.map((feature, key) => feature.settings && createElement(feature.settings(), { key }))}
+      {SETTINGS_ORDER.map((feature, key) => feature.settings && createElement(feature.settings(), { key }))}
     </Screen>
   );
 }

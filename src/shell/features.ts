@@ -18,12 +18,31 @@ import { stats } from '@/features/stats';
 import { subscription } from '@/features/subscription';
 import { sync } from '@/features/sync';
 
-/** In the order of their launch routes, of their layers from the bottom up, and of their parts of Settings. */
 export const FEATURES: Feature[] = [
-  onboarding,
+  analytics,
   appearance,
+  cards,
+  classics,
   dictionary,
+  finishing,
+  focus,
+  highlights,
+  importing,
+  library,
+  onboarding,
   reader,
+  reminders,
+  settings,
+  stats,
+  subscription,
+  sync,
+];
+
+/** The first of these that names a screen decides where a launch begins. */
+export const LAUNCH_ORDER: Feature[] = [onboarding, reader, focus];
+
+/** The layers that lie over the reader's, from the bottom up. */
+export const LAYER_ORDER: Feature[] = [
   library,
   finishing,
   highlights,
@@ -31,9 +50,19 @@ export const FEATURES: Feature[] = [
   importing,
   focus,
   reminders,
-  stats,
   sync,
-  cards,
+  subscription,
+  analytics,
+];
+
+/** From the top of the Settings screen down. */
+export const SETTINGS_ORDER: Feature[] = [
+  appearance,
+  dictionary,
+  reader,
+  focus,
+  reminders,
+  sync,
   subscription,
   settings,
   analytics,

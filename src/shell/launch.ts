@@ -10,7 +10,7 @@ import { deviceId } from '@/platform/device-id';
 import { isStorageFull } from '@/platform/files';
 import { launchedByLink } from '@/platform/links';
 import { loadFonts } from '@/ui/fonts';
-import { FEATURES } from './features';
+import { LAUNCH_ORDER } from './features';
 import { followStore } from './follow-store';
 import type { Cause } from './Trouble';
 
@@ -46,7 +46,7 @@ async function prepare(store: Store, rebuild: boolean): Promise<Running> {
   if (rebuild) await rebuildLibrary(store);
   const queries = new QueryClient();
   followStore(store, queries);
-  const routes = byLink ? [] : await Promise.all(FEATURES.map((feature) => feature.launchRoute?.(store)));
+  const routes = byLink ? [] : await Promise.all(LAUNCH_ORDER.map((feature) => feature.launchRoute?.(store)));
   const route = routes.find(Boolean) ?? null;
   await loadHome(store, queries, !byLink && !route);
   return { store, queries, route };

@@ -14,6 +14,7 @@ import { Chrome } from './Chrome';
 import type { Request } from './request';
 import type { SurfaceOwner } from './surface-owner';
 import { Fetching, Trouble } from './Trouble';
+import { noteBookIsUp } from './use-book-is-up';
 import { usePresentation } from './use-presentation';
 import { useSurfaceEvent } from './use-surface-event';
 
@@ -57,6 +58,8 @@ export function Reader({ owner, book, request, control }: ReaderProps): ReactNod
     // A look is made once, so a reload shows the position.
     navigation.setParams({ look: undefined });
   }, [now, request]);
+
+  useEffect(() => void (now.name === 'open' && noteBookIsUp()), [now]);
 
   if (request.covered) return null;
   if (now.name === 'open')

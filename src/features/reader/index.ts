@@ -6,6 +6,8 @@ import { ReaderScreen } from './ReaderScreen';
 import { OPEN_BOOK_KEY } from './request';
 import { ShortcutSettings } from './Shortcuts';
 
+export { useBookIsUp } from './use-book-is-up';
+
 export const reader: Feature = {
   screens: { Reader: { path: 'read/:bookId', component: () => ReaderScreen, immersive: true } },
   layer: () => ReaderLayer,

@@ -53,6 +53,7 @@ export const openDatabase: OpenDatabase = async (options) => {
   }
   return {
     execute: (sql, parameters = []) => database.execute(sql, parameters),
+    executeAll: (statements) => database.executeAll(statements),
     close: () => database.close().finally(end),
     abandon: async () => end(),
   };

@@ -1,9 +1,12 @@
 export type SqlValue = string | number | null;
 export type SqlRow = Record<string, SqlValue>;
+export type Statement = [sql: string, parameters?: readonly SqlValue[]];
 
 /** One SQLite connection. A statement's changes are on disk once it, or its COMMIT, has answered. */
 export interface SqlConnection {
   execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]>;
+  /** Runs statements in order until one fails, and gives the last one's rows. In a browser that takes one message. */
+  executeAll?(statements: Statement[]): Promise<SqlRow[]>;
   close(): Promise<void>;
   /** Closes without the tidying up that would change a damaged database, where the platform can. */
   abandon?(): Promise<void>;

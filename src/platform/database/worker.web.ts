@@ -10,7 +10,7 @@ import {
   SCRATCH_POOL,
   setPoolAside,
 } from './pool-files.web';
-import type { SqlRow, SqlValue } from './types';
+import type { SqlRow, SqlValue, Statement } from './types';
 
 const RETRY_MS = 50;
 const MAX_ATTEMPTS = 200;
@@ -67,6 +67,10 @@ const worker = {
 
   execute(sql: string, parameters: readonly SqlValue[]): SqlRow[] {
     return database.selectObjects(sql, parameters.length > 0 ? parameters : undefined) as SqlRow[];
+  },
+
+  executeAll(statements: Statement[]): SqlRow[] {
+    return statements.reduce<SqlRow[]>((_, [sql, parameters = []]) => worker.execute(sql, parameters), []);
   },
 
   close(): void {

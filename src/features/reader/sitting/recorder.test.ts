@@ -45,10 +45,10 @@ async function sit(store, page = 1) {
 it('shows each page of a run of turns only once it is saved', async () => {
   const store = await library();
   const { recorder, events } = await sit(store);
-  await expect.poll(() => events).toEqual([1]);
+  await expect.poll(() => events).toEqual([1, 1]);
   store.subscribe(() => events.push('saved'));
   await Promise.all([2, 3].map((page) => recorder.moved(placeAt(page), 'forward')));
-  expect(events).toEqual([1, 'saved', 2, 'saved', 3]);
+  expect(events).toEqual([1, 1, 'saved', 2, 'saved', 3]);
 });
 
 it('does not show a page that could not be written, and writes it with the next chance', async () => {

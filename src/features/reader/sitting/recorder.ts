@@ -99,7 +99,13 @@ export class Recorder {
     });
     const { look, position } = this.sitting;
     const { page, pagesBefore } = look ?? position;
-    void this.save({ movedTo: { page, pagesBefore: pagesBefore ?? place.pagesBefore } });
+    // The first page waits only for the note that brings a killed app back into the book.
+    const noted = host.store.write(({ db }) => setMeta(db, OPEN_BOOK_KEY, book.id)).catch(host.onFailedSave);
+    void this.showAfter(
+      noted.then(() => true),
+      { movedTo: { page, pagesBefore: pagesBefore ?? place.pagesBefore } },
+    );
+    void this.save();
   }
 
   /** The screen on show, saved or not. */
@@ -185,8 +191,7 @@ export class Recorder {
     const { ended, session } = sitting.tally;
     const writing = this.host.store.write(async (writer) => {
       const { written } = this;
-      if (!written.opened)
-        await markOpened(writer, id, movedAt).then(() => setMeta(writer.db, OPEN_BOOK_KEY, id));
+      if (!written.opened) await markOpened(writer, id, movedAt);
       if (sitting.moves > written.moves)
         await savePosition(writer, id, sitting.position, sitting.seen, movedAt);
       for (const [index, each] of [...ended, session].entries())
