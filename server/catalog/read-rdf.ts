@@ -40,7 +40,7 @@ export function readRdf(xml: string): RdfRecord | null {
 
   /** By the record's field, and the element inside it that holds the value. */
   const readers: Record<string, (value: string) => unknown> = {
-    'title title': (value) => (record.title = value.replace(/\s*:?\s*(\$[a-z]|[\r\n])\s*/g, ': ')),
+    'title title': (value) => (record.title = value.replace(/[\s,;]*:?\s*(\$[a-z]|[\r\n])\s*/g, ': ')),
     'rights rights': (value) => (rights = value),
     'type value': (value) => (type = value),
     'downloads downloads': (value) => (record.downloads = Number(value) || 0),

@@ -22,7 +22,7 @@ interface ClassicRowProps {
 /** A few books under a heading. A finger scrolls them; a wide screen shows as many as fit. */
 export function ClassicRow({ title, index, entries, onSeeAll }: ClassicRowProps): ReactNode {
   const { t } = useTranslation();
-  const tile = useTiles(index, 'shelved-classic');
+  const tile = useTiles(index, 'shelved-classic', entries[0]?.languages[0]);
   const wide = useWide();
   const [width, setWidth] = useState(4 * (WIDE_TILE + GAP));
   const fitting = Math.floor((width + GAP) / (WIDE_TILE + GAP));

@@ -62,13 +62,16 @@ const ClassicTile = memo(function ClassicTile({
 export function useTiles(
   index: CatalogIndex | undefined,
   testID: string,
+  listLanguage: string | null | undefined,
 ): (entry: CatalogEntry, width: number) => ReactElement {
   const owned = useLive(getClassicsOwned);
   const timeOf = useReadingTime();
   const { i18n } = useTranslation();
   return function tile(entry, width) {
     const ownedId = (index?.editionsOf(entry) ?? [entry]).find(({ id }) => owned?.[id])?.id;
-    const foreign = entry.languages.filter((language) => language !== 'en' && language !== i18n.language);
+    const foreign = entry.languages.filter(
+      (language) => !['en', i18n.language, listLanguage].includes(language),
+    );
     const facts = [timeOf(entry) ?? [], foreign.slice(0, 1).map(languageName)].flat().join(' · ');
     return <ClassicTile key={entry.id} {...{ entry, width, ownedId, testID }} facts={facts} />;
   };

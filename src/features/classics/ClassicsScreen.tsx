@@ -56,7 +56,7 @@ export function ClassicsScreen({ route: { params } }: ScreenProps<'Classics'>): 
     filter: (entry) => filters.every((filter) => filter(entry)),
     filterKey: filters.length > 0 && [shelf, length, pageMs],
   });
-  const tile = useTiles(loaded?.index, 'classic');
+  const tile = useTiles(loaded?.index, 'classic', language);
 
   const isSearching = query.trim() !== '';
   const isFront = !shelf && !length && !isSearching;
@@ -119,10 +119,13 @@ export function ClassicsScreen({ route: { params } }: ScreenProps<'Classics'>): 
             />
           )
         }
+        // A browser would keep a footer in view as pages arrive above it, and so load one after another.
         footer={
-          <Text variant="caption" tone="quiet" centred style={styles.note}>
-            {t('classics.credit')}
-          </Text>
+          more ? null : (
+            <Text variant="caption" tone="quiet" centred style={styles.note}>
+              {t('classics.credit')}
+            </Text>
+          )
         }
       />
     </Screen>

@@ -114,7 +114,7 @@ interface Search {
 export function useSearch(
   loaded: Loaded | undefined,
   { query, language, filter, filterKey }: Search,
-): { entries: CatalogEntry[] | undefined; more(): void } {
+): { entries: CatalogEntry[] | undefined; more?(): void } {
   const size = loaded?.complete ? loaded.index.entries.length : 0;
   const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey: ['classics', size, query, language, filterKey],
@@ -135,6 +135,6 @@ export function useSearch(
   useEffect(() => void (first?.length && lastResults.set(first)), [first]);
   return {
     entries: data?.pages.flatMap(({ items }) => items),
-    more: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    more: hasNextPage ? () => void (!isFetching && fetchNextPage()) : undefined,
   };
 }

@@ -1,4 +1,3 @@
-import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactNode } from 'react';
@@ -118,13 +117,7 @@ export function DefinitionSheet({
             />
           )}
           {place && chosen && (
-            <Button
-              kind="primary"
-              glyph={BookmarkPlus}
-              label={t('dictionary.keep')}
-              onPress={keep}
-              style={styles.keep}
-            />
+            <Button kind="primary" label={t('dictionary.keep')} onPress={keep} style={styles.keep} />
           )}
           {isMute && (
             <Text variant="small" tone="danger" role="alert" style={styles.line}>

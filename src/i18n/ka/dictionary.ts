@@ -3,7 +3,7 @@ import type { dictionary as english } from '../en/dictionary';
 export const dictionary: typeof english = {
   say: 'სიტყვის წარმოთქმა',
   noVoice: 'ამ მოწყობილობას მის წარმოსათქმელად ხმა არ აქვს',
-  keep: 'დამახსოვრება',
+  keep: 'შენახვა',
   kept: '„{{word}}“ თქვენს მონიშვნებშია',
   wiktionary: 'ვიქსიკონი',
   kinds: { noun: 'არსებითი სახელი', verb: 'ზმნა', adjective: 'ზედსართავი სახელი', adverb: 'ზმნიზედა' },
@@ -26,7 +26,7 @@ export const dictionary: typeof english = {
   anyLanguage: 'ნებისმიერი ენა',
   remove: 'წაშლა',
   removeTitle: 'წაიშალოს {{name}}?',
-  removeHelp: 'დამახსოვრებული სიტყვები მონიშვნებში დარჩება.',
+  removeHelp: 'შენახული სიტყვები მონიშვნებში დარჩება.',
   refused: 'ლექსიკონი არ დაემატა',
   reasons: {
     notADictionary: '{{file}} StarDict-ის ან dictd-ის ლექსიკონი არ არის.',
