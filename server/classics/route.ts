@@ -30,6 +30,9 @@ export async function sendBook(search: Search, response: Response): Promise<void
         return await relay(search.transfer, response);
     }
   } catch (error) {
-    refuse(response, 502, `The book could not be fetched. ${reasonOf(error)}.`);
+    // A fault of the disk is for the host to mend. Its message would name the book and the host's folders.
+    const { code, syscall } = error as NodeJS.ErrnoException;
+    if (syscall) console.error(`The folder of classics can't be used: ${code} in ${syscall}.`);
+    refuse(response, 502, `The book could not be fetched. ${syscall ? code : reasonOf(error)}.`);
   }
 }
