@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { currentRoute, launchApp } from '@testing/phone/app';
 import { addBookToPhone, BOOK, BOOK_LINK, findPage, standInSurface } from '@testing/phone/book';
+import { addBookWithoutFile } from '@/data/library/adding';
 import { createShelf } from '@/data/library/shelves';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
-/** Each screen's link, and words that it shows once it has its data. */
+/** Each screen's link, and words that it shows once it has its data, and the screen that it leads to if that is another. */
 const SCREENS = {
   Library: ['', BOOK.title],
   Highlights: ['highlights', /A line to keep/],
@@ -22,6 +23,9 @@ const SCREENS = {
   Settings: ['settings', 'Evening reminder'],
   ReadingSettings: ['settings/reading', 'How books look'],
   Reader: [`read/${BOOK.id}`, '1 / 100'],
+  Focus: ['focus', '1 / 100', 'Reader'],
+  Paper: ['paper/paper', 'Update the page'],
+  Dictionaries: ['settings/dictionaries', 'Dictionaries'],
 };
 
 let surface;
@@ -29,6 +33,7 @@ beforeEach(async () => {
   surface = standInSurface();
   const store = await addBookToPhone();
   await store.write(async (writer) => {
+    await addBookWithoutFile(writer, 'paper', { title: 'On Paper', author: '', paperPages: 30 }, 0);
     await createShelf(writer, 'summer', 'Summer');
     await writer.put('highlight', 'line', {
       bookId: BOOK.id,
@@ -49,10 +54,10 @@ beforeEach(async () => {
 it.each([...TAB_SCREENS, ...STACK_SCREENS].map(([name]) => name))(
   'shows the %s screen from its link',
   async (name) => {
-    const [path, words] = SCREENS[name];
+    const [path, words, leadsTo = name] = SCREENS[name];
     await launchApp({ url: `readingfocus://${path}` });
     expect(await screen.findAllByText(words)).not.toEqual([]);
-    expect(currentRoute().name).toBe(name);
+    expect(currentRoute().name).toBe(leadsTo);
   },
 );
 

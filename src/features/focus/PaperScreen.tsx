@@ -14,13 +14,15 @@ import { RunningDial } from './Clock';
 import { PageReachedSheet } from './PageReachedSheet';
 import { ParkSheet } from './ParkSheet';
 import { Planner, usePlan } from './Planner';
+import { isPaper } from './return-to-book';
 import { useSingleTap } from './SecondTapGuard';
 import { useOutlook, useRunningFocus, useStopFocus } from './use-focus';
 
 /** The timer of a book that is read on paper. */
 export function PaperScreen({ route: { params } }: ScreenProps<'Paper'>): ReactNode {
   const { t } = useTranslation();
-  const book = useLive(getBook, params.bookId);
+  const found = useLive(getBook, params.bookId);
+  const book = found && (isPaper(found) ? found : null);
   const position = useLive(getPosition, params.bookId);
   const focus = useRunningFocus();
   const inView = useIsFocused();

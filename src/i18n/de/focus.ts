@@ -112,7 +112,7 @@ export const focus: Strings['focus'] = {
     count: '{{pages}} in der Statistik zählen',
     countHelp: 'Schalte das für Seiten aus, die du an früheren Tagen gelesen hast.',
     later: 'Jetzt nicht',
-    gone: 'Dieses Buch ist nicht mehr in deiner Bibliothek.',
+    gone: 'Dieses Buch ist kein gedrucktes Buch deiner Bibliothek mehr.',
   },
   finished: {
     title: 'Geschafft',

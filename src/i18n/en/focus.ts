@@ -109,7 +109,7 @@ export const focus = {
     count: 'Count {{pages}} in Stats',
     countHelp: 'Turn this off for pages that you read on earlier days.',
     later: 'Not now',
-    gone: 'This book is no longer in your library.',
+    gone: 'This is no longer a paper book of your library.',
   },
   finished: {
     title: 'You finished it',
