@@ -1,5 +1,5 @@
 // Named one by one, since `export *` would run every one of these files at launch.
-export { nextPaint, useAfterFirstPaint } from './after-first-paint';
+export { useAfterFirstPaint } from './after-first-paint';
 export { Banner } from './Banner';
 export { BookCover, coverColorOf } from './BookCover';
 export { BookHeading } from './BookHeading';
