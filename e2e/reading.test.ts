@@ -30,7 +30,8 @@ it('acceptance 2: an imported book opens at page 1 and is the current one, and a
   await importAndOpen(page, makeEpub({ title: '&lt;b&gt;Tom &amp; Jerry&lt;/b&gt;', name: 'copy.pdf' }));
   expect((await pagesShown(page)).first).toBe(2);
   await leaveBook(page);
-  await expect.poll(() => page.getByTestId('book').count()).toBe(1);
+  await button(page, 'All books: See all').click();
+  await expect.poll(() => page.getByTestId('book').filter({ visible: true }).count()).toBe(1);
 });
 
 it.each(['epub', 'pdf'])(
