@@ -20,7 +20,7 @@ import { useLabelName } from './labels';
 import { Results } from './Results';
 import { useExport } from './use-export';
 
-/** The list waits while an import runs, since drawing it again for each book would take longer than the import. */
+/** The list waits while an import runs, so that it does not jump with each book. */
 export function HighlightsScreen(): ReactNode {
   const { t } = useTranslation();
   if (!useClippingsImport(({ share }) => share !== null)) return <AllHighlights />;
