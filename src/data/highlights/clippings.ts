@@ -55,7 +55,7 @@ export type Outcome = 'added' | 'updated' | 'known';
 /** Such a highlight comes back with an import. One that the reader deleted by itself does not. */
 async function wentWithItsBook(writer: Writer, id: string, bookId: string): Promise<boolean> {
   const [book, highlight] = [await writer.stamped('book', bookId), await writer.stamped('highlight', id)];
-  if (!book || !highlight || (highlight.stamps.deleted ?? '') > (book.stamps.deleted ?? '')) return false;
+  if (!book || !highlight || (highlight.stamps.deleted ?? '') > (book.stamps.removedWith ?? '')) return false;
   return (book.fields.removedWith as string[]).includes(`highlight:${id}`);
 }
 

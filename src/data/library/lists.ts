@@ -40,6 +40,8 @@ export const LISTED_COLUMNS = `book.id, title, author, titleDirection, authorDir
   book.editionId, paperPages, series, seriesNumber, addedAt, openedAt,
   ${STATUS} AS status, coalesce(mainEndPage, paperPages, 0) AS mainEndPage, position.page`;
 export const LISTED_JOINS = `LEFT JOIN edition ON edition.id = book.editionId ${JOIN_READING} ${JOIN_POSITION}`;
+/** In a file or on paper. */
+export const READABLE = '(coalesce(book.editionId, paperPages) IS NOT NULL)';
 const BOOKS = `book ${LISTED_JOINS} WHERE book.deleted = 0`;
 
 const LISTS: Record<BuiltInList, string> = {
@@ -62,6 +64,20 @@ export const getList = query(
     ).rows;
   },
 );
+
+/** The books that were added last. Those that only hold a Kindle's highlights may be many, and give way to the others. */
+export async function getNewestBooks(db: Db, limit: number): Promise<ListedBook[]> {
+  const newest = async (where: string, count: number) =>
+    (
+      await sql<ListedBook>`SELECT ${sql.raw(LISTED_COLUMNS)} FROM ${sql.raw(BOOKS)} AND ${sql.raw(where)} ORDER BY addedAt DESC LIMIT ${count}`.execute(
+        db,
+      )
+    ).rows;
+  const readable = await newest(READABLE, limit);
+  return readable.length < limit
+    ? [...readable, ...(await newest(`NOT ${READABLE}`, limit - readable.length))]
+    : readable;
+}
 
 export const getShelfBooks = query(
   [...LIST_TABLES, 'shelfBook'],

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { query } from '../query';
 import type { Db } from '../schema';
 import { getBook, getCurrentBook, type Book } from './books';
-import { LIST_TABLES, LISTED_COLUMNS, LISTED_JOINS, type ListedBook } from './lists';
+import { LIST_TABLES, LISTED_COLUMNS, LISTED_JOINS, READABLE, type ListedBook } from './lists';
 
 const TABLES = [...LIST_TABLES, 'bookIndex'] as const;
 const NOT_ENDED = 'reading.outcome IS NULL';
@@ -14,7 +14,7 @@ const BEGUN = 'coalesce(position.page, 1) > 1';
 async function others(db: Db, book: Book, where: RawBuilder<unknown>, limit: number): Promise<ListedBook[]> {
   const { rows } = await sql<ListedBook>`
     SELECT ${sql.raw(LISTED_COLUMNS)} FROM book ${sql.raw(LISTED_JOINS)}
-    WHERE book.deleted = 0 AND book.id != ${book.id} AND coalesce(book.editionId, paperPages) IS NOT NULL AND ${where}
+    WHERE book.deleted = 0 AND book.id != ${book.id} AND ${sql.raw(READABLE)} AND ${where}
     LIMIT ${limit}`.execute(db);
   return rows;
 }

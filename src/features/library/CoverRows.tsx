@@ -11,7 +11,7 @@ import { files } from '@/platform/files';
 import { newId } from '@/platform/ids';
 import { bookSurface, withSurfaceAccess } from '@/platform/surface';
 import { Confirm, Row, toast } from '@/ui';
-import { sweepFiles, whileAdding } from '../importing';
+import { whileAdding } from '../importing';
 import { reportFailedSave, useSave, useStore } from '../live';
 
 const MAX_PICTURE_MEGABYTES = 50;
@@ -24,9 +24,14 @@ async function setCover(store: Store, bookId: string, file: OutsideFile): Promis
     if (!picture) return false;
     const coverId = newId();
     await files.write(coverPath(coverId), base64.decode(picture.cover) as Uint8Array<ArrayBuffer>);
-    await store.write((writer) =>
-      writer.updateTogether('book', bookId, { coverId, coverColor: picture.coverColor }),
-    );
+    try {
+      await store.write((writer) =>
+        writer.updateTogether('book', bookId, { coverId, coverColor: picture.coverColor }),
+      );
+    } catch (error) {
+      await files.remove(coverPath(coverId));
+      throw error;
+    }
     return true;
   });
 }
@@ -51,13 +56,11 @@ export function CoverRows({ book }: { book: Book }): ReactNode {
       reportFailedSave(error);
     }
     file.release?.();
-    await sweepFiles(store);
   }
 
   async function removePicture(): Promise<void> {
     setAsking(false);
     await save((writer) => writer.updateTogether('book', book.id, { coverId: null, coverColor: null }));
-    await sweepFiles(store);
   }
 
   return (

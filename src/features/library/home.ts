@@ -5,6 +5,7 @@ import { getCurrentBook } from '@/data/library/books';
 import {
   BUILT_IN_LISTS,
   getList,
+  getNewestBooks,
   getShelfBooks,
   ListedBookSchema,
   type BuiltInList,
@@ -63,7 +64,12 @@ export const getHome = query(
     const [current, lists, shelves] = await Promise.all([
       getCurrent(db),
       Promise.all(
-        BUILT_IN_LISTS.map(async (list) => ({ list, books: await getList(db, list, BOOKS_PER_ROW + 1) })),
+        BUILT_IN_LISTS.map(async (list) => ({
+          list,
+          books: await (list === 'all'
+            ? getNewestBooks(db, BOOKS_PER_ROW)
+            : getList(db, list, BOOKS_PER_ROW + 1)),
+        })),
       ),
       getShelves(db).then((all) =>
         Promise.all(
