@@ -1,4 +1,3 @@
-export type { Ending } from './ending';
 export * from './positions';
 export * from './session';
 export * from './sitting';

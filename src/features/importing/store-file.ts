@@ -22,10 +22,8 @@ export async function storeFile<Result>(
   const [file, cover] = [bookPath(found), coverPath(found.id)];
   const [fileSize, coverSize] = await Promise.all([files.size(file), files.size(cover)]);
   try {
-    const sound = fileSize !== null && (await isSound(file, found));
-    if (!sound) await files.copyIn(url, file);
-    if (found.cover && (!sound || !coverSize))
-      await files.write(cover, base64.decode(found.cover) as Uint8Array<ArrayBuffer>);
+    if (fileSize === null || !(await isSound(file, found))) await files.copyIn(url, file);
+    if (found.cover) await files.write(cover, base64.decode(found.cover) as Uint8Array<ArrayBuffer>);
     return await record();
   } catch (error) {
     if (fileSize === null) await files.remove(file);
