@@ -12,16 +12,18 @@ import { LAYOUTS, type Chapter } from './reflow/typesetters';
 
 const BOOKS = join(process.env.SAMPLES_DIR ?? '../shared', 'books');
 const CLASSICS = { 1342: 'en', 2701: 'en', 43: 'en', 76: 'en', 22367: 'de' };
+/** Where the passages begin. Another number gives other text for each layout. */
+const SKIPPED_PARAGRAPHS = 702;
 const CHAPTERS = 3;
 const CHAPTER_PARAGRAPHS = 30;
 
-function chaptersOf(id: string, skipped: number): Chapter[] {
+function chaptersOf(id: string): Chapter[] {
   const paragraphs = Object.entries(unzipSync(readFileSync(join(BOOKS, 'classics', `${id}.epub`))))
     .filter(([path]) => /\.x?html?$/.test(path))
     .flatMap(([, bytes]) => DomUtils.getElementsByTagName('p', parseDocument(strFromU8(bytes))))
     .map((element) => DomUtils.textContent(element).replace(/\s+/g, ' ').trim())
     .filter((text) => /^[\w\s.,;:!?()“”‘’»«—äöüÄÖÜß-]{12,}$/.test(text));
-  const first = Math.min(skipped, Math.max(0, paragraphs.length - CHAPTERS * CHAPTER_PARAGRAPHS));
+  const first = Math.min(SKIPPED_PARAGRAPHS, Math.max(0, paragraphs.length - CHAPTERS * CHAPTER_PARAGRAPHS));
   return Array.from({ length: CHAPTERS }, (_, index) => ({
     heading: `Chapter ${index + 1}`,
     paragraphs: paragraphs.slice(first + index * CHAPTER_PARAGRAPHS).slice(0, CHAPTER_PARAGRAPHS),
@@ -52,11 +54,10 @@ async function main(): Promise<void> {
   );
   if (!process.argv.includes('--typeset')) return;
   const classics = Object.entries(CLASSICS);
-  const skipped = Number(process.env.SKIP_PARAGRAPHS ?? 100);
   const files = [];
   for (const [index, [name, typeset]] of Object.entries(LAYOUTS).entries()) {
-    const [id = '', language = ''] = classics[(index + skipped) % classics.length] ?? [];
-    const chapters = chaptersOf(id, skipped);
+    const [id = '', language = ''] = classics[(index + SKIPPED_PARAGRAPHS) % classics.length] ?? [];
+    const chapters = chaptersOf(id);
     files.push({
       name,
       bytes: await typeset(chapters, language),

@@ -8,10 +8,16 @@ import { searchable, type Searchable } from '../reading/text-search';
 import { seamOf, wordsOf, type Part } from './analysis/flow';
 import type { PageText } from './analysis/types';
 import { rectsOf, type PageSpan } from './geometry';
+import { ImagelessCopy } from './imageless-copy';
 import { locatorOf } from './locators';
 import { readOutline } from './outline';
 import { PageTexts } from './page-texts';
 import { pieceOf, spansOfPiece } from './pieces';
+
+type Open = (options: { withoutImages: boolean }) => Promise<PDFDocumentProxy>;
+
+/** One or two are a book's covers. */
+const SCANS_OF_A_SCANNED_BOOK = 3;
 
 /** How many pages lie before an offset, with the part of its own page. */
 export const pagesBefore = ({ number, mainEnd }: PageText, offset: number): number =>
@@ -36,8 +42,12 @@ export class PdfBook implements BookText {
   readonly texts: PageTexts;
   readonly starts: ChapterStart[];
   private readonly searchables = new Map<number, Promise<Searchable>>();
+  /** The pieces that were read from the copy, whose offsets hold only there. */
+  private readonly fromCopy = new Set<number>();
+  private readonly copy: ImagelessCopy;
 
   private constructor(
+    open: Open,
     readonly pdf: PDFDocumentProxy,
     readonly outline: ContentsEntry[],
     /** The numbers that are printed on its pages, unless they are just those of their order. */
@@ -45,16 +55,19 @@ export class PdfBook implements BookText {
   ) {
     this.count = pdf.numPages;
     this.texts = new PageTexts(pdf);
+    this.copy = new ImagelessCopy(() => open({ withoutImages: true }));
     this.starts = outline.flatMap(({ id, title, page }) =>
       page === null ? [] : { id, title, position: page },
     );
   }
 
-  static async of(pdf: PDFDocumentProxy): Promise<PdfBook> {
+  static async of(open: Open): Promise<PdfBook> {
+    const pdf = await open({ withoutImages: false });
     // Damaged labels leave the pages with the numbers of their order.
     const [outline, stated] = await Promise.all([readOutline(pdf), pdf.getPageLabels().catch(() => null)]);
     const labels = stated?.map((label, index) => label.trim() || String(index + 1));
     return new PdfBook(
+      open,
       pdf,
       outline,
       labels?.some((label, index) => label !== String(index + 1)) ? labels : null,
@@ -70,6 +83,8 @@ export class PdfBook implements BookText {
   }
 
   piece(index: number): Promise<Searchable> {
+    if (!this.searchables.has(index) && this.texts.scans.size >= SCANS_OF_A_SCANNED_BOOK)
+      this.fromCopy.add(index);
     const piece =
       this.searchables.get(index) ?? this.partsOfPiece(index).then((parts) => searchable(wordsOf(parts)));
     this.searchables.set(index, piece);
@@ -105,15 +120,18 @@ export class PdfBook implements BookText {
 
   close(): void {
     void this.pdf.loadingTask.destroy();
+    this.copy.close();
   }
 
-  private async partsOfPiece(index: number): Promise<Part[]> {
-    const { of } = this.texts;
-    const [before, page, after] = await Promise.all([
-      index > 0 ? of(index) : null,
-      of(index + 1),
-      index + 1 < this.count ? of(index + 2) : null,
-    ]);
-    return pieceOf(before, page, after);
+  private partsOfPiece(index: number): Promise<Part[]> {
+    const read = async ({ of }: PageTexts) =>
+      pieceOf(
+        ...(await Promise.all([
+          index > 0 ? of(index) : null,
+          of(index + 1),
+          index + 1 < this.count ? of(index + 2) : null,
+        ])),
+      );
+    return this.fromCopy.has(index) ? this.copy.read(read) : read(this.texts);
   }
 }

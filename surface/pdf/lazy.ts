@@ -64,12 +64,12 @@ export const pdfFormat = (openFlow: OpenFlow): Format => ({
   },
 
   async withText(file, { password }, work) {
-    const book = await PdfBook.of(await openDocument(await file(), password));
+    const book = await PdfBook.of(async (options) => openDocument(await file(), password, options));
     return work(book).finally(() => book.close());
   },
 
   async open(file, opening, host) {
-    const book = await PdfBook.of(await openDocument(await file(), opening.password));
+    const book = await PdfBook.of(async (options) => openDocument(await file(), opening.password, options));
     return PdfView.open(book, opening, host, openFlow).catch((cause: unknown) => {
       book.close();
       throw explainFailure(cause);

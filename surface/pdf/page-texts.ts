@@ -1,6 +1,7 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { loadBlob, once } from '../load';
 import { analyse, NEIGHBOUR_PAGES } from './analysis/analyse';
+import { areaOf } from './analysis/box';
 import { englishDictionary } from './analysis/english';
 import { survey, type Survey } from './analysis/survey';
 import type { PageContent, PageText } from './analysis/types';
@@ -8,10 +9,18 @@ import { readContent } from './content/read-content';
 
 const KEPT_SURVEYS = 24;
 const KEPT_TEXTS = 24;
+const MIN_SCAN_SHARE = 0.7;
 /** A4, in points. */
 export const USUAL_PAGE = { width: 595, height: 842 };
 
 const dictionary = once(async () => englishDictionary(await (await loadBlob('pdf/english.txt')).text()));
+
+const isScan = ({ drawings, width, height }: PageContent): boolean =>
+  drawings.some(
+    (drawing) =>
+      (drawing.kind === 'image' || drawing.kind === 'stencil') &&
+      areaOf(drawing) > MIN_SCAN_SHARE * width * height,
+  );
 
 /** Keeps the values of the few keys that were asked for last. */
 export function recent<Value>(limit: number, create: (key: number) => Value): (key: number) => Value {
@@ -27,26 +36,25 @@ export function recent<Value>(limit: number, create: (key: number) => Value): (k
 
 /** Each page's one text, worked out from the page and its neighbours when it is first needed. */
 export class PageTexts {
+  /** The pages read so far that are one large image. */
+  readonly scans = new Set<number>();
   private readonly survey = recent(KEPT_SURVEYS, async (number): Promise<Survey> =>
     survey(await this.read(number)),
   );
 
-  constructor(private readonly pdf: PDFDocumentProxy) {}
+  constructor(readonly pdf: PDFDocumentProxy) {}
 
   readonly of = recent(KEPT_TEXTS, async (number): Promise<PageText> => {
+    // Without the word list, a few more compounds lose their hyphen.
+    const words = dictionary().catch(() => undefined);
+    const page = await this.survey(number);
     const near = Array.from(
       { length: 2 * NEIGHBOUR_PAGES + 1 },
       (_, index) => number - NEIGHBOUR_PAGES + index,
-    );
-    const [page, others, words] = await Promise.all([
-      this.survey(number),
-      Promise.all(
-        near.filter((other) => other !== number && other >= 1 && other <= this.pdf.numPages).map(this.survey),
-      ),
-      // Without the word list, a few more compounds lose their hyphen.
-      dictionary().catch(() => undefined),
-    ]);
-    return analyse(page, others, words);
+    ).filter((other) => other !== number && other >= 1 && other <= this.pdf.numPages);
+    // They have nothing to tell about a page without text, and each scan takes long to read.
+    const others = page.phrases.length > 0 ? await Promise.all(near.map(this.survey)) : [];
+    return analyse(page, others, await words);
   });
 
   async content(number: number): Promise<PageContent> {
@@ -56,7 +64,9 @@ export class PageTexts {
   private async read(number: number): Promise<PageContent> {
     try {
       const page = await this.pdf.getPage(number);
-      return await readContent(page).finally(() => page.cleanup());
+      const content = await readContent(page).finally(() => page.cleanup());
+      if (isScan(content)) this.scans.add(number);
+      return content;
     } catch {
       // It becomes one picture. Either view then fails to draw that, and says so in its place.
       const whole = {

@@ -204,7 +204,16 @@ export class TextMode implements Mode {
   private find(at: OnPage): { section: number; span: Span }[] {
     return [...this.sections.runs].flatMap(([section, runs]) => {
       const page = runs.find((run) => run.page.number === at.page)?.page;
-      return page ? inSection(runs, { page, ...spanOf(page, at) }).map((span) => ({ section, span })) : [];
+      if (!page) return [];
+      const { start, end } = spanOf(page, at);
+      // A place may be at a bullet or a break, which the text view does not have as text.
+      const next = start === end ? page.text.slice(start).search(/[\p{L}\p{N}]/u) : -1;
+      const exact = inSection(runs, { page, start, end });
+      const spans =
+        exact.length > 0 || next < 0
+          ? exact
+          : inSection(runs, { page, start: start + next, end: start + next });
+      return spans.map((span) => ({ section, span }));
     });
   }
 
