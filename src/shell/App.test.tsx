@@ -16,7 +16,7 @@ it('follows the language of the device until another is chosen', async () => {
 
 it('offers a way back to the Library when a screen crashes', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  await (await openPhoneStore()).db.schema.dropTable('hourTotal').execute();
+  await (await openPhoneStore()).db.schema.dropTable('focusSession').execute();
   await launchApp({ url: 'readingfocus://stats' });
   await fireEvent.press(await screen.findByRole('button', { name: 'Back to the Library' }));
   expect(await screen.findByRole('button', { name: 'Import a file' })).toBeOnTheScreen();

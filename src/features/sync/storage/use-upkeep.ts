@@ -37,6 +37,8 @@ export function useUpkeep(): void {
       return HOUR_MS;
     });
     upkeep.runWithin(DELAY_MS);
+    // Before the first import can fill the storage. If it is full already, upkeep tries again.
+    keepReserve().catch(console.warn);
     const unsubscribe = store.subscribe(({ tables, remote }) => {
       if (!PRECIOUS.some((table) => tables.has(table))) return;
       changed = true;
