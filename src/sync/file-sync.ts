@@ -50,6 +50,8 @@ interface FileSyncHost {
 interface PassOptions {
   /** Lists the cloud, and tries every failed file afresh. */
   force: boolean;
+  /** Also looks for damage in the files on this device. */
+  thorough: boolean;
   /** False while some records could not be read, since one of them may bring a deleted book back. */
   mayRemove: boolean;
 }
@@ -62,6 +64,7 @@ export class FileSync {
   /** The files that were transferred since the last pass began. */
   private readonly transferred = new Map<string, PendingFile>();
   private readonly retries = new Map<string, { failure: SyncPausedError; count: number; at: number }>();
+  private readonly damagedHere = new Set<string>();
   private readonly fetching = new Map<string, Promise<void>>();
   private readonly watchers = new Map<string, (bytes: number) => void>();
   /** The sizes of the cloud's files, by their paths, as last listed. */
@@ -97,9 +100,10 @@ export class FileSync {
   }
 
   /** Finds what has to be transferred and sets it going, without waiting for it. Gives the time until the next pass is due. */
-  async pass({ force, mayRemove }: PassOptions): Promise<number> {
+  async pass({ force, thorough, mayRemove }: PassOptions): Promise<number> {
     const toCheck = [...this.transferred.values()];
     const [files, here] = await Promise.all([listLibraryFiles(this.host.store.db), this.listLocal()]);
+    if (thorough) await this.findDamaged(files.filter(({ path }) => here.has(path)));
     if (force)
       for (const path of this.retries.keys()) if (!this.underWay.has(path)) this.retries.delete(path);
     this.recheckMs = Math.max(MIN_RECHECK_MS, files.length * SECOND_MS);
@@ -155,11 +159,22 @@ export class FileSync {
 
   private plan(files: ListedFile[], here: Set<string>): PendingFile[] {
     return files.flatMap((file) => {
-      const isHere = here.has(file.path);
-      if (this.isInCloud(file) && (isHere || !file.prefetched)) return [];
+      const repairs = this.damagedHere.has(file.path) && this.isInCloud(file);
+      const isHere = here.has(file.path) && !repairs;
+      if (!repairs && this.isInCloud(file) && (isHere || !file.prefetched)) return [];
       const failure = this.retries.get(file.path)?.failure ?? null;
       return { ...file, direction: isHere ? 'up' : 'down', failure };
     });
+  }
+
+  /** A book is only measured, since hashing a whole library would take minutes. */
+  private async findDamaged(files: LibraryFile[]): Promise<void> {
+    const { local } = this.host;
+    this.damagedHere.clear();
+    for (const file of files) {
+      const sound = file.hash ? (await local.size(file.path)) === file.bytes : await isSound(local, file);
+      if (!sound) this.damagedHere.add(file.path);
+    }
   }
 
   private isInCloud({ path, bytes }: LibraryFile): boolean {
@@ -186,7 +201,7 @@ export class FileSync {
     const { sound, size } = await receive(this.host.local, file, (draft) =>
       this.host.remote.download(path, draft, { onProgress }),
     );
-    if (sound) return;
+    if (sound) return void this.damagedHere.delete(path);
     if (size === null) throw new SyncPausedError('notThere');
     // With another size than the listed one, what came is not the file.
     if (size !== (this.listed.get(path) ?? file.bytes)) throw new SyncPausedError('foreignPage');

@@ -201,6 +201,15 @@ describe.skipIf(!rclone)('the runner, over HTTP through a faulty proxy', () => {
     expect(failuresOf(b)).toEqual([['Damaged', 'notThere']]);
   });
 
+  it('fetches a book or cover again that is damaged here, when the reader asks', async () => {
+    const a = await openDevice('a');
+    const book = await addBookWithFiles(a, 'Emma');
+    await a.start().reaches('current');
+    for (const path of [book.path, book.cover]) await a.local.write(path, '<html>Please sign in</html>');
+    await a.syncNow();
+    expect(Object.fromEntries(a.local.stored)).toEqual({ [book.path]: book.bytes, [book.cover]: COVER });
+  });
+
   it('removes the files of a book 30 days after its deletion, and no others', async () => {
     let daysAgo = 40;
     const a = await openDevice('a', () => Date.now() - daysAgo * DAY_MS);

@@ -52,7 +52,8 @@ export class SyncRunner {
   /** What the reader has asked of the next round. */
   private asked: PullOptions | null = null;
   private answering = false;
-  private forceFiles = false;
+  /** What is called for in the next pass over the files. */
+  private nextPass = { force: false, thorough: false };
   /** Whether the last round of records got through. Files wait for that, since it also finds a change of account. */
   private connected = false;
   /** The server may ask to be left alone until then. */
@@ -115,7 +116,7 @@ export class SyncRunner {
       const { lost, unread } = await syncRecords(this.options.store, this.transport, asked ?? {});
       [work.met, work.problem, this.connected] = [made, unread ?? null, true];
       if (asked || lost || !wasConnected) {
-        this.forceFiles = true;
+        this.nextPass = { force: true, thorough: this.nextPass.thorough || asked !== null };
         this.fileWork.made++;
       }
       if (this.fileWork.met < this.fileWork.made) this.fileLoop.runWithin(0);
@@ -132,19 +133,19 @@ export class SyncRunner {
   private async runFiles(): Promise<number> {
     // The round of records that gets through starts this loop again.
     if (!this.connected) return Infinity;
-    const { fileWork: work, forceFiles: force } = this;
+    const { fileWork: work, nextPass } = this;
     const { made } = work;
     let delayMs: number;
-    this.forceFiles = false;
+    this.nextPass = { force: false, thorough: false };
     try {
       delayMs = await this.files.pass({
-        force,
+        ...nextPass,
         mayRemove: this.recordWork.problem === null,
       });
       [work.met, work.problem, work.failures] = [made, null, 0];
     } catch (error) {
       work.problem = asPause(error);
-      this.forceFiles ||= force;
+      if (!this.nextPass.force) this.nextPass = nextPass;
       delayMs = backoffMs(++work.failures, POLL_MS);
     }
     this.report();

@@ -28,7 +28,8 @@ const REASONS: Record<number, PauseReason> = {
   511: 'foreignPage',
 };
 const READ_ATTEMPTS = 3;
-const DRAFT = '.part';
+/** Not `.part`, which Nextcloud and ownCloud refuse: https://github.com/nextcloud/server/issues/49916 */
+const DRAFT = '.upload';
 
 export interface WebDavAccount {
   url: string;
