@@ -77,6 +77,8 @@ export class SyncRunner {
 
   /** For when the app comes or goes, or the network returns. */
   wake(): void {
+    // A network that has just returned often fails once more, and that must not cost a long wait.
+    this.recordWork.failures = 0;
     this.recordLoop.runWithin(0);
   }
 

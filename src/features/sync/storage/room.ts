@@ -1,4 +1,5 @@
 /** Deleting a book is itself a write, so on full storage it needs some room before it can free any. */
+import { sql } from 'kysely';
 import { getBook } from '@/data/library/books';
 import { deleteBook } from '@/data/library/deletion';
 import type { Store } from '@/data/store';
@@ -32,6 +33,13 @@ export async function deleteBooks(store: Store, ids: string[]): Promise<boolean>
   const retryAfter = (makeRoom: () => Promise<void>) => (error: unknown) =>
     isStorageFull(error) ? makeRoom().then(remove) : Promise.reject(error);
 
+  /** After a checkpoint SQLite writes its log over again, and needs no new room for that. */
+  async function freeReserve(): Promise<void> {
+    await releaseReserve();
+    // If even that finds no room, the deletion still may.
+    await sql`PRAGMA wal_checkpoint(RESTART)`.execute(store.db).catch(() => {});
+  }
+
   /** The last resort: the files that the reader asked to delete go just before the record that says so. */
   async function removeFiles(): Promise<void> {
     for (const id of ids) {
@@ -41,7 +49,7 @@ export async function deleteBooks(store: Store, ids: string[]): Promise<boolean>
   }
 
   try {
-    await remove().catch(retryAfter(releaseReserve)).catch(retryAfter(removeFiles));
+    await remove().catch(retryAfter(freeReserve)).catch(retryAfter(removeFiles));
   } catch (error) {
     reportFailedSave(error);
     return false;
