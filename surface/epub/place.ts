@@ -33,10 +33,13 @@ function isInNotes(book: Publication, { section, offset }: TextPoint): boolean {
   );
 }
 
+/** How much white space stands at an offset. A screen begins at its first word, where the one before it ends. */
+const spaceAt = ({ frame }: Shown, offset: number): number => frame.map.text.slice(offset).search(/\S|$/);
+
 export function pointsOf(shown: [Shown, ...Shown[]]): { from: TextPoint; to: TextPoint } {
   const [first] = shown;
   const last = shown.at(-1) ?? first;
-  const space = Math.max(0, first.frame.map.text.slice(first.span.start, first.span.end).search(/\S/));
+  const space = Math.min(spaceAt(first, first.span.start), first.span.end - first.span.start);
   return {
     from: { section: first.frame.unit.section, offset: first.frame.start + first.span.start + space },
     to: { section: last.frame.unit.section, offset: last.frame.start + last.span.end },
@@ -97,7 +100,9 @@ export function describePlace(
     page,
     lastPage,
     pagesBefore: pagesBefore(book, from),
-    pagesThrough: atSectionEnd ? lastPage : pagesBefore(book, to),
+    pagesThrough: atSectionEnd
+      ? lastPage
+      : pagesBefore(book, { ...to, offset: to.offset + spaceAt(last, last.span.end) }),
     quote: excerpt(first.frame.map.text, firstWords(first.frame.map.text, first.span.start)),
     inNotes: isInNotes(book, from),
     chapter,
