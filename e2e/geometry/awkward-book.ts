@@ -21,7 +21,9 @@ const CHAPTERS = {
      h1 { font-size: 500%; line-height: 12px } .moved { position: relative; left: 400px }`,
     `<h1>Incomprehensible Circumstances</h1><p style="white-space: nowrap">${WORDS} ${WORDS}</p><pre>${WORDS} ${WORDS}</pre>
      ${['tight', 'out', 'hang', 'in', 'up', 'moved'].map((name) => `<div class="${name}">${WORDS} ${WORDS}</div>`).join('')}
-     <p>https://example.org/${'averylongaddress'.repeat(6)}</p>`,
+     <p style="transform: rotate(90deg)">${WORDS}</p><address style="line-height: 0.5">${WORDS} ${WORDS}</address>
+     <p>${WORDS.replaceAll(' ', '&#160;')}</p>${`<ul><li>${WORDS}`.repeat(8)}${'</li></ul>'.repeat(8)}
+     <div style="writing-mode: vertical-rl">${WORDS} ${WORDS} ${WORDS}</div><p>https://example.org/${'averylongaddress'.repeat(6)}</p>`,
   ],
   table: ['td { white-space: nowrap; width: 200px }', `<table>${times(8, row)}</table>`],
   blanks: [
@@ -31,7 +33,7 @@ const CHAPTERS = {
   empty: ['', '<div/>'],
   pictures: [
     'img { width: 100%; height: 100vh } .float { float: left; width: 90%; height: auto }',
-    `<img src="disc.png" alt="disc"/><img class="float" src="disc.png" alt="floated"/><p>${WORDS}</p>
+    `<img src="disc.png" alt="disc"/><p style="text-indent: 3em"><img src="disc.png" alt="spaced" style="margin: 3em"/></p><img class="float" src="disc.png" alt="floated"/><p>${WORDS}</p>
      <svg xmlns="http://www.w3.org/2000/svg" width="100%" height="100%" viewBox="0 0 200 300" preserveAspectRatio="none"><image href="disc.png" width="200" height="300"/></svg>`,
   ],
 };

@@ -109,7 +109,10 @@ function isBadlyBroken({ text, rects, measure, unspaced, parent }, vertical, lin
   if (unspaced().reduce((sum, rect) => sum + rect[along], 0) > 0.85 * line) return false;
   return (
     [...text.matchAll(/[^\u00ad]+/g)].some(({ 0: syllable, index }) => {
-      const [first, last] = [index, index + syllable.length - 1].map((at) => measure(at, at + 1).at(-1));
+      // A first letter may be a drop cap.
+      const [first, last] = [Math.min(index || 1, text.length - 1), index + syllable.length - 1].map((at) =>
+        measure(at, at + 1).at(-1),
+      );
       return first && last && apart(first, last);
     }) && !browserHyphenates(parent)
   );
@@ -172,14 +175,14 @@ function checkScreen(part, report) {
 
 const asides = new WeakMap();
 
-/** Cells and floats lie beside other text, and so have no place in its order. */
+/** Cells, floats and the items of a grid lie beside other text, and so have no place in its order. */
 function standsAside(element, view) {
   if (element.localName === 'body') return false;
   if (!asides.has(element)) {
     const { float, display } = view.getComputedStyle(element);
     asides.set(
       element,
-      float !== 'none' || display === 'table-cell' || standsAside(element.parentElement, view),
+      float !== 'none' || /table-cell|grid|flex/.test(display) || standsAside(element.parentElement, view),
     );
   }
   return asides.get(element);

@@ -52,6 +52,20 @@ it.each(['pages', 'scroll'])('begins the screen on the page that was asked for, 
   for (const page of [2, 3, 6, 9, 14]) expect((await surface.call('goTo', { page })).page).toBe(page);
 });
 
+it('comes back to each screen of text that runs side by side', async () => {
+  const markup = xhtml(
+    `<table><tr><td style="vertical-align: top">${prose('Left', 6)}</td><td style="vertical-align: top">${prose('Right', 8)}</td></tr></table>`,
+  );
+  await surface.open(makeEpub({ chapters: [{ title: 'Both', markup }] }));
+  const screens = [];
+  for (let place; (place = await surface.turn());) screens.push([place.locator, await surface.textInView()]);
+  expect(screens.length).toBeGreaterThan(3);
+  for (const [locator, text] of screens.reverse()) {
+    await surface.call('goTo', { locator });
+    expect(await surface.textInView()).toBe(text);
+  }
+});
+
 it('files a passage under its own story where one file holds several', async () => {
   const stories = [1, 2, 3].map(
     (number) => `<h2 id="s${number}">Story ${number}</h2>${prose(`Tale ${number}`, 2)}`,

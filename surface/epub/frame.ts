@@ -180,7 +180,8 @@ export class Frame {
       // A picture's size has to be known before the text flows around it. A generated book states it, and draws late.
       const late = book.generated && width && height;
       await load(element, late ? placeholder(width, height) : await source);
-      if (late) source.then((url) => load(element, url)).catch(console.error);
+      // One that fails to draw shows as a broken picture, with its description.
+      if (late) void source.catch(() => 'data:,').then((url) => load(element, url));
     });
     await Promise.all([...styled, ...showing]);
     body.querySelectorAll<HTMLMediaElement>('audio, video').forEach((media) => media.load());

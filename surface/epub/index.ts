@@ -71,6 +71,7 @@ export const epub: Format = {
 
   async open(file, opening, host) {
     // At a launch into a book nothing is prepared, so the first frame is made while the index is read.
+    // If that fails, so does the first layout, which is reported.
     const [first] = (pool ??= new ScreenPool(host)).frames();
     if (first) prepareFrame(first, opening.presentation).catch(console.error);
     if (latest?.book.id !== opening.editionId) {
@@ -88,6 +89,7 @@ export const epub: Format = {
     const view = new EpubView(book, contents, pool, opening, host);
     await show(view, opening.at);
     const number = ++openings;
+    // A section that can't be indexed fails again, and is reported, when it is turned to or searched.
     pause(INDEXING_DELAY_MS)
       .then(() => book.indexAll(() => number === openings))
       .catch(console.error);

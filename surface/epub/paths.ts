@@ -23,6 +23,7 @@ export function resolveLink(href: string, base: string): Link | null {
       ? { path: decode(url.pathname.slice(1)), fragment: decode(url.hash.slice(1)) }
       : null;
   } catch {
+    // What is no URL leads nowhere.
     return null;
   }
 }

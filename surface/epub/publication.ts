@@ -32,6 +32,7 @@ function remembered<Key, Value>(
 ): Promise<Value> {
   const value = cache.get(key) ?? load();
   cache.set(key, value);
+  // The caller hears of a failure, and the next one tries again.
   value.catch(() => cache.delete(key));
   return value;
 }

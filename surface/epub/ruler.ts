@@ -55,24 +55,37 @@ export class Ruler {
 
   /** The first thing between two positions. */
   firstSpot(from: number, to: number): Spot {
-    const { start, end } = this.span(from, to);
     const { body } = this.frame.document;
-    const { offset } = this.drawnFrom(start);
-    if (offset < end) return offset;
-    return from > 0 ? (this.pictureBetween(from, to) ?? start) : (body.firstElementChild ?? body);
+    return (
+      this.textBetween(from, to) ??
+      (from > 0 ? (this.pictureBetween(from, to) ?? this.offsetFrom(from)) : (body.firstElementChild ?? body))
+    );
   }
 
   /** Whether there is neither text nor a picture between two positions. */
   isBlank(from: number, to: number): boolean {
-    const { start, end } = this.span(from, to);
-    if (this.drawnFrom(start).offset < end || this.pictureBetween(from, to)) return false;
-    // Beside a float or in a table, text does not lie in its own order.
-    const { map } = this.frame;
-    const range = this.frame.document.createRange();
-    return !map.nodes.some((node) => {
+    return this.textBetween(from, to) === null && !this.pictureBetween(from, to);
+  }
+
+  private textBetween(from: number, to: number): number | null {
+    const isBetween = (offset: number) => {
+      const { middle } = this.locate(offset);
+      return middle >= from && middle < to;
+    };
+    const { offset } = this.drawnFrom(this.offsetFrom(from));
+    if (isBetween(offset)) return offset;
+    // Beside a float or in a table, text lies in its own order only within each node.
+    const { map, document } = this.frame;
+    const range = document.createRange();
+    for (const [index, node] of map.nodes.entries()) {
       range.selectNodeContents(node);
-      return /[^\s\u200b-\u200f\u2060\ufeff]/.test(node.data) && this.anyBetween(range, from, to);
-    });
+      if (!/\S/.test(node.data) || !this.anyBetween(range, from, to)) continue;
+      const [start = 0, end = map.text.length] = map.starts.slice(index, index + 2);
+      const inNode = start + map.text.slice(start, end).trimEnd().length;
+      const found = this.drawnFrom(firstWhere(start, inNode, (at) => this.locate(at).middle >= from)).offset;
+      if (isBetween(found)) return found;
+    }
+    return null;
   }
 
   private pictureBetween(from: number, to: number): Element | undefined {

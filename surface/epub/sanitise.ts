@@ -22,6 +22,7 @@ const UNWRAPPED: Record<string, string> = {
   noscript: 'div',
   frameset: 'div',
   dialog: 'div',
+  marquee: 'div',
   object: 'span',
   applet: 'span',
   button: 'span',

@@ -51,6 +51,7 @@ export class ScreenPool {
     this.slots.push(...this.slots.splice(this.slots.indexOf(slot), 1));
     if (slot.key === key && slot.screen) return slot.screen;
 
+    // Whoever asked for a screen hears of its failure. Here it only frees the slot.
     const before = slot.screen?.catch(() => null);
     const screen = (async () => {
       await before;

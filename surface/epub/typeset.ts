@@ -4,7 +4,15 @@ import { pageColours, type Appearance } from '@/domain/appearance';
 import { loadTypeface } from '../reading/typefaces';
 import type { Filling, Frame, Unit } from './frame';
 import type { Publication } from './publication';
-import { directBlocks, isRightToLeft, letTextFlow, proseOf, stylesOf, textBlocksOf } from './style/blocks';
+import {
+  directBlocks,
+  isRightToLeft,
+  keepLinesApart,
+  letTextFlow,
+  proseOf,
+  stylesOf,
+  textBlocksOf,
+} from './style/blocks';
 import { inkVariables } from './style/colours';
 import { fitToPage } from './style/fit';
 import { formulaCss } from './style/formulas';
@@ -106,6 +114,14 @@ async function fill(
   force(root, { 'font-size': appearance.size });
 }
 
+/** That of the main text, which may be set on a wrapper inside the body. */
+function writingModeOf({ map, window, document }: Frame): string {
+  const middle = map.text.length > MAIN_TEXT_CHARS ? map.nodes[map.indexAt(map.text.length >> 1)] : null;
+  const holder = middle?.parentElement?.closest('body > *');
+  const isMain = holder && holder.textContent.length > 0.8 * map.text.length;
+  return window.getComputedStyle(isMain ? holder : document.body).writingMode;
+}
+
 function setShape(frame: Frame, { box, line, margins, columns }: PageShape, vertical: boolean): void {
   frame.setBox(box);
   const across = vertical ? box.height : box.width;
@@ -113,6 +129,8 @@ function setShape(frame: Frame, { box, line, margins, columns }: PageShape, vert
   force(frame.document.documentElement, {
     '--reader-page-width': width,
     '--reader-page-height': height,
+    '--reader-line': line,
+    '--reader-depth': vertical ? width : height,
     '--reader-max-x': MAX_INSET_SHARE * width,
     '--reader-max-y': MAX_INSET_SHARE * height,
     '--reader-max-indent': MAX_INSET_SHARE * line,
@@ -138,15 +156,15 @@ export async function typeset(
   const { body, documentElement: root } = frame.document;
   const undirected = !root.dir && !body.dir && isRightToLeft(frame.map.text);
   if (undirected) root.dir = 'rtl';
-  if (setting.writingMode)
-    for (const element of [root, body]) force(element, { 'writing-mode': setting.writingMode });
 
   // Most books run horizontally, so that shape comes first, and the styles are computed only once.
   setShape(frame, setting.shape(false), false);
-  const { writingMode: mode, direction } = frame.window.getComputedStyle(body);
+  const { direction } = frame.window.getComputedStyle(body);
+  const mode = setting.writingMode ?? writingModeOf(frame);
   const vertical = mode.startsWith('vertical');
   const shape = setting.shape(vertical);
   force(root, { 'writing-mode': mode, direction });
+  force(body, { 'writing-mode': mode });
   if (vertical) setShape(frame, shape, true);
   fitMainText(frame, appearance);
 
@@ -155,7 +173,8 @@ export async function typeset(
   const prose = appearance.hyphenate ? proseOf(blocks) : [];
   if (!setting.hasTime) await hyphenate(prose);
   if (undirected) directBlocks(blocks);
-  letTextFlow(styles);
+  letTextFlow(styles, mode);
+  keepLinesApart(blocks);
   if (book.known.get(unit.section)?.fromGutenberg) setParagraphs(blocks);
   await showBackgrounds(styles);
   if (setting.hasTime) await layOutInSlices(blocks, prose, setting.hasTime);
@@ -172,9 +191,15 @@ export async function typeset(
 
   const pitch = shape.columns ? shape.line + shape.margins : vertical ? shape.box.height : shape.box.width;
   await fitToPage(
-    body,
+    styles,
     blocks,
-    { vertical, line: shape.line, pitch, textSize: appearance.size },
+    {
+      vertical,
+      line: shape.line,
+      pitch,
+      depth: shape.columns ? shape.box[vertical ? 'width' : 'height'] : Infinity,
+      textSize: appearance.size,
+    },
     labels?.enlarge ?? '⤢',
   );
   return { mode, vertical, rightToLeft: direction === 'rtl' };

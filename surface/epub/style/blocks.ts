@@ -4,8 +4,9 @@ import { force, NEVER_HYPHENATED } from './reader-css';
 
 /** A run up to this long, such as a number with its unit, may stay unbroken. */
 const MAX_UNBROKEN_CHARS = 16;
-/** An inline box with more text than this may be longer than a page. */
+/** An inline box, or one that is written across the page's lines, with more text than this may be longer than a page. */
 const MAX_INLINE_BOX_CHARS = 120;
+const MAX_UNBROKEN_ROW_CHARS = 400;
 const MAX_VERSE_CHARS = 100;
 const MAX_LINE_CHARS = 70;
 const RIGHT_TO_LEFT_LETTERS = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/g;
@@ -23,7 +24,7 @@ export interface TextBlock {
   nodes: Text[];
 }
 
-/** The computed style of each HTML element of a body, and of the body. */
+/** The computed style of a body, and then of each HTML element in it. */
 export type Styles = Map<HTMLElement, CSSStyleDeclaration>;
 
 export function stylesOf(body: HTMLElement): Styles {
@@ -53,9 +54,16 @@ export function textBlocksOf(nodes: Text[], styles: Styles): TextBlock[] {
 }
 
 /** Lets long text wrap and run over pages where the book had it in one piece. */
-export function letTextFlow(styles: Styles): void {
+export function letTextFlow(styles: Styles, mode: string): void {
   const changes: [HTMLElement, Record<string, string>][] = [];
-  for (const [element, { display, whiteSpace }] of styles) {
+  for (const [element, { display, whiteSpace, writingMode, float }] of styles) {
+    if (writingMode !== mode && element.textContent.length > MAX_INLINE_BOX_CHARS)
+      changes.push([element, { 'writing-mode': mode }]);
+    if (display === 'table-row' && element.textContent.length > MAX_UNBROKEN_ROW_CHARS)
+      changes.push([element, { 'break-inside': 'auto' }]);
+    // A drop cap's box was measured for another typeface.
+    if (float !== 'none' && /^\W?\w$/.test(element.textContent))
+      changes.push([element, { 'block-size': 'auto', 'margin-block-end': '0' }]);
     const blockForm = BLOCK_FORMS[display];
     if (blockForm && element.textContent.length > MAX_INLINE_BOX_CHARS) {
       const centred = styles.get(element.parentElement as HTMLElement)?.textAlign === 'center';
@@ -68,6 +76,15 @@ export function letTextFlow(styles: Styles): void {
       changes.push([element, { 'white-space': whiteSpace === 'pre' ? 'pre-wrap' : 'normal' }]);
   }
   for (const [element, properties] of changes) force(element, properties);
+}
+
+/** Only a drop cap may have lines that are closer than its letters are tall. */
+export function keepLinesApart(blocks: TextBlock[]): void {
+  const tight = blocks.filter(
+    ({ element, style }) =>
+      parseFloat(style.lineHeight) < 1.1 * parseFloat(style.fontSize) && element.textContent.length > 3,
+  );
+  for (const { element } of tight) force(element, { 'line-height': '1.2' });
 }
 
 export function isRightToLeft(text: string): boolean {

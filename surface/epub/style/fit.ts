@@ -1,8 +1,8 @@
 /** After the first layout: brings back what reaches out of the page. Most parts need nothing, and are laid out once. */
-import type { TextBlock } from './blocks';
+import type { Styles, TextBlock } from './blocks';
 import { fitFormulas } from './formulas';
 import { hyphenate } from './hyphenation';
-import { force, HEADINGS } from './reader-css';
+import { force, HEADINGS, PICTURE_LIMITS } from './reader-css';
 import { fitTables } from './tables';
 
 /** Text may hang this far into the margin, in pixels. */
@@ -17,6 +17,8 @@ export interface Measure {
   line: number;
   /** From the start of one column to that of the next, margins included. */
   pitch: number;
+  /** How far a page reaches across its lines. */
+  depth: number;
   textSize: number;
 }
 
@@ -30,13 +32,17 @@ function roomIn(element: Element, vertical: boolean): number {
   return size - parseFloat(style.paddingInlineStart) - parseFloat(style.paddingInlineEnd);
 }
 
+const isPicture = ({ localName }: Element): boolean => ['img', 'svg', 'video'].includes(localName);
+
 /** Whether a block's box, or its first line, lies outside its column. */
-function strays({ element, style }: TextBlock, { vertical, line, pitch }: Measure): boolean {
+function strays({ element, style }: Omit<TextBlock, 'nodes'>, { vertical, line, pitch }: Measure): boolean {
   const [box] = element.getClientRects();
   if (!box || box.width === 0) return false;
   const margin = Math.max(0, (pitch - line) / 2 - OVERHANG);
   const start = (((vertical ? box.top : box.left) % pitch) + pitch) % pitch;
-  const hang = Math.min(0, parseFloat(style.textIndent) + parseFloat(style.paddingInlineStart));
+  const hang = isPicture(element)
+    ? 0
+    : Math.min(0, parseFloat(style.textIndent) + parseFloat(style.paddingInlineStart));
   const [before, after] = style.direction === 'rtl' ? [0, hang] : [hang, 0];
   const end = start + (vertical ? element.clientHeight : element.clientWidth);
   return element.localName !== 'body' && (start + before < margin - 1 || end - after > pitch - margin + 1);
@@ -50,10 +56,16 @@ function widen(block: HTMLElement): void {
     element.parentElement && element.localName !== 'body';
     element = element.parentElement
   ) {
-    const { display } = styleOf(element);
+    const { display, float } = styleOf(element);
     force(element, { 'margin-inline': 0, 'inline-size': 'auto', 'max-inline-size': '100%', float: 'none' });
-    if (!element.matches('ul, ol')) force(element, { 'padding-inline': 0 });
-    if (/flex|grid/.test(display)) force(element, { display: 'block' });
+    force(
+      element,
+      element.matches('ul, ol')
+        ? { 'padding-inline': '3% 0', 'list-style-position': 'inside' }
+        : { 'padding-inline': 0 },
+    );
+    if (/flex|grid/.test(display) || (float !== 'none' && display === 'block'))
+      force(element, { display: 'block' });
   }
 }
 
@@ -102,17 +114,53 @@ async function fitBlocks(blocks: TextBlock[], measure: Measure): Promise<void> {
   for (const { element } of unfit) force(element, { '-webkit-hyphens': 'auto', hyphens: 'auto' });
   await hyphenate(unfit.flatMap(({ element, nodes }) => (element.closest('pre') ? [] : nodes)));
 
-  for (const { element } of unfit.filter(overflows)) force(element, { 'overflow-wrap': 'anywhere' });
+  // No-break spaces give way to others of the same width before a word is broken just anywhere.
+  unfit = unfit.filter(overflows);
+  for (const node of unfit.flatMap(({ nodes }) => nodes))
+    node.data = node.data.replaceAll('\u00a0', '\u2005');
+  for (const { element } of unfit) force(element, { 'overflow-wrap': 'anywhere' });
+}
+
+/** A picture that its margins, an indent or its wrappers push over the page's edge gets a line of its own. */
+function fitPictures(body: HTMLElement, measure: Measure): void {
+  const { vertical, depth } = measure;
+  const unfit = [...body.querySelectorAll<HTMLElement>('img, svg:not(svg svg), video')].filter((element) => {
+    const boxes = [...element.getClientRects()];
+    const outOfDepth = boxes.some((box) => (vertical ? box.left < -1 : box.bottom > depth + 1));
+    const inTable = element.closest('table');
+    return (
+      (depth < Infinity && (outOfDepth || boxes.length > 1)) ||
+      (!inTable && strays({ element, style: styleOf(element) }, measure))
+    );
+  });
+  for (const picture of unfit) {
+    if (picture.parentElement && !picture.closest('table')) widen(picture.parentElement);
+    force(picture, { ...PICTURE_LIMITS, display: 'block', float: 'none', margin: '0 auto', padding: 0 });
+    for (let wrapper = picture.parentElement; wrapper && wrapper !== body; wrapper = wrapper.parentElement)
+      force(wrapper, { 'padding-block': 0, 'break-inside': 'auto' });
+  }
+}
+
+/** Text that is turned, moved or scaled takes no room where it is drawn. What is scaled to nothing is meant to be unseen. */
+function undoTransforms(styles: Styles): void {
+  const moved = [...styles].filter(
+    ([element, { transform }]) =>
+      transform !== 'none' && !transform.startsWith('matrix(0, 0,') && element.textContent.length > 3,
+  );
+  for (const [element] of moved) force(element, { transform: 'none' });
 }
 
 /** `label` says that a table can be enlarged. */
 export async function fitToPage(
-  body: HTMLElement,
+  styles: Styles,
   blocks: TextBlock[],
   measure: Measure,
   label: string,
 ): Promise<void> {
   const { vertical, line, textSize } = measure;
+  const [body] = styles.keys();
+  if (!body) return;
+  undoTransforms(styles);
   if (!vertical) fitFormulas([...body.querySelectorAll('math')], line);
   fitTables(body, {
     lengthOf: (element) => lengthOf(element, vertical),
@@ -124,4 +172,5 @@ export async function fitToPage(
     blocks.filter(({ element }) => !element.closest('table')),
     measure,
   );
+  fitPictures(body, measure);
 }

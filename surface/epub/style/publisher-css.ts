@@ -104,8 +104,20 @@ function inPlaceOfPosition(style: CSSStyleDeclaration): Record<string, string> {
   return { transform: 'none', ...(inRightMargin && { float: 'right' }) };
 }
 
+/** A drop cap keeps the proportion of its line to its size. */
+function dropCapLineHeight({
+  float,
+  lineHeight: line,
+  fontSize,
+}: CSSStyleDeclaration): Record<string, string> {
+  const [height, size] = [line, fontSize].map((value) =>
+    /p[xt]$/.test(value) ? parseFloat(inRems(value)) : 0,
+  );
+  return float && height && size ? { 'line-height': String(height / size) } : {};
+}
+
 function adapt(style: CSSStyleDeclaration, ownFonts: string[]): void {
-  const added = inPlaceOfPosition(style);
+  const added = { ...inPlaceOfPosition(style), ...dropCapLineHeight(style) };
   for (const property of Array.from(style)) {
     const written = style.getPropertyValue(property);
     const changed = CHANGES.get(property)?.(written, ownFonts) ?? written;

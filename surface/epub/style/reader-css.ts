@@ -39,6 +39,12 @@ export const NEVER_HYPHENATED = `${HEADINGS}, table, pre, code, kbd, samp, ruby`
 const TEXT_BLOCKS = 'p, div, li, dd, dt, blockquote, aside, section, article, figcaption';
 const BOXES = `${TEXT_BLOCKS}, ${HEADINGS}, figure, header, footer, main, nav, pre, ul, ol, dl, table, tr, td`;
 
+/** A picture leaves room for the descent of the line that it stands on. */
+export const PICTURE_LIMITS = {
+  'max-inline-size': 'min(100%, var(--reader-line))',
+  'max-block-size': 'calc(var(--reader-depth) - 1.2em)',
+};
+
 /** Sets properties that no rule of the book can beat. A number is in pixels. */
 export function force(element: Element, properties: Record<string, string | number>): void {
   const { style } = element as HTMLElement;
@@ -82,11 +88,11 @@ export function flowCss(appearance: Appearance, inks: string): string {
     :where(blockquote, figure) { margin-inline: min(40px, 6%); }
     a[href], a[href] * { color: var(--reader-link) !important; }
     :where(a[href]) { text-decoration: none; }
-    :where(${BOXES}, hr, span, audio) { max-inline-size: -webkit-fill-available; }
+    :where(body :not(math, math *, svg *)) { max-inline-size: -webkit-fill-available; }
     :is(${BOXES}):not(:empty, [${BACKGROUND_PICTURE}]) { block-size: auto !important; min-block-size: 0 !important; max-block-size: none !important; }
     :is(${BOXES}):empty:not([${BACKGROUND_PICTURE}]) { max-block-size: 4em; }
     img, svg, video {
-      max-width: min(100%, var(--reader-page-width)) !important; max-height: calc(var(--reader-page-height) - 1.2em) !important;
+      max-inline-size: ${PICTURE_LIMITS['max-inline-size']} !important; max-block-size: ${PICTURE_LIMITS['max-block-size']} !important;
       box-sizing: border-box !important; object-fit: contain !important; break-inside: avoid;
     }
     :where(img[width][height]) { height: auto; }
