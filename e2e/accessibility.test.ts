@@ -152,7 +152,7 @@ it('shelves a book, reads it and starts a Focus by keyboard alone', async () => 
   const { first } = await pagesShown(page);
   await page.keyboard.press('Escape');
 
-  await press(page.getByRole('region', { name: 'Recently read' }).getByRole('button').last());
+  await press(page.getByRole('button', { name: /^More for/ }).first());
   await press(button(page, 'New shelf'));
   await page.getByRole('textbox').and(page.locator(':focus')).waitFor();
   await page.keyboard.type('Summer\n');

@@ -7,7 +7,7 @@ import { makeEpub } from '@testing/make-epub';
 import { makePdf } from '@testing/make-pdf';
 import { button, importAndOpen, importFiles, pagesShown } from './support/app';
 import { withDevices } from './support/devices';
-import { annotate, leaveBook, sheetsClosed, turn } from './support/reading';
+import { annotate, leaveBook, sheetsClosed, turn, turnTo } from './support/reading';
 import { removeFolder, scratchFolder } from './support/server';
 
 const devices = withDevices();
@@ -59,7 +59,8 @@ it.skipIf(process.platform !== 'linux').each(['epub', 'pdf'])(
     } finally {
       expect(growth()).toBeLessThan(MAX_GROWTH_BYTES);
     }
-    expect((await pagesShown(app.page)).last).toBe(2);
+    await turnTo(app.page, 2);
+    expect((await pagesShown(app.page)).first).toBe(2);
   },
 );
 
@@ -70,13 +71,16 @@ it('keeps a note of 20,000 characters, and refuses one more without losing the t
   await annotate(page, 'Part 1 paragraph 1', `${note}s`);
   expect(await page.getByRole('dialog').getByRole('alert').textContent()).toMatch(/20,?000/);
   await page.keyboard.press('Escape');
+  await leaveBook(page);
+  await page.getByTestId('tab-highlights').click();
+  await button(page, 'Edit the highlight').click();
   expect(await page.getByRole('textbox', { name: 'Note' }).inputValue()).toBe(`${note}s`);
 
   await page.getByRole('textbox', { name: 'Note' }).fill(note);
   await button(page, 'Done').click();
   await sheetsClosed(page);
-  await leaveBook(page);
-  await page.getByTestId('tab-highlights').click();
+  await page.getByRole('searchbox').fill('zebra');
+  await page.getByTestId('highlight').filter({ hasText: 'word word' }).waitFor();
   await button(page, 'Edit the highlight').click();
   expect(await page.getByRole('textbox', { name: 'Note' }).inputValue()).toBe(note);
 });

@@ -37,7 +37,7 @@ it('leads back to the position from a search hit after a restart, however the te
 it('leaves a finished book as it was when Finished is ticked and unticked on a selection', async () => {
   const { page } = await devices.open({ clock: new Date(2027, 0, 6, 12) });
   await importFiles(page, ...['Old', 'New'].map((title) => makeEpub({ title, chapters: [chapter(1, 1)] })));
-  const finished = page.getByRole('checkbox', { name: 'Finished' });
+  const finished = page.getByRole('dialog').getByRole('checkbox', { name: 'Finished' });
   await button(page, 'More for Old').first().click();
   await finished.click();
   await page.getByTestId('celebration').waitFor();
@@ -75,7 +75,7 @@ it.skipIf(!wasteLand)('finishes The Waste Land at the end of the poem, and not i
   await leaveBook(page);
   await page.getByTestId('current-book').click({ button: 'right' });
   expect(await page.getByRole('checkbox', { name: 'Finished' }).getAttribute('aria-checked')).toBe('false');
-  await page.keyboard.press('Escape');
+  await button(page, 'Close').click();
 
   await page.getByTestId('current-book').click();
   await page.getByTestId('reader-page').waitFor();

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 
 /** Resolves once the next frame has been drawn. */
-export const nextPaint = (): Promise<void> =>
+const nextPaint = (): Promise<void> =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 /** Turns true once what is `ready` has been drawn. What it then adds is rendered in slices, which give way to input. */

@@ -116,6 +116,7 @@ describe('the way back', () => {
     expect(backPage(reader)).toBe(3);
     expect(backPage(reader.turn(2))).toBeUndefined();
     expect(reader.sitting.way.recent.map(({ page }) => page)).toEqual([50, 3]);
+    expect(backPage(reader.jump(1).turn(7).jump(90).jump(5.2))).toBeUndefined();
   });
 });
 

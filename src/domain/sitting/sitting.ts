@@ -134,7 +134,6 @@ export function beginSitting(opening: Opening): Sitting {
   const latest = latestPosition(positions);
   const position = latest ? spotOf(latest) : looking ? startOf(screen) : spotOf(screen);
   const seen = latest ? seenWith(memory.seen, latest) : memory.seen;
-  const { origin } = memory.way;
   const sitting: Sitting = {
     deviceId,
     edition,
@@ -142,7 +141,7 @@ export function beginSitting(opening: Opening): Sitting {
     position,
     moves: 0,
     look: looking && !shows(screen, position) ? screen : null,
-    way: { ...memory.way, origin: origin && origin.page !== position.page ? origin : null },
+    way: memory.way,
     offer: memory.offer,
     seen,
     tally: beginTally(screen, now, { pageTimes: memory.pageTimes, countedBefore }),
@@ -159,7 +158,10 @@ export const memoryOf = ({ way, offer, seen, tally }: Sitting): Memory => ({
 });
 
 /** Where "Back to page n" leads. */
-export const backOf = ({ look, position, way }: Sitting): Spot | null => (look ? position : way.origin);
+export function backOf({ look, position, way: { origin }, screen }: Sitting): Spot | null {
+  if (look) return position;
+  return origin && !shows(screen, origin) ? origin : null;
+}
 
 function answerOffer(sitting: Sitting): Sitting {
   const { offer, way, seen } = sitting;
