@@ -89,7 +89,7 @@ it('has the same place, numbers and highlights as pages and as text', async () =
 });
 
 it('loses and repeats no word from one section of the text view to the next', async () => {
-  await surface.open(await makePaper(5), { textView: true, size: 12, hyphenate: false, at: { page: 4 } });
+  await surface.open(await makePaper(6), { textView: true, size: 12, hyphenate: false, at: { page: 4 } });
   await surface.call('goTo', { page: 1 });
   const screens = [await surface.textInView()];
   let place;
@@ -98,8 +98,8 @@ it('loses and repeats no word from one section of the text view to the next', as
     .join(' ')
     .match(/stone\s*\d\d/g)
     .map((words) => Number(words.slice(-2)) - 10);
-  expect(stones).toEqual(Array.from({ length: 5 * 96 }, (_, index) => index % 48));
-  expect(place).toMatchObject({ atEnd: true, pagesThrough: 5 });
+  expect(stones).toEqual(Array.from({ length: 6 * 96 }, (_, index) => index % 48));
+  expect(place).toMatchObject({ atEnd: true, pagesThrough: 6 });
 });
 
 it('zooms to a column, steps down it and on, and keeps the zoom in another theme', async () => {
@@ -127,7 +127,7 @@ it('zooms to a column, steps down it and on, and keeps the zoom in another theme
   expect(await isInView(6, 'right', 45)).toBe(true);
 });
 
-it('steps through the columns of a scan', async () => {
+it('steps through the columns of a scan, and shows it page by page in the text view', async () => {
   const scan = ({ image }) => image({ ink: true }, 0, 0, 420, 595);
   await surface.open(await typeset([scan, scan]));
   for (let tap = 0; tap < 2; tap++) await surface.page.touchscreen.tap(110, 170);
@@ -139,6 +139,10 @@ it('steps through the columns of a scan', async () => {
   const lefts = new Set([await left()]);
   while ((await surface.turn()).page === 1) lefts.add(await left());
   expect([...lefts].map((offset) => offset > 300)).toEqual([false, true]);
+
+  await surface.open(await typeset([scan, scan, scan]), { textView: true, at: { page: 2 } });
+  expect(await surface.turn()).toMatchObject({ page: 3, atEnd: true });
+  expect(await surface.turn('backward')).toMatchObject({ page: 2, lastPage: 2 });
 });
 
 it('keeps the lines of a scroll through a new theme and a new opening', async () => {

@@ -6,6 +6,7 @@ import { englishDictionary } from './analysis/english';
 import { survey, type Survey } from './analysis/survey';
 import type { PageContent, PageText } from './analysis/types';
 import { readContent } from './content/read-content';
+import { recent } from './recent';
 
 const KEPT_SURVEYS = 24;
 const KEPT_TEXTS = 24;
@@ -22,29 +23,17 @@ const isScan = ({ drawings, width, height }: PageContent): boolean =>
       areaOf(drawing) > MIN_SCAN_SHARE * width * height,
   );
 
-/** Keeps the values of the few keys that were asked for last. */
-export function recent<Value>(limit: number, create: (key: number) => Value): (key: number) => Value {
-  const kept = new Map<number, Value>();
-  return (key) => {
-    const value = kept.get(key) ?? create(key);
-    kept.delete(key);
-    kept.set(key, value);
-    for (const oldest of [...kept.keys()].slice(0, -limit)) kept.delete(oldest);
-    return value;
-  };
-}
-
 /** Each page's one text, worked out from the page and its neighbours when it is first needed. */
 export class PageTexts {
   /** The pages read so far that are one large image. */
   readonly scans = new Set<number>();
-  private readonly survey = recent(KEPT_SURVEYS, async (number): Promise<Survey> =>
+  private readonly survey = recent(KEPT_SURVEYS, async (number: number): Promise<Survey> =>
     survey(await this.read(number)),
   );
 
   constructor(readonly pdf: PDFDocumentProxy) {}
 
-  readonly of = recent(KEPT_TEXTS, async (number): Promise<PageText> => {
+  readonly of = recent(KEPT_TEXTS, async (number: number): Promise<PageText> => {
     // Without the word list, a few more compounds lose their hyphen.
     const words = dictionary().catch(() => undefined);
     const page = await this.survey(number);

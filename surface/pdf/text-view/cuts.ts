@@ -29,12 +29,15 @@ export async function paragraphStart({ texts }: PdfBook, number: number, offset:
   return { page: number, offset: above?.kind === 'heading' ? above.start : (block?.start ?? 0) };
 }
 
-/** One section begins at `place`, so that the first screen waits for no page before it. */
+/** A short section begins at `place`, so that the first screen waits for only a few pages. */
 export function chooseCuts(pageCount: number, chapterPages: number[], place: Cut): Cut[] {
   // Near the book's start, nothing is gained by it.
   const fixed: Cut[] = [{ page: 1, offset: 0 }, ...(place.page > 2 ? [place] : [])];
   for (const page of [...chapterPages].sort((a, b) => a - b))
     if (fixed.every((cut) => Math.abs(cut.page - page) >= MIN_PAGES)) fixed.push({ page, offset: 'heading' });
+  const soon = place.page + MIN_PAGES;
+  const endsSoon = soon >= pageCount || fixed.some(({ page }) => page > place.page && page <= soon + 1);
+  if (!endsSoon) fixed.push({ page: soon, offset: 'heading' });
   return fixed
     .sort((a, b) => a.page - b.page)
     .flatMap((cut, index) => {

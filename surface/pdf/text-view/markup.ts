@@ -5,7 +5,7 @@ import { wordsOf, type Joined, type Part } from '../analysis/flow';
 import { BULLET } from '../analysis/paragraphs';
 import { UNKNOWN, type PageText } from '../analysis/types';
 import { isPicture } from '../geometry';
-import { locatorOf } from '../locators';
+import { picturePath } from './pictures';
 import type { Run } from './runs';
 import type { Footnote, Gathered } from './section';
 
@@ -35,12 +35,8 @@ const CSS = `
   .aside { padding-inline-start: 0.8em; border-inline-start: 2px solid #8886; }
   figure { margin: 0.8em 0; text-align: center; break-inside: avoid; }
   figure img { display: block; margin: auto; }
-  .place { display: block; height: 0; font-size: 1px; opacity: 0; }
+  .place { display: block; height: 0; font-size: 0.5em; line-height: 1; opacity: 0; }
   .letter { vertical-align: -0.22em; }`;
-
-/** A picture's path is the locator of its part of the page. */
-export const picturePath = (page: number, box: Rect): string =>
-  `/picture/${encodeURIComponent(locatorOf({ page, rects: [box] }))}.png`;
 
 /** Code shrinks until its longest line fits a phone, within limits. A letter is 0.6 em wide, and the margins take 14%. */
 function codeSize(code: string): string {

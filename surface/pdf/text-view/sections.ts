@@ -4,20 +4,18 @@ import { countUpTo } from '../../reading/text-map';
 import type { PageText } from '../analysis/types';
 import type { PdfBook } from '../book';
 import { guessLanguage } from '../language';
-import { parseLocator } from '../locators';
-import { paintThemed } from '../themed';
+
 import { chooseCuts, type Cut } from './cuts';
-import { failureNotice } from './failure-notice';
+
 import { writeSection, type Section } from './markup';
+import { pictureCutter } from './pictures';
 import { offsetInSection, inSection, type Run } from './runs';
 import { gather } from './section';
 
-/** The first screen waits for only so many pages. */
-const FIRST_PAGES = 2;
 /** Sections further than this from the one that was asked for last are forgotten. */
 const KEPT_AROUND = 3;
-const PIXELS_PER_POINT = 4;
-const MAX_PICTURE_PIXELS = 2200;
+
+const lookOf = ({ appearance: { theme, contrast } }: Presentation): string => `${theme} ${contrast}`;
 
 /** A PDF's text as the sections that the paginator asks for, each worked out from its own few pages. */
 export class Sections implements FlowSource {
@@ -28,19 +26,19 @@ export class Sections implements FlowSource {
   readonly runs = new Map<number, Run[]>();
   /** Those that must not be forgotten, since they are on screen. */
   inUse = (_section: number): boolean => false;
+  file: FlowSource['file'];
   onWritten = (): void => {};
   private readonly cuts: Cut[];
   private readonly written = new Map<number, Promise<Section>>();
-  /** The section that ends early for now, and where. */
-  private shortened: { section: number; end: Cut } | null = null;
 
   constructor(
     readonly id: string,
     private readonly book: PdfBook,
     place: Cut,
     page: PageText,
-    public presentation: Presentation,
+    private presentation: Presentation,
   ) {
+    this.file = pictureCutter(book, presentation);
     this.cuts = chooseCuts(
       book.count,
       book.starts.map(({ position }) => position),
@@ -49,48 +47,18 @@ export class Sections implements FlowSource {
     this.sectionCount = this.cuts.length;
     this.language = guessLanguage(page.text);
     this.direction = page.rightToLeft ? 'rtl' : 'ltr';
-    const section = this.beginningBy(place.page);
-    const end = { page: place.page + FIRST_PAGES, offset: 0 };
-    if (end.page < (this.cuts[section + 1]?.page ?? book.count)) this.shortened = { section, end };
-  }
-
-  get isWhole(): boolean {
-    return this.shortened === null;
-  }
-
-  /** Gives the first section its full length. False if it had that already. */
-  async lengthen(): Promise<boolean> {
-    if (!this.shortened) return false;
-    const { section } = this.shortened;
-    this.shortened = null;
-    this.written.delete(section);
-    await this.write(section);
-    return true;
   }
 
   async section(number: number): Promise<string> {
     return (await this.write(number)).markup;
   }
 
-  async file(path: string): Promise<Blob | null> {
-    const [at] = parseLocator(decodeURIComponent(path).replace(/^.*\/|\.png$/g, ''));
-    const [box] = at?.rects ?? [];
-    if (!at || !box) return null;
-    const { width, height } = await this.book.texts.of(at.page);
-    const scale = Math.min(
-      PIXELS_PER_POINT,
-      MAX_PICTURE_PIXELS / Math.max(box.width * width, box.height * height),
-    );
-    const { appearance } = this.presentation;
-    // A picture that can't be drawn says so, in its place.
-    const painted = await paintThemed(this.book, at.page, box, scale * box.height * height, {
-      ...appearance,
-      originalColours: false,
-    }).catch(() => null);
-    const canvas = painted?.complete
-      ? painted.canvas
-      : failureNotice(box.width * width, box.height * height, this.presentation);
-    return new Promise((resolve) => canvas.toBlob(resolve));
+  /** True if the pictures have to be asked for again, in another theme's colours. */
+  present(presentation: Presentation): boolean {
+    const recoloured = lookOf(presentation) !== lookOf(this.presentation);
+    this.presentation = presentation;
+    if (recoloured) this.file = pictureCutter(this.book, presentation);
+    return recoloured && [...this.runs.values()].flat().some(({ kind }) => kind === 'picture');
   }
 
   /** Where an offset of a page stands, or the first text after it. */
@@ -121,13 +89,13 @@ export class Sections implements FlowSource {
     if (known) return known;
     const { book, cuts } = this;
     const from = cuts[number] as Cut;
-    const end = this.shortened?.section === number ? this.shortened.end : cuts[number + 1];
-    const writing = gather(book.texts.of, book.count, from, end).then((gathered) => {
+
+    const writing = gather(book.texts.of, book.count, from, cuts[number + 1]).then((gathered) => {
       const section = writeSection(gathered, this.presentation.labels, this.direction);
       for (const other of this.runs.keys())
         if (Math.abs(other - number) > KEPT_AROUND && !this.inUse(other))
           [this.runs, this.written].forEach((map) => map.delete(other));
-      if (this.written.get(number) === writing) this.runs.set(number, section.runs);
+      this.runs.set(number, section.runs);
       this.onWritten();
       return section;
     });

@@ -13,21 +13,15 @@ import { noteId } from './markup';
 import { inSection, onPages } from './runs';
 import { Sections } from './sections';
 
-/** The rest of the first section is worked out once the first screen has been up this long. */
-const LENGTHEN_DELAY_MS = 250;
-
 const flowLocator = (section: number, { start, end }: Span): string => `text:${section}:${start}:${end}`;
 const pointLocator = ({ section, offset }: TextPoint): string =>
   flowLocator(section, { start: offset, end: offset });
-const lookOf = ({ appearance: { theme, contrast } }: Presentation): string => `${theme} ${contrast}`;
 
 /** A PDF as flowing text, through the paginator that EPUBs have. */
 export class TextMode implements Mode {
   readonly zoom = undefined;
   private flow!: FlowView;
   private marks: Marks = { highlights: [], bookmarks: [] };
-  private lengthened: Promise<void> | undefined;
-  private waiting = 0;
 
   /** `fallback` stands for the place while there is no text on screen, as in a book of blank pages. */
   private constructor(
@@ -66,7 +60,7 @@ export class TextMode implements Mode {
     );
     sections.onWritten = () => mode.drawHighlights();
     sections.inUse = (section) => Math.abs(section - mode.flow.shown().from.section) <= 1;
-    mode.waiting = window.setTimeout(() => void mode.lengthen(), LENGTHEN_DELAY_MS);
+
     return mode;
   }
 
@@ -84,10 +78,7 @@ export class TextMode implements Mode {
     const before = pagesBefore(first.page, first.start);
     const reachesPageEnd = !last.page.text.slice(last.end, last.page.mainEnd).match(/[^\s-]/);
     const through = reachesPageEnd ? last.page.number : pagesBefore(last.page, last.end);
-    const atEnd =
-      this.flow.shown().to.section === this.sections.sectionCount - 1 &&
-      this.sections.isWhole &&
-      this.flow.place().atEnd;
+    const atEnd = this.flow.shown().to.section === this.sections.sectionCount - 1 && this.flow.place().atEnd;
     return {
       spans: [first, ...others],
       start: { page: first.page.number, point: pointAt(first.page, first.start) },
@@ -107,7 +98,6 @@ export class TextMode implements Mode {
   }
 
   async goTo(at: OnPage): Promise<void> {
-    await this.lengthen();
     const page = await this.context.book.texts.of(at.page);
     const { start, end } = spanOf(page, at);
     await this.flow.goTo({ locator: pointLocator(await this.sections.locate(page, start)) });
@@ -116,8 +106,7 @@ export class TextMode implements Mode {
     if (label) this.openNote(noteId(page.number, label));
   }
 
-  async beginTurn(step: Step): Promise<Turn | null> {
-    await this.lengthen();
+  beginTurn(step: Step): Promise<Turn | null> {
     return this.flow.beginTurn(step);
   }
 
@@ -130,13 +119,9 @@ export class TextMode implements Mode {
   }
 
   async present(presentation: Presentation): Promise<void> {
-    await this.lengthen();
-    // Pictures are drawn in the theme's colours, and are asked for anew with each layout.
-    const recoloured = lookOf(presentation) !== lookOf(this.sections.presentation);
-    this.sections.presentation = presentation;
+    const recoloured = this.sections.present(presentation);
     await this.flow.present(presentation);
-    if (recoloured && [...this.sections.runs.values()].flat().some(({ kind }) => kind === 'picture'))
-      await this.flow.reload();
+    if (recoloured) await this.flow.reload();
   }
 
   draw(marks: Marks, pointer: Pointer | null): void {
@@ -173,18 +158,9 @@ export class TextMode implements Mode {
   }
 
   close(): void {
-    clearTimeout(this.waiting);
-    this.waiting = 0;
     this.sections.onWritten = () => {};
     this.sections.inUse = () => false;
     this.flow.close();
-  }
-
-  private lengthen(): Promise<void> {
-    return (this.lengthened ??= this.sections.lengthen().then(async (grew) => {
-      if (grew && this.waiting) await this.flow.reload();
-      if (!this.waiting) this.flow.close();
-    }));
   }
 
   private spansInView(): PageSpan[] {
@@ -197,7 +173,15 @@ export class TextMode implements Mode {
       };
       spans.push(...onPages(this.sections.runs.get(section) ?? [], span));
     }
-    return spans;
+    if (spans.length > 0) return spans;
+    // A tall picture fills the screen, and its place has scrolled out of view.
+    return onPages(
+      this.sections.runs
+        .get(from.section)
+        ?.filter(({ at }) => at < from.offset)
+        .slice(-1) ?? [],
+      { start: 0, end: Infinity },
+    );
   }
 
   /** Where a locator's part lies in the sections that have been written. */
