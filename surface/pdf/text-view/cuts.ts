@@ -10,6 +10,7 @@ export interface Cut {
   offset: number | 'heading';
 }
 
+const FIRST_PAGES = 3;
 const MIN_PAGES = 4;
 const MAX_PAGES = 12;
 
@@ -35,7 +36,7 @@ export function chooseCuts(pageCount: number, chapterPages: number[], place: Cut
   const fixed: Cut[] = [{ page: 1, offset: 0 }, ...(place.page > 2 ? [place] : [])];
   for (const page of [...chapterPages].sort((a, b) => a - b))
     if (fixed.every((cut) => Math.abs(cut.page - page) >= MIN_PAGES)) fixed.push({ page, offset: 'heading' });
-  const soon = place.page + MIN_PAGES;
+  const soon = place.page + FIRST_PAGES;
   const endsSoon = soon >= pageCount || fixed.some(({ page }) => page > place.page && page <= soon + 1);
   if (!endsSoon) fixed.push({ page: soon, offset: 'heading' });
   return fixed
