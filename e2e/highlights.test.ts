@@ -4,7 +4,7 @@ import { makeClippings } from '@testing/make-clippings';
 import { makeEpub } from '@testing/make-epub';
 import { button, importAndOpen, importFiles } from './support/app';
 import { withDevices } from './support/devices';
-import { pickWith } from './support/pick';
+import { deleteCurrentBook, pickWith } from './support/library';
 import { leaveBook, select } from './support/reading';
 
 const devices = withDevices();
@@ -104,13 +104,7 @@ it('places a Kindle’s highlights in a book that is here, and in another once i
     .poll(() => listed(page))
     .toEqual([3, 4, 5].map((part) => expect.stringContaining(`Chapter ${part}`)));
 
-  await page.getByTestId('tab-library').click();
-  await page.getByTestId('current-book').click({ button: 'right' });
-  await button(page, 'Delete').click();
-  await page
-    .getByRole('dialog', { name: 'Delete this book?' })
-    .getByRole('button', { name: 'Delete' })
-    .click();
+  await deleteCurrentBook(page);
   await page.getByTestId('tab-highlights').click();
   await expect.poll(() => listed(page)).toHaveLength(2);
 });

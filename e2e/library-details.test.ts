@@ -7,7 +7,7 @@ import { makeEpub } from '@testing/make-epub';
 import { bookFields } from '@testing/store';
 import { button, importFiles } from './support/app';
 import { withDevices } from './support/devices';
-import { pickWith } from './support/pick';
+import { pickWith } from './support/library';
 import { seeded } from './support/seed';
 
 const devices = withDevices();

@@ -5,6 +5,7 @@ import { makePdf } from '@testing/make-pdf';
 import { samplePath } from '@testing/requirements';
 import { withDevices } from './support/devices';
 import { button, importAndOpen, importFiles } from './support/app';
+import { deleteCurrentBook } from './support/library';
 import { goToPage, leaveBook, sheetsClosed, turn, turnTo } from './support/reading';
 
 const devices = withDevices();
@@ -92,13 +93,7 @@ it('acceptance 12: three days of reading give a streak of 3 and their pages, and
   await expect.poll(stats).toEqual(['3', '9']);
   await page.getByText('You read most in the evening').waitFor();
 
-  await page.getByTestId('tab-library').click();
-  await page.getByTestId('current-book').click({ button: 'right' });
-  await button(page, 'Delete').click();
-  await page
-    .getByRole('dialog', { name: 'Delete this book?' })
-    .getByRole('button', { name: 'Delete' })
-    .click();
+  await deleteCurrentBook(page);
   await sheetsClosed(page);
   await expect.poll(() => storedBooks(page)).toEqual([]);
   await expect.poll(stats).toEqual(['3', '9']);

@@ -97,12 +97,16 @@ export function BookCover({
   );
 }
 
+/** Its letters are wider than Latin ones. */
+const GEORGIAN = /[\u10d0-\u10ff]/;
+
 const lettered = (fontSize: number) => ({ fontSize, lineHeight: fontSize * 1.25 });
 
 function Lettering({ title, author, width }: Covered & { width: number }): ReactNode {
   const styles = stylesAt(width);
   const longestWord = Math.max(...title.split(/\s+/).map((word) => word.length));
-  const titleSize = width / Math.min(13, Math.max(title.length > 36 ? 10 : 8, longestWord * 0.85));
+  const letterWidth = GEORGIAN.test(title) ? 1 : 0.85;
+  const titleSize = width / Math.min(16, Math.max(title.length > 36 ? 10 : 8, longestWord * letterWidth));
   return (
     <Box style={styles.frame}>
       <Text

@@ -16,7 +16,7 @@ export function BookActions({ book }: { book: Book }): ReactNode {
   const { t } = useTranslation();
   const save = useSave();
   const [askingPage, setAskingPage] = useState(false);
-  const openAfter = (work: (writer: Writer) => Promise<unknown>) => async () =>
+  const openAfter = async (work: (writer: Writer) => Promise<unknown>) =>
     (await save(work)) && openListed(book);
 
   if (kindOf(book) === 'none')
@@ -37,7 +37,7 @@ export function BookActions({ book }: { book: Book }): ReactNode {
           kind="primary"
           glyph={BookOpen}
           label={t('library.resume')}
-          onPress={openAfter((writer) => resumeReading(writer, book.id, 'setAside'))}
+          onPress={() => openAfter((writer) => resumeReading(writer, book.id, 'setAside'))}
         />
       ) : (
         <Button kind="primary" glyph={BookOpen} label={t('library.read')} onPress={() => openListed(book)} />
@@ -49,7 +49,7 @@ export function BookActions({ book }: { book: Book }): ReactNode {
       {book.reading?.outcome && (
         <Button
           label={t(book.status === 'finished' ? 'library.readAgain' : 'library.startOver')}
-          onPress={openAfter((writer) => readAgain(writer, book.id, Date.now()))}
+          onPress={() => openAfter((writer) => readAgain(writer, book.id, Date.now()))}
         />
       )}
     </>

@@ -55,7 +55,7 @@ export function CurrentBook({ book, isNext, lastLines, pageMs, onMenu }: Current
           </Text>
           <Text
             variant={wide ? 'display' : narrow ? 'heading' : 'title'}
-            numberOfLines={wide ? 2 : 3}
+            numberOfLines={3}
             direction={book.titleDirection}
             style={{ color: tint.ink }}
           >
