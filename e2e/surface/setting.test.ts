@@ -92,7 +92,7 @@ it.each([
 
 it('sets Gutenberg’s prose with indents and its verse with gaps, all in our typeface', async () => {
   const head = `<meta name="generator" content="Ebookmaker by Project Gutenberg"/>
-    <style>p { margin: 0.5em 0; text-indent: 1em } h1 { font-size: 300% } div { all: initial }</style>`;
+    <style>p { margin: 0.5em 0; text-indent: 4% } h1 { font-size: 300% } div { all: initial }</style>`;
   await surface.open(
     bookOf(
       '<h1>Title</h1><p>First</p><p>Second</p><p class="poem">A verse</p><div>Reset</div><pre>Old</pre>',

@@ -44,6 +44,12 @@ const between = (low: string, high: string) => (value: string) =>
   parseFloat(value) && !value.includes(' ') ? `clamp(${low}, ${value}, ${high})` : value;
 const within = (limit: string) => between(`-1 * var(${limit})`, `var(${limit})`);
 
+/** A share of the line becomes a length, which can be read back from the computed style. */
+const indent = (value: string): string =>
+  /^-?[\d.]+%$/.test(value)
+    ? `clamp(-1 * var(--reader-max-indent), var(--reader-line) * ${parseFloat(value) / 100}, var(--reader-max-indent))`
+    : within('--reader-max-indent')(value);
+
 /** A line height with a unit is inherited as a length, and then no longer fits larger text. */
 function lineHeight(value: string): string {
   if (value.endsWith('%')) return String(parseFloat(value) / 100);
@@ -78,7 +84,7 @@ const CHANGES = new Map<string, Change>([
     'text-align',
     (value) => ({ justify: 'var(--reader-align, start)', left: 'var(--reader-align, left)' })[value] ?? value,
   ],
-  ['text-indent', within('--reader-max-indent')],
+  ['text-indent', indent],
   ...forEach(sides('left', 'right'), within('--reader-max-x')),
   ...forEach(sides('top', 'bottom'), between('-0.5em', 'var(--reader-max-y)')),
   ...forEach(['top', 'right', 'bottom', 'left'], between('-0.6em', '0.6em')),

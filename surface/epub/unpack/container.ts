@@ -87,15 +87,14 @@ export async function openContainer(file: BookFile): Promise<Container> {
     ].map(exact);
   const notes = [...landmarks(NOTES), ...closingNotes(contents).map(exact)];
 
-  /** The picture on the page that is named as the cover, or on a first page that holds nothing else. */
-  async function pictureOfCoverPage(): Promise<string | null> {
-    const [marked] = landmarks(['cover']);
-    const path = marked?.path ?? layout.spine[0]?.path ?? '';
-    if (IMAGE_NAME.test(path)) return find(path);
-    const page = await optionalXml(path);
-    const [picture] = named(page, 'img', 'image');
-    if (!picture || (!marked && textOf(named(page, 'body')[0]))) return null;
-    return find(resolveLink(attribute(picture, 'src') || attribute(picture, 'href'), path)?.path ?? '');
+  /** The picture that the guide names as the cover, or the one on the page that it names. */
+  async function coverOfGuide(): Promise<string | null> {
+    const [page] = readLandmarks(book.document, packagePath, ['cover']).map(exact);
+    if (!page) return null;
+    if (IMAGE_NAME.test(page.path)) return find(page.path);
+    const [picture] = named(await optionalXml(page.path), 'img', 'image');
+    const href = attribute(picture, 'src') || attribute(picture, 'href');
+    return href ? find(resolveLink(href, page.path)?.path ?? '') : null;
   }
 
   const types = new Map(book.manifest.map((item) => [item.path, item.type]));
@@ -150,7 +149,7 @@ export async function openContainer(file: BookFile): Promise<Container> {
       const path =
         book.declaredCover()?.path ??
         shortest(zip.paths.filter((name) => IMAGE_NAME.test(name) && COVER_NAME.test(name))) ??
-        (await pictureOfCoverPage());
+        (await coverOfGuide());
       return path && !book.isGeneratedCover(path) ? selfContained(path) : null;
     },
     text: async (path) => (find(path) ? text(find(path) ?? path) : null),
