@@ -1,15 +1,80 @@
+/**
+ * Kysely on SQLite's single connection. In a browser each answer from SQLite has to wait for the busy page, so this asks
+ * for as few as it can: reads go out side by side, and a transaction's writes go with its next read or its commit, which
+ * then also has their error.
+ */
 import {
   Kysely,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
+  type CompiledQuery,
   type DatabaseConnection,
   type Driver,
+  type QueryResult,
 } from 'kysely';
 import type { SqlConnection, SqlRow, SqlValue, Statement } from '@/platform/database/types';
 import type { Db } from './schema';
 
 const GIVES_NO_ROWS = /^\s*(INSERT|REPLACE|UPDATE|DELETE)\b(?![^]*\bRETURNING\b)/i;
+
+type Send = (statements: Statement[]) => Promise<SqlRow[]>;
+
+/** Lets any number of reads, or else one transaction, use the connection, in the order that they asked. */
+class Turns {
+  private lastTransaction: Promise<unknown> = Promise.resolve();
+  private readonly reads = new Set<Promise<unknown>>();
+
+  read<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = this.lastTransaction.then(work);
+    const forget = (): boolean => this.reads.delete(ended);
+    const ended = result.then(forget, forget);
+    this.reads.add(ended);
+    return result;
+  }
+
+  /** Resolves, once nothing else is under way, to the way to end the turn. */
+  async alone(): Promise<() => void> {
+    const before = [this.lastTransaction, ...this.reads];
+    let end = (): void => {};
+    this.lastTransaction = new Promise<void>((resolve) => (end = resolve));
+    await Promise.all(before);
+    return end;
+  }
+}
+
+/** One query's or one transaction's use of the connection. */
+class Use implements DatabaseConnection {
+  /** Null outside a transaction. */
+  transaction: { waiting: Statement[]; end(): void } | null = null;
+
+  constructor(
+    private readonly turns: Turns,
+    private readonly send: Send,
+  ) {}
+
+  async run(statement: Statement): Promise<SqlRow[]> {
+    if (!this.transaction) return this.turns.read(() => this.send([statement]));
+    const { waiting } = this.transaction;
+    waiting.push(statement);
+    return GIVES_NO_ROWS.test(statement[0]) ? [] : this.send(waiting.splice(0));
+  }
+
+  async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+    return { rows: (await this.run([sql, parameters as SqlValue[]])) as Row[] };
+  }
+
+  streamQuery(): never {
+    throw new Error('Queries are not streamed');
+  }
+}
+
+/** `Turns` does what Kysely would otherwise do by letting only one query run at a time. */
+class Adapter extends SqliteAdapter {
+  override get supportsMultipleConnections(): boolean {
+    return true;
+  }
+}
 
 async function executeAll(sql: SqlConnection, statements: Statement[]): Promise<SqlRow[]> {
   if (sql.executeAll) return sql.executeAll(statements);
@@ -18,54 +83,31 @@ async function executeAll(sql: SqlConnection, statements: Statement[]): Promise<
   return rows;
 }
 
-/**
- * Kysely lets one query or transaction at a time use SQLite's single connection, once that is open. Within a transaction,
- * writes wait and go to SQLite with the next read or the commit, which then also has their error. In a browser each
- * answer from SQLite has to wait for the busy page, so a turn is saved sooner with fewer of them.
- */
+/** Queries wait until the connection is open. `onError` hears of each one that fails. */
 export function createKysely(
   opening: Promise<SqlConnection>,
   onError: (error: unknown) => void = () => {},
 ): Db {
-  let sql: SqlConnection;
-  /** Null outside a transaction. */
-  let waiting: Statement[] | null = null;
-
-  async function run(statement: Statement): Promise<SqlRow[]> {
-    if (waiting && GIVES_NO_ROWS.test(statement[0])) return (waiting.push(statement), []);
-    return executeAll(sql, [...(waiting?.splice(0) ?? []), statement]).catch((error: unknown) => {
+  const turns = new Turns();
+  const send: Send = async (statements) =>
+    executeAll(await opening, statements).catch((error: unknown) => {
       onError(error);
       throw error;
     });
-  }
-
-  const connection: DatabaseConnection = {
-    executeQuery: async (query) => ({
-      rows: (await run([query.sql, query.parameters as SqlValue[]])) as never[],
-    }),
-    streamQuery() {
-      throw new Error('Queries are not streamed');
-    },
-  };
   const driver: Driver = {
-    init: async () => void (sql = await opening),
-    acquireConnection: async () => connection,
-    beginTransaction: async () => void (waiting = [['BEGIN']]),
-    async commitTransaction() {
-      await run(['COMMIT']);
-      waiting = null;
-    },
-    async rollbackTransaction() {
-      waiting = null;
-      // On a full disk SQLite has rolled back already, and that first error is the one to report.
-      await sql.execute('ROLLBACK').catch(() => null);
-    },
-    releaseConnection: async () => {},
-    destroy: () => sql.close(),
+    init: async () => void (await opening),
+    acquireConnection: async () => new Use(turns, send),
+    beginTransaction: async (use: Use) =>
+      void (use.transaction = { waiting: [['BEGIN']], end: await turns.alone() }),
+    commitTransaction: async (use: Use) => void (await use.run(['COMMIT'])),
+    // On a full disk SQLite has rolled back already, and that first error is the one to report.
+    rollbackTransaction: async () => void (await (await opening).execute('ROLLBACK').catch(() => null)),
+    releaseConnection: async (use: Use) => use.transaction?.end(),
+    destroy: async () => {},
   };
   return new Kysely({
     dialect: {
-      createAdapter: () => new SqliteAdapter(),
+      createAdapter: () => new Adapter(),
       createDriver: () => driver,
       createIntrospector: (db) => new SqliteIntrospector(db),
       createQueryCompiler: () => new SqliteQueryCompiler(),

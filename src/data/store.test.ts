@@ -108,3 +108,24 @@ it('refuses a database from a newer version', async () => {
   await connection.execute('PRAGMA user_version = 999');
   await expect(createStore(connection, 'a').ready).rejects.toMatchObject({ reason: 'newerVersion' });
 });
+
+it('never shows a read the half of a transaction, and keeps the order in which they were asked', async () => {
+  const store = await openTestStore();
+  const names = async () =>
+    (await store.db.selectFrom('label').select('name').execute()).map(({ name }) => name);
+  const rename = (name) =>
+    store.write(async (writer) => {
+      for (const id of ['yellow', 'blue'])
+        await writer.put('label', id, { name }).then(() => new Promise((resolve) => setTimeout(resolve)));
+    });
+  await rename('first');
+  const before = names();
+  await Promise.resolve();
+  const renaming = rename('second');
+  await new Promise((resolve) => setTimeout(resolve));
+  const [during] = await Promise.all([names(), renaming, store.close()]);
+  expect([await before, during]).toEqual([
+    ['first', 'first'],
+    ['second', 'second'],
+  ]);
+});

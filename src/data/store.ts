@@ -123,7 +123,14 @@ export function createStore(
     reportDamage,
     close: () =>
       (closing ??= opening.then(
-        (connection) => db.connection().execute(() => connection.close()),
+        async (connection) => {
+          // An empty transaction waits behind all that was asked before. If even that fails, there is nothing to wait for.
+          await db
+            .transaction()
+            .execute(async () => {})
+            .catch(() => {});
+          await connection.close();
+        },
         // One that did not open is closed already, and `ready` has given the cause.
         () => {},
       )),

@@ -5,8 +5,8 @@ import type { Store } from '@/data/store';
 /** Refreshes that follow each other this closely are a run. */
 const RUN_GAP_MS = 30;
 /** After each refresh of a run, the store is left to the writes for this many times as long as the refresh took. */
-const REST_FACTOR = 8;
-const MAX_REST_MS = 600;
+const PAUSE_FACTOR = 8;
+const MAX_PAUSE_MS = 600;
 
 const reading =
   (tables: ReadonlySet<TableName>) =>
@@ -23,12 +23,15 @@ export function followStore(store: Store, client: QueryClient): void {
   let ended = -Infinity;
 
   async function refresh(): Promise<void> {
-    for (busy = true; changed.size > 0;) {
+    busy = true;
+    // Whoever wrote may leave the screen next, as an import does for its book, and then that need not be drawn again.
+    await new Promise((resolve) => setTimeout(resolve));
+    while (changed.size > 0) {
       const [predicate, start] = [reading(changed), performance.now()];
       changed = new Set();
       await client.invalidateQueries({ predicate });
-      const restMs = Math.min(MAX_REST_MS, REST_FACTOR * (performance.now() - start));
-      if (start - ended < RUN_GAP_MS) await new Promise((resolve) => setTimeout(resolve, restMs));
+      const pauseMs = Math.min(MAX_PAUSE_MS, PAUSE_FACTOR * (performance.now() - start));
+      if (start - ended < RUN_GAP_MS) await new Promise((resolve) => setTimeout(resolve, pauseMs));
       ended = performance.now();
     }
     busy = false;
@@ -36,7 +39,7 @@ export function followStore(store: Store, client: QueryClient): void {
 
   store.subscribe(({ tables }) => {
     tables.forEach((table) => changed.add(table));
-    if (busy) void client.invalidateQueries({ predicate: reading(tables), refetchType: 'none' });
-    else void refresh();
+    void client.invalidateQueries({ predicate: reading(tables), refetchType: 'none' });
+    if (!busy) void refresh();
   });
 }
