@@ -1,5 +1,6 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { loadBlob, once } from '../load';
+import type { Size } from '../reading/area';
 import { analyse, NEIGHBOUR_PAGES } from './analysis/analyse';
 import { areaOf } from './analysis/box';
 import { englishDictionary } from './analysis/english';
@@ -15,6 +16,14 @@ const MIN_SCAN_SHARE = 0.7;
 export const USUAL_PAGE = { width: 595, height: 842 };
 
 const dictionary = once(async () => englishDictionary(await (await loadBlob('pdf/english.txt')).text()));
+
+const asPicture = (number: number, { width, height }: Size): PageContent => ({
+  number,
+  width,
+  height,
+  glyphs: [],
+  drawings: [{ kind: 'image', left: 0, top: 0, right: width, bottom: height }],
+});
 
 const isScan = ({ drawings, width, height }: PageContent): boolean =>
   drawings.some(
@@ -43,7 +52,13 @@ export class PageTexts {
     ).filter((other) => other !== number && other >= 1 && other <= this.pdf.numPages);
     // They have nothing to tell about a page without text, and each scan takes long to read.
     const others = page.phrases.length > 0 ? await Promise.all(near.map(this.survey)) : [];
-    return analyse(page, others, await words);
+    try {
+      return analyse(page, others, await words);
+    } catch (error) {
+      // A fault in the analysis must not close the book: the page is still shown, as a picture.
+      console.error(error);
+      return analyse(survey(asPicture(number, page.content)), []);
+    }
   });
 
   async content(number: number): Promise<PageContent> {
@@ -58,14 +73,7 @@ export class PageTexts {
       return content;
     } catch {
       // It becomes one picture. Either view then fails to draw that, and says so in its place.
-      const whole = {
-        kind: 'image',
-        left: 0,
-        top: 0,
-        right: USUAL_PAGE.width,
-        bottom: USUAL_PAGE.height,
-      } as const;
-      return { number, ...USUAL_PAGE, glyphs: [], drawings: [whole] };
+      return asPicture(number, USUAL_PAGE);
     }
   }
 }

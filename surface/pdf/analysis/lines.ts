@@ -100,7 +100,9 @@ export function lineOf(phrases: Phrase[]): Line {
   const drawn = sorted.flatMap((phrase, index) => {
     const last = sorted[index - 1];
     const isShadow =
-      last && phrase.left - last.left < phrase.size / 5 && textOf(last.glyphs) === textOf(phrase.glyphs);
+      last?.size === phrase.size &&
+      Math.hypot(phrase.left - last.left, phrase.baseline - last.baseline) < phrase.size / 8 &&
+      textOf(last.glyphs) === textOf(phrase.glyphs);
     return isShadow ? [] : phrase.glyphs;
   });
   const { size, baseline } = phrases.length === 1 ? (phrases[0] as Phrase) : mainLine(drawn);

@@ -77,7 +77,9 @@ function tidy(glyphs: Glyph[]): Placed[] {
     spaced = false;
     const accented = last && (withAccent(last, next) ?? withAccent(next, last));
     const repeated =
-      last?.text === next.text && Math.hypot(last.x - next.x, last.baseline - next.baseline) < next.width / 5;
+      last?.text === next.text &&
+      last.size === next.size &&
+      Math.hypot(last.x - next.x, last.baseline - next.baseline) < next.width / 5;
     if (accented) tidied[tidied.length - 1] = { ...accented, spaced: last.spaced };
     else if (!repeated) tidied.push(next);
   }
