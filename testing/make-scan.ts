@@ -4,7 +4,7 @@ const [WIDTH, HEIGHT] = [500, 800];
 
 /**
  * Writes a PDF as scanners do: a picture a page, each page's objects beside its picture, and one flat list of pages.
- * A page takes 400 kB, and has the line "Scanned sheet n".
+ * A page takes 400 kB, and its text begins "Scanned sheet n".
  */
 export function writeScan(path, megabytes) {
   const pages = Math.round((megabytes * 1e6) / (WIDTH * HEIGHT));
@@ -32,7 +32,7 @@ export function writeScan(path, megabytes) {
     add(`/Type /Page /Parent 2 0 R /Contents ${idOf(page) + 1} 0 R /Resources << ${resources} >>`);
     add(
       '',
-      `q ${WIDTH} 0 0 ${HEIGHT} 0 0 cm /Scan Do Q BT /F 20 Tf 60 700 Td (Scanned sheet ${page + 1}) Tj ET`,
+      `q ${WIDTH} 0 0 ${HEIGHT} 0 0 cm /Scan Do Q BT /F 20 Tf 60 450 Td (Scanned sheet ${page + 1} has two lines,) Tj 0 -26 Td (which stand in its middle.) Tj ET`,
     );
     add(
       `/Subtype /Image /Width ${WIDTH} /Height ${HEIGHT} /ColorSpace /DeviceGray /BitsPerComponent 8`,
