@@ -1,4 +1,5 @@
 import type { Step } from '@protocol';
+import { painted, pause } from '../load';
 import { showsTwoPages } from '../reading/area';
 import type { Turn } from '../reading/book-view';
 import type { Zoom } from '../reading/zoom';
@@ -10,8 +11,8 @@ import { layoutKey } from './page-shape';
 import type { Spot } from './ruler';
 import type { Screen, ScreenPool } from './screens';
 
-/** Neighbours are laid out once the reader has not moved for this long. */
-const IDLE_MS = 120;
+/** Neighbours are laid out once a screen has been showing for this long. */
+const IDLE_MS = 150;
 
 interface Stop {
   screen: Screen;
@@ -24,7 +25,7 @@ export class Paged implements Layout {
   private screen!: Screen;
   private readonly key: string;
   private readonly groups: number[][];
-  private idleTimer = 0;
+
   private moves = 0;
 
   constructor(
@@ -106,7 +107,6 @@ export class Paged implements Layout {
   }
 
   pause(): void {
-    clearTimeout(this.idleTimer);
     this.moves++;
   }
 
@@ -146,17 +146,21 @@ export class Paged implements Layout {
     this.pool.show(screen, () => this.settle());
     this.pause();
     // A neighbour that can't be read fails again, and is reported, when the reader turns to it.
-    this.idleTimer = window.setTimeout(() => this.layOutNeighbours().catch(() => {}), IDLE_MS);
+    this.layOutNeighbours().catch(() => {});
   }
 
   private async layOutNeighbours(): Promise<void> {
     const moves = this.moves;
     const stillHere = () => moves === this.moves;
+    await painted();
+    await pause(IDLE_MS);
+    if (!stillHere()) return;
     if (this.host.presentation.appearance.turn !== 'none' && this.screen.leaf.screenCount > 1)
       await this.twin();
     for (const step of ['forward', 'backward'] as const) {
       const stop = await this.stopBeyond(this.edge(step), step, stillHere);
       if (stop && stillHere()) stop.screen.leaf.show(stop.position);
+      await painted();
     }
   }
 
