@@ -3,7 +3,7 @@ import { chapter, makeEpub } from '@testing/make-epub';
 import { samplePath } from '@testing/requirements';
 import { button, importAndOpen, importFiles, pagesShown } from './support/app';
 import { withDevices } from './support/devices';
-import { goToPage, leaveBook, sheetsClosed, turn } from './support/reading';
+import { goToPage, leaveBook, select, sheetsClosed, turn } from './support/reading';
 
 const devices = withDevices();
 
@@ -20,7 +20,7 @@ it('leads back to the position from a search hit after a restart, however the te
   await goToPage(page, 11);
   await page.getByRole('button', { name: 'Show controls' }).click();
   await button(page, 'Appearance').click();
-  await page.getByRole('dialog').getByText('Scroll', { exact: true }).click();
+  await button(page, 'Scroll').click();
   await page.keyboard.press('Escape');
   await sheetsClosed(page);
   await page.reload();
@@ -84,4 +84,26 @@ it.skipIf(!wasteLand)('finishes The Waste Land at the end of the poem, and not i
   const celebration = page.getByTestId('celebration');
   for (let turns = 0; turns < 12 && !(await celebration.isVisible()); turns++) await turn(page);
   await celebration.waitFor();
+});
+
+it('lets the second tap of a double tap reach nothing under a menu that the first has closed', async () => {
+  const { page } = await devices.open({ hasTouch: true });
+  await importAndOpen(page, makeEpub());
+  await goToPage(page, 6);
+  await select(page, 'Part 2');
+  const { x, y, height } = await button(page, 'Yellow').boundingBox();
+  // The page's clock stands still, so that the taps are a double tap however slow the machine is.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.touchscreen.tap(x + 8, y + height / 2);
+  await button(page, 'Yellow').waitFor({ state: 'detached' });
+  expect(
+    await page.evaluate((point) => document.elementFromPoint(...point).localName, [x + 8, y + height / 2]),
+  ).toBe('div');
+  await page.clock.resume();
+  await expect
+    .poll(() =>
+      page.evaluate((point) => document.elementFromPoint(...point).localName, [x + 8, y + height / 2]),
+    )
+    .toMatch(/^(iframe|button)$/);
 });

@@ -10,7 +10,7 @@ import { languageSetting, schemeSetting } from '@/features/settings';
 import { deviceLanguage, i18n } from '@/i18n';
 import { useDeviceSetting } from '@/platform/device-settings';
 import { matchWindow, revealWindow } from '@/platform/window';
-import { Box, PALETTES, ThemeScope, type Scheme } from '@/ui';
+import { Box, PALETTES, SecondTapGuard, ThemeScope, type Scheme } from '@/ui';
 import type { Launch } from './launch';
 import { Navigator } from './Navigator';
 import { CrashBoundary, Rebuilding, Trouble } from './Trouble';
@@ -77,6 +77,7 @@ export function App({ launch }: { launch: Launch }): ReactNode {
               </QueryClientProvider>
             </StoreContext>
           )}
+          <SecondTapGuard />
         </Box>
       </ThemeScope>
     </SafeAreaProvider>

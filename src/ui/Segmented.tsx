@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, space, TARGET } from './tokens';
-import { Touchable } from './Touchable';
+import { pressedProps, Touchable } from './Touchable';
 
 interface SegmentedProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
+  /** Its choices are buttons that stay pressed, and not radio buttons. */
+  buttons?: boolean;
   onChange(value: NoInfer<Value>): void;
 }
 
@@ -22,11 +24,12 @@ export function Segmented<Value extends string | number>({
   label,
   options,
   value,
+  buttons,
   onChange,
 }: SegmentedProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role={buttons ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
       {inPairs(options).map((pair, index) => (
         <View key={index} style={[styles.group, { flexGrow: pair.length, flexShrink: 1 }]}>
           {pair.map((option) => {
@@ -36,6 +39,7 @@ export function Segmented<Value extends string | number>({
                 key={option.value}
                 role="radio"
                 aria-checked={chosen}
+                {...(buttons && pressedProps(chosen))}
                 feedback="fade"
                 onPress={() => onChange(option.value)}
                 style={[styles.segment, chosen && styles.chosen]}

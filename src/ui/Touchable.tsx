@@ -1,5 +1,6 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { useSecondTapGuard } from './SecondTapGuard';
 import { webInput } from './web-input';
 import { usePalette } from './theme';
 
@@ -14,6 +15,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   feedback?: 'ground' | 'fade';
 }
 
+/** Props for a button that stays pressed. A browser and a phone each have their own word for that. */
+export const pressedProps = (on: boolean): object => ({
+  role: 'button',
+  'aria-checked': undefined,
+  'aria-pressed': on,
+  accessibilityState: { selected: on },
+});
+
 /** The base of everything that can be pressed. It is a button unless given another role. */
 export function Touchable({
   style,
@@ -24,10 +33,11 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactNode {
   const palette = usePalette();
+  const notePress = useSecondTapGuard();
   return (
     <Pressable
       role={role}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress && ((event) => (notePress(event), onPress()))}
       onLongPress={onMenu && (() => onMenu())}
       {...webInput({ role, onPress: props.disabled ? undefined : onPress, onMenu })}
       {...props}

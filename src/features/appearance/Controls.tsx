@@ -11,7 +11,18 @@ import {
   type Appearance,
 } from '@/domain/appearance';
 import { useFormat, useTranslation } from '@/i18n';
-import { Card, Chip, radius, Segmented, space, SwitchRow, Text, Touchable, usePalette } from '@/ui';
+import {
+  Card,
+  Chip,
+  radius,
+  pressedProps,
+  Segmented,
+  space,
+  SwitchRow,
+  Text,
+  Touchable,
+  usePalette,
+} from '@/ui';
 import { Range } from './Range';
 
 interface ControlsProps {
@@ -33,8 +44,7 @@ export function Themes({ appearance, onChange }: ControlsProps): ReactNode {
             <Touchable
               key={theme}
               feedback="fade"
-              {...{ 'aria-pressed': chosen }}
-              accessibilityState={{ selected: chosen }}
+              {...pressedProps(chosen)}
               onPress={() => onChange({ theme })}
               style={[
                 styles.theme,
@@ -92,6 +102,7 @@ export function Switches({
           key={field}
           label={t(`reader.appearance.${field}`)}
           on={appearance[field]}
+          {...(field === 'textView' && pressedProps(appearance[field]))}
           onChange={(on) => onChange({ [field]: on })}
         />
       ))}
@@ -130,6 +141,7 @@ export function PageControls({ reflows, ...props }: ControlsProps & { reflows: b
       <View style={styles.choice}>
         <Text variant="label">{t('reader.appearance.turn')}</Text>
         <Segmented
+          buttons
           label={t('reader.appearance.turn')}
           value={appearance.flow === 'scroll' ? 'scroll' : appearance.turn}
           onChange={(turn) => onChange(turn === 'scroll' ? { flow: 'scroll' } : { flow: 'pages', turn })}

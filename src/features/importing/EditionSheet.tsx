@@ -14,11 +14,12 @@ export function EditionSheet({ question, waiting }: EditionSheetProps): ReactNod
   const { t } = useTranslation();
   const { book, file, fileName, looksAlike, answer } = question;
   const action = book.edition ? 'replace' : 'add';
+  const ifAlike = book.edition ? 'alike' : 'firstFile';
   const pages = (count: number) => (count > 0 ? t('importing.edition.pages', { count }) : undefined);
   return (
     <Sheet
       testID="edition-question"
-      title={t(looksAlike ? 'importing.edition.alike' : 'importing.edition.unlike')}
+      title={t(`importing.edition.${looksAlike ? ifAlike : 'unlike'}`)}
       onClose={() => answer(null)}
       footer={
         <>
@@ -42,7 +43,9 @@ export function EditionSheet({ question, waiting }: EditionSheetProps): ReactNod
         <Row label={book.title} detail={t('importing.edition.inLibrary')} value={pages(book.totalPages)} />
         <Row label={file.title} detail={fileName} value={pages(file.totalPages)} />
       </Card>
-      <Text tone="quiet">{t('importing.edition.carriesOver')}</Text>
+      <Text tone="quiet">
+        {t(book.edition ? 'importing.edition.carriesOver' : 'importing.edition.findsPlaces')}
+      </Text>
     </Sheet>
   );
 }

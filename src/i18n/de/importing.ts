@@ -8,8 +8,8 @@ export const importing: Strings['importing'] = {
   summary: {
     added_one: '{{count}} Buch hinzugefügt',
     added_other: '{{count}} Bücher hinzugefügt',
-    newEdition_one: '{{count}} Buch hat seine neue Datei',
-    newEdition_other: '{{count}} Bücher haben ihre neuen Dateien',
+    newEdition_one: '{{count}} Buch aktualisiert',
+    newEdition_other: '{{count}} Bücher aktualisiert',
     alreadyHere_one: '{{count}} war schon da',
     alreadyHere_other: '{{count}} waren schon da',
     refused_one: '{{count}} abgelehnt',
@@ -21,6 +21,9 @@ export const importing: Strings['importing'] = {
   convert: 'In EPUB umwandeln',
   edition: {
     alike: 'Ist das eine andere Ausgabe?',
+    firstFile: 'Ist das die Datei zu einem deiner Bücher?',
+    findsPlaces:
+      'Das Buch behält seine Regale und Statistik, und deine Markierungen finden ihre Stellen in der Datei.',
     unlike: 'Diese Datei sieht nach einem anderen Buch aus',
     inLibrary: 'In deiner Bibliothek',
     pages_one: '{{count}} Seite',

@@ -6,8 +6,8 @@ export const importing = {
   summary: {
     added_one: '{{count}} book added',
     added_other: '{{count}} books added',
-    newEdition_one: '{{count}} book has its new file',
-    newEdition_other: '{{count}} books have their new files',
+    newEdition_one: '{{count}} book updated',
+    newEdition_other: '{{count}} books updated',
     alreadyHere_one: '{{count}} was already here',
     alreadyHere_other: '{{count}} were already here',
     refused_one: '{{count}} refused',
@@ -19,6 +19,8 @@ export const importing = {
   convert: 'Convert to EPUB',
   edition: {
     alike: 'Is this another edition?',
+    firstFile: 'Is this the file of a book that you have?',
+    findsPlaces: 'The book keeps its shelves and stats, and your highlights find their places in the file.',
     unlike: 'This file looks like a different book',
     inLibrary: 'In your library',
     pages_one: '{{count}} page',

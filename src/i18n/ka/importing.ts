@@ -8,8 +8,8 @@ export const importing: Strings['importing'] = {
   summary: {
     added_one: 'დაემატა {{count}} წიგნი',
     added_other: 'დაემატა {{count}} წიგნი',
-    newEdition_one: '{{count}} წიგნს ახალი ფაილი აქვს',
-    newEdition_other: '{{count}} წიგნს ახალი ფაილი აქვს',
+    newEdition_one: 'განახლდა {{count}} წიგნი',
+    newEdition_other: 'განახლდა {{count}} წიგნი',
     alreadyHere_one: '{{count}} უკვე აქ იყო',
     alreadyHere_other: '{{count}} უკვე აქ იყო',
     refused_one: '{{count}} უარყოფილია',
@@ -21,6 +21,8 @@ export const importing: Strings['importing'] = {
   convert: 'EPUB-ად გარდაქმნა',
   edition: {
     alike: 'ეს სხვა გამოცემაა?',
+    firstFile: 'ეს თქვენი წიგნის ფაილია?',
+    findsPlaces: 'წიგნი შეინარჩუნებს თაროებსა და სტატისტიკას, მონიშვნები კი ფაილში თავის ადგილს იპოვის.',
     unlike: 'ეს ფაილი სხვა წიგნს ჰგავს',
     inLibrary: 'თქვენს ბიბლიოთეკაში',
     pages_one: '{{count}} გვერდი',

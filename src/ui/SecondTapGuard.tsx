@@ -1,0 +1,50 @@
+/** A control that goes away when it is tapped would let the second tap of a double tap through to whatever lay under it. */
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+import { create } from 'zustand';
+import { TARGET } from './tokens';
+
+const DOUBLE_TAP_MS = 350;
+
+interface Tap {
+  x: number;
+  y: number;
+  at: number;
+}
+
+const useGuarded = create<Tap | null>(() => null);
+
+/** Gives the function that a control calls with each of its presses. */
+export function useSecondTapGuard(): (event?: GestureResponderEvent) => void {
+  const last = useRef<Tap | null>(null);
+  useLayoutEffect(
+    () => () => {
+      const tap = last.current;
+      const leftMs = tap ? tap.at + DOUBLE_TAP_MS - performance.now() : 0;
+      if (leftMs <= 0) return;
+      useGuarded.setState(tap, true);
+      setTimeout(() => useGuarded.getState() === tap && useGuarded.setState(null, true), leftMs);
+    },
+    [],
+  );
+  return (event) => {
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+    // A press by keyboard has no place.
+    last.current = x && y ? { x, y, at: performance.now() } : null;
+  };
+}
+
+/** Lies over the whole app, and for a moment takes the taps at the spot of a control that has just gone. */
+export function SecondTapGuard(): ReactNode {
+  const tap = useGuarded();
+  if (!tap) return null;
+  const spot = { left: tap.x - TARGET / 2, top: tap.y - TARGET / 2, width: TARGET, height: TARGET };
+  return (
+    <View
+      aria-hidden
+      collapsable={false}
+      onStartShouldSetResponder={() => true}
+      style={{ position: 'absolute', ...spot }}
+    />
+  );
+}
