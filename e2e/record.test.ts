@@ -49,6 +49,8 @@ it('leaves a finished book as it was when Finished is ticked and unticked on a s
   await button(page, 'Actions').click();
   await finished.click();
   await expect.poll(() => finished.getAttribute('aria-checked')).toBe('true');
+  await button(page, 'Close').click();
+  await button(page, 'Actions').click();
   await finished.click();
   await expect.poll(() => finished.getAttribute('aria-checked')).toBe('false');
   await page.reload();
@@ -69,8 +71,10 @@ it.skipIf(!wasteLand)('finishes The Waste Land at the end of the poem, and not i
   const { page } = await devices.open();
   await importAndOpen(page, wasteLand);
   const { total } = await pagesShown(page);
-  await goToPage(page, total - 2);
-  for (let turns = 0; turns < 8; turns++) await page.keyboard.press('ArrowRight', { delay: 120 });
+  await page.keyboard.press('c');
+  await page.getByRole('dialog').getByText('NOTES ON THE WASTE LAND').click();
+  await sheetsClosed(page);
+  for (let turns = 0; turns < 30; turns++) await page.keyboard.press('ArrowRight', { delay: 120 });
   await expect.poll(async () => (await pagesShown(page)).first).toBeGreaterThanOrEqual(total - 1);
   await leaveBook(page);
   await page.getByTestId('current-book').click({ button: 'right' });

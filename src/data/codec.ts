@@ -56,6 +56,10 @@ export function toStampedRecord<Name extends EntityName>(entity: Name, row: Row<
   return { entity, id: row.id, fields, stamps };
 }
 
+/** SQL for the stamp of a field in a table's row. */
+export const stampOf = (table: string, field: string): string =>
+  `coalesce(${table}.stamps ->> '${field}', ${table}.stamps ->> '$."${OTHER_FIELDS}"')`;
+
 /** Most fields of a record share one stamp, so it is written once. */
 function packStamps(stamps: Record<string, Stamp>): Record<string, Stamp> {
   const sorted = Object.values(stamps).sort();

@@ -83,25 +83,28 @@ async function executeAll(sql: SqlConnection, statements: Statement[]): Promise<
   return rows;
 }
 
-/** Queries wait until the connection is open. `onError` hears of each one that fails. */
+/** Each query waits for `connect`. `onError` hears of each one that fails. */
 export function createKysely(
-  opening: Promise<SqlConnection>,
+  connect: () => Promise<SqlConnection>,
   onError: (error: unknown) => void = () => {},
 ): Db {
   const turns = new Turns();
   const send: Send = async (statements) =>
-    executeAll(await opening, statements).catch((error: unknown) => {
+    executeAll(await connect(), statements).catch((error: unknown) => {
       onError(error);
       throw error;
     });
   const driver: Driver = {
-    init: async () => void (await opening),
+    init: async () => void (await connect()),
     acquireConnection: async () => new Use(turns, send),
     beginTransaction: async (use: Use) =>
       void (use.transaction = { waiting: [['BEGIN']], end: await turns.alone() }),
     commitTransaction: async (use: Use) => void (await use.run(['COMMIT'])),
     // On a full disk SQLite has rolled back already, and that first error is the one to report.
-    rollbackTransaction: async () => void (await (await opening).execute('ROLLBACK').catch(() => null)),
+    rollbackTransaction: async () =>
+      void (await connect()
+        .then((sql) => sql.execute('ROLLBACK'))
+        .catch(() => null)),
     releaseConnection: async (use: Use) => use.transaction?.end(),
     destroy: async () => {},
   };

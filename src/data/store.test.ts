@@ -129,3 +129,17 @@ it('never shows a read the half of a transaction, and keeps the order in which t
     ['second', 'second'],
   ]);
 });
+
+it('refuses reads and writes once it is closed, where a browser would leave them unanswered', async () => {
+  const real = nodeConnection();
+  let closed = false;
+  const connection = {
+    execute: (...given) => (closed ? new Promise(() => {}) : real.execute(...given)),
+    close: async () => void (closed = true),
+  };
+  const store = createStore(connection, 'a');
+  await getBook(store.db, 'b');
+  await store.close();
+  await expect(getBook(store.db, 'b')).rejects.toThrow('closed');
+  await expect(store.write((writer) => writer.put('label', 'blue', { name: '' }))).rejects.toThrow('closed');
+});

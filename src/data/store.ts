@@ -72,7 +72,7 @@ export function createStore(
       // Asked before migrating, which would write over what is left.
       if (watch?.savedClock && (await hasLostChanges(connection, watch.savedClock)))
         throw new DatabaseUnavailableError('damaged');
-      const early = createKysely(Promise.resolve(connection));
+      const early = createKysely(async () => connection);
       const readClock = async () => clock.witness((await getMeta(early, CLOCK_KEY)) ?? latest);
       await migrate(connection, async () => {
         await readClock();
@@ -85,10 +85,13 @@ export function createStore(
       await end(connection);
       throw error;
     }
-    return { ...connection, close: () => end(connection) };
+    return connection;
   });
   let closing: Promise<void> | undefined;
-  const db = createKysely(opening, (error) => isDamage(error) && reportDamage());
+  let isClosed = false;
+  // A browser's closed connection would never answer, and whoever asked would wait for ever.
+  const connect = () => (isClosed ? Promise.reject(new Error('The library is closed')) : opening);
+  const db = createKysely(connect, (error) => isDamage(error) && reportDamage());
 
   const clock: Clock = {
     deviceId,
@@ -129,7 +132,8 @@ export function createStore(
             .transaction()
             .execute(async () => {})
             .catch(() => {});
-          await connection.close();
+          isClosed = true;
+          await end(connection);
         },
         // One that did not open is closed already, and `ready` has given the cause.
         () => {},

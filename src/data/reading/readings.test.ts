@@ -9,6 +9,7 @@ import { getList } from '../library/lists';
 import { getReport } from '../stats/totals';
 import { mergeRecords } from '../sync/incoming';
 import { forAllRecords } from '../sync/outgoing';
+import { settle } from '../sync/settle';
 import { getPosition } from './positions';
 import { endReading, getReadings, readAgain, resumeReading } from './readings';
 
@@ -145,6 +146,25 @@ it('makes a fresh book of one that was deleted and imported again, and keeps its
   await a.finish(9);
   expect((await a.book()).reading.startedAt).toBe(day(8));
   expect(await a.finished()).toEqual(['2027-01-09', '2027-01-05']);
+});
+
+it('makes it as fresh on a device that imported it before hearing of the deletion', async () => {
+  const [a, b] = [await started(), await device('b')];
+  await a.finish(5);
+  await a.on(6, (writer) => deleteBook(writer, 'book'));
+  await b.add(20);
+  await b.open(20);
+  await b.on(20, (writer) => putPosition(writer, 'book', { page: 3 }));
+  for (const [one, other] of [
+    [a, b],
+    [b, a],
+    [a, b],
+  ])
+    await one.hear(other).then(() => settle(one.store));
+  for (const each of [a, b]) {
+    expect(await getList(each.store.db, 'all', -1)).toMatchObject([{ status: 'reading', page: 3 }]);
+    expect([(await each.book()).reading.startedAt, await each.finished()]).toEqual([day(20), ['2027-01-05']]);
+  }
 });
 
 it('makes the book opened later the current one, though the clock was a year ahead for the first', async () => {

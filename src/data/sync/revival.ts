@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import * as v from 'valibot';
 import type { StampedRecord } from '@/domain/record';
 import { deviceOf } from '@/domain/stamp';
+import { stampOf } from '../codec';
 import { reviveBook, reviveRemoved } from '../library/deletion';
 import { getMeta, setMeta } from '../meta';
 import { query } from '../query';
@@ -61,8 +62,7 @@ export async function reviveDeletedBook(writer: Writer, id: string): Promise<voi
   await reviveBook(writer, id);
 }
 
-const stampOfDeleted = (table: string) =>
-  sql.raw(`coalesce(${table}.stamps ->> 'deleted', ${table}.stamps ->> '$."*"')`);
+const stampOfDeleted = (table: string) => sql.raw(stampOf(table, 'deleted'));
 
 /** The highlights of deleted books that the deletion did not know of, or that were brought back after it. */
 async function findUnseenHighlights(

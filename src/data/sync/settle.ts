@@ -5,6 +5,7 @@ import { getMeta, setMeta } from '../meta';
 import type { TableName } from '../schema';
 import type { Store } from '../store';
 import type { Writer } from '../writer';
+import { settleImportedAgain } from './imported-again';
 import { settleRevivals } from './revival';
 
 const KEY = 'unsettled';
@@ -52,6 +53,7 @@ async function mergeShelves(writer: Writer): Promise<void> {
 
 export async function applyMergeRules(writer: Writer): Promise<void> {
   await settleRevivals(writer);
+  await settleImportedAgain(writer);
   await mergeShelves(writer);
 }
 

@@ -17,12 +17,14 @@ export interface EndScreen {
  */
 export type Ending = 'lastWords' | 'lastScreen' | 'passed' | null;
 
-export function endingOf(from: EndScreen, to: EndScreen, mainEndPage: number): Ending {
+/** `jumped` tells that the reader came to `from` by a jump or a look, and has not turned since. */
+export function endingOf(from: EndScreen, to: EndScreen, mainEndPage: number, jumped: boolean): Ending {
   if (from.inNotes) return null;
   const inMainText = from.page <= mainEndPage;
-  // Notes usually begin in the middle of the main text's last page.
-  const entersNotes = to.inNotes && to.page === mainEndPage;
-  if (inMainText && (to.page > mainEndPage || entersNotes)) return 'passed';
+  // Notes usually begin in the middle of the main text's last screen, which is also where a jump to them lands.
+  const entersNotes = to.inNotes && to.page >= mainEndPage;
+  if (inMainText && entersNotes) return jumped ? 'lastWords' : 'passed';
+  if (inMainText && to.page > mainEndPage) return 'passed';
   if (to.atEnd && (inMainText || !to.inNotes)) return 'lastScreen';
   const showsEnd = to.lastPage > mainEndPage || (to.lastPage === mainEndPage && to.endsChapter);
   return inMainText && showsEnd ? 'lastWords' : null;

@@ -184,6 +184,8 @@ describe('finishing', () => {
   it('never comes from a jump, or from paging through the notes', () => {
     expect(world().device('a').jump(200.9).turn(1, 100).finishes).toBe(0);
     expect(withNotes().look(197).turn(12).finishes).toBe(0);
+    expect(withNotes().jump(190.2).turn(30).finishes).toBe(0);
+    expect(pageOf(withNotes().jump(5).look(195).turn(6))).toBe(5);
     expect(withNotes().jump(191).turn(30).finishes).toBe(0);
   });
 });

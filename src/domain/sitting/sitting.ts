@@ -187,13 +187,15 @@ function moveForward(sitting: Sitting, to: Screen, now: number): Sitting {
   const { screen: from, look, way, position, edition } = sitting;
   const { tally, readPage } = advance(sitting.tally, to, now, (page) => charsOn(sitting, page));
   const next = { ...sitting, screen: to, tally };
-  if (look && !shows(to, position) && !(readPage && screensBetween(look, to) >= LOOK_SCREENS)) return next;
   const leaves = look && !shows(to, position);
+  // Reading a note is a part of reading the page that it belongs to.
+  if (leaves && (from.inNotes || !readPage || screensBetween(look, to) < LOOK_SCREENS)) return next;
+  const jumped = from === look || (way.origin !== null && way.turns === 0);
   const wayNow = turn(
     leaves ? jumpFrom({ ...way, origin: null }, position) : way,
     Math.min(1, screensBetween(from, to)),
   );
-  return { ...moveHere(next, wayNow), ending: endingOf(from, to, edition.mainEndPage) };
+  return { ...moveHere(next, wayNow), ending: endingOf(from, to, edition.mainEndPage, jumped) };
 }
 
 function move(sitting: Sitting, cause: Cause, to: Screen, now: number): Sitting {

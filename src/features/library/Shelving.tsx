@@ -29,11 +29,11 @@ export function Shelving({ books, title, onFinish }: ShelvingProps): ReactNode {
   const shelves = useLive(getShelves);
   const holding = useLive(getShelvesHolding, ids);
   const [naming, setNaming] = useState(false);
-  const tickWanted = useUndoableTick(ids, setWanted);
-  const tickFinished = useUndoableTick(ids, (writer, id, finished) =>
+  const tickWanted = useUndoableTick('wanted', ids, setWanted);
+  const tickFinished = useUndoableTick('finished', ids, (writer, id, finished) =>
     finished ? endReading(writer, id, 'finished', Date.now()) : resumeReading(writer, id, 'finished'),
   );
-  const tickSetAside = useUndoableTick(ids, (writer, id, setAside) =>
+  const tickSetAside = useUndoableTick('setAside', ids, (writer, id, setAside) =>
     setAside ? endReading(writer, id, 'setAside', Date.now()) : resumeReading(writer, id, 'setAside'),
   );
   const unfinished = books.filter(({ status }) => status !== 'finished');

@@ -17,6 +17,7 @@ function ExportRow(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const store = useStore();
+  const runner = useSync((state) => state.runner);
   const [progress, setProgress] = useState<string>();
   const [leftOut, setLeftOut] = useState<LeftOut[]>([]);
 
@@ -24,7 +25,6 @@ function ExportRow(): ReactNode {
     setProgress(format.percent(0));
     try {
       const { gatherFiles, writeBackup } = await import('@/sync/backup');
-      const { runner } = useSync.getState();
       const gathered = await gatherFiles(store, localFiles, {
         fetch: runner ? (file) => runner.files.fetch(file) : null,
         onProgress: (share) => setProgress(format.percent(share)),
@@ -49,7 +49,7 @@ function ExportRow(): ReactNode {
         glyph={Archive}
         label={t('sync.backup.export')}
         value={progress}
-        disabled={progress !== undefined}
+        disabled={progress !== undefined || runner === undefined}
         onPress={exportAll}
       />
       {leftOut.length > 0 && (
