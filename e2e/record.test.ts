@@ -72,7 +72,7 @@ it.skipIf(!wasteLand)('finishes The Waste Land at the end of the poem, and not i
   await importAndOpen(page, wasteLand);
   const { total } = await pagesShown(page);
   await page.keyboard.press('c');
-  await page.getByRole('dialog').getByText('NOTES ON THE WASTE LAND').click();
+  await page.getByRole('dialog').getByText('NOTES ON').click();
   await sheetsClosed(page);
   for (let turns = 0; turns < 30; turns++) await page.keyboard.press('ArrowRight', { delay: 120 });
   await expect.poll(async () => (await pagesShown(page)).first).toBeGreaterThanOrEqual(total - 1);

@@ -1,4 +1,5 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 
 export type TabRoutes = { Library: undefined; Highlights: undefined; Stats: undefined };
 
@@ -31,6 +32,14 @@ export type Routes = StackRoutes & TabRoutes;
 
 /** Navigates from anywhere, inside a screen or not. */
 export const navigation = createNavigationContainerRef<StackRoutes>();
+
+const watchRoute = (listener: () => void) => navigation.addListener('state', listener);
+
+/** The name of the screen in view, for what lies over the screens. */
+export const useRouteName = (): string | undefined =>
+  useSyncExternalStore(watchRoute, () =>
+    navigation.isReady() ? navigation.getCurrentRoute()?.name : undefined,
+  );
 
 export function openTab(screen: keyof TabRoutes): void {
   navigation.navigate('Tabs', { screen }, { pop: true });

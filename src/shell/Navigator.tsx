@@ -3,7 +3,7 @@ import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LaunchRoute } from '@/features/feature';
 import { navigation } from '@/features/routes';
-import { Box, usePalette, useReducedMotion, useWide } from '@/ui';
+import { Box, guardLastTap, usePalette, useReducedMotion, useWide } from '@/ui';
 import { Layers } from './Layers';
 import { createBottomTabNavigator, createNativeStackNavigator } from './navigators';
 import { isImmersive, linking, STACK_SCREENS, TAB_SCREENS } from './screens';
@@ -83,7 +83,7 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
           : undefined
       }
       onReady={() => setState(navigation.getRootState())}
-      onStateChange={setState}
+      onStateChange={(next) => (guardLastTap(), setState(next))}
     >
       <Box style={styles.window}>
         {wide && state && !immersive && <Sidebar section={sectionOf(state)} />}

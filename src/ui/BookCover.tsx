@@ -44,7 +44,7 @@ function clothOf(title: string): string {
   return CLOTHS[sum % CLOTHS.length] ?? CLOTHS[0];
 }
 
-const mainPart = (title: string): string => title.split(/[:;]\s| \/ /)[0] || title;
+export const mainPart = (title: string): string => title.split(/[:;]\s| \/ /)[0] || title;
 
 /** The cover's dominant colour, or the cloth that stands in for it. */
 export const coverColorOf = ({ title, coverColor }: Covered): string => coverColor ?? clothOf(title);

@@ -14,23 +14,25 @@ interface Tap {
 
 const useGuarded = create<Tap | null>(() => null);
 
-/** Gives the function that a control calls with each of its presses. */
+let lastTap: Tap | null = null;
+
+/** For when the last tap has changed what lies at its spot, as a new screen does. */
+export function guardLastTap(): void {
+  const tap = lastTap;
+  const leftMs = tap ? tap.at + DOUBLE_TAP_MS - performance.now() : 0;
+  if (leftMs <= 0) return;
+  useGuarded.setState(tap, true);
+  setTimeout(() => useGuarded.getState() === tap && useGuarded.setState(null, true), leftMs);
+}
+
+/** Gives the function that a control calls with each of its presses. Its spot is guarded if it then goes away. */
 export function useSecondTapGuard(): (event?: GestureResponderEvent) => void {
-  const last = useRef<Tap | null>(null);
-  useLayoutEffect(
-    () => () => {
-      const tap = last.current;
-      const leftMs = tap ? tap.at + DOUBLE_TAP_MS - performance.now() : 0;
-      if (leftMs <= 0) return;
-      useGuarded.setState(tap, true);
-      setTimeout(() => useGuarded.getState() === tap && useGuarded.setState(null, true), leftMs);
-    },
-    [],
-  );
+  const own = useRef<Tap | null>(null);
+  useLayoutEffect(() => () => void (own.current && own.current === lastTap && guardLastTap()), []);
   return (event) => {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     // A press by keyboard has no place.
-    last.current = x && y ? { x, y, at: performance.now() } : null;
+    own.current = lastTap = x && y ? { x, y, at: performance.now() } : null;
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
-import { useSecondTapGuard } from './SecondTapGuard';
+import { guardLastTap, useSecondTapGuard } from './SecondTapGuard';
 import { webInput } from './web-input';
 import { usePalette } from './theme';
 
@@ -11,6 +11,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   onPress?(): void;
   /** A long press, a right-click or the menu key. */
   onMenu?(): void;
+  /** Something else takes its spot a moment after a tap, so a second tap there is ignored. */
+  singleTap?: boolean;
   /** How it shows hover and press: by a darker ground, or by fading where it has a colour of its own. */
   feedback?: 'ground' | 'fade';
 }
@@ -28,6 +30,7 @@ export function Touchable({
   style,
   onPress,
   onMenu,
+  singleTap,
   feedback = 'ground',
   role = 'button',
   ...props
@@ -37,7 +40,14 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      onPress={onPress && ((event) => (notePress(event), onPress()))}
+      onPress={
+        onPress &&
+        ((event) => {
+          notePress(event);
+          if (singleTap) guardLastTap();
+          onPress();
+        })
+      }
       onLongPress={onMenu && (() => onMenu())}
       {...webInput({ role, onPress: props.disabled ? undefined : onPress, onMenu })}
       {...props}

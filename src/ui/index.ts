@@ -1,7 +1,7 @@
 // Named one by one, since `export *` would run every one of these files at launch.
 export { useAfterFirstPaint } from './after-first-paint';
 export { Banner } from './Banner';
-export { BookCover, coverColorOf } from './BookCover';
+export { BookCover, coverColorOf, mainPart } from './BookCover';
 export { BookHeading } from './BookHeading';
 export { Button, IconButton } from './Button';
 export { Chip } from './Chip';
@@ -18,7 +18,7 @@ export { Ring } from './Ring';
 export { CheckRow, Row, SwitchRow } from './Row';
 export { Screen, useContentStyle } from './Screen';
 export { useScreenNotice } from './screen-notice';
-export { SecondTapGuard } from './SecondTapGuard';
+export { guardLastTap, SecondTapGuard } from './SecondTapGuard';
 export { Card, Section } from './Section';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';

@@ -1,14 +1,17 @@
 import type { Stamp } from '@/domain/stamp';
+import { endFocus, getFocusState } from '../focus/state';
 import { forgetPlaces, getPositions } from '../reading/positions';
 import type { EntityName, Fields } from '../schema';
 import type { Writer } from '../writer';
 
 /**
- * Its sessions and readings stay, for Stats. The book's `deleted` is stamped first and its `removedWith` last, so the
+ * A Focus in the book ends. Its sessions and readings stay, for Stats. The book's `deleted` is stamped first and its `removedWith` last, so the
  * two enclose the stamps of all that went with it.
  */
 export async function deleteBook(writer: Writer, id: string): Promise<void> {
   if (!(await writer.get('book', id))) return;
+  const focus = await getFocusState(writer.db);
+  if (focus.status === 'running' && focus.bookId === id) await endFocus(writer, Date.now());
   await writer.remove('book', id);
   const removedWith = (await forgetPlaces(writer, id)).map((position) => `position:${position}`);
   for (const entity of ['highlight', 'bookmark', 'shelfBook'] as const) {

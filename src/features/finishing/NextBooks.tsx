@@ -23,7 +23,6 @@ export function NextBooks({ books, coverWidth, onOpen }: NextBooksProps): ReactN
           <Touchable
             key={book.id}
             feedback="fade"
-            aria-label={`${book.title} ${book.author}`.trim()}
             onPress={() => onOpen(book)}
             style={[styles.book, alone && styles.alone]}
           >

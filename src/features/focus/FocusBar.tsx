@@ -15,7 +15,6 @@ import { reportFailedSave, useLive, useStore } from '../live';
 import { useToday } from '../use-today';
 import { captionOf, Clock } from './Clock';
 import { minutesSetting, modeSetting, usualLabel } from './preferences';
-import { useSingleTap } from './SecondTapGuard';
 import { readWithFocus } from './start';
 import { useRunningFocus, useStopFocus } from './use-focus';
 
@@ -77,8 +76,8 @@ export function FocusBar({ tint }: { tint: Tint }): ReactNode {
   const inView = useIsFocused();
   const open = useDeviceSetting(modeSetting) === 'open';
   const minutes = useDeviceSetting(minutesSetting);
-  const read = useSingleTap(() => void readWithFocus(store).catch(reportFailedSave));
-  const stop = useSingleTap(useStopFocus());
+  const read = () => void readWithFocus(store).catch(reportFailedSave);
+  const stop = useStopFocus();
 
   return (
     <View style={styles.bar}>
@@ -90,7 +89,7 @@ export function FocusBar({ tint }: { tint: Tint }): ReactNode {
               {t(captionOf(focus))}
             </Text>
           </View>
-          <BarButton label={t('focus.stop')} glyph={Square} tint={tint} {...stop} />
+          <BarButton label={t('focus.stop')} glyph={Square} tint={tint} singleTap onPress={stop} />
         </>
       ) : (
         <>
@@ -100,7 +99,8 @@ export function FocusBar({ tint }: { tint: Tint }): ReactNode {
             label={usualLabel(open ? null : minutes)}
             glyph={Timer}
             tint={tint}
-            {...read}
+            singleTap
+            onPress={read}
           />
           <Habit tint={tint} />
         </>

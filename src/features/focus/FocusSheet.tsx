@@ -9,7 +9,6 @@ import { useLive } from '../live';
 import { RunningDial } from './Clock';
 import { ClockChoice } from './FocusSettings';
 import { Planner, usePlan } from './Planner';
-import { useSingleTap } from './SecondTapGuard';
 import { useOutlook, useStopFocus, type InBook } from './use-focus';
 
 interface Closable {
@@ -39,7 +38,7 @@ function PlanSheet({ book, place, onClose }: InBook & Closable): ReactNode {
   useEffect(() => void bookSurface.call('contents', null).then(setContents, console.warn), []);
   const outlook = useOutlook(book, place.page, place.chapter && place.chapterEndPage);
   const plan = usePlan(book, place.chapter);
-  const start = useSingleTap(async () => (await plan.start()) && onClose());
+  const start = async () => (await plan.start()) && onClose();
   return (
     <Sheet
       title={t('focus.title')}
@@ -49,7 +48,8 @@ function PlanSheet({ book, place, onClose }: InBook & Closable): ReactNode {
         <Button
           kind="primary"
           label={t(plan.mode === 'off' ? 'focus.withoutTimer' : 'focus.start')}
-          {...start}
+          singleTap
+          onPress={start}
         />
       }
     >
@@ -60,7 +60,7 @@ function PlanSheet({ book, place, onClose }: InBook & Closable): ReactNode {
 
 function RunningSheet({ focus, onClose }: { focus: Focus } & Closable): ReactNode {
   const { t } = useTranslation();
-  const stop = useSingleTap(useStopFocus());
+  const stop = useStopFocus();
   return (
     <Sheet
       title={t(focus.deep ? 'focus.deep.title' : 'focus.title')}
@@ -68,7 +68,7 @@ function RunningSheet({ focus, onClose }: { focus: Focus } & Closable): ReactNod
       footer={
         <>
           <Button kind="primary" label={t('focus.keepReading')} onPress={onClose} />
-          <Button label={t('focus.stop')} {...stop} />
+          <Button label={t('focus.stop')} singleTap onPress={stop} />
         </>
       }
     >

@@ -15,7 +15,6 @@ import { PageReachedSheet } from './PageReachedSheet';
 import { ParkSheet } from './ParkSheet';
 import { Planner, usePlan } from './Planner';
 import { isPaper } from './return-to-book';
-import { useSingleTap } from './SecondTapGuard';
 import { useOutlook, useRunningFocus, useStopFocus } from './use-focus';
 
 /** The timer of a book that is read on paper. */
@@ -66,13 +65,12 @@ function Idle({ book, page }: { book: Book; page: number }): ReactNode {
   const { t } = useTranslation();
   const plan = usePlan(book, null);
   const outlook = useOutlook(book, page, null);
-  const start = useSingleTap(plan.start);
   const [asking, setAsking] = useState(false);
   return (
     <>
       <Planner plan={plan} outlook={outlook}>
         <View style={styles.actions}>
-          <Button kind="primary" label={t('focus.start')} {...start} />
+          <Button kind="primary" label={t('focus.start')} singleTap onPress={plan.start} />
           <Button kind="plain" label={t('focus.paper.update')} onPress={() => setAsking(true)} />
         </View>
       </Planner>

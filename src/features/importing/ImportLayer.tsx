@@ -5,12 +5,12 @@ import { useTranslation } from '@/i18n';
 import { watchIncomingFiles } from '@/platform/incoming-files';
 import { Banner, Floating, Icon, makeStyles, ProgressBar, radius, space, Text } from '@/ui';
 import { useStore } from '../live';
-import { navigation } from '../routes';
+import { navigation, useRouteName } from '../routes';
 import { EditionSheet } from './EditionSheet';
 import { NotAddedBanner } from './NotAddedBanner';
 import { PasswordSheet } from './PasswordSheet';
 import { useQuestions } from './questions';
-import { beginImports, importFiles, useImports } from './queue';
+import { beginImports, dismissNotAdded, importFiles, useImports } from './queue';
 
 export function ImportLayer(): ReactNode {
   const styles = useStyles();
@@ -22,6 +22,9 @@ export function ImportLayer(): ReactNode {
   const [hovering, setHovering] = useState(false);
   const progress = t('importing.progress', { number: done + 1, total });
 
+  // The list of refusals would lie over the page of a book that is opened.
+  const isReading = useRouteName() === 'Reader';
+  useEffect(() => void (isReading && dismissNotAdded(store)), [isReading, store]);
   useEffect(() => beginImports(store), [store]);
   useEffect(
     () =>

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { Box, Icon, radius, space, TARGET, Text, Touchable, GUTTER, useWide } from '@/ui';
+import { Box, Button, Icon, radius, space, TARGET, Text, Touchable, GUTTER, useWide } from '@/ui';
 import { navigation } from '../routes';
 import { BookTile } from './BookTile';
 import type { HomeRow } from './home';
@@ -28,6 +28,7 @@ export function BookRow({ row, painted, onMenu }: BookRowProps): ReactNode {
   const gutter = wide ? space.m : GUTTER;
   const width = wide ? 122 : 100;
   const inView = Math.ceil((useWindowDimensions().width - gutter) / (width + GAP));
+  if (books.length === 0) return <Button label={title} onPress={open} style={styles.alone} />;
   return (
     <Box role="region" aria-label={title}>
       <Touchable
@@ -41,18 +42,16 @@ export function BookRow({ row, painted, onMenu }: BookRowProps): ReactNode {
         </Text>
         <Icon glyph={ChevronRight} size={20} tone="quiet" />
       </Touchable>
-      {books.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={{ marginHorizontal: -gutter, marginBottom: -space.m }}
-          contentContainerStyle={[styles.books, { paddingHorizontal: gutter }]}
-        >
-          {books.slice(0, painted ? undefined : inView).map((book) => (
-            <BookTile key={book.id} book={book} width={width} onMenu={onMenu} />
-          ))}
-        </ScrollView>
-      )}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={{ marginHorizontal: -gutter, marginBottom: -space.m }}
+        contentContainerStyle={[styles.books, { paddingHorizontal: gutter }]}
+      >
+        {books.slice(0, painted ? undefined : inView).map((book) => (
+          <BookTile key={book.id} book={book} width={width} onMenu={onMenu} />
+        ))}
+      </ScrollView>
     </Box>
   );
 }
@@ -68,5 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   title: { flexShrink: 1 },
+  alone: { alignSelf: 'flex-start', marginBottom: -space.m },
   books: { gap: GAP, paddingTop: space.xs, paddingBottom: space.m },
 });

@@ -36,7 +36,11 @@ export function AttentionCard({ until }: { until: Day }): ReactNode {
       testID="stats-attention"
       title={t('stats.attention.title')}
       summary={t('stats.attention.typical', { time: known.at(-1)?.time, day: known.at(-1)?.day })}
-      note={t('stats.attention.share', { share: format.percent(unbroken / total), unbroken, total })}
+      note={t('stats.attention.share', {
+        share: format.percent(Math.round((100 * unbroken) / total) / 100),
+        unbroken,
+        total,
+      })}
       values={known.map(({ day, time }) => ({ label: t('stats.attention.week', { day }), value: time }))}
     >
       <Bars

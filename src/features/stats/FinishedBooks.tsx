@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { FinishedBook } from '@/data/stats/totals';
 import type { CalendarPeriod } from '@/domain/period';
 import { useFormat, useTranslation } from '@/i18n';
-import { BookCover, Button, space, Text, Touchable } from '@/ui';
+import { BookCover, Button, mainPart, space, Text, Touchable } from '@/ui';
 import { openCardEditor } from '../cards';
 import { navigation } from '../routes';
 
@@ -36,7 +36,7 @@ export function FinishedBooks({
         renderItem={({ item: book }) => (
           <Touchable
             feedback="fade"
-            aria-label={[book.title, book.author, format.date(book.day)].join(' ')}
+            aria-label={[mainPart(book.title), book.author, format.date(book.day)].join(' ')}
             // A deleted book has no page to open, and no picture any more.
             onPress={book.deleted ? undefined : () => navigation.navigate('Book', { bookId: book.id })}
             style={styles.book}
