@@ -3,7 +3,7 @@ import { chapter, makeEpub } from '@testing/make-epub';
 import { samplePath } from '@testing/requirements';
 import { button, importAndOpen, importFiles, pagesShown } from './support/app';
 import { withDevices } from './support/devices';
-import { goToPage, leaveBook, select, sheetsClosed, turn } from './support/reading';
+import { goToPage, leaveBook, select, sheetsClosed } from './support/reading';
 
 const devices = withDevices();
 
@@ -86,7 +86,8 @@ it.skipIf(!wasteLand)('finishes The Waste Land at the end of the poem, and not i
   await openHit(page, 'Why then Ile fit you');
   await goToPage(page, (await pagesShown(page)).first - 1);
   const celebration = page.getByTestId('celebration');
-  for (let turns = 0; turns < 12 && !(await celebration.isVisible()); turns++) await turn(page);
+  for (let turns = 0; turns < 12 && !(await celebration.isVisible()); turns++)
+    await page.keyboard.press('ArrowRight', { delay: 300 });
   await celebration.waitFor();
 });
 

@@ -55,7 +55,9 @@ export const survivesKills = (devices, name, kills) =>
         async highlighting({ page, title, book, arm }) {
           await importAndOpen(page, book);
           pages.set(title, 1);
-          for (arm(2000); ; await step(page, title)) {
+          for (; ; await step(page, title)) {
+            // The first note is always finished, so that there is one to lose.
+            if (notes.length > 0) arm(2000);
             const note = `note-${notes.length}-of-${title}`;
             await annotate(page, `Sheet ${pages.get(title)} line 4`, note, 'pdf');
             await button(page, 'Done').click();
@@ -75,7 +77,8 @@ export const survivesKills = (devices, name, kills) =>
         const title = `Book ${round}.`;
         const book = await bookTitled(title, name === 'highlighting' || round % 2 === 0 ? 'pdf' : 'epub');
         const { promise: due, resolve, reject } = Promise.withResolvers();
-        const arm = (within) => resolve(wait(within * random()));
+        let timer;
+        const arm = (within) => resolve((timer ??= wait(within * random())));
         let killed = false;
         const failures = [];
         const using = activities[name]({ page: app.page, title, book, arm }).catch(

@@ -20,6 +20,7 @@ export function BookRow({ row, painted, onMenu }: BookRowProps): ReactNode {
   const { t } = useTranslation();
   const { books } = row;
   const title = 'list' in row ? t(`library.lists.${row.list}`) : row.name;
+  const label = `${title}: ${t('library.seeAll')}`;
   const open = () =>
     'list' in row
       ? navigation.navigate('Books', { list: row.list })
@@ -28,15 +29,11 @@ export function BookRow({ row, painted, onMenu }: BookRowProps): ReactNode {
   const gutter = wide ? space.m : GUTTER;
   const width = wide ? 122 : 100;
   const inView = Math.ceil((useWindowDimensions().width - gutter) / (width + GAP));
-  if (books.length === 0) return <Button label={title} onPress={open} style={styles.alone} />;
+  if (books.length === 0)
+    return <Button label={title} aria-label={label} onPress={open} style={styles.alone} />;
   return (
     <Box role="region" aria-label={title}>
-      <Touchable
-        feedback="fade"
-        aria-label={`${title}: ${t('library.seeAll')}`}
-        onPress={open}
-        style={styles.header}
-      >
+      <Touchable feedback="fade" aria-label={label} onPress={open} style={styles.header}>
         <Text variant="title" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
