@@ -14,8 +14,8 @@ import { withImports, type Sheet } from './style/css-links';
 import { adaptSheets, withEpubPrefix } from './style/publisher-css';
 import type { Container } from './unpack/container';
 
-/** How many parts' markup is held in memory. The rest is in the index. */
-const MAX_HELD_PARTS = 40;
+/** How many parts' markup and sections' text are held in memory. The rest is in the index. */
+const MAX_HELD_ENTRIES = 60;
 const INDEXING_PAUSE_MS = 8;
 
 /** How many sections' adapted styles are held. Most books give all their sections the same. */
@@ -142,11 +142,10 @@ export class Publication {
   text(number: number): Promise<Searchable> {
     return remembered(this.texts, number, async () => {
       await this.section(number);
-      const stored = await this.index.get<Searchable | string>(`text/${number}`);
-      if (typeof stored === 'object') return stored;
-      const text = searchable(stored ?? (await this.build(number)).text);
-      void this.index.set({ [`text/${number}`]: text });
-      return text;
+      const key = `text/${number}`;
+      return searchable(
+        this.held.get(key) ?? (await this.index.get<string>(key)) ?? (await this.build(number)).text,
+      );
     });
   }
 
@@ -190,8 +189,8 @@ export class Publication {
   /** Reads the whole book into the index, a little at a time, for as long as `wanted` holds. */
   async indexAll(wanted: () => boolean): Promise<void> {
     for (let number = 0; number < this.outline.spine.length && wanted(); number++) {
-      if (this.texts.has(number)) continue;
-      await this.text(number);
+      if (this.sections.has(number)) continue;
+      await this.section(number);
       await pause(INDEXING_PAUSE_MS);
     }
   }
@@ -223,14 +222,13 @@ export class Publication {
       item.kind === 'image' ? pictureMarkup(item) : await this.read((files) => files.text(item.path));
     if (source === null) throw new RefusedError('damaged');
     const built = buildSection(item, source);
-    const parts = built.markup.map((markup, part) => [`markup/${number}/${part}`, markup] as const);
-    for (const key of [...this.held.keys()].slice(0, -MAX_HELD_PARTS)) this.held.delete(key);
-    for (const [key, markup] of parts) this.held.set(key, markup);
-    void this.index.set({
-      [`section/${number}`]: built.section,
-      [`text/${number}`]: built.text,
-      ...Object.fromEntries(parts),
-    });
+    const entries = [
+      [`text/${number}`, built.text] as const,
+      ...built.markup.map((markup, part) => [`markup/${number}/${part}`, markup] as const),
+    ];
+    for (const key of [...this.held.keys()].slice(0, -MAX_HELD_ENTRIES)) this.held.delete(key);
+    for (const [key, value] of entries) this.held.set(key, value);
+    void this.index.set({ [`section/${number}`]: built.section, ...Object.fromEntries(entries) });
     return built;
   }
 }

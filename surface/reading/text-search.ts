@@ -10,8 +10,8 @@ export interface Searchable {
   shifts: number[];
 }
 
-/** White space, a word hyphenated at a line's end, and whatever is not plain ASCII. */
-const IRREGULAR = /\s{2,}|(?<=\p{Ll})-\n(?=\p{Ll})|[^ -~]/gu;
+/** Runs of white space, a word hyphenated at a line's end, and whatever is not plain ASCII or a lone line break. */
+const IRREGULAR = /\s{2,}|-\n(?<=\p{Ll}-\n)(?=\p{Ll})|[^ -~\n]/gu;
 const foldings = new Map<string, string>();
 
 function foldPiece(piece: string): string {
@@ -34,7 +34,7 @@ export function searchable(text: string): Searchable {
     }
     return replacement;
   });
-  return { text, folded: folded.toLowerCase(), points, shifts };
+  return { text, folded: folded.replaceAll('\n', ' ').toLowerCase(), points, shifts };
 }
 
 export const allPieces = (text: {

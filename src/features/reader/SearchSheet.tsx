@@ -1,5 +1,6 @@
 import { memo, useCallback, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import type { Passage } from '@protocol';
 import type { PageLabels } from '@/domain/page-labels';
 import { useFormat, useTranslation } from '@/i18n';
 import { Button, GUTTER, ProgressBar, SearchField, Sheet, space, Text, Touchable } from '@/ui';
@@ -99,25 +100,41 @@ interface HitsProps extends Found {
   onVisit(locator: string): void;
 }
 
+/** A long search reports its hits again and again, and those that are there already are not drawn again. */
+const Hit = memo(function Hit({
+  locator,
+  before,
+  text,
+  after,
+  page,
+  chapter,
+  labels,
+  onVisit,
+}: Passage & Pick<HitsProps, 'labels' | 'onVisit'>): ReactNode {
+  return (
+    <Touchable testID="search-hit" style={styles.hit} onPress={() => onVisit(locator)}>
+      <Text variant="caption" tone="quiet" numberOfLines={1}>
+        {placeCaption(labels, page, chapter)}
+      </Text>
+      <Text>
+        {before}
+        <Text variant="strong" tone="accent">
+          {text}
+        </Text>
+        {after}
+      </Text>
+    </Touchable>
+  );
+});
+
 const Hits = memo(function Hits({ query, hits, total, labels, onLimit, onVisit }: HitsProps): ReactNode {
   const { t } = useTranslation();
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
   useEffect(() => list.current?.scrollTo({ y: 0, animated: false }), [query]);
   return (
     <ScrollView ref={list} keyboardShouldPersistTaps="handled" onScrollBeginDrag={Keyboard.dismiss}>
-      {hits.map(({ locator, before, text, after, page, chapter }, index) => (
-        <Touchable key={index} testID="search-hit" style={styles.hit} onPress={() => onVisit(locator)}>
-          <Text variant="caption" tone="quiet" numberOfLines={1}>
-            {placeCaption(labels, page, chapter)}
-          </Text>
-          <Text>
-            {before}
-            <Text variant="strong" tone="accent">
-              {text}
-            </Text>
-            {after}
-          </Text>
-        </Touchable>
+      {hits.map((hit, index) => (
+        <Hit key={index} {...hit} labels={labels} onVisit={onVisit} />
       ))}
       {hits.length >= MORE_HITS && hits.length < total && (
         <Button kind="plain" label={t('common.more')} onPress={() => onLimit(hits.length + MORE_HITS)} />
