@@ -38,43 +38,6 @@
         scrollbar-width: thin;
         scrollbar-color: #8884 transparent;
       }
-      /* For src/ui/plain.web.tsx. Any style that a component is given wins over these. */
-      :where(.plain-box, .plain-text) {
-        position: relative;
-        box-sizing: border-box;
-        margin: 0;
-        border: 0 solid;
-      }
-      :where(.plain-box) {
-        display: flex;
-        flex-direction: column;
-        flex-shrink: 0;
-        min-width: 0;
-        min-height: 0;
-        z-index: 0;
-      }
-      :where(.plain-text) {
-        font-weight: normal;
-        text-align: start;
-        white-space: pre-wrap;
-        overflow-wrap: break-word;
-      }
-      :where(.plain-text .plain-text) {
-        white-space: inherit;
-        unicode-bidi: normal;
-      }
-      :where(.plain-line) {
-        max-width: 100%;
-        overflow: hidden;
-        white-space: nowrap;
-        text-overflow: ellipsis;
-      }
-      :where(.plain-lines) {
-        display: -webkit-box;
-        -webkit-box-orient: vertical;
-        max-width: 100%;
-        overflow: clip;
-      }
       :where(:focus-visible) {
         outline: 2px solid var(--accent);
         outline-offset: 2px;

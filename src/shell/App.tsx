@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore as useStateOf } from 'zustand';
 import { nightSetting } from '@/features/appearance';
@@ -10,7 +10,7 @@ import { languageSetting, schemeSetting } from '@/features/settings';
 import { deviceLanguage, i18n } from '@/i18n';
 import { useDeviceSetting } from '@/platform/device-settings';
 import { matchWindow, revealWindow } from '@/platform/window';
-import { Box, PALETTES, SecondTapGuard, ThemeScope, type Scheme } from '@/ui';
+import { PALETTES, SecondTapGuard, ThemeScope, type Scheme } from '@/ui';
 import type { Launch } from './launch';
 import { Navigator } from './Navigator';
 import { CrashBoundary, Rebuilding, Trouble } from './Trouble';
@@ -63,7 +63,7 @@ export function App({ launch }: { launch: Launch }): ReactNode {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
       <ThemeScope scheme={scheme}>
-        <Box style={{ flex: 1, backgroundColor: palette.paper }}>
+        <View style={{ flex: 1, backgroundColor: palette.paper }}>
           {state.stage === 'rebuilding' && <Rebuilding />}
           {state.stage === 'stopped' && (
             <Trouble cause={state.cause} detail={state.detail} onAction={retry} />
@@ -78,7 +78,7 @@ export function App({ launch }: { launch: Launch }): ReactNode {
             </StoreContext>
           )}
           <SecondTapGuard />
-        </Box>
+        </View>
       </ThemeScope>
     </SafeAreaProvider>
   );

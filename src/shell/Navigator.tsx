@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { LaunchRoute } from '@/features/feature';
 import { navigation } from '@/features/routes';
-import { Box, guardLastTap, usePalette, useReducedMotion, useWide } from '@/ui';
+import { guardLastTap, usePalette, useReducedMotion, useWide } from '@/ui';
 import { Layers } from './Layers';
 import { createBottomTabNavigator, createNativeStackNavigator } from './navigators';
 import { isImmersive, linking, STACK_SCREENS, TAB_SCREENS } from './screens';
@@ -85,13 +85,13 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
       onReady={() => setState(navigation.getRootState())}
       onStateChange={(next) => (guardLastTap(), setState(next))}
     >
-      <Box style={styles.window}>
+      <View style={styles.window}>
         {wide && state && !immersive && <Sidebar section={sectionOf(state)} />}
-        <Box style={styles.fill} aria-hidden={state?.routes[state.index]?.name === 'Reader'}>
+        <View style={styles.fill} aria-hidden={state?.routes[state.index]?.name === 'Reader'}>
           {stack}
-        </Box>
+        </View>
         {state && <Layers route={state.routes[state.index]?.name} />}
-      </Box>
+      </View>
     </NavigationContainer>
   );
 }

@@ -1,9 +1,10 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openTab } from '@/features/routes';
 import { useTranslation } from '@/i18n';
-import { Box, Icon, makeStyles, space, TARGET, Text, Touchable, useWide } from '@/ui';
+import { Icon, makeStyles, space, TARGET, Text, Touchable, useWide } from '@/ui';
 import { TABS } from './screens';
 
 export function TabBar({ state }: { state: NavigationState }): ReactNode {
@@ -12,12 +13,12 @@ export function TabBar({ state }: { state: NavigationState }): ReactNode {
   const { t } = useTranslation();
   if (useWide()) return null;
   return (
-    <Box
+    <View
       role="navigation"
       aria-label={t('shell.sections')}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      <Box role="tablist" style={styles.tabs}>
+      <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, id, glyph }) => {
           const selected = state.routes[state.index]?.name === name;
           const tone = selected ? 'accent' : 'quiet';
@@ -38,8 +39,8 @@ export function TabBar({ state }: { state: NavigationState }): ReactNode {
             </Touchable>
           );
         })}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -10,8 +10,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/ui';
+import { StyleSheet, View } from 'react-native';
 
 type Router = Parameters<typeof useNavigationBuilder>[0];
 type Props = Parameters<typeof useNavigationBuilder>[1] & {
@@ -30,9 +29,13 @@ function navigatorOver(router: Router): () => unknown {
     return (
       <NavigationContent>
         {routes.map(({ key }) => (
-          <Box key={key} aria-hidden={key !== focused} style={key === focused ? styles.shown : styles.hidden}>
+          <View
+            key={key}
+            aria-hidden={key !== focused}
+            style={key === focused ? styles.shown : styles.hidden}
+          >
             {descriptors[key]?.render()}
-          </Box>
+          </View>
         ))}
         {tabBar?.({ state })}
       </NavigationContent>

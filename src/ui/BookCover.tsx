@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { coverPath } from '@/domain/book-files';
 import { fold } from '@/domain/fold';
-import { Box } from './plain';
 import { Text } from './Text';
 import { stylesBy } from './theme';
 import { radius, shadow } from './tokens';
@@ -87,13 +86,13 @@ export function BookCover({
     height: width * Math.min(COVER_RATIO, ratio),
   };
   return (
-    <Box aria-hidden style={!alone && styles.room}>
-      <Box style={[styles.cover, shape || null, { backgroundColor: coverColorOf(book) }]}>
+    <View aria-hidden style={!alone && styles.room}>
+      <View style={[styles.cover, shape || null, { backgroundColor: coverColorOf(book) }]}>
         {url && ratio && <Image source={{ uri: url }} alt="" style={StyleSheet.absoluteFill} />}
         {!book.coverId && <Lettering title={mainPart(book.title)} author={book.author} width={width} />}
-        <Box style={styles.hinge} />
-      </Box>
-    </Box>
+        <View style={styles.hinge} />
+      </View>
+    </View>
   );
 }
 
@@ -108,7 +107,7 @@ function Lettering({ title, author, width }: Covered & { width: number }): React
   const letterWidth = GEORGIAN.test(title) ? 1 : 0.85;
   const titleSize = width / Math.min(16, Math.max(title.length > 36 ? 10 : 8, longestWord * letterWidth));
   return (
-    <Box style={styles.frame}>
+    <View style={styles.frame}>
       <Text
         variant="heading"
         centred
@@ -118,7 +117,7 @@ function Lettering({ title, author, width }: Covered & { width: number }): React
       >
         {title}
       </Text>
-      <Box style={styles.rule} />
+      <View style={styles.rule} />
       <Text
         variant="aside"
         centred
@@ -128,7 +127,7 @@ function Lettering({ title, author, width }: Covered & { width: number }): React
       >
         {author}
       </Text>
-    </Box>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Box } from './plain';
+import { View } from 'react-native';
 import { usePalette } from './theme';
 import { radius, space } from './tokens';
 
@@ -17,7 +17,7 @@ export function ProgressBar({ label, share, color, trackColor }: ProgressBarProp
   const percent = Math.min(100, Math.max(0, share * 100));
   const bar = { height: space.xs, borderRadius: radius.round };
   return (
-    <Box
+    <View
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -25,7 +25,7 @@ export function ProgressBar({ label, share, color, trackColor }: ProgressBarProp
       aria-valuenow={Math.floor(percent)}
       style={[bar, { backgroundColor: trackColor ?? palette.line }]}
     >
-      <Box style={[bar, { width: `${percent}%`, backgroundColor: color ?? palette.accent }]} />
-    </Box>
+      <View style={[bar, { width: `${percent}%`, backgroundColor: color ?? palette.accent }]} />
+    </View>
   );
 }

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { IconButton } from './Button';
-import { Box } from './plain';
 import { ScreenNotice } from './screen-notice';
 import { Text } from './Text';
 import { makeStyles, useWide } from './theme';
@@ -51,8 +50,8 @@ export function Screen({ title, tab, actions, width, scrolls = true, children }:
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Box role="main" style={[styles.fill, safeArea]}>
-        <Box style={[content, styles.header, tab && styles.wraps]}>
+      <View role="main" style={[styles.fill, safeArea]}>
+        <View style={[content, styles.header, tab && styles.wraps]}>
           {!tab && (
             <IconButton
               glyph={ChevronLeft}
@@ -69,19 +68,21 @@ export function Screen({ title, tab, actions, width, scrolls = true, children }:
           >
             {title}
           </Text>
-          {actions && <Box style={styles.actions}>{actions}</Box>}
-        </Box>
-        <Box style={content}>
+          {actions && <View style={styles.actions}>{actions}</View>}
+        </View>
+        <View style={content}>
           <ScreenNotice />
-        </Box>
+        </View>
         {scrolls ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
-            <Box style={[content, styles.body, { paddingBottom: space.xxl + insets.bottom }]}>{children}</Box>
+            <View style={[content, styles.body, { paddingBottom: space.xxl + insets.bottom }]}>
+              {children}
+            </View>
           </ScrollView>
         ) : (
           children
         )}
-      </Box>
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fontStyle, scaled } from './fonts';
-import { PlainText, type PlainTextProps } from './plain';
 import { stylesBy, usePalette } from './theme';
 import { TEXT_STYLES, type TextVariant } from './tokens';
 
 export type Tone = 'ink' | 'quiet' | 'accent' | 'onAccent' | 'danger';
 
-export interface TextProps extends Omit<PlainTextProps, 'aria-level' | 'dir'> {
+export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   centred?: boolean;
@@ -29,7 +28,7 @@ export function Text({
 }: TextProps): ReactNode {
   const palette = usePalette();
   return (
-    <PlainText
+    <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...(direction && { dir: direction })}
       maxFontSizeMultiplier={maxFontSizeMultiplier}

@@ -11,7 +11,6 @@ export { EmptyState } from './EmptyState';
 export { Floating } from './Floating';
 export { Grid } from './Grid';
 export { Icon, type Glyph } from './Icon';
-export { Box } from './plain';
 export { ProgressBar } from './ProgressBar';
 export { useReducedMotion } from './reduced-motion';
 export { Ring } from './Ring';

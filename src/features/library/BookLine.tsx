@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { BookCover, Box, makeStyles, radius, space, Text } from '@/ui';
+import { View } from 'react-native';
+import { BookCover, makeStyles, radius, space, Text } from '@/ui';
 import { useSeriesWords, useStateWords } from './book-words';
 import { BookButton, MenuOrTick, type ListedProps } from './ListedParts';
 
@@ -10,10 +11,10 @@ export const BookLine = memo(function BookLine(props: ListedProps): ReactNode {
   const { book } = props;
   const caption = [useSeriesWords(book), useStateWords(book)].filter(Boolean).join(' · ');
   return (
-    <Box style={styles.line}>
+    <View style={styles.line}>
       <BookButton {...props} style={styles.book}>
         <BookCover book={book} width={COVER_WIDTH} />
-        <Box style={styles.words}>
+        <View style={styles.words}>
           <Text variant="strong" numberOfLines={2} direction={book.titleDirection}>
             {book.title}
           </Text>
@@ -25,10 +26,10 @@ export const BookLine = memo(function BookLine(props: ListedProps): ReactNode {
           <Text variant="caption" tone="quiet" numberOfLines={2}>
             {caption}
           </Text>
-        </Box>
+        </View>
       </BookButton>
       <MenuOrTick {...props} style={styles.more} />
-    </Box>
+    </View>
   );
 });
 

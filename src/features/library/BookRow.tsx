@@ -1,8 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { Box, Button, Icon, radius, space, TARGET, Text, Touchable, GUTTER, useWide } from '@/ui';
+import { Button, Icon, radius, space, TARGET, Text, Touchable, GUTTER, useWide } from '@/ui';
 import { navigation } from '../routes';
 import { BookTile } from './BookTile';
 import type { HomeRow } from './home';
@@ -32,7 +32,7 @@ export function BookRow({ row, painted, onMenu }: BookRowProps): ReactNode {
   if (books.length === 0)
     return <Button label={title} aria-label={label} onPress={open} style={styles.alone} />;
   return (
-    <Box role="region" aria-label={title}>
+    <View role="region" aria-label={title}>
       <Touchable feedback="fade" aria-label={label} onPress={open} style={styles.header}>
         <Text variant="title" numberOfLines={2} style={styles.title}>
           {title}
@@ -49,7 +49,7 @@ export function BookRow({ row, painted, onMenu }: BookRowProps): ReactNode {
           <BookTile key={book.id} book={book} width={width} onMenu={onMenu} />
         ))}
       </ScrollView>
-    </Box>
+    </View>
   );
 }
 

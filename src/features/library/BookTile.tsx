@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { BookCover, Box, radius, space, Text } from '@/ui';
+import { BookCover, radius, space, Text } from '@/ui';
 import { useStateWords } from './book-words';
 import { BookButton, MenuOrTick, type ListedProps } from './ListedParts';
 
@@ -17,20 +17,20 @@ export const BookTile = memo(function BookTile({ width, numbered, ...props }: Bo
   const state = useStateWords(book);
   const number = numbered && book.series && book.seriesNumber !== null;
   return (
-    <Box style={{ width }}>
+    <View style={{ width }}>
       <BookButton {...props} style={styles.tile}>
         <BookCover book={book} width={width} />
         <Text variant="label" numberOfLines={1} direction={book.titleDirection}>
           {book.title}
         </Text>
       </BookButton>
-      <Box style={styles.footer}>
+      <View style={styles.footer}>
         <Text variant="caption" tone="quiet" numberOfLines={1} style={styles.state}>
           {number ? `${t('library.number', { number: book.seriesNumber })} · ${state}` : state}
         </Text>
         <MenuOrTick {...props} style={styles.more} />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 });
 

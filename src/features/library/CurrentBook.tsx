@@ -1,12 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { minutesFor, pagesLeft, progress } from '@/domain/pace';
 import { tintOf } from '@/domain/tint';
 import { useFormat, useTranslation } from '@/i18n';
 import {
   BookCover,
-  Box,
   coverColorOf,
   Icon,
   ProgressBar,
@@ -40,7 +39,7 @@ export function CurrentBook({ book, isNext, lastLines, pageMs, onMenu }: Current
   });
 
   return (
-    <Box style={[styles.card, wide && styles.wideCard, { backgroundColor: tint.ground }]}>
+    <View style={[styles.card, wide && styles.wideCard, { backgroundColor: tint.ground }]}>
       <Touchable
         testID="current-book"
         feedback="fade"
@@ -49,7 +48,7 @@ export function CurrentBook({ book, isNext, lastLines, pageMs, onMenu }: Current
         style={[styles.book, wide && styles.wideBook]}
       >
         <BookCover alone book={book} width={wide ? 148 : narrow ? 84 : 104} />
-        <Box style={styles.words}>
+        <View style={styles.words}>
           <Text variant="label" style={[styles.lead, { color: tint.quiet }]}>
             {t(isNext ? 'library.upNext' : 'library.continue')}
           </Text>
@@ -74,18 +73,18 @@ export function CurrentBook({ book, isNext, lastLines, pageMs, onMenu }: Current
               {lastLines}
             </Text>
           ) : null}
-          <Box style={styles.progress}>
-            <Box aria-hidden>
+          <View style={styles.progress}>
+            <View aria-hidden>
               <ProgressBar
                 label={t('library.progress')}
                 share={share}
                 color={tint.ink}
                 trackColor={`${tint.ink}40`}
               />
-            </Box>
+            </View>
             <Text variant="small" style={{ color: tint.ink }}>{`${format.percent(share)} · ${left}`}</Text>
-          </Box>
-        </Box>
+          </View>
+        </View>
       </Touchable>
       <Touchable
         aria-label={t('library.menu.open', { title: book.title })}
@@ -96,7 +95,7 @@ export function CurrentBook({ book, isNext, lastLines, pageMs, onMenu }: Current
         <Icon glyph={Ellipsis} color={tint.quiet} />
       </Touchable>
       <FocusBar tint={tint} />
-    </Box>
+    </View>
   );
 }
 

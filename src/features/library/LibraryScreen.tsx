@@ -4,10 +4,9 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import {
-  Box,
   Button,
   EmptyState,
   IconButton,
@@ -82,9 +81,9 @@ export function LibraryScreen(): ReactNode {
       }
     >
       {hasBooks && (
-        <Box style={[content, styles.search]}>
+        <View style={[content, styles.search]}>
           <SearchField label={t('library.search')} value={typed} onChangeText={setTyped} />
-        </Box>
+        </View>
       )}
       {words ? (
         <BookCollection
