@@ -93,9 +93,9 @@ export async function importAndOpen(page, file) {
   await page.getByTestId('reader-page').filter({ hasText: '/' }).waitFor();
 }
 
-/** The first and last page on screen, and the book's total. */
+/** The first and last page on screen, and the book's total. A page that is labelled "iv" gives NaN. */
 export async function pagesShown(page) {
-  const [, first, last = first, total] = /(\d+)(?:–(\d+))? \/ (\d+)/.exec(
+  const [, first, last = first, total] = /(\w+)(?:–(\w+))? \/ (\d+)/.exec(
     await page.getByTestId('reader-page').textContent(),
   );
   return { first: Number(first), last: Number(last), total: Number(total) };

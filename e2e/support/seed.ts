@@ -1,12 +1,19 @@
 import { buildSync } from 'esbuild';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openTestStore } from '@testing/store';
 import { removeFolder, scratchFolder } from './server';
 
+/** Playwright can't hand a page a large database in one response. */
+const PIECE_BYTES = 16 * 2 ** 20;
+
 const IMPORTER = `
   import initSqlite from '@sqlite.org/sqlite-wasm';
   const pool = await (await initSqlite()).installOpfsSAHPoolVfs({ directory: 'database', initialCapacity: 4 });
-  await pool.importDb('/library.db', await (await fetch('/seed.db')).arrayBuffer());
+  await pool.importDb('/library.db', async () => {
+    const piece = await (await fetch('/seed.db')).arrayBuffer();
+    return piece.byteLength > 0 ? piece : undefined;
+  });
   pool.pauseVfs();
   postMessage('done');`;
 
@@ -34,7 +41,11 @@ export function seeded(url, fill, files = {}) {
     });
     const page = await context.newPage();
     await context.route('**/seed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-    await context.route('**/seed.db', (route) => route.fulfill({ path }));
+    const database = readFileSync(path);
+    let sent = 0;
+    await context.route('**/seed.db', (route) =>
+      route.fulfill({ body: database.subarray(sent, (sent += PIECE_BYTES)) }),
+    );
     await context.route('**/sqlite/seed.js', (route) =>
       route.fulfill({ contentType: 'text/javascript', body: bundle.outputFiles[0].text }),
     );
