@@ -4,7 +4,7 @@ import * as v from 'valibot';
 
 const MEGABYTE = 1024 * 1024;
 
-const whole = (max: number) =>
+const wholeNumberUpTo = (max: number) =>
   v.pipe(
     v.string(),
     v.digits('must be a whole number'),
@@ -15,10 +15,10 @@ const orNone = v.transform((value: string) => (value === 'none' ? null : value))
 
 const Environment = v.object({
   // A browser keeps its library for each address, so this port never changes by itself.
-  PORT: v.optional(whole(65535), '7878'),
+  PORT: v.optional(wholeNumberUpTo(65535), '7878'),
   HOST: v.optional(v.string(), '127.0.0.1'),
   CLASSICS_DIR: v.optional(v.string()),
-  CLASSICS_CACHE_MB: v.optional(whole(1e9), '2000'),
+  CLASSICS_CACHE_MB: v.optional(wholeNumberUpTo(1e9), '2000'),
   CLASSICS_MIRROR: v.optional(
     v.pipe(v.string(), v.regex(/^(none$|https?:\/\/.)/, 'must be an http or https URL, or none'), orNone),
     'https://gutenberg.pglaf.org',

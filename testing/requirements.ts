@@ -13,10 +13,10 @@ function required(what, found) {
 }
 
 /** A path inside the folder of real books and catalogue (SAMPLES_DIR), or null. Use with `describe.skipIf`. */
-export function samplePath(...parts) {
-  const path = resolve(process.env.SAMPLES_DIR ?? '../shared', ...parts);
-  return required(`the samples in ${path}`, existsSync(path) && path);
-}
+export const samplePath = (...parts) => filePath(resolve(process.env.SAMPLES_DIR ?? '../shared', ...parts));
+
+/** The path of an outside file or folder, or null. Use with `describe.skipIf`. */
+export const filePath = (path) => required(path, existsSync(path) && path);
 
 export function findProgram(...names) {
   const folders = [...process.env.PATH.split(delimiter), '/usr/sbin'];

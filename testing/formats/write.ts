@@ -4,12 +4,46 @@
  */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { writeBackup } from '@/sync/backup';
+import { getReading } from '@/data/reading/readings';
+import { addTime } from '@/domain/slices';
+import { gatherFiles, writeBackup } from '@/sync/backup';
 import { connect, syncRecords } from '@/sync/engine';
 import { logTransport } from '@/sync/log-transport';
 import { memoryFiles, memoryFolder, recordsOf, sha256 } from '@/sync/testing/stand-ins';
-import { writeHistory } from '../reading-history';
+import { generatedBookId, writeHistory } from '../reading-history';
 import { openTestStore, putBook, spotIn } from '../store';
+
+/** One of each thing that a generated history lacks. */
+async function writeRarerRecords(writer) {
+  const [bookId, start] = [sha256('a book'), new Date(2027, 0, 6, 9).getTime()];
+  const slices = addTime([], start, start + 600_000);
+  await putBook(writer, bookId, { series: 'A Series', seriesNumber: 2, subjects: ['Sea'], paperPages: 240 });
+  await writer.put('label', 'blue', { name: 'იდეა' });
+  await writer.put('setting', 'dailyGoal', { value: '20' });
+  await writer.put('bookmark', 'bookmark', { bookId, ...spotIn(bookId, { pageLabel: 'iv' }), createdAt: 1 });
+  await writer.put('highlight', 'word', {
+    bookId,
+    ...spotIn(bookId, { text: 'harbour' }),
+    labelId: 'yellow',
+    note: '',
+    noteReplaces: [],
+    meaning: 'a sheltered port',
+    createdAt: 2,
+  });
+  await writer.put('thought', 'thought', { text: 'Water the ferns', createdAt: start });
+  await writer.put('focusSession', 'focus', {
+    bookId,
+    start,
+    end: start + 600_000,
+    plannedMinutes: 10,
+    slices,
+    attention: { slices, timesLeft: 0, longestMs: 600_000 },
+  });
+  const finished = await getReading(writer.db, generatedBookId(0));
+  await writer.update('reading', finished.id, { rating: 4, closingLine: 'Schön.' });
+  await writer.put('entitlement', 'appStore', { active: true, expiresAt: 1, productId: 'yearly' });
+  await writer.remove('highlight', 'highlight-1');
+}
 
 async function write(folder) {
   mkdirSync(folder);
@@ -18,16 +52,7 @@ async function write(folder) {
   await local.write(`books/${sha256('a book')}.epub`, 'a book');
   await store.write(async (writer) => {
     await writeHistory(writer, { books: 4, highlights: 4, days: 3, today: '2027-01-06' });
-    await putBook(writer, sha256('a book'));
-    await writer.put('label', 'blue', { name: 'იდეა' });
-    await writer.put('setting', 'dailyGoal', { value: '20' });
-    await writer.put('bookmark', 'bookmark', {
-      bookId: sha256('a book'),
-      ...spotIn(sha256('a book')),
-      createdAt: 1,
-    });
-    await writer.put('entitlement', 'appStore', { active: true, expiresAt: 1, productId: 'yearly' });
-    await writer.remove('highlight', 'highlight-1');
+    await writeRarerRecords(writer);
   });
   await syncRecords(
     store,
@@ -40,7 +65,8 @@ async function write(folder) {
     mkdirSync(dirname(join(folder, 'sync', path)), { recursive: true });
     writeFileSync(join(folder, 'sync', path), bytes);
   }
-  writeFileSync(join(folder, 'backup.zip'), await new Response(writeBackup(store, local)).bytes());
+  const { paths } = await gatherFiles(store, local, { fetch: null, onProgress() {} });
+  writeFileSync(join(folder, 'backup.zip'), await new Response(writeBackup(store, local, paths)).bytes());
   writeFileSync(join(folder, 'records.json'), JSON.stringify(await recordsOf(store)));
   await store.close();
 }

@@ -1,8 +1,9 @@
 import { gunzipSync, gzipSync, zipSync } from 'fflate';
 import { createTar } from 'nanotar';
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { makeDictd, makeStarDict } from '@testing/make-dictionary';
+import { filePath } from '@testing/requirements';
 import { languageNamedIn, languageOf } from '../languages';
 import { dictionariesFor } from './added-dictionary';
 import { openArticles, readableBytes } from './dictzip';
@@ -151,7 +152,7 @@ it('lets the book’s language pick the dictionaries', () => {
 
 const FREEDICT = '/usr/share/dictd/freedict-deu-eng';
 
-it.skipIf(!existsSync(`${FREEDICT}.index`))('reads Debian’s dict-freedict-deu-eng', async () => {
+it.skipIf(!filePath(`${FREEDICT}.index`))('reads Debian’s dict-freedict-deu-eng', async () => {
   const german = await open(
     ['.index', '.dict.dz'].map((end) => ({ name: FREEDICT + end, bytes: readFileSync(FREEDICT + end) })),
   );
