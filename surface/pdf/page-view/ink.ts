@@ -10,6 +10,17 @@ const INK_DISTANCE = 24;
 const MAX_GUTTER_INK_SHARE = 0.2;
 const MIN_GUTTER_PIXELS = 2;
 const MIN_COLUMN_SHARE = 0.18;
+/** The channel that stands for a pixel's tone. */
+const GREEN = 1;
+
+/** It counts rather than sorts, since it runs for every page that is turned to. */
+function medianTone(pixels: Uint8ClampedArray): number {
+  const counts = new Uint32Array(256);
+  for (let at = GREEN; at < pixels.length; at += 4) counts[pixels[at]!]!++;
+  const half = pixels.length / 4 / 2;
+  let seen = 0;
+  return counts.findIndex((count) => (seen += count) > half);
+}
 
 /** The stretches that gutters part, from how much ink there is at each distance from the left. */
 function stretchesOf(ink: number[], left: number, right: number): [number, number][] {
@@ -34,14 +45,14 @@ function stretchesOf(ink: number[], left: number, right: number): [number, numbe
 export async function findInk(page: PDFPageProxy): Promise<{ box: Rect; columns: Rect[] }> {
   const { canvas } = await paint(page, WHOLE_PAGE, SAMPLE_HEIGHT);
   const { width, height, data } = contextOf(canvas).getImageData(0, 0, canvas.width, canvas.height);
-  const tones = data.filter((_, index) => index % 4 === 1);
-  const paper = tones.slice().sort()[tones.length >> 1] ?? 255;
+  const paper = medianTone(data);
   const [inColumn, inRow] = [new Array<number>(width).fill(0), new Array<number>(height).fill(0)];
-  tones.forEach((tone, index) => {
-    if (Math.abs(tone - paper) < INK_DISTANCE) return;
-    inColumn[index % width]!++;
-    inRow[Math.floor(index / width)]!++;
-  });
+  for (let y = 0; y < height; y++)
+    for (let x = 0; x < width; x++) {
+      if (Math.abs(data[4 * (y * width + x) + GREEN]! - paper) < INK_DISTANCE) continue;
+      inColumn[x]!++;
+      inRow[y]!++;
+    }
   const [left, right] = [inColumn.findIndex(Boolean), inColumn.findLastIndex(Boolean) + 1];
   const [top, bottom] = [inRow.findIndex(Boolean), inRow.findLastIndex(Boolean) + 1];
   if (left < 0) return { box: WHOLE_PAGE, columns: [WHOLE_PAGE] };

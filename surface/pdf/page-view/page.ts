@@ -164,7 +164,9 @@ export class Page {
 
   /** WebKit frees a canvas's memory late unless it is emptied. */
   private dropCanvas(): void {
-    this.canvas?.getContext('bitmaprenderer')?.transferFromImageBitmap(null);
-    this.canvas?.remove();
+    if (!this.canvas) return;
+    // Emptying makes a blank picture of the canvas's size.
+    Object.assign(this.canvas, { width: 1, height: 1 }).getContext('bitmaprenderer')?.transferFromImageBitmap(null);
+    this.canvas.remove();
   }
 }
