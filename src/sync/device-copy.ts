@@ -41,10 +41,18 @@ async function countRecords(db: Db): Promise<number> {
   );
 }
 
+/**
+ * Checks one stored table at a time, since a check of the whole database would keep a search or a page turn waiting for
+ * a second. That leaves out only whether the search index agrees with itself, and the list of free pages.
+ */
 async function isIntact(db: Db): Promise<boolean> {
-  return (
-    (await sql<{ quick_check: string }>`PRAGMA quick_check(1)`.execute(db)).rows[0]?.quick_check === 'ok'
-  );
+  const tables = await sql<{ name: string }>`
+    SELECT name FROM sqlite_schema WHERE type = 'table' AND rootpage > 0`.execute(db);
+  for (const { name } of tables.rows) {
+    const { rows } = await sql<{ quick_check: string }>`PRAGMA quick_check(${sql.lit(name)})`.execute(db);
+    if (rows[0]?.quick_check !== 'ok') return false;
+  }
+  return true;
 }
 
 /** Replaces the copy with the records as they are now. */
