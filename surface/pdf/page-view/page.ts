@@ -166,7 +166,9 @@ export class Page {
   private dropCanvas(): void {
     if (!this.canvas) return;
     // Emptying makes a blank picture of the canvas's size.
-    Object.assign(this.canvas, { width: 1, height: 1 }).getContext('bitmaprenderer')?.transferFromImageBitmap(null);
+    Object.assign(this.canvas, { width: 1, height: 1 })
+      .getContext('bitmaprenderer')
+      ?.transferFromImageBitmap(null);
     this.canvas.remove();
   }
 }
