@@ -87,7 +87,12 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
     >
       <View style={styles.window}>
         {wide && state && !immersive && <Sidebar section={sectionOf(state)} />}
-        <View style={styles.fill} aria-hidden={state?.routes[state.index]?.name === 'Reader'}>
+        {/* A phone would otherwise drop this view while it is not hidden, and move the stack each time a book opens. */}
+        <View
+          collapsable={false}
+          style={styles.fill}
+          aria-hidden={state?.routes[state.index]?.name === 'Reader'}
+        >
           {stack}
         </View>
         {state && <Layers route={state.routes[state.index]?.name} />}

@@ -13,7 +13,7 @@ import { LICENCE_ID } from './visible-text';
 const MIN_SCREEN_PAGES = 0.15;
 
 /** How many pages lie before an offset, with the part of its own page. */
-function pagesBefore(book: Publication, { section, offset }: TextPoint): number {
+export function pagesBefore(book: Publication, { section, offset }: TextPoint): number {
   const page = book.pageAt(section, offset);
   const { pageStarts = [], length = 0 } = book.known.get(section) ?? {};
   const index = page - (book.firstPages[section] ?? 1);

@@ -11,7 +11,7 @@ import type { Destination, Layout, LayoutHost } from './layout';
 import { destinationOf, findInFrame, isInView, locatorOf, parseTextLocator, textLocator } from './locators';
 import { layoutKey } from './page-shape';
 import { Paged } from './paged';
-import { bookText, describePassage, describePlace, pointsOf } from './place';
+import { bookText, describePassage, describePlace, pagesBefore, pointsOf } from './place';
 import type { Publication } from './publication';
 import type { ScreenPool } from './screens';
 import { Scrolled } from './scrolled';
@@ -195,6 +195,7 @@ export class EpubView implements BookView {
           locator: textLocator(section, span),
           text: span.text,
           language,
+          pagesBefore: pagesBefore(this.book, { section, offset: span.start }),
           chapter: this.chapters.chapterAt({ section, offset: span.start })?.id ?? null,
         }));
     }

@@ -48,6 +48,8 @@ export interface AppEnd extends SurfaceClient {
   receive(message: string): void;
   /** Fails the calls under way, and holds new ones until the surface is ready again. */
   reset(): void;
+  /** Tells the listeners of an event in the surface's place, while a locked phone keeps it from running. */
+  emit: Emit;
 }
 
 interface PendingCall {
@@ -85,6 +87,7 @@ export function createAppEnd(send: (message: string) => void): AppEnd {
       listeners.add(entry);
       return () => void listeners.delete(entry);
     },
+    emit: dispatch,
     receive(text) {
       const message = v.parse(SurfaceMessage, JSON.parse(text));
       if ('event' in message) return dispatch(message.event, message.data);

@@ -121,6 +121,8 @@ const StepSchema = v.picklist(['forward', 'backward']);
 export type Step = v.InferOutput<typeof StepSchema>;
 
 const SentenceSchema = v.object({
+  /** How many pages lie before its first word, with the part of a page. */
+  pagesBefore: v.optional(v.number()),
   locator: Locator,
   text: v.string(),
   language: v.nullable(v.string()),
