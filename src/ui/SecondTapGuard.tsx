@@ -25,6 +25,11 @@ export function guardLastTap(): void {
   setTimeout(() => useGuarded.getState() === tap && useGuarded.setState(null, true), leftMs);
 }
 
+/** For when something else has come after the last tap, such as the system's file chooser, so that no second one follows. */
+export function forgetLastTap(): void {
+  lastTap = null;
+}
+
 /** Gives the function that a control calls with each of its presses. Its spot is guarded if it then goes away. */
 export function useSecondTapGuard(): (event?: GestureResponderEvent) => void {
   const own = useRef<Tap | null>(null);

@@ -17,7 +17,7 @@ export { Ring } from './Ring';
 export { CheckRow, Row, SwitchRow } from './Row';
 export { Screen, useContentStyle } from './Screen';
 export { useScreenNotice } from './screen-notice';
-export { guardLastTap, SecondTapGuard } from './SecondTapGuard';
+export { forgetLastTap, guardLastTap, SecondTapGuard } from './SecondTapGuard';
 export { Card, Section } from './Section';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
