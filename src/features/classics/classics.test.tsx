@@ -1,5 +1,5 @@
 import { downloader } from '@kesha-antonov/react-native-background-downloader';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { formatCatalog } from '@/domain/catalog/entry';
 import { STARTER_CATALOG } from '@/domain/catalog/starter';
@@ -7,6 +7,7 @@ import { STALL_MS } from '@/platform/classics/types';
 import { launchApp } from '@testing/phone/app';
 import { writeFile } from '@testing/phone/files';
 import { standInSurface } from '@testing/phone/book';
+import { refusalText } from '../refusal-text';
 import { useDownloads } from './downloads';
 
 it('takes up a download that the system finished while the app was dead', async () => {
@@ -34,7 +35,8 @@ it('takes up a download that the system finished while the app was dead', async 
   globalThis.setTimeout = startTimer;
   stallWatches.forEach((timer) => clearTimeout(timer));
   useDownloads.setState({}, true);
-  await downloader.tasks[0].done(() => {}).finish('a book');
+  downloader.tasks[0].handlers = {};
+  await downloader.tasks[0].finish('a book');
 
   await launchApp({ url: 'readingfocus://classic/84' });
   await screen.findByRole('button', { name: 'Read' });
@@ -57,4 +59,16 @@ it('searches the bundled catalogue with the server out of reach, and previews a 
   await fireEvent.press(screen.getByTestId('classic'));
   await screen.findByText('45 min at your speed');
   expect(screen.getByText('Monsters')).toBeTruthy();
+});
+
+it('ends a download on full storage with that reason, and does not wait for a connection', async () => {
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockResolvedValue({ json: async () => ({ version: '1', building: false }) });
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await launchApp({ url: 'readingfocus://classic/84' });
+  await fireEvent.press(await screen.findByRole('button', { name: 'Download' }));
+  await waitFor(() => expect(downloader.tasks).toHaveLength(1));
+  await act(async () => downloader.tasks[0].fail('write failed: ENOSPC (No space left on device)'));
+  await screen.findByText(refusalText('storageFull'));
 });

@@ -75,7 +75,7 @@ async function fetchWhole(
         report((reached = progress), false);
       }, signal);
     } catch (error) {
-      if (error instanceof RefusedDownloadError) throw error;
+      if (error instanceof RefusedDownloadError || isStorageFull(error)) throw error;
       if (signal.aborted) break;
       // Any other failure is the connection's, and the reader sees that the download waits for one.
       report(reached, true);

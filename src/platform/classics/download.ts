@@ -4,68 +4,54 @@ import {
   getExistingDownloadTasks,
   setConfig,
 } from '@kesha-antonov/react-native-background-downloader';
-import { AppState } from 'react-native';
 import { fileAt } from '../files/location';
-import { RefusedDownloadError, STALL_MS, type CreateDownload } from './types';
-
-type Task = ReturnType<typeof createDownloadTask>;
+import { isOnline } from '../network/watch-online';
+import { SystemDownload } from './system-download';
+import type { CreateDownload, Download } from './types';
 
 export const createDownload: CreateDownload = (id, url) => {
   const file = () => fileAt(`downloads/${id}`);
-  let task: Task | undefined;
+  let current: SystemDownload | undefined;
   // Otherwise progress comes only with each hundredth of the file, and a slow download looks stalled.
   setConfig({ progressMinBytes: 1 });
 
+  /** Android writes straight to the file, so a part of it must not be left to pass for the whole. */
+  async function discard(): Promise<void> {
+    const stopping = current;
+    current = undefined;
+    await stopping?.stop();
+    if (file().exists) file().delete();
+  }
+
+  /** Null when the file is there. A task from before a relaunch can be running, done or gone, and only the disk knows. */
+  async function findOrStart(): Promise<SystemDownload | null> {
+    const earlier = (await getExistingDownloadTasks()).find((task) => task.id === id);
+    if (earlier && earlier.state !== 'DONE') return new SystemDownload(earlier);
+    if (file().exists) return null;
+    const destination = decodeURIComponent(file().uri.replace('file://', ''));
+    return new SystemDownload(createDownloadTask({ id, url, destination }));
+  }
+
+  async function run(download: SystemDownload, ...watch: Parameters<Download['attempt']>): Promise<void> {
+    const bytesBefore = download.bytes;
+    const outcome = await download.run(...watch).catch(async (error: unknown) => {
+      await discard();
+      throw error;
+    });
+    if (outcome === 'done') return;
+    // iOS can't resume before the first byte, and after that not always. Its `resume` then does nothing, and says nothing.
+    const mayResume = download.bytes > bytesBefore || (download.bytes > 0 && !(await isOnline()));
+    await (mayResume ? download.pause() : discard());
+    throw new Error('The download has stalled');
+  }
+
   return {
     async attempt(onProgress, signal) {
-      // A task from before a relaunch can be running, done or gone, and only the disk knows which.
-      task ??= (await getExistingDownloadTasks()).find((existing) => existing.id === id);
-      const finished = { url: file().uri, name: id };
-      if (file().exists && (!task || task.state === 'DONE')) {
-        completeHandler(id);
-        return finished;
-      }
-      const resumed = task && ['PAUSED', 'DOWNLOADING'].includes(task.state) ? task : undefined;
-      const running = (task =
-        resumed ??
-        createDownloadTask({ id, url, destination: decodeURI(file().uri.replace('file://', '')) }));
-
-      let stall: ReturnType<typeof setTimeout> | undefined;
-      let pause = () => {};
-      await new Promise<void>((resolve, reject) => {
-        pause = () => void running.pause().finally(() => reject(new Error('The download was paused')));
-        // In the background the system carries it on, and tells of no progress.
-        const watch = () => {
-          clearTimeout(stall);
-          stall = setTimeout(() => (AppState.currentState === 'active' ? pause() : watch()), STALL_MS);
-        };
-        signal.addEventListener('abort', pause);
-        running
-          .progress(({ bytesDownloaded, bytesTotal }) => {
-            watch();
-            onProgress({ bytes: bytesDownloaded, total: Math.max(0, bytesTotal) });
-          })
-          .done(() => resolve())
-          .error(({ error, errorCode }) => {
-            task = undefined;
-            reject(
-              errorCode >= 400 && errorCode < 600 ? new RefusedDownloadError(errorCode) : new Error(error),
-            );
-          });
-        watch();
-        if (!resumed) running.start();
-        else if (resumed.state === 'PAUSED') resumed.resume().catch(reject);
-      }).finally(() => {
-        clearTimeout(stall);
-        signal.removeEventListener('abort', pause);
-      });
+      current ??= (await findOrStart()) ?? undefined;
+      if (current) await run(current, onProgress, signal);
       completeHandler(id);
-      return finished;
+      return { url: file().uri, name: id };
     },
-    async discard() {
-      if (task && task.state !== 'DONE') await task.stop();
-      task = undefined;
-      if (file().exists) file().delete();
-    },
+    discard,
   };
 };
