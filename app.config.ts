@@ -114,6 +114,8 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/with-entitlements',
     './plugins/with-android-manifest',
+    './plugins/with-android-backup',
+    './plugins/with-fresh-intents',
     './plugins/with-shared-epubs',
     './plugins/with-download-callback',
     './plugins/with-surface',
@@ -128,7 +130,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: LANGUAGES }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: '#a23e1b', enableRemoteNotifications: false },

@@ -227,6 +227,23 @@ describe('the Android project', () => {
     expect(taking).toContain('application/pdf');
   });
 
+  it('gives a new phone the records from the cloud, the books too by cable, and never the keychain', () => {
+    const rules = (attribute) =>
+      read(`android/app/src/main/res/${new RegExp(`${attribute}="@(.*?)"`).exec(manifest())[1]}.xml`);
+    const included = (xml) =>
+      [...xml.matchAll(/<include domain="(\w+)" path="(.*?)"/g)].map(([, ...path]) => path.join('/'));
+    const [cloud, cable] = rules('dataExtractionRules').split('<device-transfer>').map(included);
+    expect(cloud).toEqual(['file/SQLite', 'file/mmkv']);
+    expect(cable).toEqual([...cloud, 'file/reader']);
+    expect(included(rules('fullBackupContent'))).toEqual(cloud);
+  });
+
+  it('forgets the link of an earlier launch before any library reads it, and keeps a new one', () => {
+    const activity = read(`android/app/src/main/java/${BUNDLE_ID.replaceAll('.', '/')}/MainActivity.kt`);
+    expect(activity).toMatch(/fun onCreate[^}]*LAUNCHED_FROM_HISTORY[^}]*setIntent[^}]*super\.onCreate/);
+    expect(activity).toMatch(/fun onNewIntent[^}]*setIntent\(intent\)[^}]*super\.onNewIntent/);
+  });
+
   it('has the icon that the countdown names', () => {
     expect(globSync('android/app/src/main/res/*/notification_icon.png', { cwd: root })).not.toEqual([]);
   });
