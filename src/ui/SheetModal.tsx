@@ -1,0 +1,1 @@
+export { Modal as SheetModal } from 'react-native';
