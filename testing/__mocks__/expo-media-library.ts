@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import type * as Real from 'expo-media-library';
+import { Platform } from 'react-native';
 import { deviceState } from '../phone/device';
 import type { StandIn } from '../phone/stand-in';
 
@@ -15,5 +16,10 @@ export const requestPermissionsAsync: StandIn<typeof Real.requestPermissionsAsyn
 };
 
 export const Asset: StandIn<typeof Real.Asset> = {
-  create: async (uri) => ({ id: String(photos.saved.push({ uri, bytes: await new File(uri).bytes() })) }),
+  async create(uri) {
+    // Android's MimeTypeMap finds an extension only in a name of these characters.
+    if (Platform.OS === 'android' && !/\/[\w.()%-]+\.(png|mp4)$/.test(uri))
+      throw new Error(`${uri} has no media type`);
+    return { id: String(photos.saved.push({ uri, bytes: await new File(uri).bytes() })) };
+  },
 };

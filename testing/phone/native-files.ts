@@ -1,7 +1,13 @@
-/** Completes expo-file-system's own mock, whose hashes and transfers are made up. */
+/** Completes expo-file-system's own mock, whose hashes and transfers are made up, and which takes any URL. */
 import { File } from 'expo-file-system';
 import { createHash } from 'node:crypto';
+import { Platform } from 'react-native';
 import { send } from './native-fetch';
+
+File.prototype.validatePath = function () {
+  if (Platform.OS === 'android' && /^file:.*[[\]^| ]/.test(this.uri))
+    throw new Error(`Illegal character in path: ${this.uri}`);
+};
 
 File.prototype.digest = async function (algorithm) {
   return createHash(algorithm)

@@ -50,7 +50,11 @@ it('keeps a subscription through its grace period while the store is out of reac
     expirationDateIOS: Date.now() - DAY,
     renewalInfoIOS: { gracePeriodExpirationDate: Date.now() + 3 * DAY },
   });
-  for (const status of [/^Subscribed until/, /^Subscribed until/, 'Not subscribed']) {
+  for (const status of [
+    /^Subscribed until|^Thank you for subscribing/,
+    /^Subscribed until|^Thank you for subscribing/,
+    'Not subscribed',
+  ]) {
     const app = await launchApp({ url: 'readingfocus://settings' });
     await screen.findByText(status);
     await app.kill();

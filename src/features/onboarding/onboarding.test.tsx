@@ -51,7 +51,7 @@ describe('a book from another app is imported and opens at page 1', () => {
 
   it('when shared with an app that was never opened', async () => {
     const file = handOver('shared/book.epub');
-    sharing.incoming.push({ contentUri: file.uri });
+    sharing.incoming.push({ value: file.uri });
     await launchApp({ url: 'readingfocus://expo-sharing', onboarded: false });
     await expectOpenedFrom(file);
   });
@@ -60,7 +60,7 @@ describe('a book from another app is imported and opens at page 1', () => {
     await launchApp();
     await findEmptyLibrary();
     const file = handOver('shared/book.epub');
-    sharing.incoming.push({ contentUri: file.uri });
+    sharing.incoming.push({ value: file.uri });
     await setAppState('active');
     await expectOpenedFrom(file);
   });

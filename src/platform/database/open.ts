@@ -7,6 +7,7 @@ import {
   type OpenDatabase,
   type SqlConnection,
   type SqlRow,
+  type SqlValue,
 } from './types';
 
 const NAME = 'library.db';
@@ -16,6 +17,10 @@ const PARTS = ['', '-wal', '-shm'];
 /** Where expo-sqlite keeps its files, on both systems. */
 const databaseFile = (name: string): File => new File(new Directory(Paths.document, 'SQLite'), name);
 const damagedFile = (time: string, part: string): File => fileAt(`${DAMAGED_FOLDER}/${time}-${NAME}${part}`);
+
+/** iOS would store a text only up to its first NUL. */
+const storable = (value: SqlValue): SqlValue =>
+  typeof value === 'string' ? value.replaceAll('\0', '\ufffd') : value;
 
 async function connect(name: string, setUp?: string): Promise<SqlConnection> {
   // Closing would otherwise finalise FTS5's own statements a second time.
@@ -27,7 +32,7 @@ async function connect(name: string, setUp?: string): Promise<SqlConnection> {
     throw error;
   }
   return {
-    execute: (sql, parameters = []) => database.getAllAsync<SqlRow>(sql, [...parameters]),
+    execute: (sql, parameters = []) => database.getAllAsync<SqlRow>(sql, parameters.map(storable)),
     close: () => database.closeAsync(),
   };
 }
@@ -38,7 +43,11 @@ export const openDatabase: OpenDatabase = async ({ setAside }) => {
     const file = databaseFile(NAME + part);
     if (file.exists) await file.move(damagedFile(time, part));
   }
-  return connect(NAME, 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // Apple's plain fsync lets the drive reorder writes, which a power cut during a checkpoint would turn into damage.
+  return connect(
+    NAME,
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA checkpoint_fullfsync = ON',
+  );
 };
 
 function removeScratch(): void {

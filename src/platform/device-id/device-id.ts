@@ -12,9 +12,13 @@ const installed = deviceSetting(KEY, v.nullable(v.string()), null);
  */
 export async function deviceId(): Promise<string> {
   const known = installed.get();
-  if (known && known === (await getItemAsync(KEY))) return known;
+  // A keychain that fails must not lock the library. After a restore it answers null, so a failure is no sign of one.
+  if (known && known === (await getItemAsync(KEY).catch(() => known))) return known;
   const id = newDeviceId();
-  await setItemAsync(KEY, id, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
+  // Should this fail, the next launch makes another id, which loses nothing.
+  await setItemAsync(KEY, id, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }).catch(
+    console.warn,
+  );
   installed.set(id);
   return id;
 }

@@ -3,6 +3,8 @@ import { createMMKV } from 'react-native-mmkv';
 import * as v from 'valibot';
 
 const storage = createMMKV({ id: 'device' });
+/** On phones MMKV calls its own listeners only in a later task, after a screen may have been drawn with the old value. */
+const listeners = new Set<(key: string) => void>();
 
 /**
  * A value that stays on this device. A browser may lose the last few seconds of these when it is killed,
@@ -31,10 +33,14 @@ export function deviceSetting<Value>(
       }
       return last.value;
     },
-    set: (value) => storage.set(key, JSON.stringify(value)),
+    set(value) {
+      storage.set(key, JSON.stringify(value));
+      [...listeners].forEach((listener) => listener(key));
+    },
     subscribe(listener) {
-      const subscription = storage.addOnValueChangedListener((changed) => changed === key && listener());
-      return () => subscription.remove();
+      const onChange = (changed: string) => changed === key && listener();
+      listeners.add(onChange);
+      return () => void listeners.delete(onChange);
     },
   };
 }

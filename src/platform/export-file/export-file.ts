@@ -1,14 +1,9 @@
 import { shareAsync } from 'expo-sharing';
-import { files } from '../files';
-import { fileAt } from '../files/location';
+import { outgoingFile } from './outgoing';
 import { safeFileName, type Export } from './types';
 
-const FOLDER = 'outgoing';
-
-/** Hands a file to the share sheet. Another app may read it later, so it stays until the next export. */
+/** Hands a file to the share sheet. */
 export async function exportFile({ name, type, content }: Export): Promise<void> {
-  for (const old of await files.list(FOLDER)) await files.remove(`${FOLDER}/${old}`);
-  const path = `${FOLDER}/${safeFileName(name)}`;
-  await files.write(path, content);
-  await shareAsync(fileAt(path).uri, { mimeType: type });
+  const file = await outgoingFile(safeFileName(name), content);
+  await shareAsync(file.uri, { mimeType: type });
 }

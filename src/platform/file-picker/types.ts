@@ -4,7 +4,7 @@ export interface OutsideFile {
   name: string;
   /** In bytes, where that is known. */
   size?: number;
-  /** Why a dropped folder gave no file. The URL is then empty. */
+  /** Why a dropped folder or a phone's picker gave no file. The URL is then empty. */
   failure?: 'noBooks' | 'fileTooLarge' | 'unreadable';
   release?(): void;
 }

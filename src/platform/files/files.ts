@@ -3,6 +3,7 @@ import { File, FileMode, Paths } from 'expo-file-system';
 import { announceFileChange } from './changes';
 import { fileAt, folderAt } from './location';
 import type { Files } from './types';
+import { PIECE_BYTES, writeFile } from './write-file';
 
 /** Fills a file in the cache, which the system clears, and moves it into place once it is whole. */
 async function replace(path: string, fill: (draft: File) => Promise<void>): Promise<void> {
@@ -21,8 +22,6 @@ function existing(path: string): File | null {
   const file = fileAt(path);
   return file.exists ? file : null;
 }
-
-const PIECE_BYTES = 1024 * 1024;
 
 /** The library's own stream asks the system for 1 KiB at a time, and leaves the file open at its end. */
 function streamOf(file: File): ReadableStream<Uint8Array<ArrayBuffer>> {
@@ -47,11 +46,7 @@ export const files: Files = {
   size: async (path) => existing(path)?.size ?? null,
   read: async (path) => streamOf(fileAt(path)),
   bytes: (path) => fileAt(path).bytes(),
-  write: (path, content) =>
-    replace(path, async (draft) => {
-      draft.create();
-      await ('pipeTo' in content ? content.pipeTo(draft.writableStream()) : draft.write(content));
-    }),
+  write: (path, content) => replace(path, (draft) => writeFile(draft, content)),
   copyIn: (url, path) => replace(path, (draft) => new File(url).copy(draft)),
   async move(from, to) {
     await fileAt(from).move(fileAt(to), { overwrite: true });

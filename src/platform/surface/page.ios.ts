@@ -9,13 +9,13 @@ let installing: Promise<void> | undefined;
 async function install(): Promise<void> {
   const bundled = new Directory(Paths.bundle, 'surface');
   const installed = folderAt('surface');
-  const [wanted, present] = [new File(bundled, STAMP), new File(Paths.cache, `surface-${STAMP}`)];
-  if (installed.exists && present.exists && present.textSync() === wanted.textSync()) return;
+  const [wanted, present] = [new File(bundled, STAMP), new File(installed, `installed-${STAMP}`)];
+  if (present.exists && present.textSync() === wanted.textSync()) return;
   if (installed.exists) installed.delete();
   installed.parentDirectory.create({ intermediates: true, idempotent: true });
   await bundled.copy(installed.parentDirectory);
   // Written last, so that a copy that was cut short is made again.
-  await wanted.copy(present, { overwrite: true });
+  await wanted.copy(present);
 }
 
 export async function surfacePage(): Promise<SurfacePage> {
