@@ -1,5 +1,6 @@
 import {
   getDocument,
+  GlobalWorkerOptions,
   PDFDataRangeTransport,
   PDFWorker,
   type PDFDocumentProxy,
@@ -47,21 +48,33 @@ async function hasIndex(file: BookFile): Promise<boolean> {
   return new TextDecoder().decode(tail).includes('startxref');
 }
 
-/** `withoutImages` is for reading only the text, where decoding a scan's pictures would be wasted. */
+export interface DocumentOptions {
+  /** For reading only the text, where decoding a scan's pictures would be wasted. */
+  withoutImages?: boolean;
+  /** Gives it a worker of its own to draw its pages, so that drawing holds up no turn. */
+  drawsInWorker?: boolean;
+}
+
+export interface OpenDocument {
+  pdf: PDFDocumentProxy;
+  close(): void;
+}
+
 export async function openDocument(
   file: BookFile,
   password: string | undefined,
-  { withoutImages = false } = {},
-): Promise<PDFDocumentProxy> {
+  { withoutImages = false, drawsInWorker = false }: DocumentOptions = {},
+): Promise<OpenDocument> {
   const isLarge = !(file instanceof Blob) || file.size > WHOLE_FILE_BYTES;
   const inRanges = isLarge && (await hasIndex(file));
   const range = new PDFDataRangeTransport(file.size, null);
+  const [worker, data] = await Promise.all([pdfWorker(), inRanges ? null : bytesOf(file)]);
+  const drawWorker = drawsInWorker ? await startWorker('pdf-draw-worker.js') : null;
+  GlobalWorkerOptions.rendererPorts = drawWorker ? [drawWorker] : [];
   const task = getDocument({
-    ...(inRanges
-      ? { range, rangeChunkSize: RANGE_BYTES, disableAutoFetch: true }
-      : { data: await bytesOf(file) }),
+    ...(data ? { data } : { range, rangeChunkSize: RANGE_BYTES, disableAutoFetch: true }),
     password,
-    worker: await pdfWorker(),
+    worker,
     BinaryDataFactory: BundledAssets,
     useWorkerFetch: false,
     // The text view tells italics and code by their fonts' names.
@@ -74,11 +87,12 @@ export async function openDocument(
     range.requestDataRange = (begin, end) =>
       void bytesOf(file.slice(begin, end)).then((bytes) => range.onDataRange(begin, bytes), reject);
   });
-  readFailed.catch(() => task.destroy());
+  const close = () => void task.destroy().finally(() => drawWorker?.terminate());
+  readFailed.catch(close);
   try {
-    return await Promise.race([readFailed, task.promise]);
+    return { pdf: await Promise.race([readFailed, task.promise]), close };
   } catch (cause) {
-    void task.destroy();
+    close();
     throw explainFailure(cause);
   }
 }

@@ -13,10 +13,25 @@ const ENDINGS: [RegExp, string[]][] = [
 ];
 const MAX_ENDINGS = 2;
 
-/** `words` has each word's plain form, in lower case, on a line of its own. */
+/** A binary search of the text itself, which spares a launch the making of a set. */
+function hasLine(sorted: string, wanted: string): boolean {
+  // Both are line breaks, and the line lies between them if it is there.
+  let [low, high] = [0, sorted.length - 1];
+  while (low < high) {
+    const start = sorted.lastIndexOf('\n', (low + high) >> 1);
+    const end = sorted.indexOf('\n', start + 1);
+    const line = sorted.slice(start + 1, end);
+    if (line === wanted) return true;
+    if (line < wanted) low = end;
+    else high = start;
+  }
+  return false;
+}
+
+/** `words` has each word's plain form, in lower case and in order, with a line break before and after it. */
 export function englishDictionary(words: string): Dictionary {
   const knows = (word: string, endings: number): boolean =>
-    words.includes(`\n${word}\n`) ||
+    hasLine(words, word) ||
     (endings > 0 &&
       ENDINGS.some(
         ([ending, plain]) =>

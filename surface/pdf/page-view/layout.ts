@@ -25,6 +25,8 @@ export interface Layout {
   /** Waits for what the window has been moved to. */
   fill?(): Promise<unknown>;
   beginTurn(step: Step): Promise<Turn | null>;
+  /** Lays out the text of the pages in view now, where that otherwise waits for the reader to stay. */
+  showText?(): void;
   pane(): Pane;
   destroy(): void;
 }

@@ -144,6 +144,7 @@ export class PageMode implements Mode {
   }
 
   firstCharacter(): Range | null {
+    this.layout.showText?.();
     const span = this.shown().spans.find(({ start, end }) => start < end);
     const page = this.layout.shown().find(({ number }) => number === span?.page.number);
     return span && page ? page.map.range({ start: span.start, end: span.start + 1 }) : null;

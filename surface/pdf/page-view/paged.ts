@@ -4,8 +4,10 @@ import type { Layout, LayoutHost } from './layout';
 import { selecting, type Page } from './page';
 import { Pane } from './pane';
 
-/** The text and the neighbours wait until the turn has been drawn and saved. */
-const IDLE_MS = 80;
+/** The pages nearby are prepared once a turn has been drawn and saved. */
+const PREPARE_AFTER_MS = 80;
+/** A page's invisible text is laid out once the reader has stayed this long, or reaches for it. */
+const TEXT_AFTER_MS = 300;
 
 interface Spread {
   first: number;
@@ -18,7 +20,8 @@ export class Paged implements Layout {
   private readonly ready = new Set<Spread>();
   private readonly perScreen: number;
   private current: Spread | undefined;
-  private idling = 0;
+  private lastStep: Step = 'forward';
+  private timers: number[] = [];
 
   constructor(private readonly host: LayoutHost) {
     this.perScreen = showsTwoPages(host.presentation) ? 2 : 1;
@@ -54,12 +57,21 @@ export class Paged implements Layout {
     await to.pane.enter(to.pages, step, this.pane().zoom.level);
     return {
       screens: async () => ({ from: this.pane().screen, to: to.pane.screen }),
-      commit: () => this.arrive(to),
+      commit: () => {
+        this.lastStep = step;
+        this.arrive(to);
+      },
     };
   }
 
+  showText(): void {
+    for (const spread of this.ready)
+      if (spread === this.current || !selecting())
+        spread.pane.screen.classList.toggle('with-text', spread === this.current);
+  }
+
   destroy(): void {
-    clearTimeout(this.idling);
+    this.timers.forEach(clearTimeout);
     for (const first of this.spreads.keys()) this.drop(first);
   }
 
@@ -72,10 +84,16 @@ export class Paged implements Layout {
     return [first, first + 1].filter((page) => page <= this.host.pageCount && this.firstOf(page) === first);
   }
 
-  private neighbour(step: Step): number | null {
-    const first = this.current?.first ?? 1;
+  private neighbour(step: Step, first = this.current?.first ?? 1): number | null {
     const page = step === 'forward' ? first + this.numbersFrom(first).length : first - 1;
     return page >= 1 && page <= this.host.pageCount ? this.firstOf(page) : null;
+  }
+
+  /** The spreads to have ready, the most needed first. A second one onward lets quick turns get past a slow page. */
+  private nearby(): number[] {
+    const next = this.neighbour(this.lastStep);
+    const back = this.neighbour(this.lastStep === 'forward' ? 'backward' : 'forward');
+    return [next, back, next && this.neighbour(this.lastStep, next)].filter((first) => first !== null);
   }
 
   private arrive(spread: Spread): void {
@@ -84,28 +102,22 @@ export class Paged implements Layout {
     before?.screen.classList.remove('current');
     if (before) before.screen.ariaHidden = 'true';
     const { pane } = (this.current = spread);
-    pane.screen.classList.add('current', ...(before ? [] : ['read']));
+    pane.screen.classList.add('current');
     pane.screen.ariaHidden = null;
     // A selection that is being carried over needs the text at once, and moving the focus would end its drag.
-    if (selecting()) pane.screen.classList.add('read');
+    if (selecting()) pane.screen.classList.add('with-text');
     else if (hadFocus) pane.window.focus({ preventScroll: true });
 
-    clearTimeout(this.idling);
-    this.idling = window.setTimeout(() => void this.prepareNeighbours(spread), IDLE_MS);
+    this.timers.forEach(clearTimeout);
+    this.timers = [
+      window.setTimeout(() => void this.prepareNearby(spread), PREPARE_AFTER_MS),
+      window.setTimeout(() => this.showText(), TEXT_AFTER_MS),
+    ];
   }
 
-  private showText(): void {
-    for (const spread of this.ready)
-      if (spread === this.current || !selecting())
-        spread.pane.screen.classList.toggle('read', spread === this.current);
-  }
-
-  private async prepareNeighbours(of: Spread): Promise<void> {
-    this.showText();
-    for (const step of ['forward', 'backward'] as const) {
-      const first = this.neighbour(step);
-      if (first !== null && this.current === of && this.spreads.has(of.first)) await this.spread(first);
-    }
+  private async prepareNearby(of: Spread): Promise<void> {
+    for (const first of this.nearby())
+      if (this.current === of && this.spreads.has(of.first)) await this.spread(first);
   }
 
   /**
@@ -113,8 +125,8 @@ export class Paged implements Layout {
    * A distant spread that is still being built is where the reader is going, and stays.
    */
   private makeRoom(): void {
-    for (const { first } of this.ready)
-      if (Math.abs(first - (this.current?.first ?? first)) > this.perScreen) this.drop(first);
+    const kept = [this.current?.first, ...this.nearby()];
+    for (const { first } of this.ready) if (!kept.includes(first)) this.drop(first);
   }
 
   private drop(first: number): void {
@@ -135,7 +147,6 @@ export class Paged implements Layout {
 
   private async build(first: number): Promise<Spread> {
     const { host } = this;
-    this.makeRoom();
     const pages = await Promise.all(this.numbersFrom(first).map((number) => host.loadPage(number)));
     const arrange = ({ zoom: { level: zoom }, sheet }: Pane) => {
       const { width, height } = pageArea(host.presentation);
@@ -155,14 +166,17 @@ export class Paged implements Layout {
     };
     const pane = new Pane(host, arrange);
     pane.screen.ariaHidden = 'true';
-    pane.screen.onpointermove = () => this.showText();
-    // A selection runs in the order of the document.
-    const later = [...this.ready].filter((other) => other.first > first).sort((a, b) => a.first - b.first)[0];
-    later?.pane.screen.before(pane.screen);
+    pane.screen.onpointerdown = pane.screen.onpointermove = () => this.showText();
+    // It joins the document when it is complete, so that the browser lays it out only once.
+    pane.screen.remove();
     pane.sheet.append(...pages.map((page) => page.element));
     arrange(pane);
     await Promise.all(pages.flatMap((page) => [page.paint(), page.addText()]));
     pages.forEach(host.drawMarks);
+    // A selection runs in the order of the document.
+    const [later] = [...this.ready].filter((other) => other.first > first).sort((a, b) => a.first - b.first);
+    host.element.insertBefore(pane.screen, later?.pane.screen ?? null);
+    this.makeRoom();
     const spread = { first, pane, pages };
     this.ready.add(spread);
     return spread;

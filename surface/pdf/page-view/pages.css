@@ -7,9 +7,9 @@
   /* Each has a layer of its own, so that a turn has nothing to paint. */
   will-change: transform;
 }
-/* Hundreds of spans slow every frame, so only the page being read has its text drawn, once it is in view. */
-.pdf.screen:not(.read) .pdf-text {
-  content-visibility: hidden;
+/* Hundreds of spans slow every frame, so only the page being read has its text laid out. */
+.pdf.screen:not(.with-text) .pdf-text {
+  display: none;
 }
 /* It has nothing to show but a selection, and is otherwise spared the painting. iOS gives unpainted text no handles. */
 @supports not (-webkit-touch-callout: none) {

@@ -57,7 +57,7 @@ export class Scrolled implements Layout {
     if (!this.usualShape) await this.load(page);
     this.view.moveTo({ x: this.view.view.x, y: this.tops[page - 1] ?? 0 });
     await this.fill();
-    this.view.screen.classList.add('current', 'read');
+    this.view.screen.classList.add('current', 'with-text');
   }
 
   /** Loads what has come into view. False if the window has moved on meanwhile. */
