@@ -1,6 +1,6 @@
 /** Merging gives the same result in any order, however often it is repeated. */
 import type { StampedRecord } from './record';
-import { covers, latestOfEachDevice, type Stamp } from './stamp';
+import { covers, isEdit, latestOfEachDevice, type Stamp } from './stamp';
 
 /** The later stamp wins, field by field. Gives `local` itself when the other brings nothing new. */
 export function mergeFields(local: StampedRecord, other: StampedRecord): StampedRecord {
@@ -30,7 +30,9 @@ export function deletesUnseenNote(a: StampedRecord, b: StampedRecord): boolean {
   const [deletion, kept] = a.fields.deleted ? [a, b] : [b, a];
   return (
     Boolean(deletion.fields.deleted && !kept.fields.deleted && kept.fields.note) &&
-    !hasSeenNote(deletion, kept)
+    !hasSeenNote(deletion, kept) &&
+    // Two devices that import a Kindle's note each give it a stamp of their own.
+    (isEdit(kept.stamps.note ?? '') || kept.fields.note !== deletion.fields.note)
   );
 }
 
@@ -42,8 +44,13 @@ export function noteConflict(
   const [loser, winner] = (a.stamps.note ?? '') < (b.stamps.note ?? '') ? [a, b] : [b, a];
   if (hasSeenNote(winner, loser)) return null;
   const paragraphs = (record: StampedRecord) => String(record.fields.note).split('\n\n').filter(Boolean);
-  const kept = paragraphs(winner);
-  const missing = paragraphs(loser).filter((paragraph) => !kept.includes(paragraph));
+  // A note that nobody typed here is from a Kindle, and the other version may be that note with more words.
+  const beyond = (version: StampedRecord, others: string[]) =>
+    paragraphs(version).filter(
+      (text) => isEdit(version.stamps.note ?? '') || !others.some((other) => other.includes(text)),
+    );
+  const missing = beyond(loser, paragraphs(winner)).filter((text) => !paragraphs(winner).includes(text));
+  const kept = beyond(winner, missing);
   return missing.length > 0
     ? { note: [...kept, ...missing].join('\n\n'), noteReplaces: notesSeen(a, b) }
     : null;

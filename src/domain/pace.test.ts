@@ -11,7 +11,9 @@ it('assumes 90 seconds a page until there are three sessions, and then takes the
 });
 
 it('runs progress and time left to the end of the main text', () => {
-  expect([progress(1, 101), progress(51, 101), progress(110, 101)]).toEqual([0, 0.5, 1]);
+  expect([progress(1, 100), progress(51, 100), progress(2, 2), progress(1, 0)]).toEqual([0, 0.5, 0.5, 0]);
+  // Neither the last page nor the notes after it are a finish.
+  expect([progress(1000, 1000), progress(110, 100)]).toEqual([0.99, 0.99]);
   expect([1, 100, 110].map((page) => minutesFor(pagesLeft(page, 100), 90_000))).toEqual([150, 2, 0]);
 });
 

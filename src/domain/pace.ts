@@ -21,9 +21,12 @@ export const pagesLeft = (page: number, endPage: number): number => Math.max(0, 
 
 export const minutesFor = (pages: number, pageMs: number): number => Math.ceil((pages * pageMs) / MINUTE_MS);
 
-/** From 0 on the first page to 1 on the last page of the main text. */
+/** Only finishing a book makes it 100%, and a jump to its end or its notes does not. */
+const MAX_UNFINISHED = 0.99;
+
+/** The share of an unfinished book's main text that lies before a page. */
 export function progress(page: number, mainEndPage: number): number {
-  return mainEndPage > 1 ? Math.min(1, (page - 1) / (mainEndPage - 1)) : 0;
+  return mainEndPage > 0 ? Math.min(MAX_UNFINISHED, (page - 1) / mainEndPage) : 0;
 }
 
 /** A book's pages a day, over the days since it was started, at most the last 14. Null with no pages. */

@@ -56,17 +56,7 @@ export const LAYER_ORDER: Feature[] = [
 ];
 
 /** From the top of the Settings screen down. */
-export const SETTINGS_ORDER: Feature[] = [
-  appearance,
-  dictionary,
-  reader,
-  focus,
-  reminders,
-  sync,
-  subscription,
-  settings,
-  analytics,
-];
+export const SETTINGS_ORDER: Feature[] = [reader, focus, reminders, sync, subscription, settings, analytics];
 
 export const FEATURE_SCREENS = FEATURES.flatMap((feature) => Object.entries(feature.screens ?? {})) as [
   keyof Routes,

@@ -5,13 +5,14 @@ import { describe, expect, it } from 'vitest';
 import { getMarks } from '@/data/highlights/highlights';
 import { getCurrentBook } from '@/data/library/books';
 import { getList } from '@/data/library/lists';
-import { getPosition } from '@/data/reading/positions';
+import { getMemory, getPosition } from '@/data/reading/positions';
 import { getMsPerPage } from '@/data/stats/sessions';
 import { getStreak } from '@/data/stats/streak';
 import { fromFormat1 } from '@/domain/format-1';
 import { DEFAULT_PAGE_MS } from '@/domain/pace';
 import { keyOf } from '@/domain/record';
 import { generatedBookId } from '@testing/reading-history';
+import { nodeConnection } from '@testing/sqlite';
 import { openTestStore } from '@testing/store';
 import { NotABackupError, restoreBackup } from './restore';
 import { logTransport } from './log-transport';
@@ -70,4 +71,20 @@ describe.each(globSync('testing/formats/v*'))('what %s stored', (folder) => {
     await expectWhole(store);
     expect([...local.stored.keys()]).toEqual([`books/${sha256('a book')}.epub`]);
   });
+});
+
+it('keeps the "Back to page n" that format 1 stored', async () => {
+  const path = join(mkdtempSync(join(tmpdir(), 'format-')), 'library.db');
+  copyFileSync('testing/formats/v1/library.db', path);
+  const [bookId, back] = [generatedBookId(3), { locator: 'epubcfi(/6/4!/4/2)', page: 12 }];
+  const released = nodeConnection(path);
+  await released.execute("INSERT INTO meta VALUES (?, ?), ('return:other', 'cut sh')", [
+    `return:${bookId}`,
+    JSON.stringify(back),
+  ]);
+  await released.close();
+
+  const { db } = await openTestStore({ path });
+  expect((await getMemory(db, bookId)).way.origin).toMatchObject({ ...back, editionId: bookId });
+  expect((await getMemory(db, 'other')).way.origin).toBeNull();
 });

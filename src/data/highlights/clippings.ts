@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { plainWords, type ClippedBook, type Clipping } from '@/domain/clippings';
 import { addBookWithoutFile } from '../library/adding';
 import { getBook } from '../library/books';
+import { markJoined } from '../library/joining';
 import type { Db, Row } from '../schema';
 import type { Writer } from '../writer';
 import { setNote } from './notes';
@@ -47,7 +48,7 @@ async function getKnown(db: Db, ids: string[][]): Promise<Known[]> {
 /** The book of the library that an earlier import put these clippings in. */
 export async function getBookOfClippings(db: Db, book: ClippedBook): Promise<string | null> {
   const bookId = (await getKnown(db, idsOf(book))).find(({ deleted }) => !deleted)?.bookId;
-  return bookId && (await getBook(db, bookId)) ? bookId : null;
+  return bookId ? ((await getBook(db, bookId))?.id ?? null) : null;
 }
 
 export type Outcome = 'added' | 'updated' | 'known';
@@ -115,7 +116,10 @@ async function saveClipping(
     noteReplaces: [],
     createdAt,
   };
-  await writer.seed('highlight', ids[0] as string, fields);
+  const [id = '', ...laterVersions] = ids;
+  await writer.seed('highlight', id, fields);
+  // As an edit, it beats the shorter text that another device takes from an older copy of the file.
+  if (laterVersions.length > 0) await writer.updateTogether('highlight', id, { ...place, text });
   return 'added';
 }
 
@@ -148,11 +152,18 @@ export async function saveClippings(
   for (const [index, clipping] of book.clippings.entries())
     outcomes.push(await saveClipping(writer, ids[index] ?? [], clipping, { bookId, now, known, madeHere }));
 
-  if (outcomes.includes('added') && !(await writer.get('book', bookId))) {
-    const { title, author, authorSort } = book;
+  if (!outcomes.includes('added')) return { bookId, outcomes };
+
+  const { title, author, authorSort } = book;
+  const ownId = ownBookId(book);
+  if (!(await writer.get('book', bookId))) {
     await addBookWithoutFile(writer, bookId, { title, author, authorSort }, now);
     // If it was deleted, it comes back as this import finds it.
-    await writer.update('book', bookId, { editionId: null, coverId: null, coverColor: null });
+    await writer.update('book', bookId, { editionId: null, coverId: null, coverColor: null, joinedTo: null });
+  } else if (!(await writer.stamped('book', ownId))) {
+    // A device that lacks the book keeps the same clippings under one with no file. This leads from there to here.
+    await addBookWithoutFile(writer, ownId, { title, author, authorSort }, now);
+    await markJoined(writer, ownId, bookId);
   }
   return { bookId, outcomes };
 }

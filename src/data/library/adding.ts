@@ -4,7 +4,8 @@ import { gutenbergIdOf, likenessTest, type Likeness } from '@/domain/same-book';
 import { isSameWork, matchNames } from '@/domain/same-work';
 import type { Db, Input } from '../schema';
 import type { Writer } from '../writer';
-import { getBook, getEdition, type Book } from './books';
+import { getBook, getBookReadIn, getEdition, type Book } from './books';
+import { joinBooksOfOneFile } from './joining';
 
 /** What a file says of itself, with its SHA-256. */
 export type FileFacts = BookFacts & { id: string };
@@ -27,7 +28,7 @@ const BLANK_BOOK = {
 /** The book of the library that a file is or was an edition of. */
 export async function getBookOfFile(db: Db, fileId: string): Promise<Book | null> {
   const edition = await getEdition(db, fileId);
-  return edition && getBook(db, edition.bookId);
+  return edition && ((await getBookReadIn(db, fileId)) ?? getBook(db, edition.bookId));
 }
 
 const likenessOf = (facts: FileFacts): Likeness => ({
@@ -67,11 +68,12 @@ async function addEdition(writer: Writer, bookId: string, facts: FileFacts): Pro
   await writer.update('edition', facts.id, { bookId });
 }
 
-/** The id for a file's own book. It is the file's, unless that book has since moved on to another edition. */
+/** The id for a file's own book. It is the file's, unless that book has since moved on to another edition or book. */
 async function idForBook(writer: Writer, fileId: string): Promise<string> {
-  let id = fileId;
-  while (await writer.get('book', id)) id += '-again';
-  return id;
+  for (let id = fileId; ; id += '-again') {
+    const known = await writer.stamped('book', id);
+    if (!known || (known.fields.deleted && !known.fields.joinedTo)) return id;
+  }
 }
 
 /**
@@ -85,10 +87,12 @@ export async function addBook(
   firstFileId = facts.id,
 ): Promise<string> {
   const known = await getEdition(writer.db, facts.id);
-  const owner = known && (await writer.stamped('book', known.bookId));
-  if (owner && !owner.fields.deleted && owner.fields.editionId === facts.id) return owner.id;
+  const present = known && (await getBookReadIn(writer.db, facts.id));
+  if (present) return present.id;
 
-  const id = owner?.fields.deleted ? owner.id : await idForBook(writer, firstFileId);
+  const owner = known && (await writer.stamped('book', known.bookId));
+  const id =
+    owner?.fields.deleted && !owner.fields.joinedTo ? owner.id : await idForBook(writer, firstFileId);
   const wasDeleted = (await writer.stamped('book', id)) !== null;
   const fresh = {
     ...BLANK_BOOK,
@@ -123,7 +127,10 @@ export function addBookWithoutFile(
   return writer.seed('book', id, { ...BLANK_BOOK, addedAt: now, ...fields });
 }
 
-/** Makes a file the edition that a book is read in. The book takes its cover, unless the reader has chosen one. */
+/**
+ * Makes a file the edition that a book is read in. The book takes its cover, unless the reader has chosen one, and is
+ * joined by any other book that is read in that file.
+ */
 export async function setEdition(writer: Writer, book: Book, facts: FileFacts): Promise<void> {
   const takesCover = facts.coverColor !== null && (book.coverId === null || book.coverId === book.editionId);
   await addEdition(writer, book.id, facts);
@@ -133,4 +140,5 @@ export async function setEdition(writer: Writer, book: Book, facts: FileFacts): 
     gutenbergId: gutenbergIdOf(facts.identifiers) ?? book.gutenbergId,
     ...(takesCover && coverOf(facts)),
   });
+  await joinBooksOfOneFile(writer, book.id);
 }

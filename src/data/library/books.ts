@@ -50,9 +50,25 @@ async function bookFrom(db: Db, row: Row<'book'> | undefined): Promise<Book | nu
   };
 }
 
-export const getBook = query(BOOK_TABLES, async (db, id: string) =>
-  bookFrom(db, await books(db).where('id', '=', id).executeTakeFirst()),
-);
+/** The id of a book that was joined to another gives that other. */
+export const getBook = query(BOOK_TABLES, async (db, id: string): Promise<Book | null> => {
+  const passed = new Set<string>();
+  for (let next: string | null | undefined = id; next && !passed.has(next);) {
+    passed.add(next);
+    const row: Row<'book'> | undefined = await db
+      .selectFrom('book')
+      .selectAll()
+      .where('id', '=', next)
+      .executeTakeFirst();
+    if (row && !row.deleted) return bookFrom(db, row);
+    next = row?.joinedTo;
+  }
+  return null;
+});
+
+/** The book that is read in this file. */
+export const getBookReadIn = async (db: Db, editionId: string): Promise<Book | null> =>
+  bookFrom(db, await books(db).where('editionId', '=', editionId).executeTakeFirst());
 
 /** The book opened last, in the order of stamps, so that a wrong clock can't keep one current. */
 export const getCurrentBook = query(BOOK_TABLES, async (db) =>
@@ -73,7 +89,7 @@ export async function markOpened(writer: Writer, id: string, now: number): Promi
   if (!book) return;
   // Only a value that changes gets a new stamp.
   const openedAt = now === book.openedAt ? now + 1 : now;
-  await writer.update('book', id, { openedAt, wanted: book.wanted && book.status !== 'reading' });
+  await writer.update('book', book.id, { openedAt, wanted: book.wanted && book.status !== 'reading' });
 }
 
 export const setWanted = (writer: Writer, id: string, wanted: boolean): Promise<Undo> =>

@@ -52,6 +52,9 @@ export const libraryEntities = {
       deletedWith: v.array(v.string()),
       /** The records that its last deletion removed, as `entity:id`. They come back with it. */
       removedWith: v.optional(v.array(v.string()), []),
+      /** The book that this one turned out to be, and the `firstRank` that that book had then. */
+      joinedTo: v.optional(v.nullable(v.string()), null),
+      joinedAtRank: v.optional(v.number(), 0),
     },
   },
   /** One file of a book. Its id is the file's SHA-256. */

@@ -74,7 +74,13 @@ export const editions: Migration = [
   ...addColumns('highlight', [...ANCHOR, "meaning TEXT NOT NULL DEFAULT ''"]),
   'UPDATE highlight SET editionId = bookId',
 
-  "DELETE FROM meta WHERE key LIKE 'return:%'",
+  // "Back to page n" was a locator and a page. It becomes the way back in the memory of a sitting.
+  `UPDATE meta SET key = 'sitting:' || substr(key, 8), value = json_object(
+     'way', json_object(
+       'origin', json_patch(json_object('editionId', substr(key, 8), 'chapter', '', 'text', '', 'lastLines', ''), value),
+       'turns', 1, 'recent', json_array()),
+     'offer', NULL, 'seen', json_array(), 'pageTimes', json_array())
+   WHERE key LIKE 'return:%' AND json_valid(value)`,
   'DROP INDEX sessionSpeed',
   'ALTER TABLE session RENAME COLUMN format TO layout',
   ...addColumns('session', [

@@ -9,6 +9,7 @@ import { sync } from './008-sync';
 import { editions } from './009-editions';
 import { focusHabit } from './010-focus-habit';
 import { libraryDetails } from './011-library-details';
+import { joinedBooks } from './012-joined-books';
 import type { Migration } from './migration';
 
 /** A released migration never changes: add the next one. */
@@ -24,4 +25,5 @@ export const migrations: Migration[] = [
   editions,
   focusHabit,
   libraryDetails,
+  joinedBooks,
 ];

@@ -7,13 +7,13 @@ import type { Writer } from '../writer';
 export type SyncedAppearance = Partial<Omit<Appearance, 'size' | 'textView'>>;
 
 /** Each field is a setting of its own, so that changes on two devices both hold. */
-const prefixOf = (bookId: string | null): string => `appearance:${bookId ?? 'default'}:`;
+export const appearancePrefix = (bookId: string | null): string => `appearance:${bookId ?? 'default'}:`;
 
 /** What was changed for one book, or with null, of the defaults. */
 export const getAppearanceChanges = query(
   ['setting'],
   async (db, bookId: string | null): Promise<SyncedAppearance> => {
-    const prefix = prefixOf(bookId);
+    const prefix = appearancePrefix(bookId);
     const rows = await db
       .selectFrom('setting')
       .select(['id', 'value'])
@@ -41,9 +41,9 @@ export async function changeAppearance(
   changes: SyncedAppearance,
 ): Promise<void> {
   for (const [field, value] of Object.entries(changes))
-    await writer.put('setting', prefixOf(bookId) + field, { value: JSON.stringify(value) });
+    await writer.put('setting', appearancePrefix(bookId) + field, { value: JSON.stringify(value) });
 }
 
 export async function resetAppearance(writer: Writer, bookId: string, fields: string[]): Promise<void> {
-  for (const field of fields) await writer.remove('setting', prefixOf(bookId) + field);
+  for (const field of fields) await writer.remove('setting', appearancePrefix(bookId) + field);
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { addDays, dateOn, dayOf, type Day } from '@/domain/calendar';
 import { DAY_MS } from '@/domain/duration';
 import { msPerPage, PACE_DAYS, pagesPerDay, SPEED_SESSIONS } from '@/domain/pace';
@@ -37,11 +38,18 @@ export const getMsPerPage = query(['session'], async (db, layout: Layout): Promi
   return msPerPage(sessions);
 });
 
+/** With the sessions of the books that were joined to this one. */
 async function sessionsSince(db: Db, bookId: string, time: number): Promise<Session[]> {
   const rows = await db
     .selectFrom('session')
     .selectAll()
-    .where('bookId', '=', bookId)
+    .where(
+      'bookId',
+      'in',
+      sql<string>`(WITH RECURSIVE part (id) AS (
+      SELECT ${bookId} UNION SELECT book.id FROM part CROSS JOIN book ON joinedTo = part.id
+    ) SELECT id FROM part)`,
+    )
     .where('end', '>=', time)
     .execute();
   return rows.map((row) => decode('session', row));

@@ -39,6 +39,8 @@ export async function findUndone(db: Db, records: StampedRecord[]): Promise<Read
     const current = new Map(rows.map((row) => [row.id, row]));
     for (const record of own) {
       const [row, { fields }] = [current.get(record.id), record];
+      // A book that was joined to another is still there.
+      if (row?.joinedTo) continue;
       const importedAgain = Number(row?.firstRank) > Number(fields.firstRank);
       if (row?.deleted || importedAgain || (fields.note && row?.note === '')) undone.push(record);
     }

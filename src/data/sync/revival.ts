@@ -57,7 +57,7 @@ export async function noticeRevival(
 
 export async function reviveDeletedBook(writer: Writer, id: string): Promise<void> {
   const book = await writer.stamped('book', id);
-  if (!book?.fields.deleted) return;
+  if (!book?.fields.deleted || book.fields.joinedTo) return;
   await remember(writer, book);
   await reviveBook(writer, id);
 }

@@ -1,5 +1,6 @@
 /** The rules that span several records. They apply once all that there is to merge is in, so that old news sets off none. */
 import { shelfNameKey } from '@/domain/shelf-name';
+import { hasJoinedBooks, joinBooksOfOneFile } from '../library/joining';
 import { deleteShelf, setShelved } from '../library/shelves';
 import { getMeta, setMeta } from '../meta';
 import type { TableName } from '../schema';
@@ -10,10 +11,14 @@ import { settleRevivals } from './revival';
 
 const KEY = 'unsettled';
 const TABLES: TableName[] = ['book', 'highlight', 'shelf', 'shelfBook'];
+/** These only matter to books that were joined, and most rounds bring one of them. */
+const JOINED_TABLES: TableName[] = ['reading', 'position', 'bookmark'];
 
 /** Stored, so that the rules still apply after a kill half-way. */
 export async function markUnsettled(writer: Writer): Promise<void> {
-  if (TABLES.some((table) => writer.touched.has(table))) await setMeta(writer.db, KEY, 'yes');
+  const touched = (tables: TableName[]) => tables.some((table) => writer.touched.has(table));
+  if (touched(TABLES) || (touched(JOINED_TABLES) && (await hasJoinedBooks(writer.db))))
+    await setMeta(writer.db, KEY, 'yes');
 }
 
 /**
@@ -52,6 +57,9 @@ async function mergeShelves(writer: Writer): Promise<void> {
 }
 
 export async function applyMergeRules(writer: Writer): Promise<void> {
+  await settleRevivals(writer);
+  await joinBooksOfOneFile(writer);
+  // A highlight may have followed a join into a deleted book.
   await settleRevivals(writer);
   await settleImportedAgain(writer);
   await mergeShelves(writer);

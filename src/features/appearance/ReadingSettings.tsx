@@ -2,23 +2,21 @@ import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import type { ReactNode } from 'react';
 import { pageColours, TYPEFACE_NAMES, type Appearance } from '@/domain/appearance';
 import { useTranslation } from '@/i18n';
-import { Card, Row, Screen, Section, Text } from '@/ui';
+import { Card, Row, Screen, Text } from '@/ui';
 import { specimenStyle } from '@/ui/fonts';
 import { navigation } from '../routes';
 import { PageControls, Themes } from './Controls';
 import { useAppearance } from './use-appearance';
 
-export function ReadingSettings(): ReactNode {
+export function ReadingDefaultsRow(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Section title={t('reader.appearance.settings')}>
-      <Row
-        glyph={ALargeSmall}
-        label={t('reader.appearance.defaults')}
-        opens
-        onPress={() => navigation.navigate('ReadingSettings')}
-      />
-    </Section>
+    <Row
+      glyph={ALargeSmall}
+      label={t('reader.appearance.defaults')}
+      opens
+      onPress={() => navigation.navigate('ReadingSettings')}
+    />
   );
 }
 

@@ -11,17 +11,15 @@ import { navigation } from '../routes';
 import { AddDictionary } from './AddDictionary';
 import { addedDictionaries, removeDictionary, setLanguage } from './added';
 
-export function DictionarySettings(): ReactNode {
+export function DictionariesRow(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Row
-        glyph={BookA}
-        label={t('dictionary.title')}
-        opens
-        onPress={() => navigation.navigate('Dictionaries')}
-      />
-    </Card>
+    <Row
+      glyph={BookA}
+      label={t('dictionary.title')}
+      opens
+      onPress={() => navigation.navigate('Dictionaries')}
+    />
   );
 }
 

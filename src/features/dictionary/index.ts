@@ -1,9 +1,10 @@
 import { termOf } from '@/domain/dictionary/selection';
 import type { Feature } from '../feature';
-import { DictionariesScreen, DictionarySettings } from './DictionariesScreen';
+import { DictionariesScreen } from './DictionariesScreen';
 
 export { sentenceOf } from '@/domain/dictionary/selection';
 export { DefinitionSheet } from './DefinitionSheet';
+export { DictionariesRow } from './DictionariesScreen';
 export { FirstSense } from './FirstSense';
 export { KeptWord } from './KeptWord';
 
@@ -11,5 +12,4 @@ export const canLookUp = (selected: string): boolean => termOf(selected) !== '';
 
 export const dictionary: Feature = {
   screens: { Dictionaries: { path: 'settings/dictionaries', component: () => DictionariesScreen } },
-  settings: () => DictionarySettings,
 };

@@ -12,14 +12,16 @@ interface EditionSheetProps {
 /** Asks whether a file takes the place of a book's edition. */
 export function EditionSheet({ question, waiting }: EditionSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { book, file, fileName, looksAlike, answer } = question;
+  const { book, file, fileName, looksAlike, heldBy, answer } = question;
   const action = book.edition ? 'replace' : 'add';
   const ifAlike = book.edition ? 'alike' : 'firstFile';
+  const likeness = looksAlike ? ifAlike : 'unlike';
+  const outcome = book.edition ? 'carriesOver' : 'findsPlaces';
   const pages = (count: number) => (count > 0 ? t('importing.edition.pages', { count }) : undefined);
   return (
     <Sheet
       testID="edition-question"
-      title={t(`importing.edition.${looksAlike ? ifAlike : 'unlike'}`)}
+      title={t(`importing.edition.${heldBy === undefined ? likeness : 'held'}`)}
       onClose={() => answer(null)}
       footer={
         <>
@@ -41,11 +43,9 @@ export function EditionSheet({ question, waiting }: EditionSheetProps): ReactNod
     >
       <Card>
         <Row label={book.title} detail={t('importing.edition.inLibrary')} value={pages(book.totalPages)} />
-        <Row label={file.title} detail={fileName} value={pages(file.totalPages)} />
+        <Row label={heldBy ?? file.title} detail={fileName} value={pages(file.totalPages)} />
       </Card>
-      <Text tone="quiet">
-        {t(book.edition ? 'importing.edition.carriesOver' : 'importing.edition.findsPlaces')}
-      </Text>
+      <Text tone="quiet">{t(`importing.edition.${heldBy === undefined ? outcome : 'joins'}`)}</Text>
     </Sheet>
   );
 }

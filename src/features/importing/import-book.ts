@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { Inspection, OtherFormat } from '@protocol';
 import { addBook, findLookalike, getBookOfFile, looksLike, setEdition } from '@/data/library/adding';
-import { getBook, hasFile, type Book } from '@/data/library/books';
+import { getBook, getBookReadIn, hasFile, type Book } from '@/data/library/books';
 import type { Store } from '@/data/store';
 import type { Writer } from '@/data/writer';
 import { MAX_BOOK_BYTES } from '@/domain/limits';
@@ -63,8 +63,12 @@ async function bookFor(
   found: Found,
   { pickedFor, editionOf }: ImportOptions & Answers,
 ): Promise<Book | Question | null> {
-  if (editionOf !== undefined) return editionOf === null ? null : getBook(db, editionOf);
+  if (editionOf !== undefined)
+    return editionOf === null ? getBookReadIn(db, found.id) : getBook(db, editionOf);
   const picked = pickedFor ? await getBook(db, pickedFor) : null;
+  const holder = picked && (await getBookReadIn(db, found.id));
+  if (picked && holder && holder.id !== picked.id)
+    return { kind: 'edition', book: picked, file: found, looksAlike: false, heldBy: holder.title };
   if (picked && looksLike(picked, found)) return picked;
   const own = picked
     ? null

@@ -13,6 +13,8 @@ export interface EditionQuestion {
   book: Book;
   file: { title: string; totalPages: number };
   looksAlike: boolean;
+  /** The title of another book that is read in this file, and would be joined to `book`. */
+  heldBy?: string;
 }
 
 export interface Answers {

@@ -4,6 +4,7 @@ import { clearPending, getPending, notePending } from '@/data/library/pending-im
 import type { Store } from '@/data/store';
 import { pickFiles, type OutsideFile } from '@/platform/file-picker';
 import { newId } from '@/platform/ids';
+import { forgetLastTap } from '@/ui';
 import { openBook } from '../routes';
 import { importBook, type Imported, type ImportOptions, type Refused } from './import-book';
 import { useQuestions } from './questions';
@@ -103,6 +104,7 @@ export function dismissNotAdded(store: Store): void {
 }
 
 export function importFiles(store: Store, chosen: OutsideFile[], pickedFor?: string): Promise<void> {
+  forgetLastTap();
   if (chosen.length > 0 && useImports.getState().total === 0) dismissNotAdded(store);
   return runBatch(
     store,

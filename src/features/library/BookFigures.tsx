@@ -23,16 +23,22 @@ export function BookFigures({ book }: { book: Book }): ReactNode {
   const finished = book.status === 'finished';
   const ended = finished || book.status === 'setAside';
   const finish = finishDay(pagesLeft(page, book.mainEndPage), pace, today);
+  const where = [
+    t('library.detail.page', { page, total: book.totalPages }),
+    ...(book.mainEndPage < book.totalPages ? [t('library.detail.mainEnd', { page: book.mainEndPage })] : []),
+  ];
 
   return (
     <Section title={t('library.detail.reading')}>
       <Row
         label={t('library.progress')}
-        detail={t('library.detail.page', { page, total: book.totalPages })}
+        detail={finished ? undefined : where.join('\n')}
         value={format.percent(finished ? 1 : progress(page, book.mainEndPage))}
       />
       <Row label={t('library.detail.timeSpent')} value={format.duration((totals?.ms ?? 0) / MINUTE_MS)} />
-      {!ended && <Row label={t('library.detail.timeLeft')} value={format.duration(minutesLeft)} />}
+      {!ended && minutesLeft > 0 && (
+        <Row label={t('library.detail.timeLeft')} value={format.duration(minutesLeft)} />
+      )}
       {!ended && (
         <Row
           label={t('library.detail.pace')}

@@ -49,11 +49,11 @@ export function BookScreen({
           <BookAbout book={book} />
           <Shelving books={[book]} title={t('library.shelves.title')} />
           <BookHighlights book={book} />
-          {book.edition?.format === 'epub' && <BookTypeface bookId={bookId} />}
+          {book.edition?.format === 'epub' && <BookTypeface bookId={book.id} />}
           <Card>
             <CoverRows book={book} />
             {kindOf(book) !== 'none' && <ReplaceFileRow book={book} />}
-            <DeleteRow bookIds={[bookId]} onDeleted={() => navigation.goBack()} />
+            <DeleteRow bookIds={[book.id]} onDeleted={() => navigation.goBack()} />
           </Card>
           {correcting && <CorrectionSheet book={book} onClose={() => setCorrecting(false)} />}
         </>

@@ -34,9 +34,8 @@ export function CurrentBook({ book, isNext, lastLines, pageMs, onMenu }: Current
   const tint = tintOf(coverColorOf(book));
   const page = book.page ?? 1;
   const share = progress(page, book.mainEndPage);
-  const left = t('common.timeLeft', {
-    time: format.duration(minutesFor(pagesLeft(page, book.mainEndPage), pageMs)),
-  });
+  const minutes = minutesFor(pagesLeft(page, book.mainEndPage), pageMs);
+  const left = minutes > 0 ? ` · ${t('common.timeLeft', { time: format.duration(minutes) })}` : '';
 
   return (
     <View style={[styles.card, wide && styles.wideCard, { backgroundColor: tint.ground }]}>
@@ -82,7 +81,9 @@ export function CurrentBook({ book, isNext, lastLines, pageMs, onMenu }: Current
                 trackColor={`${tint.ink}40`}
               />
             </View>
-            <Text variant="small" style={{ color: tint.ink }}>{`${format.percent(share)} · ${left}`}</Text>
+            <Text variant="small" style={{ color: tint.ink }}>
+              {format.percent(share) + left}
+            </Text>
           </View>
         </View>
       </Touchable>

@@ -36,7 +36,7 @@ export function ReaderLayer(): ReactNode {
   const current = useLive(getCurrentBook);
   const bookId = request?.bookId ?? current?.id ?? null;
   const book = useLive(getBook, bookId ?? '');
-  const control = useAppearance(bookId);
+  const control = useAppearance(book?.id ?? bookId);
   const presentation = usePresentation(control?.appearance);
   const idle = request === null;
   const hidden = idle || request.covered;
@@ -55,11 +55,22 @@ export function ReaderLayer(): ReactNode {
   const paper = { backgroundColor: pageColours(theme).background };
   const ready = request && book && hasFile(book) && control;
   return (
-    <View aria-hidden={hidden} role="main" style={[StyleSheet.absoluteFill, paper, hidden && styles.away]}>
+    <View
+      collapsable={false}
+      aria-hidden={hidden}
+      role="main"
+      style={[StyleSheet.absoluteFill, paper, hidden && styles.away]}
+    >
       <SurfaceView surface={bookSurface} label={t('reader.surface')} onFailure={reportFailedSave} />
       <ThemeScope scheme={SCHEMES[theme]}>
         {ready && (
-          <Reader key={book.edition.id} owner={owner} book={book} request={request} control={control} />
+          <Reader
+            key={`${book.id} ${book.edition.id}`}
+            owner={owner}
+            book={book}
+            request={request}
+            control={control}
+          />
         )}
         {request && !ready && (
           <View style={[StyleSheet.absoluteFill, paper]}>

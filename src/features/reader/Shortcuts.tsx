@@ -39,14 +39,14 @@ export function ShortcutsSheet({ onClose }: { onClose(): void }): ReactNode {
   );
 }
 
-export function ShortcutSettings(): ReactNode {
+export function ShortcutsRow(): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   if (!HAS_KEYBOARD) return null;
   return (
-    <Card>
+    <>
       <Row glyph={Keyboard} label={t('reader.shortcuts.title')} opens onPress={() => setOpen(true)} />
       {open && <ShortcutsSheet onClose={() => setOpen(false)} />}
-    </Card>
+    </>
   );
 }

@@ -25,6 +25,9 @@ export const importing: Strings['importing'] = {
     findsPlaces:
       'Das Buch behält seine Regale und Statistik, und deine Markierungen finden ihre Stellen in der Datei.',
     unlike: 'Diese Datei sieht nach einem anderen Buch aus',
+    held: 'Diese Datei ist schon ein anderes deiner Bücher',
+    joins:
+      'Die beiden können ein Buch werden, mit den Lesestellen, Markierungen, Regalen und Statistiken von beiden.',
     inLibrary: 'In deiner Bibliothek',
     pages_one: '{{count}} Seite',
     pages_other: '{{count}} Seiten',

@@ -142,6 +142,7 @@ export const library: Strings['library'] = {
     reading: 'Dein Lesen',
     page: 'Seite {{page}} von {{total}}',
     timeLeft: 'Verbleibende Zeit',
+    mainEnd: 'Der Haupttext endet auf Seite {{page}}',
     timeSpent: 'Gelesene Zeit',
     pace: 'Tempo',
     noPace: 'Lies erst ein paar Seiten',

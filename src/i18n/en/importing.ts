@@ -22,6 +22,8 @@ export const importing = {
     firstFile: 'Is this the file of a book that you have?',
     findsPlaces: 'The book keeps its shelves and stats, and your highlights find their places in the file.',
     unlike: 'This file looks like a different book',
+    held: 'This file is already another of your books',
+    joins: 'The two can become one book, with the places, highlights, shelves and stats of both.',
     inLibrary: 'In your library',
     pages_one: '{{count}} page',
     pages_other: '{{count}} pages',

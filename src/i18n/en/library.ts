@@ -140,6 +140,7 @@ export const library = {
     reading: 'Your reading',
     page: 'Page {{page}} of {{total}}',
     timeLeft: 'Time left',
+    mainEnd: 'Its main text ends on page {{page}}',
     timeSpent: 'Time read',
     pace: 'Pace',
     noPace: 'Read a few pages first',

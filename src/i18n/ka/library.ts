@@ -142,6 +142,7 @@ export const library: Strings['library'] = {
     reading: 'თქვენი კითხვა',
     page: 'გვერდი {{page}} / {{total}}',
     timeLeft: 'დარჩენილი დრო',
+    mainEnd: 'ძირითადი ტექსტის ბოლო გვერდია {{page}}',
     timeSpent: 'კითხვის დრო',
     pace: 'ტემპი',
     noPace: 'ჯერ რამდენიმე გვერდი წაიკითხეთ',

@@ -8,7 +8,7 @@ import { renewCopy } from '@/sync/device-copy';
 import { Repeater } from '@/sync/repeater';
 import { sweepFiles } from '../../importing';
 import { useStore } from '../../live';
-import { keepReserve } from './room';
+import { finishDeletions, keepReserve } from './room';
 
 /** Upkeep waits this long after the launch, and after a change. */
 const DELAY_MS = 4 * SECOND_MS;
@@ -37,6 +37,8 @@ export function useUpkeep(): void {
       return HOUR_MS;
     });
     upkeep.runWithin(DELAY_MS);
+    // If the storage is still too full for that, the next launch tries again.
+    finishDeletions(store).catch(console.warn);
     // Before the first import can fill the storage. If it is full already, upkeep tries again.
     keepReserve().catch(console.warn);
     const unsubscribe = store.subscribe(({ tables, remote }) => {
