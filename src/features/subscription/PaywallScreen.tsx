@@ -6,13 +6,16 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { entitles } from '@/domain/entitlement';
 import { useTranslation } from '@/i18n';
-import { entitlementStore, type EntitlementStore } from '@/platform/entitlements';
+import { entitlementStore, StoreRefusedError, type EntitlementStore } from '@/platform/entitlements';
 import { Button, Card, Row, Screen, space, Text, toast } from '@/ui';
 import { reportFailedSave, useStore } from '../live';
 import { navigation } from '../routes';
 import { acceptEntitlement, useEntitlement } from './entitlement';
 import { LegalLinks } from './LegalLinks';
 import { SubscribedRows } from './SubscriptionSettings';
+
+const failureOf = (error: unknown): 'refused' | 'unreachable' =>
+  error instanceof StoreRefusedError ? 'refused' : 'unreachable';
 
 function Offer({ shop }: { shop: EntitlementStore }): ReactNode {
   const { t } = useTranslation();
@@ -24,12 +27,12 @@ function Offer({ shop }: { shop: EntitlementStore }): ReactNode {
     retry: false,
   });
   const [busy, setBusy] = useState(false);
-  const [outcome, setOutcome] = useState<'pending' | 'nothing' | 'unreachable' | null>(null);
-  const said = outcome ?? (price.isError ? 'unreachable' : null);
+  const [outcome, setOutcome] = useState<'pending' | 'nothing' | 'refused' | 'unreachable' | null>(null);
+  const said = outcome ?? (price.isError ? failureOf(price.error) : null);
 
   async function ask(call: 'purchase' | 'restore'): Promise<void> {
     setBusy(true);
-    const answer = await shop[call]().catch(() => 'unreachable' as const);
+    const answer = await shop[call]().catch(failureOf);
     setBusy(false);
     if (typeof answer === 'string') return setOutcome(answer === 'cancelled' ? null : answer);
     await acceptEntitlement(store, answer).catch(reportFailedSave);

@@ -1,7 +1,26 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { shop } from 'expo-iap';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { grant, shop } from 'expo-iap';
+import { Linking, Platform } from 'react-native';
 import { launchApp } from '@testing/phone/app';
+import { toastWords } from '@testing/phone/device';
+
+const ios = Platform.OS === 'ios';
+const EXPIRY = new Date(2099, 2, 9).getTime();
+const BOUGHT = {
+  id: '7',
+  productId: 'yearly',
+  purchaseState: 'purchased',
+  ...(ios && { expirationDateIOS: EXPIRY }),
+};
+/** Play names no date, so none is shown. */
+const findSubscribed = () =>
+  screen.findByText(ios ? /^Subscribed until .*2099/ : 'Thank you for subscribing');
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function openOffer() {
+  await launchApp({ url: 'readingfocus://subscription' });
+  await screen.findByText('€19.99 a year');
+}
 
 it('offers no purchase until the store has named its price', async () => {
   shop.reachable = false;
@@ -17,10 +36,40 @@ it('offers no purchase until the store has named its price', async () => {
 });
 
 it('shows a subscriber their subscription in place of the offer', async () => {
-  shop.purchases = [{ productId: 'yearly', purchaseState: 'purchased' }];
+  shop.purchases = [BOUGHT];
   await launchApp({ url: 'readingfocus://subscription' });
-  await screen.findByText(/^Subscribed until/);
+  await findSubscribed();
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+});
+
+it('tells a declined payment from a store out of reach, and takes an approval as it comes', async () => {
+  await openOffer();
+  for (const [next, words] of [
+    ['billing-unavailable', /did not allow the purchase/],
+    ['network-error', /can’t be reached/],
+    [{ purchaseState: 'pending' }, /waiting for approval/],
+  ]) {
+    shop.next = next;
+    await press('Subscribe');
+    await screen.findByText(words);
+  }
+  await act(async () => grant(BOUGHT));
+  await findSubscribed();
+  expect(shop.finished).toEqual([BOUGHT]);
+});
+
+it('ends a purchase whose transaction the store has told of before', async () => {
+  await openOffer();
+  Object.assign(shop, { announced: [BOUGHT.id], next: BOUGHT });
+  await press('Subscribe');
+  await waitFor(() => expect(toastWords()).toBe('Thank you for subscribing'));
+});
+
+it('restores what the phone knows of, also when the sign-in is cancelled', async () => {
+  await openOffer();
+  Object.assign(shop, { cancelsSignIn: true, purchases: [BOUGHT] });
+  await press('Restore purchases');
+  await waitFor(() => expect(toastWords()).toBe('Thank you for subscribing'));
 });
 
 it.each(['subscription', 'settings'])('links to the terms and the privacy policy from /%s', async (path) => {

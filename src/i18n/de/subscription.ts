@@ -19,6 +19,8 @@ export const subscription: Strings['subscription'] = {
   outcomes: {
     pending: 'Der Kauf wartet auf Bestätigung und gilt dann von selbst.',
     nothing: 'Es wurde kein laufendes Abo gefunden.',
+    refused:
+      'Der Store hat den Kauf nicht zugelassen. Prüfe deine Zahlungsmethode und die Beschränkungen dieses Geräts.',
     unreachable: 'Der Store ist nicht erreichbar. Versuche es später noch einmal.',
   },
   retryPrice: 'Preis erneut abfragen',

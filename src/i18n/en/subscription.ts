@@ -16,6 +16,8 @@ export const subscription = {
   outcomes: {
     pending: 'The purchase is waiting for approval. It will apply by itself.',
     nothing: 'No running subscription was found.',
+    refused:
+      'The store did not allow the purchase. Check your payment method and this device’s restrictions.',
     unreachable: 'The store can’t be reached. Try again later.',
   },
   retryPrice: 'Ask for the price again',

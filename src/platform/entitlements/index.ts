@@ -1,2 +1,2 @@
 export { entitlementStore } from './store';
-export type { EntitlementStore } from './types';
+export { StoreRefusedError, type EntitlementStore } from './types';

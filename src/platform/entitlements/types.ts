@@ -1,6 +1,11 @@
 import type { Entitlement } from '@/domain/entitlement';
 
-/** Each call rejects when the store can't be reached. */
+/** The store was reached and said no, as to a declined payment or on a device where purchases are restricted. */
+export class StoreRefusedError extends Error {
+  override name = 'StoreRefusedError';
+}
+
+/** Each call rejects when the store can't be reached, or with a `StoreRefusedError`. */
 export interface EntitlementStore {
   /** Names the store's record in sync. Null for the local one, whose entitlement never leaves the device. */
   readonly name: string | null;
@@ -11,4 +16,6 @@ export interface EntitlementStore {
   getEntitlement(): Promise<Entitlement>;
   purchase(): Promise<Entitlement | 'pending' | 'cancelled'>;
   restore(): Promise<Entitlement>;
+  /** Reports a purchase that comes by itself: a renewal, or one that has been approved. Returns the way to stop. */
+  onChange?(listener: () => void): () => void;
 }
