@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/i18n';
+import { Announcement } from './Announcement';
 import { IconButton } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -40,6 +41,7 @@ export function Banner({
       testID={testID}
       style={[styles.banner, floating && styles.floating]}
     >
+      {problem && <Announcement urgent words={[title, message].filter(Boolean).join('. ')} />}
       <Icon glyph={glyph} tone={problem ? 'danger' : 'accent'} />
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>

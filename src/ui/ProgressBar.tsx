@@ -18,6 +18,7 @@ export function ProgressBar({ label, share, color, trackColor }: ProgressBarProp
   const bar = { height: space.xs, borderRadius: radius.round };
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

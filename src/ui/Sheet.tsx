@@ -69,6 +69,7 @@ export function Sheet({
           />
           <Animated.View
             testID={testID}
+            onAccessibilityEscape={onClose}
             style={[
               styles.panel,
               wide ? styles.dialog : [styles.sheet, { paddingBottom: insets.bottom }],

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Announcement } from './Announcement';
 import { fontStyle, scaled } from './fonts';
 import { stylesBy, usePalette } from './theme';
 import { TEXT_STYLES, type TextVariant } from './tokens';
@@ -27,7 +28,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const palette = usePalette();
-  return (
+  const text = (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...(direction && { dir: direction })}
@@ -42,6 +43,15 @@ export function Text({
         style,
       ]}
     />
+  );
+  const isLive = props.role === 'alert' || props.role === 'status' || 'aria-live' in props;
+  if (!isLive) return text;
+  const words = Children.toArray(props.children).filter((child) => typeof child !== 'object');
+  return (
+    <>
+      {text}
+      <Announcement words={props['aria-busy'] ? '' : words.join('')} urgent={props.role === 'alert'} />
+    </>
   );
 }
 

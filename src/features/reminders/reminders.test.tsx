@@ -7,6 +7,12 @@ import { dailyGoal } from '@/data/stats/goal';
 import { openTab } from '../routes';
 import { breaksSetting } from './preferences';
 
+const slide = (name, value) =>
+  fireEvent(
+    screen.getByRole('adjustable', { name }).queryAll(({ type }) => type === 'RNCSlider')[0],
+    'RNCSliderValueChange',
+    { nativeEvent: { value } },
+  );
 const at = (day, hour, minute = 0) => new Date(2027, 2, day, hour, minute).getTime();
 const waitUntil = (time) => passTime(time - Date.now());
 const firstPending = () => Math.min(...[...system.pending.values()].map(({ trigger }) => trigger.date));
@@ -59,10 +65,10 @@ it('moves to another time only on Done, and turns off', async () => {
   standInSurface();
   await launchApp({ url: 'readingfocus://settings' });
   await fireEvent.press(await screen.findByRole('button', { name: /Time\s*20:00/ }));
-  await fireEvent(screen.getByLabelText('Hour'), 'valueChange', 7);
+  await slide('Hour', 7);
   await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   await fireEvent.press(await screen.findByRole('button', { name: /Time\s*20:00/ }));
-  await fireEvent(screen.getByLabelText('Hour'), 'valueChange', 21);
+  await slide('Hour', 21);
   await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
   await waitFor(() => expect([firstPending(), system.pending.size]).toEqual([at(9, 21), 30]));
   await fireEvent.press(screen.getByRole('switch', { name: /Remind me to read/ }));
@@ -77,9 +83,9 @@ it('brings a break with the last lines and how far it leads, starts its Focus, a
   const app = await launchApp({ url: 'readingfocus://settings' });
   for (const [index, hour] of [19, 21, 22].entries()) {
     await fireEvent.press(await screen.findByRole('button', { name: 'Add a break' }));
-    await fireEvent(screen.getByLabelText('Hour'), 'valueChange', hour);
-    await fireEvent(screen.getByLabelText('Minute'), 'valueChange', 0);
-    await fireEvent(screen.getByLabelText('Length'), 'valueChange', 15);
+    await slide('Hour', hour);
+    await slide('Minute', 0);
+    await slide('Length', 15);
     await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
     expect(breaksSetting.get()).toHaveLength(index + 1);
   }

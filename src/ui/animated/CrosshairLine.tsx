@@ -6,6 +6,8 @@ import { space } from '../tokens';
 
 /** The library keeps this much of its height free for labels of its own. */
 const RESERVED_HEIGHT = 40;
+/** With the library's 0, a finger that lands on the chart could never scroll the screen. */
+const HOLD_MS = 150;
 
 interface CrosshairLineProps {
   values: number[];
@@ -30,7 +32,7 @@ export function CrosshairLine({ values, height, onPoint }: CrosshairLineProps): 
             <LineChart.Path color={accent} width={2}>
               <LineChart.Gradient />
             </LineChart.Path>
-            <LineChart.CursorCrosshair color={accent}>
+            <LineChart.CursorCrosshair color={accent} minDurationMs={HOLD_MS}>
               <LineChart.HoverTrap />
             </LineChart.CursorCrosshair>
           </LineChart>
