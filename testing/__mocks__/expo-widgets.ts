@@ -4,13 +4,14 @@ import type { StandIn } from '../phone/stand-in';
 import { system, type Activity } from '../phone/system';
 
 const MAX_ACTIVITY_BYTES = 4096;
+const MARGINS = { top: 16, bottom: 16, leading: 16, trailing: 16 };
 const VIEWS = ['HStack', 'VStack', 'Text', 'Image', 'Spacer', 'ProgressView'];
 const MODIFIERS =
-  `activityBackgroundTint containerBackground font foregroundStyle frame labelsHidden lineLimit
+  `activityBackgroundTint background containerBackground font foregroundStyle frame labelsHidden lineLimit
   monospacedDigit multilineTextAlignment padding tint widgetURL`.split(/\s+/);
 
 /** Runs a layout as the extension does: from its source, with nothing in scope but SwiftUI. */
-function draw(source: unknown, props: object, environment: object): unknown {
+function draw(source: unknown, props: object | undefined, environment: object): unknown {
   const jsx = (type: unknown, viewProps: object) => ({ type, ...viewProps });
   const scope = {
     ...Object.fromEntries(VIEWS.map((name) => [name, name])),
@@ -56,6 +57,11 @@ export const createLiveActivity: StandIn<typeof Real.createLiveActivity> = (_nam
 
 export const createWidget: StandIn<typeof Real.createWidget> = (_name, layout) => ({
   updateTimeline(entries) {
-    system.widgetTimeline = entries.map(({ date, props }) => ({ date, draw: () => draw(layout, props, {}) }));
+    const drawer =
+      (props?: object) =>
+      (iosVersion = 17) =>
+        draw(layout, props, iosVersion >= 17 ? { widgetContentMargins: MARGINS } : {});
+    system.widgetTimeline = entries.map(({ date, props }) => ({ date, draw: drawer(props) }));
+    system.drawWidgetPlaceholder = drawer(undefined);
   },
 });

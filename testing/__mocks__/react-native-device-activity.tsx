@@ -1,11 +1,13 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import type * as Real from 'react-native-device-activity';
+import { DAY_MS } from '@/domain/duration';
 import type { StandIn } from '../phone/stand-in';
 import { subscribe, system } from '../phone/system';
 
 const MIN_INTERVAL_MS = 15 * 60_000;
 const MAX_MONITORS = 20;
+const YEARS_BEFORE_REIWA = 2018;
 
 export const AuthorizationStatus: typeof Real.AuthorizationStatus = {
   notDetermined: 0,
@@ -56,23 +58,29 @@ export function DeviceActivitySelectionSheetViewPersisted(
   return <View testID="app-picker" {...{ onPick: pick }} />;
 }
 
-const timeOf = ({
-  year = NaN,
-  month = NaN,
-  day,
-  hour,
-  minute,
-  second = 0,
-  timeZoneOffsetInSeconds = 0,
-}: Real.DateComponents) => Date.UTC(year, month - 1, day, hour, minute, second - timeZoneOffsetInSeconds);
+/** A year is read in the phone's calendar. Without a date, it is the first such time after `from`. */
+function timeOf(components: Real.DateComponents, from: number): number {
+  const {
+    year,
+    month = NaN,
+    day,
+    hour = 0,
+    minute = 0,
+    second = 0,
+    timeZoneOffsetInSeconds = 0,
+  } = components;
+  const intoDay = ((hour * 60 + minute) * 60 + second - timeZoneOffsetInSeconds) * 1000;
+  if (year === undefined) return from + ((((intoDay - from) % DAY_MS) + DAY_MS) % DAY_MS);
+  return Date.UTC(year + (system.calendar === 'japanese' ? YEARS_BEFORE_REIWA : 0), month - 1, day) + intoDay;
+}
 
 export const startMonitoring: StandIn<typeof Real.startMonitoring> = async (
   name,
   { intervalStart, intervalEnd, warningTime },
 ) => {
-  const end = timeOf(intervalEnd);
+  const end = timeOf(intervalEnd, Date.now());
   if (system.screenTimeAccess !== AuthorizationStatus.approved) throw new Error('unauthorized');
-  if (!(end - timeOf(intervalStart) >= MIN_INTERVAL_MS)) throw new Error('intervalTooShort');
+  if (!(end - timeOf(intervalStart, end - DAY_MS) >= MIN_INTERVAL_MS)) throw new Error('intervalTooShort');
   if (system.monitors.size >= MAX_MONITORS) throw new Error('excessiveActivities');
   const callbacks: [Real.CallbackName, number][] = [
     ['intervalWillEndWarning', end - (warningTime?.minute ?? 0) * 60_000],

@@ -24,6 +24,9 @@ export const system = deviceState(() => ({
   /** What the reader answers to a question about a permission. */
   allows: true,
 
+  /** The calendar that the reader has chosen. */
+  calendar: 'gregory' as 'gregory' | 'japanese',
+
   notificationAccess: 'undetermined',
   exactAlarms: true,
   pending: new Map<string, Notifications.NotificationRequestInput & { isDue(): boolean }>(),
@@ -36,7 +39,8 @@ export const system = deviceState(() => ({
 
   activitiesEnabled: true,
   activities: [] as Activity[],
-  widgetTimeline: [] as { date: Date; draw(): unknown }[],
+  widgetTimeline: [] as { date: Date; draw(iosVersion?: number): unknown }[],
+  drawWidgetPlaceholder: null as (() => unknown) | null,
   ongoing: new Map<string, Notifee.Notification & { goneAt: number }>(),
   ongoingListeners: new Set<(event: Notifee.Event) => void>(),
 

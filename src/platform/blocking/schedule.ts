@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import type { DateComponents, DeviceActivitySchedule } from 'react-native-device-activity';
 import { MINUTE_MS } from '@/domain/duration';
 
@@ -5,13 +6,15 @@ const WARNING_MINUTES = 10;
 /** Screen Time refuses an interval of less than 15 minutes. */
 const MIN_INTERVAL_MS = 16 * MINUTE_MS;
 
-/** The whole date, for midnight; and the offset, for travel and daylight saving. */
+/**
+ * The whole date, for midnight; and the offset, for travel and daylight saving. The library names no calendar, so a date
+ * is read in the phone's. Where that counts otherwise, the time of day has to do, and no Focus lasts a day.
+ */
 function components(time: number): DateComponents {
   const date = new Date(time);
+  const isGregorian = ['gregory', 'iso8601'].includes(getCalendars()[0].calendar ?? 'gregory');
   return {
-    year: date.getFullYear(),
-    month: date.getMonth() + 1,
-    day: date.getDate(),
+    ...(isGregorian && { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() }),
     hour: date.getHours(),
     minute: date.getMinutes(),
     second: date.getSeconds(),

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import notifee, {
   AndroidImportance,
   AndroidStyle,
@@ -8,6 +9,8 @@ import notifee, {
 import type { LockScreen } from './types';
 
 const ID = 'focus-running';
+/** Android 8's. Before it `timeoutAfter` does nothing, so the reader must be able to swipe the countdown away. */
+const FIRST_API_WITH_TIMEOUT = 26;
 
 /** Android's. */
 export const lockScreen: LockScreen = {
@@ -34,7 +37,7 @@ export const lockScreen: LockScreen = {
         smallIcon: 'notification_icon',
         color: focus.colors.accent,
         visibility: AndroidVisibility.PUBLIC,
-        ongoing: true,
+        ongoing: Number(Platform.Version) >= FIRST_API_WITH_TIMEOUT,
         autoCancel: false,
         onlyAlertOnce: true,
         showChronometer: true,
