@@ -36,3 +36,14 @@ it('keeps the nearest breaks, and leaves room under iOS’s 64 for a Focus', () 
   expect([evenings.length, breaks.length]).toEqual([30, 30]);
   expect(firstTimes(breaks)).toEqual([at(9, 12), at(9, 17), at(10, 8)]);
 });
+
+it('gives one notification when a break falls on the evening’s minute, with the streak', () => {
+  const { evenings, breaks } = plan({
+    breaks: [{ ...daily(20), weekdays: [2] }, daily(8), daily(12)],
+    streak: { days: 4, lastReadingDay: '2027-03-08' },
+  });
+  const times = [...evenings, ...breaks].map((each) => each.at);
+  expect([times.length, new Set(times).size]).toEqual([60, 60]);
+  expect(breaks[1]).toEqual({ at: at(9, 20), minutes: 15, streak: 4 });
+  expect(times.filter((time) => new Date(time).getHours() === 20)).toHaveLength(30);
+});

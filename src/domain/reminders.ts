@@ -34,7 +34,8 @@ export interface Schedule {
 export interface Plan {
   /** `streak` is the one that reading this evening would keep, and zero on every other evening. */
   evenings: { at: number; streak: number }[];
-  breaks: { at: number; minutes: number }[];
+  /** One that falls on an evening's minute takes its place, and its streak. */
+  breaks: { at: number; minutes: number; streak: number }[];
 }
 
 /** The coming evenings on which nothing has been read, and as many of the coming breaks as there is room for. */
@@ -61,5 +62,12 @@ export function planReminders(
     .filter((day) => last === null || day > last)
     .flatMap((day) => (evening ? { at: timeOn(day, evening), streak: keptOn(day) } : []))
     .filter(isToCome);
-  return { evenings, breaks: plannedBreaks.slice(0, MAX_PLANNED - evenings.length) };
+  const eveningAt = (at: number) => evenings.find((each) => each.at === at);
+  const withRoom = plannedBreaks.filter(({ at }) => !eveningAt(at)).slice(0, MAX_PLANNED - evenings.length);
+  return {
+    evenings: evenings.filter(({ at }) => !plannedBreaks.some((each) => each.at === at)),
+    breaks: plannedBreaks
+      .filter((each) => eveningAt(each.at) || withRoom.includes(each))
+      .map((each) => ({ ...each, streak: eveningAt(each.at)?.streak ?? 0 })),
+  };
 }

@@ -26,13 +26,16 @@ function wordsFor(book: Glance | null): ReturnType<typeof publicWords> {
 /** A reader who has switched Focus off is led to the page without one. */
 const tapStartsFocus = (): boolean => modeSetting.get() !== 'off';
 
+const withStreak = (body: string, count: number): string =>
+  count > 0 ? `${body}\n${i18n.t('reminders.keepStreak', { count })}` : body;
+
 function eveningNotices({ evenings }: Plan, book: Glance | null): Notice[] {
   const { title, lines } = wordsFor(book);
-  return evenings.map(({ at, streak: count }) => ({
+  return evenings.map(({ at, streak }) => ({
     key: dayOf(at),
     at,
     title,
-    body: count > 0 ? `${lines}\n${i18n.t('reminders.keepStreak', { count })}` : lines,
+    body: withStreak(lines, streak),
     action: book && (tapStartsFocus() ? { startsFocus: true } : { bookId: book.bookId }),
   }));
 }
@@ -47,11 +50,11 @@ function howFar(minutes: number, outlook: Outlook): string {
 async function breakNotices(db: Db, { breaks }: Plan, book: Book, glance: Glance): Promise<Notice[]> {
   const outlook = outlookFrom(book, glance.page, null, await getMsPerPage(db, layoutOf(book.edition)));
   const { title, lines } = publicWords(glance);
-  return breaks.map(({ at, minutes }) => ({
+  return breaks.map(({ at, minutes, streak }) => ({
     key: String(at),
     at,
     title,
-    body: `${lines}\n${howFar(minutes, outlook)}`,
+    body: withStreak(`${lines}\n${howFar(minutes, outlook)}`, streak),
     action: { startsFocus: true, minutes },
   }));
 }
@@ -85,7 +88,7 @@ export async function rebuildReminders(db: Db): Promise<void> {
   const glance = await getGlance(db, book);
   const plan = planReminders(now, {
     evening: enabledSetting.get() ? timeSetting.get() : null,
-    breaks: breaksSetting.get(),
+    breaks: glance ? breaksSetting.get() : [],
     streak,
     goalMetToday: today.goalMet,
     focusUntil: focus.status === 'running' ? focus.endsAt : null,
