@@ -57,6 +57,7 @@ export async function sentencesAt(book: PdfBook, number: number, offset: number)
       text: wordsOf(partsOf(spans)).replace(/[\s\ufffd]+/g, ' '),
       language,
       chapter: book.chapterAt(number)?.id ?? null,
+      pagesBefore: number - 1 + (spans[0]?.start ?? 0) / page.text.length,
     }));
   }
   return [];

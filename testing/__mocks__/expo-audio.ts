@@ -6,6 +6,8 @@ import { subscribe } from '../phone/system';
 export const audio = deviceState(() => ({
   mode: {} as Partial<Real.AudioMode>,
   playing: false,
+  /** Players that have not been released. `remove` alone releases none. */
+  players: 0,
   lockScreen: null as Real.AudioMetadata | null,
   listeners: new Set<(status: never) => void>(),
 }));
@@ -19,11 +21,15 @@ export function setPlaying(playing: boolean): void {
 
 export const setAudioModeAsync: typeof Real.setAudioModeAsync = async (mode) => void (audio.mode = mode);
 
-export const createAudioPlayer: StandIn<typeof Real.createAudioPlayer> = () => ({
-  play: () => setPlaying(true),
-  pause: () => setPlaying(false),
-  setActiveForLockScreen: (active, metadata = {}) => void (audio.lockScreen = active ? metadata : null),
-  clearLockScreenControls: () => void (audio.lockScreen = null),
-  addListener: (_, listener) => subscribe(audio.listeners, listener),
-  remove() {},
-});
+export const createAudioPlayer: StandIn<typeof Real.createAudioPlayer> = () => {
+  audio.players++;
+  return {
+    play: () => setPlaying(true),
+    pause: () => setPlaying(false),
+    setActiveForLockScreen: (active, metadata = {}) => void (audio.lockScreen = active ? metadata : null),
+    clearLockScreenControls: () => void (audio.lockScreen = null),
+    addListener: (_, listener) => subscribe(audio.listeners, listener),
+    remove() {},
+    release: () => void audio.players--,
+  };
+};

@@ -20,6 +20,8 @@ export const speech = deviceState(() => ({
     { identifier: 'anna', name: 'Anna', language: 'de-DE' },
   ],
   ringSwitchOff: false,
+  /** Android shuts the engine down with the activity, and the library never starts it again. */
+  shutDown: false,
   /** Everything that was begun. */
   said: [] as Utterance[],
   queue: [] as Utterance[],
@@ -39,7 +41,9 @@ export const speak: typeof Real.speak = (text, options = {}) => {
   const unknownVoice = options.voice && !speech.voices.some(({ identifier }) => identifier === options.voice);
   // The native call rejects, and the library calls no callback.
   if (text.length > maxSpeechInputLength || (Platform.OS === 'ios' && unknownVoice)) return;
-  const audible = Platform.OS === 'android' || !speech.ringSwitchOff || audio.mode.playsInSilentMode === true;
+  const ignoresRingSwitch =
+    options.useApplicationAudioSession === false || audio.mode.playsInSilentMode === true;
+  const audible = Platform.OS === 'android' || !speech.ringSwitchOff || ignoresRingSwitch;
   const utterance = { text, language: languageOf(options), audible, options };
   speech.said.push(utterance);
   speech.queue.push(utterance);
@@ -52,5 +56,7 @@ export const finishUtterance = (): void => void speech.queue.shift()?.options.on
 export const stop: typeof Real.stop = async () =>
   speech.queue.splice(0).forEach(({ options }) => options.onStopped?.());
 export const isSpeakingAsync: typeof Real.isSpeakingAsync = async () => speech.queue.length > 0;
-export const getAvailableVoicesAsync: StandIn<typeof Real.getAvailableVoicesAsync> = async () =>
-  speech.voices;
+export const getAvailableVoicesAsync: StandIn<typeof Real.getAvailableVoicesAsync> = async () => {
+  if (speech.shutDown) throw new Error('Unable to get voices');
+  return speech.voices;
+};

@@ -17,6 +17,8 @@ function listen(event, listener) {
 /** Starts the whole app on the stand-in phone, by its icon or by a URL. `kill` leaves only what is stored. */
 export async function launchApp({ url = null, onboarded = true } = {}) {
   if (onboarded) markOnboarded();
+  // The whole app draws whenever its database or the surface answers, which no `act` can enclose. Tests wait for states.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   AppState.currentState = 'active';
   jest.spyOn(AppState, 'addEventListener').mockImplementation(listen);
   jest.spyOn(Linking, 'addEventListener').mockImplementation(listen);

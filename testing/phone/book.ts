@@ -6,42 +6,23 @@ import { bookFields, putBook } from '../store';
 import { openPhoneStore } from './app';
 import { device } from './device';
 import { writeFile } from './files';
+import { linesOn, pageOf, placeOn } from './surface';
 import { passTime } from './system';
 
 export const BOOK = { ...bookFields({ title: 'Salt & <Light>' }), id: 'b'.repeat(64) };
 export const BOOK_LINK = `readingfocus://read/${BOOK.id}`;
-export const linesOn = (page) => `So ended page ${page}.`;
-
-const placeOn = (page) => ({
-  locator: String(page),
-  page,
-  lastPage: page,
-  pagesBefore: page - 1,
-  pagesThrough: page,
-  quote: { before: '', text: `So began page ${page}.`, after: '' },
-  inNotes: false,
-  chapter: { id: Math.ceil(page / 7), title: `Chapter ${Math.ceil(page / 7)}` },
-  chapterEndPage: Math.ceil(page / 7) * 7,
-  screensLeft: 0,
-  lastLines: linesOn(page),
-  bookmarks: [],
-  atEnd: false,
-});
+export { linesOn };
 
 export function standInSurface() {
   let page;
   let send;
   device.surface = {
     inspect: () => ({ ...BOOK, authors: [], cover: null }),
-    beforeText: () => false,
-    linesBefore: () => '',
-    search: () => ({ hits: [], total: 0 }),
-    contents: () => [0, 1, 2].map((id) => ({ id, title: `Chapter ${id + 1}`, depth: 0, page: id * 7 + 1 })),
     open({ at }, emit) {
-      [page, send] = [Number(at.locator ?? at.page), emit];
+      [page, send] = [pageOf(at), emit];
       return { place: placeOn(page), direction: 'ltr' };
     },
-    goTo: (at) => placeOn((page = Number(at.locator ?? at.page))),
+    goTo: (at) => placeOn((page = pageOf(at))),
   };
   return {
     tapCentre: () => act(async () => send('centreTapped', null)),

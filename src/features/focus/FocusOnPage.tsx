@@ -29,14 +29,19 @@ function useChapterEnd(focus: Focus | null, place: Place): void {
   }, [listens]);
 }
 
-/** Ties a Focus to the open book. `aloud` says that the voice is speaking. */
-export function FocusOnPage({ book, place, aloud }: InBook & { aloud: boolean }): ReactNode {
+/** Ties a Focus to the open book. `aloud` says that the voice is speaking, and `asleep` that its timer ran out. */
+export function FocusOnPage({
+  book,
+  place,
+  aloud,
+  asleep,
+}: InBook & { aloud: boolean; asleep: boolean }): ReactNode {
   const focus = useRunningFocus();
   const parking = usePage((page) => page.parking);
   useSentence(focus, book.id, place);
   useChapterEnd(focus, place);
-  useEffect(() => usePage.setState({ aloud }), [aloud]);
-  useEffect(() => () => usePage.setState({ aloud: false, parking: false }), []);
+  useEffect(() => usePage.setState({ aloud, asleep }), [aloud, asleep]);
+  useEffect(() => () => usePage.setState({ aloud: false, asleep: false, parking: false }), []);
   // A sheet that is open when the time runs out stays, with what was typed.
   const refuseOutsideFocus = useEffectEvent(() => focus || usePage.setState({ parking: false }));
   useEffect(

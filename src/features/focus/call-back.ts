@@ -19,12 +19,12 @@ export interface Leaving {
 function noticeFor({ at: leftAt, focus, book }: Leaving): Notice[] {
   const at = leftAt + CALL_AFTER_MS;
   const stillToCome = at > Date.now() && at < focus.endsAt;
-  if (!book || focus.paper || !stillToCome || !callBackSetting.get()) return [];
-  const { sentence } = usePage.getState();
+  const { sentence, asleep } = usePage.getState();
+  if (!book || focus.paper || asleep || !stillToCome || !callBackSetting.get()) return [];
   const { title, lines } = publicWords(
-    sentence?.bookId === book.bookId ? { ...book, lastLines: sentence.text } : book,
+    sentence?.text && sentence.bookId === book.bookId ? { ...book, lastLines: sentence.text } : book,
   );
-  return [{ key: focus.id, at, title, body: lines, action: { bookId: book.bookId } }];
+  return [{ key: focus.id, at, title, body: lines, action: { bookId: book.bookId }, silent: true }];
 }
 
 /** Null, on a return or at the Focus's end, withdraws it, also if it has come. */

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { finishUtterance } from 'expo-speech';
 import { currentRoute, launchApp, openUrl, setAppState } from '@testing/phone/app';
 import { addBookToPhone, BOOK, BOOK_LINK, findPage, standInSurface } from '@testing/phone/book';
 import { device } from '@testing/phone/device';
@@ -17,6 +18,10 @@ const SENTENCE = 'The lamp was lit and the kettle was on.';
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const findSummary = () => screen.findByTestId('focus-summary');
 const pendingCalls = () => [...system.pending.keys()].filter((id) => id.startsWith('away:'));
+const alertSounds = (sound) =>
+  waitFor(() =>
+    expect([...system.pending].find(([id]) => id.startsWith('focus:'))[1].content.sound).toBe(sound),
+  );
 const hasStatus = (status) =>
   waitFor(async () => expect(await getFocusState(store.db)).toMatchObject({ status }));
 
@@ -30,7 +35,11 @@ beforeEach(async () => {
   flashed = [];
   Object.assign(device.surface, {
     sentences: jest.fn(() =>
-      ['of the last screen.', SENTENCE].map((text) => ({ locator: text, text, language: null })),
+      ['Marta had come in from the harbour at last.', SENTENCE].map((text) => ({
+        locator: text,
+        text,
+        language: null,
+      })),
     ),
     flash: (locator) => (flashed.push(locator), null),
   });
@@ -91,17 +100,35 @@ it('does not call when switched off, and can show its clock without seconds or n
   expect(system.delivered).toEqual([]);
 });
 
-it('does not count listening with the screen off as leaving', async () => {
+it('does not count listening with the screen off as leaving, nor sound its end over the voice', async () => {
   await startFromLibrary();
   await surface.tapCentre();
   await press('Read aloud');
-  await screen.findByRole('button', { name: 'Pause' });
+  await alertSounds(false);
+  await press('Pause');
+  await alertSounds(true);
+  await press('Play');
+  await alertSounds(false);
   await setAppState('background');
   passTime(11 * MINUTE_MS);
-  expect(system.delivered.map(({ title }) => title)).toEqual(['Focus complete']);
+  expect(system.delivered).toMatchObject([{ title: 'Focus complete', sound: false }]);
   await setAppState('active');
   await hasStatus('ended');
   expect((await getFocusState(store.db)).attention).toEqual({ minutes: 10, timesLeft: 0 });
+});
+
+it('does not wake a listener whom the sleep timer has left before the Focus ends', async () => {
+  await startFromLibrary();
+  await surface.tapCentre();
+  await press('Read aloud');
+  await press('Sleep timer');
+  await press(/^5 min/, 'radio');
+  await setAppState('background');
+  passTime(6 * MINUTE_MS);
+  await act(async () => finishUtterance());
+  await waitFor(async () => expect((await getFocusState(store.db)).absences).toHaveLength(1));
+  passTime(5 * MINUTE_MS);
+  expect(system.delivered).toMatchObject([{ title: 'Focus complete', sound: false }]);
 });
 
 it('brings a parked thought back with the summary, and keeps it in the Library until it is cleared', async () => {

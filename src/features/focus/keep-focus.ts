@@ -12,7 +12,7 @@ import { openListed } from '../open-listed';
 import { planCallBack, type Leaving } from './call-back';
 import { accessChanges } from './notice-access';
 import { callBackSetting, clockSetting, hideTextSetting } from './preferences';
-import { isWithBook, watchPresence } from './presence';
+import { isWithBook, usePage, wantsQuiet, watchPresence } from './presence';
 import { reconcileFocus, type Running } from './reconcile';
 import { returnToBook } from './return-to-book';
 import { catchUpOnLaunch, readWithFocus } from './start';
@@ -79,6 +79,7 @@ export function keepFocus(store: Store): () => void {
       if (tables.has('meta') || (running && (tables.has('position') || tables.has('book')))) reconcile();
     }),
     watchPresence((withBook) => running && recordPresence(withBook)),
+    usePage.subscribe((page, before) => running && wantsQuiet(page) !== wantsQuiet(before) && reconcile()),
     ...[hideTextSetting, clockSetting, accessChanges].map((source) => source.subscribe(reconcile)),
     ...[hideTextSetting, callBackSetting].map((source) => source.subscribe(callBack)),
     notifications.attach({

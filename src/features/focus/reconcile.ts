@@ -14,6 +14,7 @@ import { notifications, type Notice } from '@/platform/notifications';
 import { PALETTES } from '@/ui';
 import { reportFailedAutosave } from '../live';
 import { clockSetting } from './preferences';
+import { usePage, wantsQuiet } from './presence';
 import { publicWords } from './public-words';
 
 function blockFor(focus: Focus, book: Glance | null): Block {
@@ -43,6 +44,7 @@ function alertFor(focus: Focus, book: Glance | null): Notice {
     title: i18n.t('focus.complete'),
     body: count === null ? i18n.t('focus.outside.leftRunning') : i18n.t('focus.outside.done', { count }),
     action: book && { bookId: book.bookId },
+    silent: wantsQuiet(usePage.getState()),
   };
 }
 

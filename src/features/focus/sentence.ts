@@ -1,21 +1,16 @@
 /** The sentence where the reader stopped. Only the screen is known, so it is its first: from there nothing is skipped. */
 import { useEffect, useEffectEvent } from 'react';
-import type { Place, Sentence } from '@protocol';
+import type { Place } from '@protocol';
 import type { Focus } from '@/domain/focus';
+import { firstWholeSentence } from '@/domain/whole-sentence';
 import { bookSurface } from '@/platform/surface';
 import { usePage } from './presence';
 
 /** So that the search never holds up the drawing of a turn. */
 const AFTER_TURN_MS = 150;
-const CANDIDATES = 3;
-const MIN_LENGTH = 24;
 
 /** When the return that was last marked happened. */
 let markedReturn: number | null = null;
-
-/** A heading, or the tail of the last screen's sentence, would say little by itself. */
-const standsAlone = ({ text }: Sentence): boolean =>
-  text.length >= MIN_LENGTH && !/^\s*[a-zà-ÿа-я]/.test(text) && /[.!?…。！？؟]/.test(text);
 
 /** A page that has closed or failed meanwhile has nothing to mark, which loses nothing. */
 export function markSentence(): void {
@@ -24,7 +19,11 @@ export function markSentence(): void {
 }
 
 /** Keeps the sentence at hand during a Focus, since a hidden page can't be asked, and marks it on a return. */
-export function useSentence(focus: Focus | null, bookId: string, { locator }: Place): void {
+export function useSentence(
+  focus: Focus | null,
+  bookId: string,
+  { locator, quote: { before } }: Place,
+): void {
   const running = focus !== null;
   const backAt = focus?.absences?.findLast(({ to }) => to !== null)?.to ?? null;
   const markOnce = useEffectEvent(() => {
@@ -39,8 +38,9 @@ export function useSentence(focus: Focus | null, bookId: string, { locator }: Pl
     async function find(): Promise<void> {
       const sentences = await bookSurface.call('sentences', { after: null });
       if (!wanted) return;
-      const first = sentences.slice(0, CANDIDATES).find(standsAlone) ?? sentences[0];
-      usePage.setState({ sentence: first ? { ...first, bookId } : null });
+      const whole = firstWholeSentence(before, sentences);
+      const marked = whole ?? sentences[0];
+      usePage.setState({ sentence: marked ? { bookId, locator: marked.locator, text: whole?.text } : null });
       markOnce();
     }
     // Without a sentence, the notification has the last lines.
@@ -49,5 +49,5 @@ export function useSentence(focus: Focus | null, bookId: string, { locator }: Pl
       wanted = false;
       clearTimeout(timer);
     };
-  }, [running, bookId, locator, backAt]);
+  }, [running, bookId, locator, before, backAt]);
 }

@@ -16,7 +16,7 @@ import { PageSheets } from './PageSheets';
 import type { Reading } from './reading';
 import { SearchSheet } from './SearchSheet';
 import { ShortcutsSheet } from './Shortcuts';
-import { isPlaying } from './speech/narrator';
+import { isPlaying, type VoiceStatus } from './speech/narrator';
 import { SpeechBar } from './speech/SpeechBar';
 import { useNarrator } from './speech/use-narrator';
 import { TextViewOffer } from './TextViewOffer';
@@ -39,9 +39,11 @@ function FocusSheetHere({ book, reading, onClose }: InBook & { onClose(): void }
   return place && <FocusSheet book={book} place={place} onClose={onClose} />;
 }
 
-function FocusOnThisPage({ book, reading, aloud }: InBook & { aloud: boolean }): ReactNode {
+function FocusOnThisPage({ book, reading, voice }: InBook & { voice: VoiceStatus }): ReactNode {
   const place = useStateOf(reading.state, (state) => state.place);
-  return place && <FocusOnPage book={book} place={place} aloud={aloud} />;
+  return (
+    place && <FocusOnPage book={book} place={place} aloud={isPlaying(voice)} asleep={voice === 'asleep'} />
+  );
 }
 
 /** Everything around an open page. It does not follow the place itself, so a turn draws only the margins again. */
@@ -124,7 +126,7 @@ export function Chrome({ book, reading, control, onNoticesHeight }: ChromeProps)
         {voice !== 'off' && <SpeechBar narrator={narrator} reading={reading} />}
       </Notices>
       {!pictured && toolbar && <Toolbar book={book} reading={reading} control={control} run={run} />}
-      <FocusOnThisPage book={book} reading={reading} aloud={isPlaying(voice)} />
+      <FocusOnThisPage book={book} reading={reading} voice={voice} />
       <PageSheets bookId={book.id} reading={reading} />
       {sheet === 'contents' && <ContentsSheet book={book} reading={reading} onClose={close} />}
       {sheet === 'search' && <SearchSheet reading={reading} onClose={close} />}

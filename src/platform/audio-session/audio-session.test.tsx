@@ -5,7 +5,7 @@ it('plays on a silenced and locked phone, and reports only what the system did',
   const onPlayingChange = jest.fn();
   const session = await startAudioSession({ title: 'Salt', author: 'Mira Lane', onPlayingChange });
   expect(audio).toMatchObject({
-    mode: { playsInSilentMode: true, shouldPlayInBackground: true },
+    mode: { playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMixPersistent' },
     playing: true,
     lockScreen: { title: 'Salt', artist: 'Mira Lane' },
   });
@@ -17,5 +17,5 @@ it('plays on a silenced and locked phone, and reports only what the system did',
   setPlaying(true);
   session.end();
   expect(onPlayingChange.mock.calls.flat()).toEqual([true, false, true]);
-  expect(audio).toMatchObject({ playing: false, lockScreen: null });
+  expect(audio).toMatchObject({ playing: false, lockScreen: null, players: 0 });
 });

@@ -9,8 +9,9 @@ export const startAudioSession: StartAudioSession = async ({ title, author, onPl
   await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    // Without this the lock screen shows no controls.
-    interruptionMode: 'doNotMix',
+    // A session that mixes has no controls on the lock screen. With plain `doNotMix`, the music that was playing
+    // before would come back when the sleep timer stops the voice.
+    interruptionMode: 'doNotMixPersistent',
   });
   const player = createAudioPlayer(require('../../../assets/silence.wav') as number);
   player.loop = true;
@@ -39,10 +40,11 @@ export const startAudioSession: StartAudioSession = async ({ title, author, onPl
       if (ended) return;
       ended = true;
       subscription.remove();
-      // Pausing is what lets other apps' sound come back.
       player.pause();
       player.clearLockScreenControls();
       player.remove();
+      // Until then Android keeps the player's media session, to which a headphone's button would go.
+      player.release();
     },
   };
 };

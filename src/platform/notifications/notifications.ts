@@ -16,16 +16,16 @@ const isOfKind = (identifier: string, kind: NoticeKind): boolean => identifier.s
 
 async function schedule({ kind, channelName, notices }: NoticeGroup): Promise<void> {
   const urgent = kind === 'focus';
-  const silent = kind === 'away';
   await Expo.setNotificationChannelAsync(kind, {
     name: channelName,
     // Below the default importance, Android keeps a notification off the lock screen.
     importance: urgent ? Expo.AndroidImportance.HIGH : Expo.AndroidImportance.DEFAULT,
-    ...(silent && { sound: null, enableVibrate: false }),
+    ...(kind === 'away' && { sound: null, enableVibrate: false }),
   });
-  for (const { key, at, title, body, action } of notices) {
+  for (const { key, at, title, body, action, silent } of notices) {
     await Expo.scheduleNotificationAsync({
       identifier: `${kind}:${key}`,
+      // On Android too, `sound: false` silences it, whatever its channel would do.
       content: { title, body, sound: !silent, data: { ...action } },
       trigger: {
         type: Expo.SchedulableTriggerInputTypes.DATE,

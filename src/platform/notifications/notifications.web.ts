@@ -14,13 +14,13 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 
 const permission = (): NotificationPermission => globalThis.Notification?.permission ?? 'denied';
 
-function show(kind: NoticeKind, { key, title, body, action }: Notice): void {
+function show(kind: NoticeKind, { key, title, body, action, silent = false }: Notice): void {
   if (!app || permission() !== 'granted' || (kind !== 'focus' && app.isReading())) return;
   const options = {
     body,
     tag: `${kind}:${key}`,
     icon: '/icons/icon-192.png',
-    silent: kind === 'away',
+    silent,
     data: action,
   };
   try {

@@ -12,6 +12,8 @@ export interface Notice {
   body: string;
   /** Null only opens the app. */
   action: TapAction | null;
+  /** It comes with no sound or vibration. */
+  silent?: boolean;
 }
 
 export interface NoticeGroup {

@@ -21,25 +21,46 @@ export async function voicesFor(language: string): Promise<Voice[]> {
 export const lacksVoiceFor = async (language: string): Promise<boolean> =>
   (await voicesFor(language)).length === 0 && known.length > 0;
 
-/** A phone never answers for a voice that it no longer has, and Android knows a region only through a voice. */
+/** Google's engine lists voices that need the network beside those on the phone, and names its default `…-language`. */
+const androidVoiceAmong = (voices: Voice[]): Voice | undefined =>
+  voices.find(({ identifier }) => identifier.endsWith('-language')) ??
+  voices.find(({ identifier }) => !identifier.endsWith('-network'));
+
+/**
+ * A phone never answers for a voice that it no longer has. Android knows a region only through a voice, and iOS reads
+ * in the phone's own language when it has no voice for the region.
+ */
 function chooseVoice(
   language: string | undefined,
   wanted: string | undefined,
 ): { language?: string; voice?: string } {
   const voice = known.find(({ identifier }) => identifier === wanted)?.identifier;
-  if (Platform.OS !== 'android' || !language) return { language, voice };
-  const regional = known.find((each) => tagOf(each.language) === tagOf(language));
-  return { language: codeOf(language), voice: voice ?? regional?.identifier };
+  if (Platform.OS === 'web' || !language) return { language, voice };
+  const regional = known.filter((each) => tagOf(each.language) === tagOf(language));
+  if (Platform.OS === 'ios') return { language: regional[0]?.language ?? codeOf(language), voice };
+  return { language: codeOf(language), voice: voice ?? androidVoiceAmong(regional)?.identifier };
+}
+
+/** On iOS the library makes a rate of 2 the system's fastest, which is far more than twice as fast. */
+const systemRate = (rate: number): number => (Platform.OS === 'ios' && rate > 1 ? 1 + (rate - 1) / 4 : rate);
+
+interface Saying {
+  language?: string;
+  voice?: string;
+  rate: number;
+  /** The caller has started an audio session. Without one, iOS sees to it that the words are heard. */
+  inSession?: boolean;
 }
 
 /** Resolves to whether it was said to its end, and rejects when the system can't say it. */
-export async function say(
-  text: string,
-  options: { language?: string; voice?: string; rate: number },
-): Promise<boolean> {
+export async function say(text: string, options: Saying): Promise<boolean> {
   const hushesBefore = hushes;
   if (known.length === 0) known = await installedVoices();
-  const speaking = { rate: options.rate, ...chooseVoice(options.language, options.voice) };
+  const speaking = {
+    rate: systemRate(options.rate),
+    useApplicationAudioSession: options.inSession ?? false,
+    ...chooseVoice(options.language, options.voice),
+  };
   const sayPart = (part: string) =>
     new Promise<boolean>((resolve, onError) =>
       speak(part, { ...speaking, onDone: () => resolve(true), onStopped: () => resolve(false), onError }),

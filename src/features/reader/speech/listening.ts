@@ -1,37 +1,60 @@
 /** Ties a narrator to the surface, the system's voices, and the controls outside the app. */
-import type { Book } from '@/data/library/books';
 import { i18n } from '@/i18n';
+import { isAttended } from '@/platform/attention';
 import { startAudioSession, type AudioSession } from '@/platform/audio-session';
-import { claimMediaKeys, hush, lacksVoiceFor, say, type MediaKeys } from '@/platform/speech';
+import {
+  claimMediaKeys,
+  hush,
+  lacksVoiceFor,
+  say,
+  surfaceRestsInBackground,
+  type MediaKeys,
+} from '@/platform/speech';
 import { bookSurface } from '@/platform/surface';
 import { toast } from '@/ui';
+import { hideTextSetting } from '../../focus';
+import type { Reading } from '../reading';
+import { Follower } from './follower';
 import { isPlaying, Narrator } from './narrator';
 import { rateSetting, spokenLanguageOf, voiceSetting } from './preferences';
+
+/** Where the surface may rest, about three hours of speech are fetched while it is still awake. */
+const SENTENCES_AHEAD = surfaceRestsInBackground ? 1500 : 12;
+
+const isCutOff = (): boolean => surfaceRestsInBackground && !isAttended();
 
 const sameLanguage = (one: string, other: string): boolean =>
   one.toLowerCase().split('-')[0] === other.toLowerCase().split('-')[0];
 
-export function createNarrator(book: Book): Narrator {
+export function createNarrator(reading: Reading): Narrator {
+  const { book } = reading;
+  const follower = new Follower(bookSurface, reading, isCutOff);
   const language = spokenLanguageOf(book);
-  const names = { title: book.title, author: book.author };
   let controls: Promise<[AudioSession, MediaKeys]> | null = null;
 
   async function takeControls(): Promise<[AudioSession, MediaKeys]> {
     const onPlayingChange = (playing: boolean) => (playing ? narrator.play() : narrator.pause());
-    const session = await startAudioSession({ ...names, onPlayingChange });
+    const names = hideTextSetting.get()
+      ? { title: i18n.t('common.appName'), author: '' }
+      : { title: book.title, author: book.author };
+    if (surfaceRestsInBackground) follower.prepare();
+    // This can fail, so it comes before the session, which nothing would then end.
     if (await lacksVoiceFor(language)) toast(i18n.t('reader.speech.otherVoice'), { problem: true });
+    const session = await startAudioSession({ ...names, onPlayingChange });
     const onSkip = (by: -1 | 1) => narrator.skip(by);
     return [session, claimMediaKeys({ ...names, onPlayingChange, onSkip, onStop: () => narrator.stop() })];
   }
 
   const narrator: Narrator = new Narrator({
     sentences: (after) => bookSurface.call('sentences', { after }),
-    // The voice goes on without the page, which catches up with the next sentence.
-    follow: (locator) => void bookSurface.call('follow', locator).catch(console.warn),
+    sentencesAhead: SENTENCES_AHEAD,
+    isCutOff,
+    follow: (sentence) => follower.follow(sentence),
+    catchUp: () => follower.catchUp(),
     say(sentence) {
       const spoken = sentence.language ?? language;
       const voice = sameLanguage(spoken, language) ? voiceSetting.get()[language] : undefined;
-      return say(sentence.text, { language: spoken, voice, rate: rateSetting.get() });
+      return say(sentence.text, { language: spoken, voice, rate: rateSetting.get(), inSession: true });
     },
     hush,
     prepare: async () => void (await (controls ??= takeControls())),

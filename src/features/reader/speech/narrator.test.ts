@@ -14,10 +14,14 @@ async function listen({ length = 30 } = {}) {
   const room = { top: 0, now: 0, said: [], marked: null, problems: [], voice: null };
   const narrator = new Narrator({
     async sentences(after) {
+      if (room.cutOff) await new Promise(() => {});
       const from = after === null ? room.top : Number(after) + 1;
       return sentences.slice(from, from + 4);
     },
-    follow: (locator) => (room.marked = locator),
+    sentencesAhead: 12,
+    catchUp() {},
+    isCutOff: () => room.cutOff,
+    follow: (sentence) => (room.marked = sentence?.locator ?? null),
     say: ({ text }) =>
       new Promise((finish, fail) => {
         room.said.push(Number(text));
@@ -102,4 +106,11 @@ it('ends quietly with the book, and says why when it can’t read', async () => 
   const mute = await listen();
   await mute.after(() => mute.room.voice.fail(new Error('no voice')));
   expect([mute.status(), mute.room.problems]).toEqual(['off', ['noVoice']]);
+});
+
+it('says all that it has in hand when it is cut off from the book, and then pauses', async () => {
+  const { room, hear, status } = await listen();
+  room.cutOff = true;
+  await hear(12);
+  expect([status(), room.said.at(-1), room.problems]).toEqual(['paused', 11, []]);
 });

@@ -14,8 +14,14 @@ export type SpeechProblem = 'noText' | 'unreadable' | 'noVoice';
 
 export interface NarratorHost {
   sentences(after: string | null): Promise<Sentence[]>;
+  /** How many to keep in hand. */
+  sentencesAhead: number;
+  /** Whether asking for more may get no answer for now. */
+  isCutOff(): boolean;
   /** Marks a sentence and turns to it, or with null clears the mark. The voice never waits for this. */
-  follow(locator: string | null): void;
+  follow(sentence: Sentence | null): void;
+  /** Turns to where the voice has come while the page could not follow. */
+  catchUp(): void;
   /** Resolves to whether it was heard to its end. */
   say(sentence: Sentence): Promise<boolean>;
   hush(): Promise<void>;
@@ -75,7 +81,7 @@ export class Narrator {
     this.script.move(by);
     this.chapter = undefined;
     if (isPlaying(this.status)) this.start();
-    else if (this.script.current) this.host.follow(this.script.current.locator);
+    else if (this.script.current) this.host.follow(this.script.current);
   }
 
   /** The reader has turned or jumped, and the voice goes on from there. */
@@ -88,7 +94,8 @@ export class Narrator {
 
   /** Shows the sentence again, on a page that could not follow while the phone was locked. */
   showPlace(): void {
-    if (this.script?.current && this.status !== 'asleep') this.host.follow(this.script.current.locator);
+    this.host.catchUp();
+    if (this.script?.current && this.status !== 'asleep') this.host.follow(this.script.current);
   }
 
   setSleep(sleep: Sleep | null): void {
@@ -101,6 +108,7 @@ export class Narrator {
   }
 
   private forgetPlace(): void {
+    this.script?.discard();
     this.script = null;
     this.chapter = undefined;
     this.host.follow(null);
@@ -114,7 +122,7 @@ export class Narrator {
 
   private start(): void {
     if (this.status === 'off') this.host.follow(null);
-    const script = (this.script ??= new Script(this.host.sentences));
+    const script = (this.script ??= new Script(this.host.sentences, this.host.sentencesAhead));
     const run = ++this.runs;
     this.state.setState({ status: 'waiting' });
     void this.speak(script, () => run === this.runs);
@@ -128,6 +136,8 @@ export class Narrator {
       await Promise.all([this.host.hush(), this.host.prepare()]);
       while (isWanted()) {
         problem = 'unreadable';
+        // Waiting would play silence, and count as listening, until the phone is unlocked.
+        if (script.needsMore && this.host.isCutOff()) return this.pause();
         if (!script.current) this.state.setState({ status: 'waiting' });
         const sentence = await script.waitForCurrent();
         if (!isWanted()) return;
@@ -137,7 +147,7 @@ export class Narrator {
         problem = 'noVoice';
         this.chapter = sentence.chapter;
         this.state.setState({ status: 'speaking' });
-        this.host.follow(sentence.locator);
+        this.host.follow(sentence);
         const heard = await this.host.say(sentence);
         if (!isWanted()) return;
         if (!heard) return this.pause();

@@ -1,8 +1,5 @@
 import type { Sentence } from '@protocol';
 
-/** A locked phone may be slow to answer, so more is asked for while this many sentences are still in hand. */
-const SENTENCES_AHEAD = 12;
-
 /** The sentences to be read aloud from one screen on, and which of them the voice is at. */
 export class Script {
   private readonly sentences: Sentence[] = [];
@@ -10,12 +7,23 @@ export class Script {
   private ended = false;
   private loading: Promise<void> | null = null;
 
-  /** `load` gives some sentences after a locator, or with null from the top of the screen, and none at the end. */
-  constructor(private readonly load: (after: string | null) => Promise<Sentence[]>) {}
+  /**
+   * `load` gives some sentences after a locator, or with null from the top of the screen, and none at the end. More are
+   * asked for until `ahead` of them are in hand.
+   */
+  constructor(
+    private readonly load: (after: string | null) => Promise<Sentence[]>,
+    private ahead: number,
+  ) {}
 
   /** Undefined while it has to be waited for, and past the book's end. */
   get current(): Sentence | undefined {
     return this.sentences[this.index];
+  }
+
+  /** The voice has said all that is in hand, and the book goes on. */
+  get needsMore(): boolean {
+    return !this.current && !this.ended;
   }
 
   get isEmpty(): boolean {
@@ -23,7 +31,7 @@ export class Script {
   }
 
   async waitForCurrent(): Promise<Sentence | undefined> {
-    while (!this.current && !this.ended) await this.loadMore();
+    while (this.needsMore) await this.loadMore();
     return this.current;
   }
 
@@ -33,8 +41,17 @@ export class Script {
   }
 
   loadAhead(): void {
-    // A failure here shows when the voice gets there, and asks again.
-    if (!this.ended && this.sentences.length - this.index < SENTENCES_AHEAD) this.loadMore().catch(() => {});
+    if (this.ended || this.loading || this.sentences.length - this.index >= this.ahead) return;
+    this.loadMore().then(
+      () => this.loadAhead(),
+      // A failure here shows when the voice gets there, and asks again.
+      () => {},
+    );
+  }
+
+  /** Stops loading ahead. */
+  discard(): void {
+    this.ahead = 0;
   }
 
   private loadMore(): Promise<void> {

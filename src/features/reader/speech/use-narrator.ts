@@ -7,7 +7,7 @@ import type { Narrator } from './narrator';
 
 /** The voice for an open book. It stops when the page is left or covered. */
 export function useNarrator(reading: Reading): Narrator {
-  const [narrator] = useState(() => createNarrator(reading.book));
+  const [narrator] = useState(() => createNarrator(reading));
   const focus = useRunningFocus();
   const focusEndsAt = !focus ? 0 : focus.plannedMinutes === null ? Infinity : focus.endsAt;
   useEffect(() => narrator.setFocusEnd(focusEndsAt), [narrator, focusEndsAt]);

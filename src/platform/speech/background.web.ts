@@ -1,0 +1,2 @@
+/** A hidden tab goes on running. */
+export const surfaceRestsInBackground: boolean = false;
