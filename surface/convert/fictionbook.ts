@@ -6,7 +6,7 @@ import { isCDATA, isTag, isText, type AnyNode, type Element } from 'domhandler';
 import { prevElementSibling, textContent } from 'domutils';
 import { decodeHTMLStrict } from 'entities';
 import { attribute, childrenOf, decodeText, named, parseXml, textOf } from '../epub/unpack/xml';
-import { localName } from '../epub/visible-text';
+import { localName } from '../epub/markup';
 import { RefusedError } from '../refusal';
 import {
   chapterName,

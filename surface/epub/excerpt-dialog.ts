@@ -6,7 +6,7 @@ import { contains } from '../reading/mark-layer';
 import { Frame, type Unit } from './frame';
 import { HORIZONTAL } from './piece';
 import type { Publication } from './publication';
-import { LINK } from './sanitise';
+import { LINK } from './markup';
 import { force, PANS } from './style/reader-css';
 import { typeset } from './typeset';
 

@@ -4,11 +4,11 @@ import { MarkLayer } from '../reading/mark-layer';
 import { TextMap } from '../reading/text-map';
 import { Paths } from './cfi';
 import { mapText } from './map-text';
-import { parseXhtml } from './parse';
+import { FILE, parseBody } from './markup';
 import type { Publication } from './publication';
-import { FILE } from './sanitise';
 import { BOOK_URL, type Sheet } from './style/css-links';
 import { copyWithoutHyphens } from './style/hyphenation';
+import { adaptStyleAttributes } from './style/publisher-css';
 
 /** WebKit fires no listeners in a frame without `allow-scripts`, so it is the policy that keeps scripts from running. */
 const SANDBOX = 'allow-same-origin allow-scripts';
@@ -24,8 +24,8 @@ export interface Unit {
 
 export interface Filling {
   bookCss: Sheet[];
-  /** The reader's own rules, which may depend on the part's markup. */
-  readerCss(markup: string): string;
+  /** The reader's own rules, which may depend on the part and on its `style` attributes. */
+  readerCss(body: Element, ownStyles: string[]): string;
   /** Runs while the pictures load. */
   prepare?(text: string): Promise<unknown>;
   /** Takes out of the part what is to be shown, where that is not all of it. */
@@ -75,8 +75,9 @@ export class Frame {
       book.section(unit.section),
       book.markup(unit.section, unit.part),
     ]);
-    const whole = parseXhtml(markup).documentElement;
-    const body = this.document.adoptNode(excerpt?.(whole) ?? whole);
+    const parsed = parseBody(markup);
+    const ownStyles = book.item(unit.section).fixed ? [] : adaptStyleAttributes(parsed);
+    const body = this.document.adoptNode(excerpt?.(parsed) ?? parsed);
     const { origin, start } = section.parts[unit.part] ?? { origin: [], start: 0 };
     const map = mapText(body);
     const stale = this.urls;
@@ -91,7 +92,7 @@ export class Frame {
     const root = this.document.documentElement;
     for (const name of root.getAttributeNames()) root.removeAttribute(name);
     for (const [name, value] of section.rootAttributes) root.setAttribute(name, value);
-    const rules = readerCss(markup);
+    const rules = readerCss(body, ownStyles);
     if (this.readerSheet.textContent !== rules) this.readerSheet.textContent = rules;
     this.document.body.replaceWith(body);
     stale.forEach((url) => URL.revokeObjectURL(url));

@@ -2,7 +2,7 @@
 import { createStore, get, promisifyRequest, setMany, update } from 'idb-keyval';
 
 /** Raise it whenever the shape or the making of anything in the index changes. */
-const VERSION = 5;
+const VERSION = 6;
 const MAX_BOOKS = 12;
 const BOOKS_KEY = 'books';
 

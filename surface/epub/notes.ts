@@ -1,9 +1,7 @@
 import type { Unit } from './frame';
 import { elementNamed } from './locators';
-import { kindOf, parseXhtml } from './parse';
+import { kindOf, LINK, parseBody } from './markup';
 import type { Publication } from './publication';
-import { LINK } from './sanitise';
-import { splitOff } from './split';
 import { force, HEADINGS } from './style/reader-css';
 
 const NOTE_MARK = /^[[({]?(\d{1,4}|[a-z]|[*†‡§]+)[\])}]?$/i;
@@ -73,12 +71,10 @@ export function excerptOf(body: Element, blocks: Element[]): Element {
     if (element !== body)
       force(element, { margin: 0, padding: 0, border: 0, 'text-indent': 0, 'inline-size': 'auto' });
   }
-  const end = body.ownerDocument.createElement('span');
-  blocks.at(-1)?.after(end);
-  splitOff(body, end);
-  const copy = blocks[0] ? splitOff(body, blocks[0]) : body;
-  for (const link of copy.querySelectorAll(`[${LINK}]`)) if (/^\s*↩/.test(link.textContent)) link.remove();
-  return copy;
+  for (let kept = blocks, parent; (parent = kept[0]?.parentElement); kept = [parent])
+    parent.replaceChildren(...kept);
+  for (const link of body.querySelectorAll(`[${LINK}]`)) if (/^\s*↩/.test(link.textContent)) link.remove();
+  return body;
 }
 
 export interface Note {
@@ -93,7 +89,7 @@ export async function findNote(book: Publication, section: number, fragment: str
   const anchor = anchors.get(fragment);
   // What lies inside a hidden element has no anchor.
   for (const part of anchor ? [anchor.part] : parts.keys()) {
-    const blocks = blocksOfNote(parseXhtml(await book.markup(section, part)).documentElement, fragment);
+    const blocks = blocksOfNote(parseBody(await book.markup(section, part)), fragment);
     if (blocks.some((block) => block.textContent.trim() || block.querySelector('img, svg')))
       return {
         unit: { section, part },

@@ -7,7 +7,7 @@ import type { TextPoint } from './flow-source';
 import { isLastPart, type Layout, type Shown } from './layout';
 import { isInView, textLocator } from './locators';
 import type { Publication } from './publication';
-import { LICENCE_ID } from './visible-text';
+import { LICENCE_ID } from './markup';
 
 /** A screen that holds less than this much of a page is not typical of its chapter. */
 const MIN_SCREEN_PAGES = 0.15;

@@ -2,26 +2,26 @@ import { firstPages } from '@/domain/pages';
 import type { BookFile } from '../book-file';
 import { pause } from '../load';
 import { countUpTo } from '../reading/text-map';
-import { searchable, type Searchable } from '../reading/text-search';
-import { refusalOf, RefusedError } from '../refusal';
+import type { Searchable } from '../reading/text-search';
+import { refusalOf } from '../refusal';
 import { worker } from '../worker';
 import type { FlowSource } from './flow-source';
 import { IndexStore } from './index-store';
 import type { Outline, SpineItem } from './outline';
 import { pathKey, type Link } from './paths';
-import { buildSection, pictureMarkup, type Section } from './section';
+import type { Section } from './section';
 import { withImports, type Sheet } from './style/css-links';
 import { adaptSheets, withEpubPrefix } from './style/publisher-css';
 import type { Container } from './unpack/container';
 
-/** How many parts' markup and sections' text are held in memory. The rest is in the index. */
-const MAX_HELD_ENTRIES = 60;
+/** How many sections' markup is held in memory. */
+const MAX_HELD_SECTIONS = 6;
 const INDEXING_PAUSE_MS = 8;
 
 /** How many sections' adapted styles are held. Most books give all their sections the same. */
 const MAX_HELD_STYLES = 8;
 
-type Files = Pick<Container, 'text' | 'blob'>;
+type Files = Pick<Container, 'markup' | 'text' | 'stylesheet' | 'blob'>;
 
 const openContainer = async (file: () => Promise<BookFile>) => (await worker()).openEpub(await file());
 
@@ -44,7 +44,7 @@ export class Publication {
   readonly firstPages: number[];
   private readonly byPath: Map<string, number>;
   private readonly sections = new Map<number, Promise<Section>>();
-  private readonly held = new Map<string, string>();
+  private readonly held = new Map<number, Promise<string[]>>();
   private readonly texts = new Map<number, Promise<Searchable>>();
   private readonly styles = new Map<string, Promise<string>>();
   private readonly sheets = new Map<string, Promise<Sheet[]>>();
@@ -97,7 +97,9 @@ export class Publication {
     }));
     const { direction, language } = source;
     const files: Files = {
-      text: (path) => source.section(Number(path)),
+      markup: async (item) => (await worker()).markupOf(item, await source.section(Number(item.path))),
+      text: async (item) => (await worker()).textOf(item, await source.section(Number(item.path))),
+      stylesheet: async () => null,
       blob: (path) => source.file(`/${path}`),
     };
     const outline = { spine, contents: [], direction, language };
@@ -122,30 +124,28 @@ export class Publication {
 
   section(number: number): Promise<Section> {
     return remembered(this.sections, number, async () => {
-      const section =
-        (await this.index.get<Section>(`section/${number}`)) ?? (await this.build(number)).section;
-      this.known.set(number, section);
-      return section;
+      const stored = this.known.get(number) ?? (await this.index.get<Section>(`section/${number}`));
+      if (stored) this.known.set(number, stored);
+      else await this.partsOf(number);
+      return this.known.get(number) as Section;
     });
   }
 
+  /** The index keeps the parts that were shown, so that the book opens there again without being unpacked. */
   async markup(number: number, part: number): Promise<string> {
     const key = `markup/${number}/${part}`;
-    return (
-      this.held.get(key) ??
-      (await this.index.get<string>(key)) ??
-      (await this.build(number)).markup[part] ??
-      ''
-    );
+    const stored = this.held.has(number) ? undefined : await this.index.get<string>(key);
+    if (stored !== undefined) return stored;
+    const markup = (await this.partsOf(number))[part] ?? '';
+    void this.index.set({ [key]: markup });
+    return markup;
   }
 
   text(number: number): Promise<Searchable> {
     return remembered(this.texts, number, async () => {
-      await this.section(number);
-      const key = `text/${number}`;
-      return searchable(
-        this.held.get(key) ?? (await this.index.get<string>(key)) ?? (await this.build(number)).text,
-      );
+      const { section, text } = await this.read((files) => files.text(this.item(number)));
+      this.learn(number, section);
+      return text;
     });
   }
 
@@ -198,7 +198,7 @@ export class Publication {
   private stylesheet(path: string): Promise<string> {
     const reading = remembered(this.styles, path, async () => {
       const stored = await this.index.get<string>(`style/${path}`);
-      const css = stored ?? (await this.read((files) => files.text(path))) ?? '';
+      const css = stored ?? (await this.read((files) => files.stylesheet(path))) ?? '';
       if (stored === undefined) void this.index.set({ [`style/${path}`]: css });
       return css;
     });
@@ -216,19 +216,18 @@ export class Publication {
     }
   }
 
-  private async build(number: number): Promise<ReturnType<typeof buildSection>> {
-    const item = this.item(number);
-    const source =
-      item.kind === 'image' ? pictureMarkup(item) : await this.read((files) => files.text(item.path));
-    if (source === null) throw new RefusedError('damaged');
-    const built = buildSection(item, source);
-    const entries = [
-      [`text/${number}`, built.text] as const,
-      ...built.markup.map((markup, part) => [`markup/${number}/${part}`, markup] as const),
-    ];
-    for (const key of [...this.held.keys()].slice(0, -MAX_HELD_ENTRIES)) this.held.delete(key);
-    for (const [key, value] of entries) this.held.set(key, value);
-    void this.index.set({ [`section/${number}`]: built.section, ...Object.fromEntries(entries) });
-    return built;
+  private partsOf(number: number): Promise<string[]> {
+    for (const old of [...this.held.keys()].slice(0, -MAX_HELD_SECTIONS)) this.held.delete(old);
+    return remembered(this.held, number, async () => {
+      const { section, markup } = await this.read((files) => files.markup(this.item(number)));
+      this.learn(number, section);
+      return markup;
+    });
+  }
+
+  private learn(number: number, section: Section): void {
+    if (this.known.has(number)) return;
+    this.known.set(number, section);
+    void this.index.set({ [`section/${number}`]: section });
   }
 }

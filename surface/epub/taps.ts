@@ -8,7 +8,7 @@ import { linkDestination, textLocator } from './locators';
 import { excerptOf, findNote, leadsToNote } from './notes';
 import { isExternal, resolveLink } from './paths';
 import type { Publication } from './publication';
-import { LINK } from './sanitise';
+import { LINK } from './markup';
 import { ENLARGES } from './style/tables';
 
 const MIN_PICTURE_SIZE = 64;

@@ -101,10 +101,10 @@ async function fill(
   await frame.fill(book, unit, {
     bookCss,
     excerpt,
-    readerCss: (markup) =>
-      flowCss(appearance, inkVariables(bookCss.map(({ css }) => css).join() + markup, colours)) +
+    readerCss: (body, ownStyles) =>
+      flowCss(appearance, inkVariables([...bookCss.map(({ css }) => css), ...ownStyles].join(), colours)) +
       TABLE_CSS +
-      (markup.includes('MathML') ? formulaCss(colours.text) : '') +
+      (body.querySelector('math') ? formulaCss(colours.text) : '') +
       (fromGutenberg ? gutenbergCss(family !== 'publisher') : ''),
     prepare: async (text) => family === 'publisher' || loadTypeface(frame.document, family, text),
   });

@@ -1,48 +1,52 @@
-/** What counts as a book's text, for the count at import and for the page on screen alike. */
-import { PAGE_CHARS, pagesIn } from '@/domain/pages';
-
-const PARAGRAPH_SEPARATOR = 0x2029;
-
-export const UNSEEN_TAGS = new Set(
+/** What counts as a book's text, in the worker's tree of a section and in a frame's document alike. */
+const UNSEEN_TAGS = new Set(
   'head title script style template rt rp desc metadata annotation annotation-xml'.split(' '),
 );
 
-export const BLOCK_TAGS = new Set(
+const BLOCK_TAGS = new Set(
   `address article aside blockquote br caption dd div dl dt figcaption figure footer h1 h2 h3 h4 h5 h6 header hr li
    main nav ol p pre section table td th tr ul`.split(/\s+/),
 );
 
-/** Counts visible characters: a run of white space, or the gap between two blocks, is one. */
-export class VisibleCount {
-  length = 0;
-  private gap = false;
+interface Parent {
+  localName: string;
+  firstChild: unknown;
+  hasAttribute(name: string): boolean;
+}
 
-  endBlock(): void {
-    this.gap = true;
-  }
+interface TextVisitor<Tag, Words> {
+  /** `startsBlock` when a block has begun or ended since the text before. */
+  text(node: Words, startsBlock: boolean): void;
+  enter?(element: Tag): void;
+  leave?(element: Tag): void;
+}
 
-  /** `onPage` hears where in the text each further page begins. */
-  add(text: string, onPage?: (index: number) => void): void {
-    let pageEnd = pagesIn(this.length) * PAGE_CHARS;
-    for (let index = 0; index < text.length; index++) {
-      const code = text.charCodeAt(index);
-      if (code <= 32 || code === PARAGRAPH_SEPARATOR) this.gap = true;
-      else {
-        this.length += this.gap && this.length > 0 ? 2 : 1;
-        this.gap = false;
-        if (this.length > pageEnd) {
-          onPage?.(index);
-          pageEnd += PAGE_CHARS;
-        }
+/** Visits the visible text of a sanitised body, which holds nothing but elements and text. */
+export function walkText<Tag extends Parent, Words extends { data: string }>(
+  body: Tag,
+  visitor: TextVisitor<Tag, Words>,
+): void {
+  type Child = ((Tag & { data?: never }) | Words) & { nextSibling: Child };
+  let startsBlock = true;
+
+  function visit(parent: Tag): void {
+    for (let node = parent.firstChild as Child | null; node; node = node.nextSibling) {
+      const { data } = node;
+      if (data === undefined) {
+        const element = node as Tag;
+        const isBlock = BLOCK_TAGS.has(element.localName);
+        visitor.enter?.(element);
+        startsBlock ||= isBlock;
+        if (!UNSEEN_TAGS.has(element.localName) && !element.hasAttribute('hidden')) visit(element);
+        startsBlock ||= isBlock;
+        visitor.leave?.(element);
+      } else if (!startsBlock || /\S/.test(data)) {
+        // White space between blocks is not text.
+        visitor.text(node as Words, startsBlock);
+        startsBlock = false;
       }
     }
   }
+
+  visit(body);
 }
-
-/** The element that holds Project Gutenberg's licence. */
-export const LICENCE_ID = 'pg-footer';
-
-/** Whether an element's `epub:type` or role says that it is a collection of notes. */
-export const holdsNotes = (kinds: string): boolean => /\b(end|rear|foot)notes\b/.test(kinds);
-
-export const localName = (name: string): string => name.slice(name.lastIndexOf(':') + 1).toLowerCase();

@@ -1,5 +1,5 @@
 /** Mends what no stylesheet can, since it depends on what an element holds. It runs before the first layout. */
-import { XHTML } from '../parse';
+import { XHTML } from '../markup';
 import { force, NEVER_HYPHENATED } from './reader-css';
 
 /** A run up to this long, such as a number with its unit, may stay unbroken. */

@@ -3,7 +3,7 @@
  * parses them, so that shorthands arrive as longhands and each value in one spelling.
  */
 import { tokenize, TokenType } from '@csstools/css-tokenizer';
-import { EPUB } from '../parse';
+import { EPUB } from '../markup';
 import { groundColour, lineColour, textColour } from './colours';
 
 const ROOT_PIXELS = 16;
@@ -167,10 +167,19 @@ export function adaptSheets(sources: string[]): string[] {
   });
 }
 
-/** The same for a `style` attribute. */
-export function adaptDeclarations(css: string): string {
+/** The same for the `style` attributes of a body. Gives each different result once. */
+export function adaptStyleAttributes(body: Element): string[] {
+  const adapted = new Map<string, string>();
   const { style } = document.createElement('div');
-  style.cssText = css;
-  adapt(style, []);
-  return style.cssText;
+  for (const element of [body, ...body.querySelectorAll('[style]')]) {
+    const css = element.getAttribute('style');
+    if (css === null) continue;
+    if (!adapted.has(css)) {
+      style.cssText = css;
+      adapt(style, []);
+      adapted.set(css, style.cssText);
+    }
+    element.setAttribute('style', adapted.get(css) ?? '');
+  }
+  return [...adapted.values()];
 }

@@ -1,6 +1,6 @@
 import { pageColours, type Appearance } from '@/domain/appearance';
 import { fontStack } from '../../reading/typefaces';
-import { LINE_END_CSS } from '../split';
+import { LINE_END } from '../markup';
 
 const SHARED = `
   html { -webkit-text-size-adjust: none; -webkit-tap-highlight-color: transparent; }
@@ -97,5 +97,5 @@ export function flowCss(appearance: Appearance, inks: string): string {
     }
     :where(img[width][height]) { height: auto; }
     [${WAITING}] { display: none !important; }
-    ${LINE_END_CSS}`;
+    [${LINE_END}] { all: unset !important; display: block !important; }`;
 }

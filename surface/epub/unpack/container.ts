@@ -3,10 +3,11 @@ import type { BookFacts } from '@/domain/book';
 import { firstPages } from '@/domain/pages';
 import type { BookFile } from '../../book-file';
 import { refusalOf, RefusedError } from '../../refusal';
-import type { Outline } from '../outline';
+import type { Outline, SpineItem } from '../outline';
 import { resolveLink, type Link } from '../paths';
+import { findMainEnd, FIXED_PAGE, measure, type Measure } from '../sections/main-end';
+import { pictureMarkup, readSection, sectionsFrom, type Sections } from '../sections/read';
 import { readEncryption } from './encryption';
-import { findMainEnd, measure, type Measure } from './measure';
 import { BACK_MATTER, closingNotes, NOTES, readLandmarks, readNav, readNcx } from './navigation';
 import { IMAGE_NAME, Package } from './package';
 import { attribute, decodeText, named, parseXml, textOf } from './xml';
@@ -14,13 +15,13 @@ import { openZip, type Zip } from './zip';
 
 const COVER_NAME = /(^|\/)[^/]*cover[^/]*$/i;
 
-export interface Container {
+export interface Container extends Sections {
   outline(): Outline;
   /** Reads every section, so it also proves that the text is whole. */
   facts(): Promise<Omit<BookFacts, 'format' | 'coverColor' | 'fileBytes'>>;
   cover(): Promise<Blob | null>;
   /** Null when the book has no such file. It fails when the file can't be read. */
-  text(path: string): Promise<string | null>;
+  stylesheet(path: string): Promise<string | null>;
   /** Null when the book has no such file, or it is damaged. */
   blob(path: string): Promise<Blob | null>;
 }
@@ -120,7 +121,10 @@ export async function openContainer(file: BookFile): Promise<Container> {
     return new Blob([markup.replace(/^<\?xml.*?\?>/, '')], { type: 'image/svg+xml' });
   }
 
+  const sourceOf = async (item: SpineItem) => (item.kind === 'image' ? pictureMarkup(item) : text(item.path));
+
   return {
+    ...sectionsFrom(sourceOf),
     outline: () => ({
       ...layout,
       notes,
@@ -129,13 +133,13 @@ export async function openContainer(file: BookFile): Promise<Container> {
     }),
     async facts() {
       const backMatter = [...landmarks(BACK_MATTER), ...notes];
-      const ids = backMatter.map((link) => link.fragment);
       const measures: Measure[] = [];
       for (const item of layout.spine) {
+        const isCounted = !item.fixed && item.kind === 'document';
         const bytes = await zip.read(item.path);
-        measures.push(measure(item.fixed ? '' : decodeText(bytes), ids));
+        measures.push(isCounted ? measure(readSection(item, decodeText(bytes))) : FIXED_PAGE);
       }
-      const sectionLengths = measures.map(({ length }) => length);
+      const sectionLengths = measures.map(({ characters }) => characters);
       return {
         ...book.describe(),
         language: layout.language,
@@ -152,7 +156,7 @@ export async function openContainer(file: BookFile): Promise<Container> {
         (await coverOfGuide());
       return path && !book.isGeneratedCover(path) ? selfContained(path) : null;
     },
-    text: async (path) => (find(path) ? text(find(path) ?? path) : null),
+    stylesheet: async (path) => (find(path) ? text(find(path) ?? path) : null),
     blob: (path) => selfContained(find(path) ?? path),
   };
 }

@@ -1,7 +1,7 @@
 import type { Element, ParentNode } from 'domhandler';
 import type { NavEntry } from '../outline';
 import { resolveLink, type Link } from '../paths';
-import { localName } from '../visible-text';
+import { localName } from '../markup';
 import { attribute, childrenOf, named, textOf, tokens } from './xml';
 
 export const NOTES = ['endnotes', 'rearnotes', 'notes'];

@@ -2,7 +2,7 @@ import type { Element, ParentNode } from 'domhandler';
 import { gutenbergIdOf } from '@/domain/same-book';
 import type { Outline, SpineItem } from '../outline';
 import { resolveLink } from '../paths';
-import { localName } from '../visible-text';
+import { localName } from '../markup';
 import { asDirection, describeBook, type Description } from './metadata';
 import { attribute, childrenOf, named, textOf, tokens } from './xml';
 import type { Zip } from './zip';

@@ -3,7 +3,7 @@ import { isTag, type AnyNode, type Element, type ParentNode } from 'domhandler';
 import { findAll, textContent } from 'domutils';
 import { decodeHTMLStrict } from 'entities';
 import { parseDocument } from 'htmlparser2';
-import { localName } from '../visible-text';
+import { localName } from '../markup';
 
 export const parseXml = (text: string): ParentNode =>
   parseDocument(text, { xmlMode: true, decodeEntities: false, lowerCaseAttributeNames: true });

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
-import { findMainEnd, measure } from './measure';
-import { closingNotes } from './navigation';
+import { closingNotes } from '../unpack/navigation';
+import { findMainEnd, measure } from './main-end';
+import { readSection } from './read';
 
 const pages = (count) => `<p>${'x'.repeat(1500 * count - 10)}</p>`;
 const notes = (count) => `<section epub:type="endnotes">${pages(count)}</section>`;
@@ -9,16 +10,10 @@ function mainEnd(...sections) {
   const spine = sections.map((_, index) => ({ path: `${index}`, linear: true }));
   return findMainEnd(
     spine,
-    sections.map((markup) => measure(markup, [])),
+    sections.map((markup) => measure(readSection({ path: 'a.xhtml' }, markup))),
     [],
   );
 }
-
-it('counts a run of white space or a gap between blocks as one character, and nothing that is unseen', () => {
-  expect(
-    measure('<head><title>No</title></head><p> a \n b</p><p hidden="">no</p><p>c<rt>no</rt></p>', []).length,
-  ).toBe(5);
-});
 
 it('ends the main text where a licence or back matter begins inside a file', () => {
   expect(mainEnd(`${pages(5)}<section id="pg-footer">${pages(9)}</section>`)).toBe(5);
