@@ -3,8 +3,8 @@ const { withXcodeProject } = require('expo/config-plugins');
 const { readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
-const BEFORE = '    if provider.hasItemConformingToTypeIdentifier(UTType.audio.identifier) {';
-/** Asking for the book's own type also passes over a cover picture that is offered beside it. */
+const BEFORE = '    if provider.hasItemConformingToTypeIdentifier(UTType.url.identifier) &&';
+/** Asking for the book's own type also passes over a web address or a cover picture that is offered beside it. */
 const BOOKS = `    for bookType in [UTType.epub, UTType.pdf] where provider.hasItemConformingToTypeIdentifier(bookType.identifier) {
       return await handleFile(provider, type: .file, utType: bookType)
     }

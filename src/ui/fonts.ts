@@ -11,6 +11,7 @@ import type { Face } from './tokens';
 
 const GEORGIAN = /[\u10a0-\u10ff]/;
 
+/** Android first copies them into the cache, which fails on full storage. The system's typeface then stands in. */
 export const loadFonts = (): Promise<void> =>
   loadAsync({
     'app-serif': Literata_400Regular,
@@ -20,7 +21,7 @@ export const loadFonts = (): Promise<void> =>
     'app-sansBold': SourceSans3_600SemiBold,
     'app-georgian': NotoSansGeorgian_400Regular,
     'app-georgianBold': NotoSansGeorgian_600SemiBold,
-  });
+  }).catch(console.warn);
 
 /** Phones have no font stacks, so the text's script picks the file. */
 export function fontStyle(face: Face, text: string): TextStyle {

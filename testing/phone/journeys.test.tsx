@@ -5,6 +5,9 @@ import { File, Paths } from 'expo-file-system';
 import { sharing } from 'expo-sharing';
 import { createHash, randomBytes } from 'node:crypto';
 import { bookPath } from '@/domain/book-files';
+import { i18n } from '@/i18n';
+import { deviceId } from '@/platform/device-id';
+import { folderAt } from '@/platform/files/location';
 import { files } from '@/platform/files';
 import { programPath } from '../requirements';
 import { ACCOUNT, startRclone } from '../webdav-servers';
@@ -80,6 +83,16 @@ it('imports a book, exports a backup in few native reads, and restores it on ano
   await press(/^Restore from a backup/);
   await waitFor(async () => expect(await files.size(PATH)).toBe(BYTES.length));
   await expectBookAtItsPage(app);
+});
+
+it('opens on a phone that was restored without the books and the keychain, as Android’s cloud does', async () => {
+  await importAndRead();
+  const oldId = await deviceId();
+  device.keychain.clear();
+  folderAt('books').parentDirectory.delete();
+  await launchApp({ url: `readingfocus://read/${ID}` });
+  await screen.findByText(i18n.t('sync.files.missing'));
+  expect(await deviceId()).not.toBe(oldId);
 });
 
 const rclone = programPath('rclone');

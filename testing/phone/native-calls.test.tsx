@@ -1,5 +1,6 @@
 /** Where a library's native side does not do what its types suggest. */
 import { waitFor } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
 import { picker } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { photos } from 'expo-media-library';
@@ -13,6 +14,7 @@ import { pickFiles } from '@/platform/file-picker';
 import { files, isStorageFull } from '@/platform/files';
 import { watchIncomingFiles } from '@/platform/incoming-files';
 import { saveMedia } from '@/platform/photos';
+import { loadFonts } from '@/ui/fonts';
 import { writeFile } from './files';
 
 const content = new Uint8Array([1, 2, 3]);
@@ -62,6 +64,13 @@ it('has a device id while the keychain fails, and the same one if it had one', a
   keychain.fails = true;
   const id = await deviceId();
   expect([id, await deviceId()]).toEqual([expect.stringMatching(/^[\da-f]{12}$/), id]);
+});
+
+it('goes on without its typefaces when they can’t be loaded', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(Asset.prototype, 'downloadAsync').mockRejectedValue(new Error('ENOSPC'));
+  await loadFonts();
+  expect(warn).toHaveBeenCalledWith(new Error('ENOSPC'));
 });
 
 it('opens one picker for two taps, copies on no main thread of Android, and reports a picker’s failure', async () => {
