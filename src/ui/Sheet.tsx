@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { IconButton } from './Button';
 import { useReducedMotion } from './reduced-motion';
+import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 import { makeStyles, useWide } from './theme';
 import { GUTTER, MOTION_MS, radius, shadow, space } from './tokens';
@@ -45,7 +46,7 @@ export function Sheet({
   const rise = useRise();
 
   return (
-    <Modal
+    <SheetModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -96,7 +97,7 @@ export function Sheet({
           {overlay}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 
