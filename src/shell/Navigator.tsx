@@ -56,7 +56,14 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
   );
   const stack = useMemo(
     () => (
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: still ? 'none' : 'default' }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: still ? 'none' : 'default',
+          // From iOS 26 on, a swipe from anywhere would go back, also one on a slider. The one from the edge stays.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         {STACK_SCREENS.map(([name, screen]) => (
           <Stack.Screen

@@ -2,6 +2,7 @@ import type { Step } from '@protocol';
 import { painted, pause } from '../load';
 import { showsTwoPages } from '../reading/area';
 import type { Turn } from '../reading/book-view';
+import { DURATION_MS } from '../reading/motion';
 import type { Zoom } from '../reading/zoom';
 import { layOutColumns } from './columns';
 import { layOutFixed, pairPages } from './fixed-leaf';
@@ -11,8 +12,8 @@ import { layoutKey } from './page-shape';
 import type { Spot } from './ruler';
 import type { Screen, ScreenPool } from './screens';
 
-/** Neighbours are laid out once a screen has been showing for this long. */
-const IDLE_MS = 150;
+/** Neighbours are laid out once a turn has been saved, which takes about this long, and its animation has ended. */
+const SAVING_MS = 60;
 
 interface Stop {
   screen: Screen;
@@ -153,10 +154,10 @@ export class Paged implements Layout {
     const moves = this.moves;
     const stillHere = () => moves === this.moves;
     await painted();
-    await pause(IDLE_MS);
+    const { turn } = this.host.presentation.appearance;
+    await pause(turn === 'none' ? SAVING_MS : DURATION_MS[turn]);
     if (!stillHere()) return;
-    if (this.host.presentation.appearance.turn !== 'none' && this.screen.leaf.screenCount > 1)
-      await this.twin();
+    if (turn !== 'none' && this.screen.leaf.screenCount > 1) await this.twin();
     for (const step of ['forward', 'backward'] as const) {
       const stop = await this.stopBeyond(this.edge(step), step, stillHere);
       if (stop && stillHere()) stop.screen.leaf.show(stop.position);

@@ -3,39 +3,24 @@ import type { BookFile } from '../book-file';
 import { pause } from '../load';
 import { countUpTo } from '../reading/text-map';
 import type { Searchable } from '../reading/text-search';
-import { refusalOf } from '../refusal';
 import { worker } from '../worker';
 import type { FlowSource } from './flow-source';
 import { IndexStore } from './index-store';
 import type { Outline, SpineItem } from './outline';
 import { pathKey, type Link } from './paths';
+import { remembered } from './remembered';
 import type { Section } from './section';
-import { withImports, type Sheet } from './style/css-links';
-import { adaptSheets, withEpubPrefix } from './style/publisher-css';
+import type { Sheet } from './style/css-links';
+import { Stylesheets } from './stylesheets';
 import type { Container } from './unpack/container';
 
 /** How many sections' markup is held in memory. */
 const MAX_HELD_SECTIONS = 6;
 const INDEXING_PAUSE_MS = 8;
 
-/** How many sections' adapted styles are held. Most books give all their sections the same. */
-const MAX_HELD_STYLES = 8;
-
 type Files = Pick<Container, 'markup' | 'text' | 'stylesheet' | 'blob'>;
 
 const openContainer = async (file: () => Promise<BookFile>) => (await worker()).openEpub(await file());
-
-function remembered<Key, Value>(
-  cache: Map<Key, Promise<Value>>,
-  key: Key,
-  load: () => Promise<Value>,
-): Promise<Value> {
-  const value = cache.get(key) ?? load();
-  cache.set(key, value);
-  // The caller hears of a failure, and the next one tries again.
-  value.catch(() => cache.delete(key));
-  return value;
-}
 
 /** One book's sections, styles and files, from the index where it has them and from the file otherwise. */
 export class Publication {
@@ -46,8 +31,7 @@ export class Publication {
   private readonly sections = new Map<number, Promise<Section>>();
   private readonly held = new Map<number, Promise<string[]>>();
   private readonly texts = new Map<number, Promise<Searchable>>();
-  private readonly styles = new Map<string, Promise<string>>();
-  private readonly sheets = new Map<string, Promise<Sheet[]>>();
+  private readonly stylesheets: Stylesheets;
 
   private constructor(
     readonly id: string,
@@ -59,6 +43,7 @@ export class Publication {
     /** Whether it is no EPUB, but made up by a `FlowSource`. */
     readonly generated = false,
   ) {
+    this.stylesheets = new Stylesheets(index, (path) => this.read((from) => from.stylesheet(path)));
     this.firstPages = firstPages(sectionLengths);
     this.byPath = new Map(
       outline.spine.map(({ path }, section) => [pathKey(path), section] as const).reverse(),
@@ -149,24 +134,8 @@ export class Publication {
     });
   }
 
-  /** A section's stylesheets, adapted to the reader unless its layout is fixed. */
   async css(number: number): Promise<Sheet[]> {
-    const { path: base, fixed } = this.item(number);
-    const { styles } = await this.section(number);
-    const key = JSON.stringify([styles, fixed, base.slice(0, base.lastIndexOf('/') + 1)]);
-    for (const old of [...this.sheets.keys()].slice(0, -MAX_HELD_STYLES)) this.sheets.delete(old);
-    return remembered(this.sheets, key, async () => {
-      const read = (path: string) => this.stylesheet(path);
-      const nested = styles.map(async (style) =>
-        'css' in style
-          ? withImports({ css: style.css, media: '' }, base, read)
-          : withImports({ css: await read(style.path), media: '' }, style.path, read),
-      );
-      const sheets = (await Promise.all(nested)).flat();
-      const sources = sheets.map(({ css }) => css);
-      const adapted = fixed ? sources.map(withEpubPrefix) : adaptSheets(sources);
-      return sheets.map(({ media }, index) => ({ media, css: adapted[index] ?? '' }));
-    });
+    return this.stylesheets.of(this.item(number), await this.section(number));
   }
 
   /** Null for a picture or font that is missing or damaged, which is no reason to withhold the text. */
@@ -195,17 +164,6 @@ export class Publication {
     }
   }
 
-  private stylesheet(path: string): Promise<string> {
-    const reading = remembered(this.styles, path, async () => {
-      const stored = await this.index.get<string>(`style/${path}`);
-      const css = stored ?? (await this.read((files) => files.stylesheet(path))) ?? '';
-      if (stored === undefined) void this.index.set({ [`style/${path}`]: css });
-      return css;
-    });
-    // The text can be read without a stylesheet that is damaged.
-    return reading.catch((error: unknown) => (refusalOf(error) ? '' : Promise.reject(error)));
-  }
-
   /** After a failure the file is opened anew, since it may have been repaired. */
   private async read<Value>(from: (files: Files) => Promise<Value>): Promise<Value> {
     try {
@@ -217,12 +175,12 @@ export class Publication {
   }
 
   private partsOf(number: number): Promise<string[]> {
-    for (const old of [...this.held.keys()].slice(0, -MAX_HELD_SECTIONS)) this.held.delete(old);
-    return remembered(this.held, number, async () => {
+    const load = async () => {
       const { section, markup } = await this.read((files) => files.markup(this.item(number)));
       this.learn(number, section);
       return markup;
-    });
+    };
+    return remembered(this.held, number, load, MAX_HELD_SECTIONS);
   }
 
   private learn(number: number, section: Section): void {

@@ -93,7 +93,8 @@ async function fill(
 ) {
   const { family, theme } = appearance;
   const colours = pageColours(theme);
-  if (appearance.hyphenate) void hyphenatorFor(book.outline.language ?? '');
+  // Text that waited in the frame for its hyphens would be laid out twice.
+  const hyphenator = appearance.hyphenate && hyphenatorFor(book.outline.language ?? '');
   const [bookCss, { fromGutenberg }] = await Promise.all([
     book.css(unit.section),
     book.section(unit.section),
@@ -106,7 +107,8 @@ async function fill(
       TABLE_CSS +
       (body.querySelector('math') ? formulaCss(colours.text) : '') +
       (fromGutenberg ? gutenbergCss(family !== 'publisher') : ''),
-    prepare: async (text) => family === 'publisher' || loadTypeface(frame.document, family, text),
+    prepare: (text) =>
+      Promise.all([hyphenator, family === 'publisher' || loadTypeface(frame.document, family, text)]),
   });
   const root = frame.document.documentElement;
   // Hyphenation and the forms of Han characters need a language.

@@ -1,7 +1,7 @@
 import type { Step } from '@protocol';
 import { Curl } from './curl';
 
-const DURATION_MS = { slide: 220, curl: 420 };
+export const DURATION_MS = { slide: 220, curl: 420 };
 /** How far a turn by tap or key lifts the corner, as a share of the height. */
 const RESTING_LIFT = 0.12;
 

@@ -30,7 +30,16 @@ async function holdLock(options: OpenOptions): Promise<() => void> {
   throw new DatabaseUnavailableError('otherTab');
 }
 
-const startWorker = (): Worker => new Worker('/sqlite/worker.js', { type: 'module' });
+declare global {
+  /** The first one, which `index.html` starts. */
+  var databaseWorker: Worker | undefined;
+}
+
+function startWorker(): Worker {
+  const worker = globalThis.databaseWorker ?? new Worker('/sqlite/worker.js', { type: 'module' });
+  globalThis.databaseWorker = undefined;
+  return worker;
+}
 
 export const openDatabase: OpenDatabase = async (options) => {
   if (!isSecureContext) throw new DatabaseUnavailableError('insecure');

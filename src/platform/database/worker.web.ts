@@ -1,5 +1,5 @@
 /** SQLite on the origin's private file system, whose fast file access exists only in a worker. */
-import initSqlite, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import initSqlite, { type Database, type PreparedStatement, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import { expose } from 'comlink';
 import {
   DATABASE_PATH,
@@ -15,10 +15,25 @@ import type { SqlRow, SqlValue, Statement } from './types';
 const RETRY_MS = 50;
 const MAX_ATTEMPTS = 200;
 const POOL_FILES = 4;
+const MAX_STATEMENTS = 100;
 
 const sqlite = initSqlite();
 let pool: SAHPoolUtil;
 let database: Database;
+/** Preparing a statement, with its triggers, costs more than running it. The one used last comes last. */
+const statements = new Map<string, PreparedStatement>();
+
+function prepared(sql: string): PreparedStatement {
+  const statement = statements.get(sql) ?? database.prepare(sql);
+  statements.delete(sql);
+  statements.set(sql, statement);
+  for (const [oldSql, old] of statements) {
+    if (statements.size <= MAX_STATEMENTS) break;
+    statements.delete(oldSql);
+    old.finalize();
+  }
+  return statement;
+}
 
 /** A tab that has just closed, or handed the database over, can hold its files a moment longer. */
 async function whenFree<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -66,7 +81,19 @@ const worker = {
   },
 
   execute(sql: string, parameters: readonly SqlValue[]): SqlRow[] {
-    return database.selectObjects(sql, parameters.length > 0 ? parameters : undefined) as SqlRow[];
+    const statement = prepared(sql);
+    const rows: SqlRow[] = [];
+    try {
+      if (parameters.length > 0) statement.bind(parameters);
+      while (statement.step()) rows.push(statement.get({}) as SqlRow);
+    } catch (error) {
+      // Resetting it would only raise the error again.
+      statements.delete(sql);
+      statement.finalize();
+      throw error;
+    }
+    statement.reset(true);
+    return rows;
   },
 
   executeAll(statements: Statement[]): SqlRow[] {
@@ -74,7 +101,9 @@ const worker = {
   },
 
   close(): void {
+    // This finalises the statements too.
     database.close();
+    statements.clear();
     pool.pauseVfs();
   },
 
