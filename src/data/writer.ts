@@ -32,6 +32,8 @@ export class Writer {
   /** Whether this transaction made a change that sync has to send. */
   hasUnsent = false;
   remote = false;
+  /** Rows that `preload` has read, by `entity:id`, until they are written. Undefined where there is none. */
+  private readonly preloaded = new Map<string, object | undefined>();
 
   constructor(
     /** For reading within the transaction, and for writing tables that don't sync (then call `touch`). */
@@ -46,6 +48,18 @@ export class Writer {
   /** Tells live queries that a table changed. */
   touch(table: TableName): void {
     this.touched.add(table);
+  }
+
+  /** Reads many records at once that are about to be changed one by one, which would otherwise wait for SQLite each time. */
+  async preload(entity: EntityName, ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    const query = CompiledQuery.raw(
+      `SELECT * FROM "${entity}" WHERE id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(ids)],
+    );
+    const { rows } = await this.db.executeQuery<Row<EntityName>>(query);
+    for (const id of ids) this.preloaded.set(`${entity}:${id}`, undefined);
+    for (const row of rows) this.preloaded.set(`${entity}:${row.id}`, row);
   }
 
   /** A record that exists and is not deleted. */
@@ -166,11 +180,14 @@ export class Writer {
 
   // Every page turn passes through these two, so they skip the query builder.
   private async row<Name extends EntityName>(entity: Name, id: string): Promise<Row<Name> | undefined> {
+    const key = `${entity}:${id}`;
+    if (this.preloaded.has(key)) return this.preloaded.get(key) as Row<Name> | undefined;
     const query = CompiledQuery.raw(`SELECT * FROM "${entity}" WHERE id = ?`, [id]);
     return (await this.db.executeQuery<Row<Name>>(query)).rows[0];
   }
 
   private async save(entity: EntityName, record: StampedRecord, unsent: Stamp | null): Promise<void> {
+    this.preloaded.delete(`${entity}:${record.id}`);
     const row = toRow(entity, record, unsent);
     const names = Object.keys(row).map((name) => `"${name}"`);
     const updates = names.slice(1).map((name) => `${name} = excluded.${name}`);

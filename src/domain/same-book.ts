@@ -29,12 +29,18 @@ export function gutenbergIdOf(identifiers: string[]): number | null {
 /** "Austen, Jane" and "Jane Austen" are one author. */
 const authorKey = (author: string): string => wordsOf(author).sort().join(' ');
 
+/** The words of a file's title and its telling identifiers, both without case or marks. */
+export const cluesOf = (file: Likeness): { titleWords: string[]; identifiers: string[] } => ({
+  titleWords: wordsOf(file.title),
+  identifiers: file.identifiers
+    .map(plainIdentifier)
+    .filter((id) => id.length >= MIN_IDENTIFIER_CHARS && !PLACEHOLDER.test(id)),
+});
+
 /** Gives the test of whether a book shares an identifier, or title and author, with a file. */
 export function likenessTest(file: Likeness): (book: Likeness) => boolean {
-  const [title, author] = [wordsOf(file.title).join(' '), authorKey(file.author)];
-  const identifiers = file.identifiers
-    .map(plainIdentifier)
-    .filter((id) => id.length >= MIN_IDENTIFIER_CHARS && !PLACEHOLDER.test(id));
+  const { titleWords, identifiers } = cluesOf(file);
+  const [title, author] = [titleWords.join(' '), authorKey(file.author)];
   return (book) =>
     (file.gutenbergId !== null && file.gutenbergId === book.gutenbergId) ||
     (identifiers.length > 0 && book.identifiers.some((id) => identifiers.includes(plainIdentifier(id)))) ||

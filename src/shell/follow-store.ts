@@ -2,11 +2,11 @@ import type { Query, QueryClient } from '@tanstack/react-query';
 import type { TableName } from '@/data/schema';
 import type { Store } from '@/data/store';
 
-/** Refreshes that follow each other this closely are a run. */
-const RUN_GAP_MS = 30;
-/** After each refresh of a run, the store is left to the writes for this many times as long as the refresh took. */
-const PAUSE_FACTOR = 8;
-const MAX_PAUSE_MS = 600;
+/** Refreshes that follow each other this closely are a run, once there are more than one action of the reader's causes. */
+const RUN_GAP_MS = 120;
+const MIN_RUN_LENGTH = 6;
+/** After each refresh of a run, the store is left to the writes for this long. */
+const PAUSE_MS = 500;
 
 const reading =
   (tables: ReadonlySet<TableName>) =>
@@ -21,6 +21,7 @@ export function followStore(store: Store, client: QueryClient): void {
   let changed = new Set<TableName>();
   let busy = false;
   let ended = -Infinity;
+  let runLength = 0;
 
   async function refresh(): Promise<void> {
     busy = true;
@@ -30,8 +31,8 @@ export function followStore(store: Store, client: QueryClient): void {
       const [predicate, start] = [reading(changed), performance.now()];
       changed = new Set();
       await client.invalidateQueries({ predicate });
-      const pauseMs = Math.min(MAX_PAUSE_MS, PAUSE_FACTOR * (performance.now() - start));
-      if (start - ended < RUN_GAP_MS) await new Promise((resolve) => setTimeout(resolve, pauseMs));
+      runLength = start - ended < RUN_GAP_MS ? runLength + 1 : 1;
+      if (runLength >= MIN_RUN_LENGTH) await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
       ended = performance.now();
     }
     busy = false;

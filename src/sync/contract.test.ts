@@ -10,7 +10,7 @@ import { programPath } from '@testing/requirements';
 import { putBook } from '@testing/store';
 import { ACCOUNT, startApache, startRclone } from '@testing/webdav-servers';
 import { cloudKitTransport } from './cloudkit-transport';
-import { forgetRemote } from './engine';
+import { connect, forgetRemote, syncRecords } from './engine';
 import { FileSync } from './file-sync';
 import { logTransport } from './log-transport';
 import {
@@ -124,6 +124,23 @@ describe.each(Object.keys(REMOTES))('sync through %s', (name) => {
     await syncAll(a, b, c);
     for (const { store } of [b, c]) expect(await recordsOf(store)).toEqual(await recordsOf(a.store));
     expect((await a.transport.folder.list('log')).size).toBeLessThan(12);
+  });
+
+  it('tells a running device of a large batch whose sending a restart cut in two', async () => {
+    await syncAll(a, b);
+    await a.write(async (writer) => {
+      for (let index = 0; index < 401; index++)
+        await writer.put('setting', `key${index}`, { value: '1'.repeat(100) });
+    });
+    let pushes = 0;
+    const cut = {
+      ...a.transport,
+      push: (...given) => (pushes++ ? Promise.reject(new Error('cut')) : a.transport.push(...given)),
+    };
+    await expect(syncRecords(a.store, cut)).rejects.toThrow('cut');
+    await syncRecords(a.store, connect(a.store, remote.transport(a.local, 'a')));
+    await b.sync();
+    expect(await recordsOf(b.store)).toEqual(await recordsOf(a.store));
   });
 
   it.each(['an old', 'a new'])(

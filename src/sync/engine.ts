@@ -50,9 +50,13 @@ export async function syncRecords(
   if (pulled.lost) pulled = { ...(await startOver().then(pull)), lost: true };
 
   for (let conflictRounds = 0; conflictRounds < MAX_CONFLICT_ROUNDS;) {
-    const batch = await getUnsent(store.db, PUSH_RECORDS);
+    const unsent = await getUnsent(store.db, PUSH_RECORDS + 1);
+    const [batch, more] = [unsent.slice(0, PUSH_RECORDS), unsent.length > PUSH_RECORDS];
     if (batch.length === 0) return pulled;
-    const refused = await transport.push(batch.map(({ record }) => record));
+    const refused = await transport.push(
+      batch.map(({ record }) => record),
+      { more },
+    );
     await store.write(({ db }) =>
       markSent(
         db,
@@ -61,7 +65,7 @@ export async function syncRecords(
     );
     if (refused.length > 0) await pull().then(() => conflictRounds++);
     // What was changed meanwhile waits for the next round, so that a reader who keeps turning can't hold this one open.
-    else if (batch.length < PUSH_RECORDS) return pulled;
+    else if (!more) return pulled;
   }
   throw new SyncPausedError('busy');
 }

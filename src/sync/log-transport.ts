@@ -45,6 +45,8 @@ export const logTransport =
     const isOwn = (path: string) => ['-', '.'].some((mark) => path.includes(`/${deviceId}${mark}`));
     /** The markers as they were when the archive was last read whole. It is read once in each run, to find damage. */
     let archiveReadAt: string | null = null;
+    /** A segment went to the archive since the last marker. After a restart, the marker's count tells that. */
+    let unmarked = false;
 
     async function pullFrom(
       name: string,
@@ -96,26 +98,39 @@ export const logTransport =
       return { ...found, lost };
     }
 
+    /** Writes a file of this device's, and then removes those that it takes the place of. */
+    async function writeOwn(path: string, text: string, size: number, replaced: string[]): Promise<void> {
+      const { seen, own } = await load();
+      await folder.write(path, text);
+      const stays = (other: string) => !replaced.includes(other);
+      await save({
+        seen: [...seen.filter(stays), ...(isSegment(path) ? [path] : [])],
+        own: { ...Object.fromEntries(Object.entries(own).filter(([other]) => stays(other))), [path]: size },
+      });
+      // One that stays is found again by the next pull, and goes with the next joining or marker.
+      for (const old of replaced) await folder.remove(old).catch(() => {});
+    }
+
     async function append(records: StampedRecord[], joined: string[] = []): Promise<void> {
-      const [text, { seen, own }] = [formatRecords(records), await load()];
+      const text = formatRecords(records);
       const size = new TextEncoder().encode(text).length;
       const path = `${size < LARGE_BYTES ? LOG : ARCHIVE}/${deviceId}-${newId()}.json`;
-      const replaced = [...joined];
-      await folder.write(path, text);
-      own[path] = size;
-      if (size >= LARGE_BYTES) {
-        const count = countFrom((await folder.list(ARCHIVE)).keys(), `${deviceId}-`);
-        const marker = `${LOG}/${deviceId}.${count}.${newId()}.archived`;
-        replaced.push(...Object.keys(own).filter((other) => MARKER.test(other)));
-        await folder.write(marker, '\n');
-        own[marker] = 1;
-      }
-      await save({
-        seen: [...seen.filter((other) => !joined.includes(other)), path],
-        own: Object.fromEntries(Object.entries(own).filter(([other]) => !replaced.includes(other))),
-      });
-      // One that stays is found again by the next pull, and goes with the next joining.
-      for (const old of replaced) await folder.remove(old).catch(() => {});
+      unmarked ||= size >= LARGE_BYTES;
+      if (size < LARGE_BYTES || joined.length === 0) return writeOwn(path, text, size, joined);
+      // The other devices have to know of the joined segment before its parts go.
+      await writeOwn(path, text, size, []);
+      await markArchive(joined);
+    }
+
+    /** Renews this device's marker, if it has more in the archive than that says. */
+    async function markArchive(replaced: string[] = []): Promise<void> {
+      const own = Object.keys((await load()).own);
+      const markers = own.filter((path) => MARKER.test(path));
+      const marked = Math.max(0, ...markers.map((path) => Number(MARKER.exec(path)?.[2])));
+      if (replaced.length === 0 && !unmarked && countFrom(own, `${ARCHIVE}/`) <= marked) return;
+      const count = countFrom((await folder.list(ARCHIVE)).keys(), `${deviceId}-`);
+      await writeOwn(`${LOG}/${deviceId}.${count}.${newId()}.archived`, '\n', 1, [...markers, ...replaced]);
+      unmarked = false;
     }
 
     async function compact(): Promise<void> {
@@ -157,8 +172,10 @@ export const logTransport =
         const unlisted = log.vanished ? new SyncPausedError('busy') : undefined;
         return { lost, unread: log.unread ?? archive?.unread ?? unlisted };
       },
-      async push(records) {
+      async push(records, options) {
         await append(records);
+        if (options?.more) return [];
+        await markArchive();
         // The changes are out. Joining only keeps the log short, and is tried again after the next push.
         await compact().catch(() => {});
         return [];

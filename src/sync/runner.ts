@@ -12,6 +12,8 @@ import type { CreateTransport, PullOptions, Transport } from './transport';
 
 /** Changes are gathered this long, so that a run of page turns is one request. */
 const GATHER_MS = 2 * SECOND_MS;
+/** Hundreds of files can end within this time, and are reported together. */
+const REPORT_MS = 100;
 const POLL_MS = 30 * SECOND_MS;
 /** After this many failed rounds in a row, a change no longer starts one of its own. */
 const OUTAGE_ROUNDS = 3;
@@ -58,6 +60,7 @@ export class SyncRunner {
   private connected = false;
   /** The server may ask to be left alone until then. */
   private notBefore = 0;
+  private reportTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly options: RunnerOptions) {
     const { store, transport, local, patienceMs } = options;
@@ -67,7 +70,7 @@ export class SyncRunner {
       local,
       remote: this.transport.folder,
       mayGoOn: () => this.connected && !this.stopping.signal.aborted,
-      onChange: () => this.report(),
+      onChange: () => this.reportSoon(),
       onTransferred: () => this.fileLoop.runWithin(0),
     });
     this.unsubscribe = store.subscribe((change) => this.onChange(change));
@@ -154,7 +157,13 @@ export class SyncRunner {
     return delayMs;
   }
 
+  private reportSoon(): void {
+    this.reportTimer ??= setTimeout(() => this.report(), REPORT_MS);
+  }
+
   private report(): void {
+    clearTimeout(this.reportTimer);
+    this.reportTimer = undefined;
     if (this.stopping.signal.aborted) return;
     const { recordWork, fileWork } = this;
     const files = this.files.pending;

@@ -22,8 +22,11 @@ export interface Transport {
   identify(): Promise<string>;
   /** Hands over what is new, and remembers it only once `apply` has ended. */
   pull(apply: (records: StampedRecord[]) => Promise<void>, options?: PullOptions): Promise<Pulled>;
-  /** Gives back the records that the remote refused because it has a version that was not pulled yet. */
-  push(records: StampedRecord[]): Promise<StampedRecord[]>;
+  /**
+   * Gives back the records that the remote refused because it has a version that was not pulled yet. With `more`, further
+   * records are waiting, and the other devices need only hear of these with the last push.
+   */
+  push(records: StampedRecord[], options?: { more: boolean }): Promise<StampedRecord[]>;
   /** Where books and covers lie. */
   folder: RemoteFolder;
 }

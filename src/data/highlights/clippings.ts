@@ -149,6 +149,7 @@ export async function saveClippings(
   const outcomes: Outcome[] = [];
   const ids = idsOf(book);
   const known = new Map((await getKnown(writer.db, ids)).map((row) => [row.id, row]));
+  await writer.preload('highlight', ids.flat());
   for (const [index, clipping] of book.clippings.entries())
     outcomes.push(await saveClipping(writer, ids[index] ?? [], clipping, { bookId, now, known, madeHere }));
 

@@ -91,7 +91,7 @@ export const findHighlights = query(
   },
 );
 
-/** Brings some changed highlights into the search index. False once there are none left. */
+/** Brings some changed highlights into the search index. False once it has taken the last of them. */
 export async function indexHighlights(writer: Writer): Promise<boolean> {
   const { rows } = await sql<{ rowid: number; words: string; labelId: string; deleted: number }>`
     SELECT highlight.rowid, labelId, highlight.deleted,
@@ -107,5 +107,5 @@ export async function indexHighlights(writer: Writer): Promise<boolean> {
   if (entries.length > 0) await writer.db.insertInto('highlightSearch').values(entries).execute();
   await writer.db.deleteFrom('highlightQueue').where('highlight', 'in', rowids).execute();
   writer.touch('highlightSearch');
-  return true;
+  return rows.length === INDEX_BATCH;
 }

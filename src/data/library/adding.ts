@@ -1,6 +1,7 @@
 /** How files become books, or editions of books. */
+import { sql } from 'kysely';
 import type { BookFacts } from '@/domain/book';
-import { gutenbergIdOf, likenessTest, type Likeness } from '@/domain/same-book';
+import { cluesOf, gutenbergIdOf, likenessTest, type Likeness } from '@/domain/same-book';
 import { isSameWork, matchNames } from '@/domain/same-work';
 import type { Db, Input } from '../schema';
 import type { Writer } from '../writer';
@@ -41,13 +42,29 @@ export const looksLike = (book: Book, facts: FileFacts): boolean =>
   book.editionId === facts.id ||
   likenessTest(likenessOf(facts))({ ...book, identifiers: book.edition?.identifiers ?? [] });
 
+/** Enough of a title or an identifier to rule most books out. */
+const CLUE_LENGTH = 12;
+
+/** SQL that lets through every book that may be alike, and few others. */
+function mayBeAlike(file: Likeness) {
+  const { titleWords, identifiers } = cluesOf(file);
+  const words = JSON.stringify(titleWords.slice(0, CLUE_LENGTH));
+  // Marks may stand between any two of an identifier's characters.
+  const patterns = JSON.stringify(identifiers.map((id) => `%${[...id].slice(-CLUE_LENGTH).join('%')}%`));
+  return sql<boolean>`(book.editionId IS NULL OR stale = 1 OR gutenbergId = ${file.gutenbergId}
+    OR NOT EXISTS (SELECT 1 FROM json_each(${words}) WHERE instr(folded, value) = 0)
+    OR EXISTS (SELECT 1 FROM json_each(${patterns}) WHERE identifiers LIKE value))`;
+}
+
 /** A book of the library that a new file may be another edition of. One without a file comes first. */
 export async function findLookalike(db: Db, facts: FileFacts): Promise<Book | null> {
   const rows = await db
     .selectFrom('book')
     .leftJoin('edition', 'edition.id', 'book.editionId')
+    .innerJoin('bookIndex', 'bookIndex.bookId', 'book.id')
     .select(['book.id', 'title', 'author', 'editionId', 'gutenbergId', 'identifiers'])
     .where('book.deleted', '=', 0)
+    .where(mayBeAlike(likenessOf(facts)))
     .orderBy('openedStamp', 'desc')
     .execute();
   const isAlike = likenessTest(likenessOf(facts));
@@ -64,8 +81,8 @@ export async function findLookalike(db: Db, facts: FileFacts): Promise<Book | nu
 }
 
 async function addEdition(writer: Writer, bookId: string, facts: FileFacts): Promise<void> {
-  await writer.seed('edition', facts.id, { ...facts, bookId });
-  await writer.update('edition', facts.id, { bookId });
+  if (await writer.get('edition', facts.id)) await writer.update('edition', facts.id, { bookId });
+  else await writer.seed('edition', facts.id, { ...facts, bookId });
 }
 
 /** The id for a file's own book. It is the file's, unless that book has since moved on to another edition or book. */
@@ -86,7 +103,9 @@ export async function addBook(
   now: number,
   firstFileId = facts.id,
 ): Promise<string> {
-  const known = await getEdition(writer.db, facts.id);
+  await writer.preload('edition', [facts.id]);
+  await writer.preload('book', [firstFileId]);
+  const known = await writer.get('edition', facts.id);
   const present = known && (await getBookReadIn(writer.db, facts.id));
   if (present) return present.id;
 

@@ -4,7 +4,7 @@ import type { Writer } from '../writer';
 
 const INDEX_BATCH = 200;
 
-/** Renews the sort keys and search text of some books that have changed. False once there are none left. */
+/** Renews the sort keys and search text of some books that have changed. False once it has taken the last of them. */
 export async function indexBooks(writer: Writer): Promise<boolean> {
   const books = await writer.db
     .selectFrom('bookIndex')
@@ -24,5 +24,5 @@ export async function indexBooks(writer: Writer): Promise<boolean> {
   }));
   await writer.db.replaceInto('bookIndex').values(rows).execute();
   writer.touch('bookIndex');
-  return true;
+  return books.length === INDEX_BATCH;
 }

@@ -21,6 +21,10 @@ export async function deleteBook(writer: Writer, id: string): Promise<void> {
       .where('bookId', '=', id)
       .where('deleted', '=', 0)
       .execute();
+    await writer.preload(
+      entity,
+      rows.map((row) => row.id),
+    );
     for (const row of rows) await writer.remove(entity, row.id);
     removedWith.push(...rows.map((row) => `${entity}:${row.id}`));
   }

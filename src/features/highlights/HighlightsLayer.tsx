@@ -6,7 +6,7 @@ import { useIndex } from '../use-index';
 import { saveNotes, useNoteDrafts } from './note-drafts';
 import { UndoBanner } from './UndoBanner';
 
-const INDEXED_TABLES = ['highlight', 'highlightSearch', 'book'] as const;
+const INDEXED_TABLES = ['highlight', 'book'] as const;
 
 /** A write that succeeds may mean that there is room again for a note that is held. */
 function useRetryOfNotes(): void {

@@ -68,6 +68,10 @@ export async function placeMarks(
   if (!located) return null;
   let unplaced = 0;
   await store.write(async (writer) => {
+    await writer.preload(
+      'highlight',
+      marks.map(({ id }) => id),
+    );
     for (const [index, mark] of marks.entries()) {
       const { found, anchor } = located[index] as Located;
       if (mark.anchor.editionId === book.edition.id) {

@@ -6,7 +6,7 @@ import { useIndex } from '../use-index';
 import { loadHome } from './home';
 import { keepDetailsRead } from './read-details';
 
-const INDEXED_TABLES = ['book', 'bookIndex'] as const;
+const INDEXED_TABLES = ['book'] as const;
 
 /** Opening a book comes first. */
 const CATCH_UP_MS = 700;

@@ -4,6 +4,7 @@ import type { Files } from './types';
 
 const DRAFTS_FOLDER = 'drafts';
 const urls = new Map<string, string>();
+let persisting: Promise<boolean> | undefined;
 let drafts: Promise<FileSystemDirectoryHandle> | undefined;
 
 async function locate(path: string): Promise<{ folder: FileSystemDirectoryHandle; name: string }> {
@@ -63,7 +64,7 @@ async function replace(path: string, content: Blob | Parameters<Files['write']>[
   }
   changed(path);
   // Otherwise the browser may clear the library when the disk runs low.
-  void navigator.storage.persist();
+  persisting ??= navigator.storage.persist();
 }
 
 export const files: Files = {

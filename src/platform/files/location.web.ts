@@ -1,5 +1,8 @@
+let root: FileSystemDirectoryHandle | undefined;
+
 export async function folderAt(name: string): Promise<FileSystemDirectoryHandle> {
-  return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
+  root ??= await navigator.storage.getDirectory();
+  return root.getDirectoryHandle(name, { create: true });
 }
 
 export function nullIfMissing(error: unknown): null {
