@@ -4,7 +4,6 @@ import type { Writer } from '@/data/writer';
 import { inTurn } from './in-turn';
 import { useStore } from './live';
 
-/** After an index has caught up it waits this long, so that an import's many changes are indexed together. */
 const PAUSE_MS = 400;
 
 /**
@@ -18,10 +17,10 @@ export function useIndex(
   const store = useStore();
   useEffect(() => {
     const running = new AbortController();
-    const index = inTurn(async () => {
+    async function catchUp(): Promise<void> {
       while (!running.signal.aborted && (await store.write(indexBatch)));
-      await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
-    }, running.signal);
+    }
+    const index = inTurn(catchUp, running.signal, PAUSE_MS);
     index();
     const stop = store.subscribe(({ tables }) => watched.some((table) => tables.has(table)) && index());
     return () => {

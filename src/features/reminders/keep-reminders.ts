@@ -17,11 +17,13 @@ import { breaksSetting, enabledSetting, timeSetting } from './preferences';
 import { rebuildReminders } from './rebuild';
 
 const SETTINGS = [enabledSetting, timeSetting, breaksSetting, hideTextSetting, modeSetting, minutesSetting];
+const IMPORT_PAUSE_MS = 1000;
 
 /** Rebuilds the reminders whenever what they say may have changed, but not at every turn. Returns the way to stop. */
 export function keepReminders(store: Store): () => void {
   const running = new AbortController();
   const rebuild = inTurn(() => rebuildReminders(store.db), running.signal);
+  const rebuildDuringImport = inTurn(async () => rebuild(), running.signal, IMPORT_PAUSE_MS);
 
   let lastSkips = '';
   /** The day's first page skips its evening, and its goal skips its breaks. */
@@ -39,7 +41,8 @@ export function keepReminders(store: Store): () => void {
   function hear({ tables, remote }: Change): void {
     const read = tables.has('session') || tables.has('position');
     const changed = (['book', 'reading', 'setting', 'meta'] as const).some((table) => tables.has(table));
-    if (changed || (read && (remote || !isWithBook()))) rebuild();
+    if (tables.has('edition')) rebuildDuringImport();
+    else if (changed || (read && (remote || !isWithBook()))) rebuild();
     else if (read) rebuildIfSkipsChange();
   }
 
