@@ -37,9 +37,9 @@ export const startRclone = (program, origin = 'http://127.0.0.1') =>
     ACCOUNT.user,
     '--pass',
     ACCOUNT.password,
-    // Tests change its files behind its back.
+    // Tests change its files behind its back. With no cache time at all, rclone keeps a core busy.
     '--dir-cache-time',
-    '0s',
+    '1ms',
     '--allow-origin',
     origin,
   ]);
