@@ -3,6 +3,7 @@ import { listen } from '@testing/listen';
 import { chapter, makeEpub, xhtml } from '@testing/make-epub';
 import { makeHostileEpub } from '@testing/make-hostile-epub';
 import { makePdf } from '@testing/make-pdf';
+import { lineOf, typeset } from '@testing/make-typeset-pdf';
 import { AWKWARD_BOOK } from '../geometry/awkward-book';
 import { checkBook } from '../geometry/check';
 
@@ -78,6 +79,27 @@ export function behavesAsAReader(engine) {
     });
     expect(Math.abs(corner - 0x15)).toBeLessThan(3);
     expect(Math.abs(brightest - 0xe8)).toBeLessThan(12);
+  });
+
+  it('sets a PDF as flowing text, with a picture cut from its page', async () => {
+    const surface = engine();
+    const lines = [0, 1, 2].map((row) => lineOf(1, 'left', row));
+    const file = await typeset([
+      async (page) => {
+        page.lines(lines, 50, 80);
+        await page.image({ colour: [40, 90, 200] }, 50, 150, 200, 100);
+      },
+    ]);
+    await surface.open(file, { textView: true });
+    expect(await surface.textInView()).toContain(lines.join(' '));
+    const colour = await surface.evaluate(async () => {
+      const [picture] = window.stage.contentDocument.querySelector('.current iframe').contentDocument.images;
+      await picture.decode();
+      const copy = document.createElement('canvas').getContext('2d');
+      copy.drawImage(picture, 0, 0, 100, 100);
+      return [...copy.getImageData(50, 50, 1, 1).data];
+    });
+    expect(colour[2]).toBeGreaterThan(colour[0] + 100);
   });
 
   it('lets a hostile book run nothing and reach nothing', async () => {

@@ -23,6 +23,9 @@ const ASSET_FOLDERS: Record<string, string> = {
   wasmUrl: 'wasm',
 };
 
+/** There pdf.js's drawing worker leaves out every image, and reports nothing. */
+const IS_WEBKIT = navigator.vendor.startsWith('Apple');
+
 const pdfWorker = once(async () => PDFWorker.create({ port: await startWorker('pdf-worker.js') }));
 const bytesOf = async (file: BookFile) => new Uint8Array(await file.arrayBuffer());
 
@@ -69,7 +72,7 @@ export async function openDocument(
   const inRanges = isLarge && (await hasIndex(file));
   const range = new PDFDataRangeTransport(file.size, null);
   const [worker, data] = await Promise.all([pdfWorker(), inRanges ? null : bytesOf(file)]);
-  const drawWorker = drawsInWorker ? await startWorker('pdf-draw-worker.js') : null;
+  const drawWorker = drawsInWorker && !IS_WEBKIT ? await startWorker('pdf-draw-worker.js') : null;
   GlobalWorkerOptions.rendererPorts = drawWorker ? [drawWorker] : [];
   const task = getDocument({
     ...(data ? { data } : { range, rangeChunkSize: RANGE_BYTES, disableAutoFetch: true }),

@@ -143,9 +143,16 @@ describe.skipIf(!books)('real PDFs', () => {
     ['layouts/japanese-break', 1, /図書館/],
     ['layouts/tex-accents', 1, /Zürich/],
     ['pdf/book-sicp', 74, /With a tail-recursive implementation/],
+    ['pdf/book-sicp', 29, /^\ufffd\sBuilding Abstractions with Procedures\sThe acts/],
     ['pdf/japanese-jsclasses', 2, /クラスファイル内で/],
   ])('reads %s as it is meant', async (name, page, words) => {
     expect((await sample(name, { from: page, to: page })).pages[0].text).toMatch(words);
+  });
+
+  it('tells small capitals from the lower-case letters that they are named as', async () => {
+    const [{ text, letters }] = (await sample('pdf/book-sicp', { from: 136, to: 136 })).pages;
+    const small = [...text].filter((_, offset) => letters[offset].styles.includes('smallCaps'));
+    expect(small.join('')).toBe('e concentrated in');
   });
 
   it('follows a footnote on to the next page', async () => {

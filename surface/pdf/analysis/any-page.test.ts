@@ -18,7 +18,7 @@ const WORDS = [
 ];
 const FONTS = [{}, { bold: true }, { mono: true }, { math: true }].map((looks, index) => ({
   name: `font ${index}`,
-  ...{ italic: false, bold: false, mono: false, math: false },
+  ...{ italic: false, bold: false, mono: false, math: false, smallCaps: false },
   ...looks,
 }));
 

@@ -58,12 +58,13 @@ export class Composer {
   }
 
   private stylesOf(glyph: Placed, line: Line, kind: Draft['kind']): Style[] {
-    const { italic, bold, mono } = glyph.font;
+    const { italic, bold, mono, smallCaps } = glyph.font;
     const usual = this.setting.font;
     const styles: Style[] = [];
     if (italic) styles.push('em');
     if (bold && kind !== 'heading' && !usual?.bold) styles.push('strong');
     if (mono && kind !== 'code' && !usual?.mono) styles.push('code');
+    if (smallCaps) styles.push('smallCaps');
     if (isRaised(glyph, line)) styles.push('sup');
     else if (isLowered(glyph, line)) styles.push('sub');
     return styles.length > 0 ? styles : NO_STYLES;

@@ -20,6 +20,8 @@ export interface Line extends Box {
 const MIN_SPACE = 0.125;
 const MIN_CELL_GAP = 0.9;
 const MAX_RISE = 0.62;
+/** Type that is larger than this beside other type, as a chapter's number may be, gives their line no more reach. */
+const MAX_SIZE_RATIO = 2.5;
 const MIN_LEADER_DOTS = 4;
 
 const BRACKETS = ['()', '[]'];
@@ -136,7 +138,8 @@ export function findLines(phrases: Phrase[]): Line[] {
     let best: Phrase[] | undefined;
     let least = Infinity;
     for (const row of rows) {
-      const size = Math.max(row[0].size, phrase.size);
+      const [small, large] = [Math.min(row[0].size, phrase.size), Math.max(row[0].size, phrase.size)];
+      const size = Math.min(large, MAX_SIZE_RATIO * small);
       const rise = Math.abs(row[0].baseline - phrase.baseline) / size;
       if (rise >= Math.min(least, MAX_RISE)) continue;
       if (rise < 0.2 || row.every((other) => gapAcross(other, phrase) > -2 * size))

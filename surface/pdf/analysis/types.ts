@@ -9,6 +9,7 @@ export interface Font {
   bold: boolean;
   mono: boolean;
   math: boolean;
+  smallCaps: boolean;
 }
 
 /** A block of a tagged PDF's structure. */
@@ -21,6 +22,8 @@ export interface Tag {
 /** Its position is in the direction in which it is read: see `turned`. */
 export interface Glyph {
   text: string;
+  /** Its number in its font. */
+  code?: number;
   x: number;
   baseline: number;
   width: number;
@@ -50,7 +53,7 @@ export interface PageContent {
 /** Stands for a glyph whose character the file does not name, and for a small picture within a line. */
 export const UNKNOWN = '\ufffd';
 
-export type Style = 'em' | 'strong' | 'code' | 'sup' | 'sub';
+export type Style = 'em' | 'strong' | 'code' | 'sup' | 'sub' | 'smallCaps';
 
 /** One UTF-16 unit of a page's text. */
 export interface Letter {

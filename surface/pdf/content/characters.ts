@@ -1,6 +1,7 @@
 /** What a glyph means, where the file says so badly or not at all. */
 import { normalizeUnicode } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { UNKNOWN, type Font } from '../analysis/types';
+import { commonest, tally } from '../analysis/tally';
+import { UNKNOWN, type Font, type Glyph } from '../analysis/types';
 
 /** What Word's symbol fonts have for bullets. */
 const SYMBOL_BULLETS = /^[\uf0b7\uf0a7\uf0d8\uf076\uf0fc]$/;
@@ -43,10 +44,37 @@ export function texSymbol(
 }
 
 /** Ligatures, quotation marks and dashes in TeX's text encodings, OT1 and T1, which its bitmap fonts do not name. */
-export const TEX_TEXT_BY_CODE = new Map([
+const TEX_TEXT_BY_CODE = new Map([
   ...['ff', 'fi', 'fl', 'ffi', 'ffl'].flatMap((letters, index) => [
     [11 + index, letters] as const,
     [27 + index, letters] as const,
   ]),
   ...Array.from('“”„«»–—', (sign, index) => [16 + index, sign] as const),
 ]);
+
+/** Names those of a page's main font. In a font of symbols, the same codes mean other things. */
+export function nameTexGlyphs(unnamed: Glyph[], all: Glyph[]): void {
+  const textFont = unnamed.length > 0 && commonest(tally(all, ({ font }) => font));
+  for (const glyph of unnamed)
+    if (glyph.font === textFont) glyph.text = TEX_TEXT_BY_CODE.get(glyph.code ?? 0) ?? UNKNOWN;
+}
+
+/** Where the numbers of a large font's ornaments and alternative letters lie. As characters, they are foreign letters. */
+const GLYPH_NUMBERS = { from: 0x100, to: 0x2000 };
+
+/**
+ * pdf.js gives a glyph that the file does not name the character of its number. That is right only in a font that
+ * numbers all its glyphs so.
+ */
+export function unnameGlyphNumbers(glyphs: Glyph[]): void {
+  const isItsNumber = ({ text, code }: Glyph) => text.length === 1 && text.charCodeAt(0) === code;
+  const doubtful = glyphs.filter(
+    (glyph) =>
+      isItsNumber(glyph) && (glyph.code ?? 0) >= GLYPH_NUMBERS.from && (glyph.code ?? 0) < GLYPH_NUMBERS.to,
+  );
+  for (const font of new Set(doubtful.map((glyph) => glyph.font))) {
+    const own = glyphs.filter((glyph) => glyph.font === font);
+    if (own.filter(isItsNumber).length > Math.max(1, own.length / 2)) continue;
+    for (const glyph of doubtful) if (glyph.font === font) glyph.text = UNKNOWN;
+  }
+}

@@ -20,6 +20,9 @@ const BOLD =
 const MONO = /mono(?!type)|courier|consol|menlo|typewriter|code|^(CM|SF|EC)(SL|I)?TT|NimbusMon|^t1?xtt/i;
 const MATH =
   /^CM(MI|SY|EX|BSY)|^MS[AB]M|math|^(r|n|new)?[tp]x(b?sy|b?mi|ex)|^symbol|StandardSym|^MT(MI|SY|EX)|^eu[fsr]m/i;
+const SMALL_CAPS = /Small?Caps|Caps\d*(-|$)|[a-z-]SC(-|$)|^CMCSC|^(SF|EC)[CX]C\d/;
+/** Noto's and Apple's fonts for Simplified Chinese end in SC too. */
+const CHINESE = /Noto|Source ?Han|PingFang|(Hei|Song|Kai)ti/i;
 /** How many letters of one width show that a font has no other. */
 const ENOUGH_LETTERS = 9;
 
@@ -31,6 +34,7 @@ export function describeFont({ name: full = '', italic, bold }: PdfFont): Font {
     bold: Boolean(bold) || BOLD.test(name),
     mono: MONO.test(name),
     math: MATH.test(name),
+    smallCaps: SMALL_CAPS.test(name) && !CHINESE.test(name),
   };
 }
 

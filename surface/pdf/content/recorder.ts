@@ -5,10 +5,10 @@
 import { OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { common, heightOf, widthOf, type Box } from '../analysis/box';
 import { SOFT_HYPHEN } from '../analysis/hyphens';
-import { commonest, tally } from '../analysis/tally';
 import { UNKNOWN, type Drawing, type Font, type Glyph, type Tag } from '../analysis/types';
-import { characterOf, TEX_TEXT_BY_CODE, texSymbol } from './characters';
+import { characterOf, nameTexGlyphs, texSymbol, unnameGlyphNumbers } from './characters';
 import { describeFont, isOfOneWidth, type PdfFont } from './fonts';
+import { markSmallCaps } from './small-caps';
 
 type Matrix = [number, number, number, number, number, number];
 type Corners = [number, number, number, number];
@@ -61,7 +61,7 @@ export class Recorder {
   private readonly saved: Recorder['state'][] = [];
   private readonly marked: { tag: Glyph['tag']; respells: boolean; glyphsBefore: number }[] = [];
   private readonly described = new Map<PdfFont, { font: Font; slanted: Font; widths: Map<string, number> }>();
-  private readonly unnamed = new Map<Glyph, number>();
+  private readonly unnamedBitmaps: Glyph[] = [];
   private textMatrix = IDENTITY;
   private lineStart = { x: 0, y: 0 };
   private pen = { x: 0, y: 0 };
@@ -145,10 +145,9 @@ export class Recorder {
     codes.forEach((code, index) => byCode.get(code)?.(...((values[index] ?? []) as never[])));
     for (const { font, slanted, widths } of this.described.values())
       font.mono = slanted.mono = font.mono || isOfOneWidth(widths);
-    // In a font of symbols, the same codes mean other things.
-    const textFont = this.unnamed.size > 0 && commonest(tally(this.glyphs, ({ font }) => font));
-    for (const [glyph, code] of this.unnamed)
-      if (glyph.font === textFont) glyph.text = TEX_TEXT_BY_CODE.get(code) ?? UNKNOWN;
+    nameTexGlyphs(this.unnamedBitmaps, this.glyphs);
+    unnameGlyphNumbers(this.glyphs);
+    markSmallCaps(this.glyphs);
     return this;
   }
 
@@ -248,6 +247,7 @@ export class Recorder {
       // Vertical writing is placed by its middle.
       this.glyphs.push({
         text,
+        code: glyph.originalCharCode,
         x: along,
         baseline: across + size * (vertical ? 0.3 : symbol?.hangs ? 0.8 : 0),
         width,
@@ -256,8 +256,7 @@ export class Recorder {
         font,
         tag,
       });
-      if (text === UNKNOWN && source.isType3Font)
-        this.unnamed.set(this.glyphs.at(-1) as Glyph, glyph.originalCharCode);
+      if (text === UNKNOWN && source.isType3Font) this.unnamedBitmaps.push(this.glyphs.at(-1) as Glyph);
     }
   }
 

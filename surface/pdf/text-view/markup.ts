@@ -3,7 +3,7 @@ import { escapeAttribute, escapeText } from 'entities';
 import type { Presentation, Rect } from '@protocol';
 import { wordsOf, type Joined, type Part } from '../analysis/flow';
 import { BULLET } from '../analysis/paragraphs';
-import { UNKNOWN, type PageText } from '../analysis/types';
+import { UNKNOWN, type PageText, type Style } from '../analysis/types';
 import { isPicture } from '../geometry';
 import { picturePath } from './pictures';
 import type { Run } from './runs';
@@ -26,6 +26,7 @@ const CSS = `
   li + li { margin-top: 0.3em; }
   pre { margin: 0.8em 0;  line-height: 1.4; }
   code { font-size: 0.85em; }
+  .small-caps { font-variant: small-caps; }
   .continued { text-indent: 0; }
   .level-1 { margin-inline-start: 1em; }
   .level-2 { margin-inline-start: 2em; }
@@ -37,6 +38,9 @@ const CSS = `
   figure img { display: block; margin: auto; }
   .place { display: block; height: 0; font-size: 0.5em; line-height: 1; opacity: 0; }
   .letter { vertical-align: -0.22em; }`;
+
+const tagsOf = (style: Style): [open: string, close: string] =>
+  style === 'smallCaps' ? ['<span class="small-caps">', '</span>'] : [`<${style}>`, `</${style}>`];
 
 /** Code shrinks until its longest line fits a phone, within limits. A letter is 0.6 em wide, and the margins take 14%. */
 function codeSize(code: string): string {
@@ -101,10 +105,10 @@ class Writer {
       const { styles = [], box = null } = page.letters[from] ?? {};
       if (page.text[from] === UNKNOWN && box) this.markup += this.image(page, box, 'letter', '');
       else {
-        this.markup += styles.map((style) => `<${style}>`).join('');
+        this.markup += styles.map((style) => tagsOf(style)[0]).join('');
         this.run({ page, start: from, end: to }, 'text', page.text.slice(from, to));
         this.markup += styles
-          .map((style) => `</${style}>`)
+          .map((style) => tagsOf(style)[1])
           .reverse()
           .join('');
       }
