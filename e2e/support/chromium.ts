@@ -21,7 +21,7 @@ export const launchOptions = {
 
 export const launchChromium = () => chromium.launch(launchOptions);
 
-const CPU_THROTTLE = 4;
+const CPU_THROTTLE = Number(process.env.CPU_THROTTLE ?? 4);
 
 /** Slows a page to about a phone's speed. */
 export async function throttle(page) {
