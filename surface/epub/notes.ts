@@ -71,8 +71,14 @@ export function excerptOf(body: Element, blocks: Element[]): Element {
     if (element !== body)
       force(element, { margin: 0, padding: 0, border: 0, 'text-indent': 0, 'inline-size': 'auto' });
   }
-  for (let kept = blocks, parent; (parent = kept[0]?.parentElement); kept = [parent])
-    parent.replaceChildren(...kept);
+  for (
+    let [first, last] = [blocks[0], blocks.at(-1)];
+    first?.parentElement && last;
+    first = last = first.parentElement
+  ) {
+    while (first.previousSibling) first.previousSibling.remove();
+    while (last.nextSibling) last.nextSibling.remove();
+  }
   for (const link of body.querySelectorAll(`[${LINK}]`)) if (/^\s*↩/.test(link.textContent)) link.remove();
   return body;
 }
