@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { LineChart } from 'react-native-wagmi-charts';
 import { usePalette } from '../theme';
 import { space } from '../tokens';
+import { GestureRoot } from './GestureRoot';
 
 /** The library keeps this much of its height free for labels of its own. */
 const RESERVED_HEIGHT = 40;
@@ -21,7 +21,7 @@ export function CrosshairLine({ values, height, onPoint }: CrosshairLineProps): 
   const [width, setWidth] = useState(0);
   const data = useMemo(() => values.map((value, timestamp) => ({ timestamp, value })), [values]);
   return (
-    <GestureHandlerRootView style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <GestureRoot style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
         <LineChart.Provider
           data={data}
@@ -38,6 +38,6 @@ export function CrosshairLine({ values, height, onPoint }: CrosshairLineProps): 
           </LineChart>
         </LineChart.Provider>
       )}
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
