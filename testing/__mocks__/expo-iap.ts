@@ -10,6 +10,8 @@ const ios = Platform.OS === 'ios';
 
 export const shop = deviceState(() => ({
   reachable: true,
+  /** The product is on sale in the reader's country. */
+  listed: true,
   /** Screen Time or a profile forbids purchases on the iPhone. */
   restricted: false,
   /** The reader cancels the sign-in that a restore asks for on iOS. */
@@ -29,6 +31,8 @@ export const ErrorCode: StandIn<typeof Real.ErrorCode> = {
   DeferredPayment: 'deferred-payment',
   Pending: 'pending',
   AlreadyOwned: 'already-owned',
+  QueryProduct: 'query-product',
+  NotPrepared: 'not-prepared',
   NetworkError: 'network-error',
   ServiceDisconnected: 'service-disconnected',
   ServiceError: 'service-error',
@@ -54,7 +58,8 @@ export const initConnection: typeof Real.initConnection = async () => {
 };
 export const fetchProducts: StandIn<typeof Real.fetchProducts> = async ({ skus }) => {
   reach();
-  return skus.map((id) => ({ id, displayPrice: '€19.99' }));
+  if (ios && !shop.listed) return [];
+  return skus.map((id) => ({ id, displayPrice: shop.listed ? '€19.99' : '' }));
 };
 
 /** On iOS it leaves out what has expired, in its grace period or not. */

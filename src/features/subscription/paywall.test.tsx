@@ -22,13 +22,13 @@ async function openOffer() {
   await screen.findByText('€19.99 a year');
 }
 
-it('offers no purchase until the store has named its price', async () => {
-  shop.reachable = false;
+it.each(['reachable', 'listed'])('offers no purchase without a price, while not %s', async (lack) => {
+  shop[lack] = false;
   await launchApp({ url: 'readingfocus://subscription' });
   await screen.findByText(/store can’t be reached/);
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
 
-  shop.reachable = true;
+  shop[lack] = true;
   await fireEvent.press(screen.getByRole('button', { name: 'Ask for the price again' }));
   await screen.findByText('€19.99 a year');
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeEnabled();
@@ -47,6 +47,8 @@ it('tells a declined payment from a store out of reach, and takes an approval as
   for (const [next, words] of [
     ['billing-unavailable', /did not allow the purchase/],
     ['network-error', /can’t be reached/],
+    ['billing-unavailable', /did not allow the purchase/],
+    ['query-product', /can’t be reached/],
     [{ purchaseState: 'pending' }, /waiting for approval/],
   ]) {
     shop.next = next;

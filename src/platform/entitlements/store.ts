@@ -43,7 +43,8 @@ async function connect(): Promise<void> {
 async function product(): Promise<iap.ProductSubscription> {
   await connect();
   const [found] = (await iap.fetchProducts({ skus: [productId], type: 'subs' })) ?? [];
-  if (!found) throw new Error(`The store has no product ${productId}`);
+  // Play answers for a product that it can't sell too, with an empty price.
+  if (!found?.displayPrice) throw new Error(`The store has no product ${productId}`);
   return found as iap.ProductSubscription;
 }
 
@@ -91,6 +92,9 @@ async function purchase(): ReturnType<EntitlementStore['purchase']> {
         return 'pending';
       case iap.ErrorCode.AlreadyOwned:
         return await getEntitlement();
+      // Play looks the product up again before it sells, and so fails with this code when offline.
+      case iap.ErrorCode.QueryProduct:
+      case iap.ErrorCode.NotPrepared:
       case iap.ErrorCode.NetworkError:
       case iap.ErrorCode.ServiceDisconnected:
       case iap.ErrorCode.ServiceError:
