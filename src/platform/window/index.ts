@@ -1,1 +1,1 @@
-export { matchStatusBar, matchWindow, revealWindow } from './window';
+export { matchStatusBar, matchWindow, revealWindow, useStatusBarStyle } from './window';

@@ -14,3 +14,4 @@ export function revealWindow(): void {}
 
 /** A page has no status bar. */
 export const matchStatusBar = (_dark: boolean) => (): void => {};
+export const useStatusBarStyle = (): undefined => undefined;
