@@ -8,10 +8,11 @@ const BOTTOM = 68;
 
 /** Holds banners over the bottom of whatever screen is open. */
 export function Floating({ children }: { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
-  return <View style={[styles.stack, { bottom: BOTTOM + insets.bottom }]}>{children}</View>;
+  const { bottom, left, right } = useSafeAreaInsets();
+  const place = { bottom: BOTTOM + bottom, left: left + space.l, right: right + space.l };
+  return <View style={[styles.stack, place]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  stack: { position: 'absolute', left: space.l, right: space.l, gap: space.s, pointerEvents: 'box-none' },
+  stack: { position: 'absolute', gap: space.s, pointerEvents: 'box-none' },
 });

@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { IconButton } from './Button';
 import { useReducedMotion } from './reduced-motion';
+import { guardLastTap, SecondTapGuard } from './SecondTapGuard';
 import { SheetModal } from './SheetModal';
 import { Text } from './Text';
 import { makeStyles, useWide } from './theme';
@@ -44,6 +45,16 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const wide = useWide();
   const rise = useRise();
+  // The second tap of a double tap would close the sheet, or press something in it.
+  useLayoutEffect(guardLastTap, []);
+  const margin = wide ? space.xl : 0;
+  const safeArea = {
+    paddingTop: insets.top + space.xl,
+    paddingLeft: insets.left + margin,
+    paddingRight: insets.right + margin,
+    // A sheet reaches the bottom edge, and keeps that inset inside itself.
+    paddingBottom: wide ? insets.bottom + margin : 0,
+  };
 
   return (
     <SheetModal
@@ -58,7 +69,7 @@ export function Sheet({
         <View
           style={[
             styles.fill,
-            { paddingTop: insets.top + space.xl },
+            safeArea,
             wide ? styles.middle : styles.bottom,
             wide && seeThrough && styles.aside,
           ]}
@@ -97,6 +108,7 @@ export function Sheet({
           {overlay}
         </View>
       </KeyboardAvoidingView>
+      <SecondTapGuard />
     </SheetModal>
   );
 }
@@ -116,7 +128,7 @@ const useStyles = makeStyles((palette) => ({
   fill: { flex: 1 },
   scrim: { backgroundColor: palette.scrim },
   bottom: { justifyContent: 'flex-end', alignItems: 'center' },
-  middle: { justifyContent: 'center', alignItems: 'center', padding: space.xl },
+  middle: { justifyContent: 'center', alignItems: 'center' },
   aside: { justifyContent: 'flex-start', alignItems: 'flex-end' },
   panel: {
     flexShrink: 1,

@@ -1,5 +1,13 @@
 import type { ComponentRef, ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { guardLastTap, useSecondTapGuard } from './SecondTapGuard';
 import { webInput } from './web-input';
 import { usePalette } from './theme';
@@ -25,6 +33,13 @@ export const pressedProps = (on: boolean): object => ({
   accessibilityState: { selected: on },
 });
 
+const isApple = Platform.OS === 'ios';
+
+/** Props for the view that holds tabs. iOS has no role for either, and knows a tab as a button in a tab bar. */
+export const TAB_LIST: ViewProps = isApple
+  ? { accessibilityRole: 'tabbar', collapsable: false }
+  : { role: 'tablist' };
+
 /** The base of everything that can be pressed. It is a button unless given another role. */
 export function Touchable({
   style,
@@ -39,7 +54,7 @@ export function Touchable({
   const notePress = useSecondTapGuard();
   return (
     <Pressable
-      role={role}
+      role={isApple && role === 'tab' ? 'button' : role}
       onPress={
         onPress &&
         ((event) => {

@@ -57,11 +57,11 @@ export function OnboardingScreen(): ReactNode {
           {window.height >= MIN_PICTURED_WINDOW && (
             <Picture scene={scene} height={Math.min(MAX_PICTURE_HEIGHT, window.height / 4)} />
           )}
-          <View aria-live="polite" style={styles.words}>
-            <Text variant="display" level={1} centred>
+          <View style={styles.words}>
+            <Text variant="display" level={1} centred aria-live="polite">
               {t(`onboarding.${scene}.title`)}
             </Text>
-            <Text tone="quiet" centred>
+            <Text tone="quiet" centred aria-live="polite">
               {t(`onboarding.${scene}.text`)}
             </Text>
           </View>
