@@ -163,6 +163,12 @@ describe('two devices', () => {
     expect(a.hear(b).open().sitting.offer).toBeNull();
   });
 
+  it('offer no place that is older than the one opened at, and lies before it', () => {
+    const { device } = world();
+    const [a, b] = [device('a').jump(2), device('b').wait(SECOND).jump(9)];
+    expect(device('c').hear(b).open().hear(a).sitting).toMatchObject({ position: { page: 9 }, offer: null });
+  });
+
   it('offer nothing when the reader went back on purpose', () => {
     const { device } = world();
     const [a, b] = [device('a').jump(90), device('b')];

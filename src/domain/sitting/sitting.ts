@@ -229,14 +229,13 @@ function reachEnd(sitting: Sitting, now: number): Sitting {
   return { ...sitting, tally: moveTo(tally, screen, now), ending: finishes ? 'passed' : ending };
 }
 
-/** A position that is later than this device's is offered wherever it lies, and any other if it lies further on. */
+/** A position that is later than the one this sitting went on from is offered wherever it lies, and any other if it lies further on. */
 function hearOf(sitting: Sitting, positions: DevicePosition[]): Sitting {
   const { deviceId, seen, position, screen } = sitting;
   const own = positions.find(({ stamp }) => deviceOf(stamp) === deviceId);
   const others = positions.filter((other) => other !== own);
-  const later = latestPosition(
-    others.filter(({ stamp }) => stamp > (own?.stamp ?? '') && !covers(seen, stamp)),
-  );
+  const known = [own?.stamp ?? '', ...seen];
+  const later = latestPosition(others.filter(({ stamp }) => known.every((other) => stamp > other)));
   const offer = furthestUnseen(others, seen, position) ?? later ?? sitting.offer;
   if (!offer || !shows(screen, offer)) return withOffer(sitting, offer);
   return { ...withOffer(sitting, null), seen: seenWith(seen, offer) };
