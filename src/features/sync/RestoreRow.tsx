@@ -23,15 +23,17 @@ export function RestoreRow(): ReactNode {
     file.release?.();
   }
 
-  async function run(file: OutsideFile, work: () => Promise<Restored>): Promise<void> {
+  /** `declined` counts the deleted items that the reader has chosen to leave. */
+  async function run(file: OutsideFile, work: () => Promise<Restored>, declined = 0): Promise<void> {
     setProgress(0);
     try {
       const restored = await work();
-      if ([restored.missing, restored.deleted, restored.damagedRecords].some((list) => list.length > 0))
+      const { missing, deleted, damagedRecords } = restored;
+      if (missing.length + damagedRecords.length > 0 || deleted.length > declined)
         setPartial({ file, restored });
       else {
         close(file);
-        toast(t('sync.backup.restored'));
+        toast(t(deleted.length > 0 ? 'sync.backup.chosenBack' : 'sync.backup.restored'));
       }
     } catch (error) {
       const message =
@@ -56,7 +58,12 @@ export function RestoreRow(): ReactNode {
   }
 
   const bringBack = (items: DeletedItem[]) =>
-    partial && run(partial.file, () => partial.restored.bringBack(items));
+    partial &&
+    run(
+      partial.file,
+      () => partial.restored.bringBack(items),
+      partial.restored.deleted.length - items.length,
+    );
   return (
     <>
       <Row

@@ -15,6 +15,8 @@ interface RestoreSheetProps {
   onClose(): void;
 }
 
+const idOf = (item: DeletedItem): string => item.record.id;
+
 function shortened(text: string): string {
   const characters = [...text];
   return characters.length > MAX_LABEL_CHARS ? `${characters.slice(0, MAX_LABEL_CHARS).join('')}…` : text;
@@ -24,10 +26,9 @@ function shortened(text: string): string {
 export function RestoreSheet({ restored, busy, onBringBack, onClose }: RestoreSheetProps): ReactNode {
   const { t } = useTranslation();
   const { deleted, missing, damagedRecords } = restored;
-  /** A new list has new items, so it starts with all of them chosen. */
-  const [declined, setDeclined] = useState<DeletedItem[]>([]);
+  const [declined, setDeclined] = useState<string[]>([]);
   const [rows, setRows] = useState(PAGE_ROWS);
-  const chosen = deleted.filter((item) => !declined.includes(item));
+  const chosen = deleted.filter((item) => !declined.includes(idOf(item)));
 
   const footer =
     deleted.length > 0 ? (
@@ -65,18 +66,20 @@ export function RestoreSheet({ restored, busy, onBringBack, onClose }: RestoreSh
             <Button
               kind="plain"
               label={t(chosen.length > 0 ? 'sync.backup.chooseNone' : 'sync.backup.chooseAll')}
-              onPress={() => setDeclined(chosen.length > 0 ? deleted : [])}
+              onPress={() => setDeclined(chosen.length > 0 ? deleted.map(idOf) : [])}
             />
           )}
           <Card>
             {deleted.slice(0, rows).map((item) => (
               <CheckRow
-                key={item.record.id}
+                key={idOf(item)}
                 label={shortened(item.text) || item.bookTitle}
                 detail={t(`sync.backup.kinds.${item.kind}`, { title: item.bookTitle })}
-                on={!declined.includes(item)}
+                on={chosen.includes(item)}
                 onChange={(on) =>
-                  setDeclined(on ? declined.filter((other) => other !== item) : [...declined, item])
+                  setDeclined(
+                    on ? declined.filter((other) => other !== idOf(item)) : [...declined, idOf(item)],
+                  )
                 }
               />
             ))}

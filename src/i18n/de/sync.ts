@@ -74,6 +74,7 @@ export const sync: Strings['sync'] = {
     working: 'In Arbeit …',
     restored: 'Die Sicherung wurde wiederhergestellt',
     failed: 'Die Sicherung ließ sich nicht wiederherstellen',
+    chosenBack: 'Deine Auswahl ist wieder da',
     notABackup: 'Diese Datei ist keine Sicherung dieser App oder ist beschädigt.',
     newer: 'Sie stammt von einer neueren Version. Aktualisiere zuerst die App.',
     notExported: 'Die Sicherung ließ sich nicht erstellen',

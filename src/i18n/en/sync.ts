@@ -70,6 +70,7 @@ export const sync = {
     working: 'Working…',
     restored: 'The backup was restored',
     failed: 'The backup could not be restored',
+    chosenBack: 'What you chose is back',
     notABackup: 'This file is not a backup of this app, or it is damaged.',
     newer: 'It was made by a newer version. Update the app first.',
     notExported: 'The backup could not be made',
