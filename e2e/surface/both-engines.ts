@@ -92,14 +92,16 @@ export function behavesAsAReader(engine) {
     ]);
     await surface.open(file, { textView: true });
     expect(await surface.textInView()).toContain(lines.join(' '));
-    const colour = await surface.evaluate(async () => {
-      const [picture] = window.stage.contentDocument.querySelector('.current iframe').contentDocument.images;
-      await picture.decode();
-      const copy = document.createElement('canvas').getContext('2d');
-      copy.drawImage(picture, 0, 0, 100, 100);
-      return [...copy.getImageData(50, 50, 1, 1).data];
-    });
-    expect(colour[2]).toBeGreaterThan(colour[0] + 100);
+    const blueness = () =>
+      surface.evaluate(() => {
+        const [picture] =
+          window.stage.contentDocument.querySelector('.current iframe').contentDocument.images;
+        const copy = document.createElement('canvas').getContext('2d');
+        copy.drawImage(picture, 0, 0, 100, 100);
+        const [red, , blue] = copy.getImageData(50, 50, 1, 1).data;
+        return blue - red;
+      });
+    await expect.poll(blueness).toBeGreaterThan(100);
   });
 
   it('lets a hostile book run nothing and reach nothing', async () => {

@@ -15,13 +15,7 @@ const SCRIPTS: BuildOptions[] = [
   {
     entryPoints: { main: 'surface/main.ts', worker: 'surface/worker/main.ts' },
   },
-  {
-    entryPoints: {
-      'pdf-worker': `${PDFJS}/legacy/build/pdf.worker.mjs`,
-      'pdf-draw-worker': `${PDFJS}/legacy/build/pdf.renderer.mjs`,
-    },
-    inject: [PDFJS_POLYFILLS],
-  },
+  { entryPoints: { 'pdf-worker': `${PDFJS}/legacy/build/pdf.worker.mjs` }, inject: [PDFJS_POLYFILLS] },
   ...globSync('surface/*/lazy.ts').map((path) => {
     const name = basename(dirname(path));
     return {

@@ -7,7 +7,6 @@ import { BLOCK_BREAK, type Span } from '../reading/text-map';
 import { searchable, type Searchable } from '../reading/text-search';
 import { seamOf, wordsOf, type Part } from './analysis/flow';
 import type { PageText } from './analysis/types';
-import type { DocumentOptions, OpenDocument } from './document';
 import { rectsOf, type PageSpan } from './geometry';
 import { ImagelessCopy } from './imageless-copy';
 import { locatorOf } from './locators';
@@ -15,7 +14,7 @@ import { readOutline } from './outline';
 import { PageTexts } from './page-texts';
 import { pieceOf, spansOfPiece } from './pieces';
 
-type Open = (options: DocumentOptions) => Promise<OpenDocument>;
+type Open = (options: { withoutImages: boolean }) => Promise<PDFDocumentProxy>;
 
 /** One or two are a book's covers. */
 const SCANS_OF_A_SCANNED_BOOK = 3;
@@ -39,7 +38,6 @@ export function partsOf(spans: PageSpan[]): Part[] {
 
 /** What a PDF is, whichever way it is shown. */
 export class PdfBook implements BookText {
-  readonly pdf: PDFDocumentProxy;
   readonly count: number;
   readonly texts: PageTexts;
   readonly starts: ChapterStart[];
@@ -50,29 +48,27 @@ export class PdfBook implements BookText {
 
   private constructor(
     open: Open,
-    private readonly document: OpenDocument,
+    readonly pdf: PDFDocumentProxy,
     readonly outline: ContentsEntry[],
     /** The numbers that are printed on its pages, unless they are just those of their order. */
     readonly labels: string[] | null,
   ) {
-    this.pdf = document.pdf;
-    this.count = this.pdf.numPages;
-    this.texts = new PageTexts(this.pdf);
+    this.count = pdf.numPages;
+    this.texts = new PageTexts(pdf);
     this.copy = new ImagelessCopy(() => open({ withoutImages: true }));
     this.starts = outline.flatMap(({ id, title, page }) =>
       page === null ? [] : { id, title, position: page },
     );
   }
 
-  static async of(open: Open, options: DocumentOptions = {}): Promise<PdfBook> {
-    const document = await open(options);
-    const { pdf } = document;
+  static async of(open: Open): Promise<PdfBook> {
+    const pdf = await open({ withoutImages: false });
     // Damaged labels leave the pages with the numbers of their order.
     const [outline, stated] = await Promise.all([readOutline(pdf), pdf.getPageLabels().catch(() => null)]);
     const labels = stated?.map((label, index) => label.trim() || String(index + 1));
     return new PdfBook(
       open,
-      document,
+      pdf,
       outline,
       labels?.some((label, index) => label !== String(index + 1)) ? labels : null,
     );
@@ -123,7 +119,7 @@ export class PdfBook implements BookText {
   }
 
   close(): void {
-    this.document.close();
+    void this.pdf.loadingTask.destroy();
     this.copy.close();
   }
 

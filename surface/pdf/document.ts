@@ -1,6 +1,5 @@
 import {
   getDocument,
-  GlobalWorkerOptions,
   PDFDataRangeTransport,
   PDFWorker,
   type PDFDocumentProxy,
@@ -22,9 +21,6 @@ const ASSET_FOLDERS: Record<string, string> = {
   standardFontDataUrl: 'standard_fonts',
   wasmUrl: 'wasm',
 };
-
-/** There pdf.js's drawing worker leaves out every image, and reports nothing. */
-const IS_WEBKIT = navigator.vendor.startsWith('Apple');
 
 const pdfWorker = once(async () => PDFWorker.create({ port: await startWorker('pdf-worker.js') }));
 const bytesOf = async (file: BookFile) => new Uint8Array(await file.arrayBuffer());
@@ -51,29 +47,16 @@ async function hasIndex(file: BookFile): Promise<boolean> {
   return new TextDecoder().decode(tail).includes('startxref');
 }
 
-export interface DocumentOptions {
-  /** For reading only the text, where decoding a scan's pictures would be wasted. */
-  withoutImages?: boolean;
-  /** Gives it a worker of its own to draw its pages, so that drawing holds up no turn. */
-  drawsInWorker?: boolean;
-}
-
-export interface OpenDocument {
-  pdf: PDFDocumentProxy;
-  close(): void;
-}
-
+/** `withoutImages` is for reading only the text, where decoding a scan's pictures would be wasted. */
 export async function openDocument(
   file: BookFile,
   password: string | undefined,
-  { withoutImages = false, drawsInWorker = false }: DocumentOptions = {},
-): Promise<OpenDocument> {
+  { withoutImages = false } = {},
+): Promise<PDFDocumentProxy> {
   const isLarge = !(file instanceof Blob) || file.size > WHOLE_FILE_BYTES;
   const inRanges = isLarge && (await hasIndex(file));
   const range = new PDFDataRangeTransport(file.size, null);
   const [worker, data] = await Promise.all([pdfWorker(), inRanges ? null : bytesOf(file)]);
-  const drawWorker = drawsInWorker && !IS_WEBKIT ? await startWorker('pdf-draw-worker.js') : null;
-  GlobalWorkerOptions.rendererPorts = drawWorker ? [drawWorker] : [];
   const task = getDocument({
     ...(data ? { data } : { range, rangeChunkSize: RANGE_BYTES, disableAutoFetch: true }),
     password,
@@ -90,12 +73,11 @@ export async function openDocument(
     range.requestDataRange = (begin, end) =>
       void bytesOf(file.slice(begin, end)).then((bytes) => range.onDataRange(begin, bytes), reject);
   });
-  const close = () => void task.destroy().finally(() => drawWorker?.terminate());
-  readFailed.catch(close);
+  readFailed.catch(() => task.destroy());
   try {
-    return { pdf: await Promise.race([readFailed, task.promise]), close };
+    return await Promise.race([readFailed, task.promise]);
   } catch (cause) {
-    close();
+    void task.destroy();
     throw explainFailure(cause);
   }
 }

@@ -1,7 +1,7 @@
 /** Between a page's text and places on the page, which are in shares of its size. */
 import type { Rect } from '@protocol';
 import type { Point } from '../reading/book-view';
-import { boundsOf, contains } from '../reading/mark-layer';
+import { contains } from '../reading/mark-layer';
 import type { Span } from '../reading/text-map';
 import type { Block, PageText } from './analysis/types';
 import type { OnPage } from './locators';
@@ -36,8 +36,19 @@ export function linesOf({ letters }: PageText, { start, end }: Span): number[][]
   return lines;
 }
 
-export const boxAround = ({ letters }: PageText, offsets: number[]): Rect =>
-  boundsOf(offsets.flatMap((offset) => letters[offset]?.box ?? []));
+/** A plain loop, since it runs for every word of every page that is shown. */
+export function boxAround({ letters }: PageText, offsets: number[]): Rect {
+  let [x, y, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const offset of offsets) {
+    const box = letters[offset]?.box;
+    if (!box) continue;
+    x = Math.min(x, box.x);
+    y = Math.min(y, box.y);
+    right = Math.max(right, box.x + box.width);
+    bottom = Math.max(bottom, box.y + box.height);
+  }
+  return x <= right ? { x, y, width: right - x, height: bottom - y } : { x: 0, y: 0, width: 0, height: 0 };
+}
 
 export const rectsOf = (page: PageText, span: Span): Rect[] =>
   linesOf(page, span).map((offsets) => boxAround(page, offsets));

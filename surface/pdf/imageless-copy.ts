@@ -1,4 +1,4 @@
-import type { OpenDocument } from './document';
+import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { PageTexts } from './page-texts';
 
 /** It holds all that it has read of the file, so it is closed once it has been left alone this long. */
@@ -10,13 +10,13 @@ export class ImagelessCopy {
   private readers = 0;
   private closing = 0;
 
-  constructor(private readonly open: () => Promise<OpenDocument>) {}
+  constructor(private readonly open: () => Promise<PDFDocumentProxy>) {}
 
   async read<Result>(work: (texts: PageTexts) => Promise<Result>): Promise<Result> {
     clearTimeout(this.closing);
     this.readers++;
     try {
-      return await work(await (this.texts ??= this.open().then(({ pdf }) => new PageTexts(pdf))));
+      return await work(await (this.texts ??= this.open().then((pdf) => new PageTexts(pdf))));
     } finally {
       if (--this.readers === 0) this.closing = window.setTimeout(() => this.close(), IDLE_MS);
     }

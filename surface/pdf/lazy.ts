@@ -20,7 +20,7 @@ document.addEventListener('selectionchange', () =>
 /** The paginator is handed in, since this folder is bundled apart and must not bring a second one. */
 export const pdfFormat = (openFlow: OpenFlow): Format => ({
   async inspect(file, password) {
-    const { pdf: opened, close } = await openDocument(file, password);
+    const opened = await openDocument(file, password);
     return {
       async facts() {
         const { info, metadata } = await opened.getMetadata();
@@ -59,7 +59,7 @@ export const pdfFormat = (openFlow: OpenFlow): Format => ({
           .catch(() => null);
         return painted && new Promise((resolve) => painted.canvas.toBlob(resolve));
       },
-      close,
+      close: () => void opened.loadingTask.destroy(),
     };
   },
 
@@ -69,9 +69,7 @@ export const pdfFormat = (openFlow: OpenFlow): Format => ({
   },
 
   async open(file, opening, host) {
-    const book = await PdfBook.of(async (options) => openDocument(await file(), opening.password, options), {
-      drawsInWorker: true,
-    });
+    const book = await PdfBook.of(async (options) => openDocument(await file(), opening.password, options));
     return PdfView.open(book, opening, host, openFlow).catch((cause: unknown) => {
       book.close();
       throw explainFailure(cause);

@@ -48,6 +48,8 @@ export interface PageContent {
   /** In the order in which the file draws them. */
   glyphs: Glyph[];
   drawings: Drawing[];
+  /** Whether something was drawn over it afterwards, which `drawings` leaves out. */
+  annotated?: boolean;
 }
 
 /** Stands for a glyph whose character the file does not name, and for a small picture within a line. */

@@ -32,9 +32,11 @@ export async function readContent(page: PDFPageProxy): Promise<PageContent> {
   ]);
   const { width, height, transform } = page.getViewport({ scale: 1 });
   const bounds = { left: 0, top: 0, right: width, bottom: height };
-  const { glyphs, drawings } = new Recorder(transform as never, bounds, new Map(fonts), tags).run(
-    codes,
-    values,
-  );
-  return { number: page.pageNumber, width, height, glyphs, drawings };
+  const { glyphs, drawings, inAnnotation } = new Recorder(
+    transform as never,
+    bounds,
+    new Map(fonts),
+    tags,
+  ).run(codes, values);
+  return { number: page.pageNumber, width, height, glyphs, drawings, annotated: inAnnotation };
 }

@@ -57,6 +57,8 @@ function turnOf(x: number, y: number): number {
 export class Recorder {
   readonly glyphs: Glyph[] = [];
   readonly drawings: Drawing[] = [];
+  /** Annotations are drawn last, so from the first on this holds to the end. */
+  inAnnotation = false;
   private state;
   private readonly saved: Recorder['state'][] = [];
   private readonly marked: { tag: Glyph['tag']; respells: boolean; glyphsBefore: number }[] = [];
@@ -66,7 +68,6 @@ export class Recorder {
   private lineStart = { x: 0, y: 0 };
   private pen = { x: 0, y: 0 };
   private clips = false;
-  private inAnnotation = false;
 
   constructor(
     private readonly toPage: Matrix,

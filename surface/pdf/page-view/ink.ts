@@ -13,7 +13,7 @@ const MIN_COLUMN_SHARE = 0.18;
 /** The channel that stands for a pixel's tone. */
 const GREEN = 1;
 
-/** It counts rather than sorts, since it runs for every page that is turned to. */
+/** It counts rather than sorts, since it runs for every page of a scan. */
 function medianTone(pixels: Uint8ClampedArray): number {
   const counts = new Uint32Array(256);
   for (let at = GREEN; at < pixels.length; at += 4) counts[pixels[at]!]!++;

@@ -48,7 +48,7 @@ export class PageMode implements Mode {
     private readonly context: ModeContext,
     presentation: Presentation,
   ) {
-    this.crop = cropper(context.book.pdf);
+    this.crop = cropper(context.book);
     this.layout = this.createLayout(presentation);
     listenToSelecting(() => this.layout, this.listening.signal);
   }
@@ -211,7 +211,7 @@ export class PageMode implements Mode {
       loadPage: async (number) => {
         // Its painting fails too, and then the page says so.
         const proxy = await book.pdf.getPage(number).catch(() => null);
-        const crop = proxy && appearance.cropMargins ? await this.crop(proxy) : WHOLE_PAGE;
+        const crop = proxy && appearance.cropMargins ? await this.crop(number) : WHOLE_PAGE;
         return new Page(book, number, proxy, crop, presentation);
       },
       drawMarks: (page) => this.drawMarks(page),

@@ -97,6 +97,9 @@ export class Page {
     } catch {
       // A page that has a picture at another size keeps it.
       if (!this.canvas) this.say('pageNotDrawn');
+    } finally {
+      // pdf.js would keep its decoded images, which for a scan are many times the size of the picture.
+      this.proxy?.cleanup();
     }
   }
 
@@ -151,7 +154,6 @@ export class Page {
     this.paintings++;
     this.dropCanvas();
     this.element.remove();
-    this.proxy?.cleanup();
   }
 
   private say(label: 'pageNotDrawn' | 'pageEmpty'): void {

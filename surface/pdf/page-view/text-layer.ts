@@ -12,16 +12,16 @@ const FONT_PIXELS = 40;
 /** How far a word may lie from its picture, in the heights of its line, before the line is cut in two. */
 const MAX_DRIFT = 0.25;
 
-const widths = new Map<string, number>();
+const letterWidths = new Map(FAMILIES.map((family) => [family, new Map<string, number>()]));
 let ruler: CanvasRenderingContext2D | undefined;
 
 function measure(family: string, text: string): number {
-  const key = family + text;
-  const known = widths.get(key);
+  const widths = letterWidths.get(family);
+  const known = widths?.get(text);
   if (known !== undefined) return known;
   ruler ??= contextOf(document.createElement('canvas'));
   const { width } = Object.assign(ruler, { font: `${FONT_PIXELS}px ${family}` }).measureText(text);
-  if (text.length === 1) widths.set(key, width);
+  if (text.length === 1) widths?.set(text, width);
   return width;
 }
 
