@@ -127,6 +127,28 @@ it('zooms to a column, steps down it and on, and keeps the zoom in another theme
   expect(await isInView(6, 'right', 45)).toBe(true);
 });
 
+it('makes room for a notice with the picture that it has, and in a scroll with the same lines', async () => {
+  const withNotice = (height, appearance = {}) => {
+    const { insets, ...rest } = presentation(appearance);
+    return surface.call('present', { ...rest, insets: { ...insets, bottom: insets.bottom + height } });
+  };
+  await surface.open(paper, { at: { page: 2 } });
+  const picture = await screen().locator('canvas').elementHandle();
+  const before = await picture.boundingBox();
+  await withNotice(100);
+  expect(await picture.boundingBox()).toEqual({ ...before, y: before.y - 50 });
+  await withNotice(400);
+  await surface.turn();
+  expect(await screen().locator('canvas').boundingBox()).toMatchObject({ y: 48, height: 844 - 48 - 444 });
+
+  await surface.call('goTo', { page: 3 });
+  await withNotice(0, { flow: 'scroll' });
+  await surface.turn();
+  const line = await boxOf(4, 'left', 30);
+  await withNotice(100, { flow: 'scroll' });
+  expect(await boxOf(4, 'left', 30)).toEqual(line);
+});
+
 it('steps through the columns of a scan, and shows it page by page in the text view', async () => {
   const scan = ({ image }) => image({ ink: true }, 0, 0, 420, 595);
   await surface.open(await typeset([scan, scan]));

@@ -24,6 +24,8 @@ export interface Layout {
   goTo(page: number): Promise<void>;
   /** Waits for what the window has been moved to. */
   fill?(): Promise<unknown>;
+  /** Takes up more or less of the surface's height, with the pages that it has. */
+  refit(presentation: Presentation): void;
   beginTurn(step: Step): Promise<Turn | null>;
   /** Lays out the text of the pages in view now, where that otherwise waits for the reader to stay. */
   showText?(): void;

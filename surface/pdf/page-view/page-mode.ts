@@ -18,7 +18,7 @@ import { describeShown } from './shown';
 const rectsAt = ({ text }: Page, { rects, span }: OnPage): Rect[] =>
   span && text ? rectsOf(text, span) : (rects ?? []);
 
-/** All that a layout depends on. */
+/** What calls for a new layout. The room above and below the pages, which each notice changes, does not. */
 function keyOf({ appearance, insets }: Presentation): string {
   const { theme, contrast, flow, spread, originalColours, cropMargins } = appearance;
   return JSON.stringify([
@@ -28,11 +28,14 @@ function keyOf({ appearance, insets }: Presentation): string {
     spread,
     originalColours,
     cropMargins,
-    insets,
+    insets.left,
+    insets.right,
     innerWidth,
     innerHeight,
   ]);
 }
+
+const roomOf = ({ insets }: Presentation): string => `${insets.top} ${insets.bottom}`;
 
 /** A PDF as its pages. */
 export class PageMode implements Mode {
@@ -41,6 +44,7 @@ export class PageMode implements Mode {
   private readonly listening = new AbortController();
   private layout: Layout;
   private layoutKey = '';
+  private room: string;
   private marks: Marks = { highlights: [], bookmarks: [] };
   private pointer: Pointer | null = null;
 
@@ -49,6 +53,7 @@ export class PageMode implements Mode {
     presentation: Presentation,
   ) {
     this.crop = cropper(context.book);
+    this.room = roomOf(presentation);
     this.layout = this.createLayout(presentation);
     listenToSelecting(() => this.layout, this.listening.signal);
   }
@@ -112,10 +117,18 @@ export class PageMode implements Mode {
   }
 
   async present(presentation: Presentation, at: OnPage): Promise<void> {
-    if (keyOf(presentation) === this.layoutKey) return;
     const before = this.layout;
+    const isSameLayout = keyOf(presentation) === this.layoutKey;
+    const isSameRoom = roomOf(presentation) === this.room;
+    if (isSameLayout && isSameRoom) return;
     // Zooming moves the window but not the place, and what is in view has to stay so.
     const kept = this.zoom.level > 1 ? this.shown().start : at;
+    this.room = roomOf(presentation);
+    if (isSameLayout) {
+      before.refit(presentation);
+      await (this.zoom.level > 1 ? this.show(before, kept, this.zoom.level) : before.fill?.());
+      return;
+    }
     const layout = this.createLayout(presentation);
     await this.show(layout, kept, this.zoom.level);
     this.layout = layout;

@@ -37,6 +37,7 @@ export class Page {
   private inkColumns: Rect[] | undefined;
   private canvas: HTMLCanvasElement | null = null;
   private paintings = 0;
+  private paintedHeight = 0;
 
   /** `proxy` is null for a page that the file names but does not hold. `crop` is in shares of the page. */
   constructor(
@@ -86,11 +87,13 @@ export class Page {
   async paint(): Promise<void> {
     const painting = ++this.paintings;
     const { book } = this;
-    const height = this.shownBox.height * Math.max(devicePixelRatio, 1.5);
+    const height = Math.round(this.shownBox.height * Math.max(devicePixelRatio, 1.5));
+    if (height === this.paintedHeight) return;
     try {
       const painted = await paintThemed(book, this.number, this.crop, height, this.presentation.appearance);
       const canvas = await freeze(painted.canvas);
       if (painting !== this.paintings) return;
+      this.paintedHeight = height;
       this.dropCanvas();
       this.element.prepend((this.canvas = Object.assign(canvas, { ariaHidden: 'true' })));
       if (!painted.complete) this.say('pageNotDrawn');

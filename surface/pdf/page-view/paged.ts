@@ -1,4 +1,4 @@
-import type { Step } from '@protocol';
+import type { Presentation, Step } from '@protocol';
 import { fitPages, pageArea, showsTwoPages } from '../../reading/area';
 import type { Layout, LayoutHost } from './layout';
 import { selecting, type Page } from './page';
@@ -48,6 +48,11 @@ export class Paged implements Layout {
     spread.pane.zoomTo(this.current?.pane.zoom.level ?? 1);
     if (spread !== this.current) this.arrive(spread);
     this.showText();
+  }
+
+  refit(presentation: Presentation): void {
+    this.host.presentation = presentation;
+    for (const { pane } of this.ready) pane.refit();
   }
 
   async beginTurn(step: Step): ReturnType<Layout['beginTurn']> {
@@ -164,6 +169,7 @@ export class Paged implements Layout {
       pages.forEach(host.drawMarks);
       return pages;
     };
+    const { presentation } = host;
     const pane = new Pane(host, arrange);
     pane.screen.ariaHidden = 'true';
     pane.screen.onpointerdown = pane.screen.onpointermove = () => this.showText();
@@ -176,6 +182,7 @@ export class Paged implements Layout {
     // A selection runs in the order of the document.
     const [later] = [...this.ready].filter((other) => other.first > first).sort((a, b) => a.first - b.first);
     host.element.insertBefore(pane.screen, later?.pane.screen ?? null);
+    if (presentation !== host.presentation) pane.refit();
     this.makeRoom();
     const spread = { first, pane, pages };
     this.ready.add(spread);

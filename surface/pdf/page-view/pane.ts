@@ -31,14 +31,13 @@ export class Pane {
 
   /** `arrange` sizes the sheet and places the pages for the present zoom, and gives those pages. */
   constructor(
-    host: LayoutHost,
+    private readonly host: LayoutHost,
     private readonly arrange: (pane: Pane) => Page[],
     private readonly alwaysPans = false,
   ) {
-    const { x, y, width, height } = pageArea(host.presentation);
     this.screen = createScreen(host.element);
     this.screen.classList.add('pdf');
-    this.window.style.cssText = `left: ${x}px; top: ${y}px; width: ${width}px; height: ${height}px`;
+    this.placeWindow();
     this.window.tabIndex = -1;
     this.window.classList.toggle('pans', alwaysPans);
     this.window.append(this.sheet);
@@ -63,6 +62,12 @@ export class Pane {
   get view(): Rect {
     const { scrollLeft, scrollTop, clientWidth, clientHeight } = this.window;
     return { x: scrollLeft - this.sheet.offsetLeft, y: scrollTop, width: clientWidth, height: clientHeight };
+  }
+
+  /** Takes up the room that the pages have now. */
+  refit(): void {
+    this.placeWindow();
+    this.resize();
   }
 
   /** Moves the window, which does not count as the reader's scrolling. */
@@ -163,6 +168,11 @@ export class Pane {
     if (!stop) return;
     this.moveTo(stop);
     this.column = strips[stop.strip];
+  }
+
+  private placeWindow(): void {
+    const { x, y, width, height } = pageArea(this.host.presentation);
+    this.window.style.cssText = `left: ${x}px; top: ${y}px; width: ${width}px; height: ${height}px`;
   }
 
   private resize(): void {

@@ -1,4 +1,4 @@
-import type { Step } from '@protocol';
+import type { Presentation, Step } from '@protocol';
 import { pageArea } from '../../reading/area';
 import { countUpTo } from '../../reading/text-map';
 import type { Layout, LayoutHost } from './layout';
@@ -14,6 +14,7 @@ const LOADING_INTERVAL_MS = 120;
 /** All pages in one scroll, of which only those near the window are loaded. The others take the first one's shape. */
 export class Scrolled implements Layout {
   readonly pans = true;
+  private readonly host: LayoutHost;
   private readonly view: Pane;
   private readonly loading = new Map<number, Promise<Page>>();
   private readonly pages = new Map<number, Page>();
@@ -26,11 +27,12 @@ export class Scrolled implements Layout {
   private fills = 0;
   private waiting = 0;
 
-  constructor(private readonly host: LayoutHost) {
+  constructor(host: LayoutHost) {
     const moved = async (step: Step) => {
       if (await this.fill()) host.moved(step);
     };
-    this.view = new Pane({ ...host, moved }, () => this.arrange(), true);
+    this.host = { ...host, moved };
+    this.view = new Pane(this.host, () => this.arrange(), true);
     this.view.window.addEventListener('scroll', () => {
       this.waiting ||= window.setTimeout(() => {
         this.waiting = 0;
@@ -70,6 +72,11 @@ export class Scrolled implements Layout {
       if (fill === this.fills) this.inView = pages;
     }
     return fill === this.fills;
+  }
+
+  refit(presentation: Presentation): void {
+    this.host.presentation = presentation;
+    this.view.refit();
   }
 
   async beginTurn(step: Step): ReturnType<Layout['beginTurn']> {
