@@ -84,6 +84,7 @@ it.skipIf(!wasteLand)('finishes The Waste Land at the end of the poem, and not i
   await page.getByTestId('current-book').click();
   await page.getByTestId('reader-page').waitFor();
   await openHit(page, 'Why then Ile fit you');
+  await expect.poll(async () => (await pagesShown(page)).first).toBeLessThan(total - 1);
   await goToPage(page, (await pagesShown(page)).first - 1);
   const celebration = page.getByTestId('celebration');
   for (let turns = 0; turns < 12 && !(await celebration.isVisible()); turns++)

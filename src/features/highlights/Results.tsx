@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ListedHighlight } from '@/data/highlights/search';
 import { space, Text } from '@/ui';
 import { HighlightItem } from './HighlightItem';
@@ -20,6 +21,7 @@ interface ResultsProps {
 
 /** A list of highlights of any length. */
 export function Results({ items, more, byBook, header, empty, style, onOpen }: ResultsProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   const nameOf = useLabelName();
   const [editing, setEditing] = useState<string | null>(null);
   return (
@@ -32,7 +34,7 @@ export function Results({ items, more, byBook, header, empty, style, onOpen }: R
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         onEndReached={more}
-        contentContainerStyle={[style, styles.list]}
+        contentContainerStyle={[style, styles.list, { paddingBottom: space.xl + bottom }]}
         ListHeaderComponent={header}
         ListEmptyComponent={items && empty}
         renderItem={({ item, index }) => (
@@ -62,6 +64,6 @@ export function Results({ items, more, byBook, header, empty, style, onOpen }: R
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingBottom: space.xl },
+  list: { flexGrow: 1 },
   book: { paddingTop: space.l },
 });

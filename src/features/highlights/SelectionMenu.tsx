@@ -59,8 +59,8 @@ function Menu({
       ? above
       : Math.min(rect.y + rect.height + CLEARANCE, window.height - insets.bottom - height - space.s);
   const left = Math.max(
-    space.xs,
-    Math.min(window.width - WIDTH - space.xs, rect.x + (rect.width - WIDTH) / 2),
+    insets.left + space.xs,
+    Math.min(window.width - insets.right - WIDTH - space.xs, rect.x + (rect.width - WIDTH) / 2),
   );
 
   async function highlight(labelId: LabelId, withNote = false): Promise<void> {

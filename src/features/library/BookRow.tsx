@@ -29,8 +29,7 @@ export function BookRow({ row, painted, onMenu }: BookRowProps): ReactNode {
   const gutter = wide ? space.m : GUTTER;
   const width = wide ? 122 : 100;
   const inView = Math.ceil((useWindowDimensions().width - gutter) / (width + GAP));
-  if (books.length === 0)
-    return <Button label={title} aria-label={label} onPress={open} style={styles.alone} />;
+  if (books.length === 0) return <Button label={title} aria-label={label} onPress={open} />;
   return (
     <View role="region" aria-label={title}>
       <Touchable feedback="fade" aria-label={label} onPress={open} style={styles.header}>
@@ -64,6 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   title: { flexShrink: 1 },
-  alone: { alignSelf: 'flex-start', marginBottom: -space.m },
   books: { gap: GAP, paddingTop: space.xs, paddingBottom: space.m },
 });

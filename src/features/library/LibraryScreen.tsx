@@ -26,7 +26,7 @@ import { BookCollection } from './BookCollection';
 import { BookMenu } from './BookMenu';
 import { BookRow } from './BookRow';
 import { CurrentBook } from './CurrentBook';
-import { getHome } from './home';
+import { getHome, type HomeRow } from './home';
 import { PaperBookSheet } from './PaperBookSheet';
 
 /** The rows below these are drawn once the first screenful is up. */
@@ -58,6 +58,10 @@ export function LibraryScreen(): ReactNode {
     onPress: () => navigation.navigate('Classics'),
   };
   const paper = { label: t('library.paper.add'), onPress: () => setAddingPaper(true) };
+  const rows = home?.rows.slice(0, painted ? undefined : FIRST_ROWS) ?? [];
+  const drawRow = (row: HomeRow) => (
+    <BookRow key={'list' in row ? row.list : row.shelfId} row={row} painted={painted} onMenu={openMenu} />
+  );
 
   return (
     <Screen
@@ -108,20 +112,12 @@ export function LibraryScreen(): ReactNode {
           {home?.current && <CurrentBook {...home.current} onMenu={openMenu} />}
           {painted && <ParkedThoughts />}
           {hasBooks && painted && <Upsell />}
-          {home?.rows.slice(0, painted ? undefined : FIRST_ROWS).map((row) => (
-            <BookRow
-              key={'list' in row ? row.list : row.shelfId}
-              row={row}
-              painted={painted}
-              onMenu={openMenu}
-            />
-          ))}
+          {rows.filter(({ books }) => books.length > 0).map(drawRow)}
           {hasBooks && painted && (
-            <Button
-              label={t('library.shelves.title')}
-              onPress={() => navigation.navigate('Shelves')}
-              style={styles.shelves}
-            />
+            <View style={styles.links}>
+              {rows.filter(({ books }) => books.length === 0).map(drawRow)}
+              <Button label={t('library.shelves.title')} onPress={() => navigation.navigate('Shelves')} />
+            </View>
           )}
         </ScrollView>
       )}
@@ -134,5 +130,5 @@ export function LibraryScreen(): ReactNode {
 const styles = StyleSheet.create({
   search: { paddingTop: space.xs, paddingBottom: space.s },
   body: { flexGrow: 1, gap: space.xl, paddingTop: space.s, paddingBottom: space.xxl },
-  shelves: { alignSelf: 'flex-start' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
 });
