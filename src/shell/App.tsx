@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore as useStateOf } from 'zustand';
 import { nightSetting } from '@/features/appearance';
 import { StoreContext } from '@/features/live';
@@ -10,16 +9,10 @@ import { languageSetting, schemeSetting } from '@/features/settings';
 import { deviceLanguage, i18n } from '@/i18n';
 import { useDeviceSetting } from '@/platform/device-settings';
 import { matchWindow, revealWindow } from '@/platform/window';
-import { PALETTES, SecondTapGuard, ThemeScope, type Scheme } from '@/ui';
+import { PALETTES, SafeArea, SecondTapGuard, ThemeScope, type Scheme } from '@/ui';
 import type { Launch } from './launch';
 import { Navigator } from './Navigator';
 import { CrashBoundary, Rebuilding, Trouble } from './Trouble';
-
-/** A browser tells its safe area only later, and without a first guess nothing would be rendered until then. */
-const UNMEASURED = {
-  frame: { x: 0, y: 0, width: 0, height: 0 },
-  insets: { top: 0, right: 0, bottom: 0, left: 0 },
-};
 
 function useScheme(): Scheme {
   const chosen = useDeviceSetting(schemeSetting);
@@ -61,7 +54,7 @@ export function App({ launch }: { launch: Launch }): ReactNode {
   );
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
+    <SafeArea>
       <ThemeScope scheme={scheme}>
         <View style={{ flex: 1, backgroundColor: palette.paper }}>
           {state.stage === 'rebuilding' && <Rebuilding />}
@@ -80,6 +73,6 @@ export function App({ launch }: { launch: Launch }): ReactNode {
           <SecondTapGuard />
         </View>
       </ThemeScope>
-    </SafeAreaProvider>
+    </SafeArea>
   );
 }

@@ -3,6 +3,7 @@ import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LaunchRoute } from '@/features/feature';
 import { navigation } from '@/features/routes';
+import { useStatusBarStyle } from '@/platform/window';
 import { guardLastTap, usePalette, useReducedMotion, useWide } from '@/ui';
 import { Layers } from './Layers';
 import { createBottomTabNavigator, createNativeStackNavigator } from './navigators';
@@ -44,6 +45,7 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
   const palette = usePalette();
   const wide = useWide();
   const still = useReducedMotion() || wide;
+  const statusBarStyle = useStatusBarStyle();
   const [state, setState] = useState<NavigationState>();
   const immersive = isImmersive(state?.routes[state.index]?.name);
   const theme = useMemo(
@@ -59,6 +61,7 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          statusBarStyle,
           animation: still ? 'none' : 'default',
           // From iOS 26 on, a swipe from anywhere would go back, also one on a slider. The one from the edge stays.
           fullScreenGestureEnabled: false,
@@ -75,7 +78,7 @@ export function Navigator({ launchRoute }: { launchRoute: LaunchRoute | null }):
         ))}
       </Stack.Navigator>
     ),
-    [still],
+    [still, statusBarStyle],
   );
 
   return (

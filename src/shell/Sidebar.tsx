@@ -10,6 +10,7 @@ import {
   makeStyles,
   radius,
   space,
+  TAB_LIST,
   TARGET,
   Text,
   Touchable,
@@ -41,7 +42,7 @@ export function Sidebar({ section }: { section: string }): ReactNode {
       <Text variant="heading" style={styles.name}>
         {t('common.appName')}
       </Text>
-      <View role="tablist" aria-orientation="vertical" style={styles.tabs}>
+      <View {...TAB_LIST} aria-orientation="vertical" style={styles.tabs}>
         {TABS.map(({ name, id, glyph }) => (
           <Entry
             key={id}

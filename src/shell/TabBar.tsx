@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { openTab } from '@/features/routes';
 import { useTranslation } from '@/i18n';
-import { Icon, makeStyles, space, TARGET, Text, Touchable, useWide } from '@/ui';
+import { Icon, makeStyles, space, TAB_LIST, TARGET, Text, Touchable, useWide } from '@/ui';
 import { TABS } from './screens';
 
 export function TabBar({ state }: { state: NavigationState }): ReactNode {
@@ -18,7 +18,7 @@ export function TabBar({ state }: { state: NavigationState }): ReactNode {
       aria-label={t('shell.sections')}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View {...TAB_LIST} style={styles.tabs}>
         {TABS.map(({ name, id, glyph }) => {
           const selected = state.routes[state.index]?.name === name;
           const tone = selected ? 'accent' : 'quiet';

@@ -2,6 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import LibraryBig from 'lucide-react-native/icons/library-big';
+import { Linking } from 'react-native';
 import type { StackRoutes } from '@/features/routes';
 import { LINK_PREFIX } from '@/platform/links';
 import { FEATURE_SCREENS } from './features';
@@ -29,6 +30,8 @@ const paths = (screens: typeof SCREENS) =>
 
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [LINK_PREFIX],
+  // The default gives up after 150 ms, and a busy launch would then lose the link.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: { Tabs: { screens: paths(TAB_SCREENS) }, ...paths(STACK_SCREENS) },
