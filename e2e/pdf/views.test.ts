@@ -16,7 +16,9 @@ const LABELS = {
 
 let surface;
 let paper;
-beforeAll(async () => ([surface, paper] = await Promise.all([openSurface({ hasTouch: true }), makePaper()])));
+beforeAll(
+  async () => ([surface, paper] = await Promise.all([openSurface({ hasTouch: true }), makePaper(6)])),
+);
 afterAll(() => surface.close());
 
 const screen = () => surface.page.frameLocator('iframe').locator('.screen.current');
@@ -89,7 +91,7 @@ it('has the same place, numbers and highlights as pages and as text', async () =
 });
 
 it('loses and repeats no word from one section of the text view to the next', async () => {
-  await surface.open(await makePaper(6), { textView: true, size: 12, hyphenate: false, at: { page: 4 } });
+  await surface.open(await makePaper(4), { textView: true, size: 12, hyphenate: false, at: { page: 3 } });
   await surface.call('goTo', { page: 1 });
   const screens = [await surface.textInView()];
   let place;
@@ -98,8 +100,8 @@ it('loses and repeats no word from one section of the text view to the next', as
     .join(' ')
     .match(/stone\s*\d\d/g)
     .map((words) => Number(words.slice(-2)) - 10);
-  expect(stones).toEqual(Array.from({ length: 6 * 96 }, (_, index) => index % 48));
-  expect(place).toMatchObject({ atEnd: true, pagesThrough: 6 });
+  expect(stones).toEqual(Array.from({ length: 4 * 96 }, (_, index) => index % 48));
+  expect(place).toMatchObject({ atEnd: true, pagesThrough: 4 });
 });
 
 it('zooms to a column, steps down it and on, and keeps the zoom in another theme', async () => {

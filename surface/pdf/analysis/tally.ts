@@ -20,7 +20,6 @@ export function commonest<Key>(counts: Map<Key, number>): Key | undefined {
 export const shareOf = <Item>(items: Item[], holds: (item: Item) => unknown): number =>
   items.length === 0 ? 0 : items.filter(holds).length / items.length;
 
-export const median = (values: number[]): number =>
-  [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
+export const median = (values: number[]): number => Float64Array.from(values).sort()[values.length >> 1] ?? 0;
 
 export const rounded = (value: number, step: number): number => Math.round(value / step) * step;

@@ -9,6 +9,11 @@ const MIN_SECOND_SHAPE_SHARE = 0.6;
 
 const isLowerCase = ({ text }: Glyph): boolean => text.length === 1 && text !== text.toUpperCase();
 
+function mapUnder<Outer, Key, Value>(maps: Map<Outer, Map<Key, Value>>, key: Outer): Map<Key, Value> {
+  if (!maps.has(key)) maps.set(key, new Map());
+  return maps.get(key) as Map<Key, Value>;
+}
+
 /** The runs of lower-case letters. */
 function wordsOf(glyphs: Glyph[]): Glyph[][] {
   const words: Glyph[][] = [];
@@ -29,9 +34,8 @@ function wordsOf(glyphs: Glyph[]): Glyph[][] {
 export function markSmallCaps(glyphs: Glyph[]): void {
   const shapes = new Map<Font, Map<string, Map<number | undefined, number>>>();
   for (const { font, text, code } of glyphs) {
-    const letters = shapes.get(font) ?? new Map();
-    const counts = letters.get(text) ?? new Map();
-    shapes.set(font, letters.set(text, counts.set(code, (counts.get(code) ?? 0) + 1)));
+    const counts = mapUnder(mapUnder(shapes, font), text);
+    counts.set(code, (counts.get(code) ?? 0) + 1);
   }
   const fonts = [...shapes].filter(([, letters]) => [...letters.values()].some(({ size }) => size > 1));
   for (const [font, letters] of fonts) {

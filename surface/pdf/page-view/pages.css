@@ -9,7 +9,12 @@
 }
 /* Hundreds of spans slow every frame, so only the page being read has its text laid out. */
 .pdf.screen:not(.with-text) .pdf-text {
-  display: none;
+  content-visibility: hidden;
+}
+@supports not (content-visibility: hidden) {
+  .pdf.screen:not(.with-text) .pdf-text {
+    display: none;
+  }
 }
 /* It has nothing to show but a selection, and is otherwise spared the painting. iOS gives unpainted text no handles. */
 @supports not (-webkit-touch-callout: none) {
