@@ -3,7 +3,9 @@ import { chapter, makeEpub } from '@testing/make-epub';
 import { samplePath } from '@testing/requirements';
 import { button, importAndOpen, importFiles, pagesShown } from './support/app';
 import { withDevices } from './support/devices';
+import { deleteCurrentBook } from './support/library';
 import { goToPage, leaveBook, select, sheetsClosed } from './support/reading';
+import { exportBackup, inSettings, restoreBackup } from './support/sync';
 
 const devices = withDevices();
 
@@ -112,4 +114,31 @@ it('lets the second tap of a double tap reach nothing under a menu that the firs
       page.evaluate((point) => document.elementFromPoint(...point).localName, [x + 8, y + height / 2]),
     )
     .toMatch(/^(iframe|button)$/);
+});
+
+it('brings back only the ticked books of a backup, and keeps a sheet open that a double tap has opened', async () => {
+  const { page } = await devices.open({ hasTouch: true });
+  for (const title of ['Emma', 'Kim'])
+    await importAndOpen(page, makeEpub({ title })).then(() => leaveBook(page));
+  const backup = await inSettings(page, () => exportBackup(page));
+  for (const title of ['Kim', 'Emma']) {
+    await page.getByTestId('current-book').getByText(title).first().waitFor();
+    await deleteCurrentBook(page);
+  }
+  await inSettings(page, async () => {
+    await restoreBackup(page, backup);
+    await page.getByRole('checkbox', { name: /^Kim/ }).click();
+    await button(page, 'Bring back').click();
+    await page.getByText('What you chose is back').waitFor();
+  });
+  const { x, y } = await button(page, 'More for Emma').boundingBox();
+  expect(await button(page, 'More for Kim').count()).toBe(0);
+
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.touchscreen.tap(x + 20, y + 20);
+  await page.getByRole('dialog').waitFor();
+  await page.touchscreen.tap(x + 20, y + 20);
+  await page.clock.resume();
+  await button(page, 'Details').click();
 });
