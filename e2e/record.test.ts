@@ -4,14 +4,14 @@ import { samplePath } from '@testing/requirements';
 import { button, importAndOpen, importFiles, pagesShown } from './support/app';
 import { withDevices } from './support/devices';
 import { deleteCurrentBook } from './support/library';
-import { goToPage, leaveBook, select, sheetsClosed } from './support/reading';
+import { goToPage, leaveBook, select, sheetsClosed, turn } from './support/reading';
 import { exportBackup, inSettings, restoreBackup } from './support/sync';
 
 const devices = withDevices();
 
 async function openHit(page, words) {
   await page.keyboard.press('/');
-  await page.keyboard.type(words);
+  await page.getByRole('dialog').getByRole('searchbox').fill(words);
   await page.getByTestId('search-hit').first().click();
   await sheetsClosed(page);
 }
@@ -90,7 +90,7 @@ it.skipIf(!wasteLand)('finishes The Waste Land at the end of the poem, and not i
   await goToPage(page, (await pagesShown(page)).first - 1);
   const celebration = page.getByTestId('celebration');
   for (let turns = 0; turns < 12 && !(await celebration.isVisible()); turns++)
-    await page.keyboard.press('ArrowRight', { delay: 300 });
+    await Promise.race([turn(page), celebration.waitFor()]);
   await celebration.waitFor();
 });
 
