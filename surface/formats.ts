@@ -1,17 +1,22 @@
 import type { BookFormat } from '@/domain/book';
 import type { BookFile } from './book-file';
 import { epub, openFlow } from './epub';
-import { lazyScript } from './load';
+import { lazyScript, once, startWorker } from './load';
 import type { Format } from './reading/book-view';
 import { RefusedError } from './refusal';
 
 const pdfScript = lazyScript<typeof import('./pdf/lazy')>('pdf');
+const pdfWorker = once(() => startWorker('pdf-worker.js'));
 
 /** The one whose code is always there, and which can be readied before any book is opened. */
 export const BUILT_IN_FORMAT: Format = epub;
 
-export const loadFormat = async (format: BookFormat): Promise<Format> =>
-  format === 'epub' ? epub : (await pdfScript()).pdfFormat(openFlow);
+export async function loadFormat(format: BookFormat): Promise<Format> {
+  if (format === 'epub') return epub;
+  // Each takes a while to start, so they start together.
+  const [worker, { pdfFormat }] = await Promise.all([pdfWorker(), pdfScript()]);
+  return pdfFormat(openFlow, worker);
+}
 
 /** A PDF's header may follow some stray bytes. */
 const HEADER_BYTES = 1024;

@@ -5,7 +5,7 @@ import {
   type PDFDocumentProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { BookFile } from '../book-file';
-import { loadBlob, once, startWorker } from '../load';
+import { loadBlob } from '../load';
 import { RefusedError } from '../refusal';
 
 /** A larger file is read in ranges, as pages need them. */
@@ -22,7 +22,6 @@ const ASSET_FOLDERS: Record<string, string> = {
   wasmUrl: 'wasm',
 };
 
-const pdfWorker = once(async () => PDFWorker.create({ port: await startWorker('pdf-worker.js') }));
 const bytesOf = async (file: BookFile) => new Uint8Array(await file.arrayBuffer());
 
 class BundledAssets {
@@ -49,6 +48,7 @@ async function hasIndex(file: BookFile): Promise<boolean> {
 
 /** `withoutImages` is for reading only the text, where decoding a scan's pictures would be wasted. */
 export async function openDocument(
+  port: Worker,
   file: BookFile,
   password: string | undefined,
   { withoutImages = false } = {},
@@ -56,11 +56,11 @@ export async function openDocument(
   const isLarge = !(file instanceof Blob) || file.size > WHOLE_FILE_BYTES;
   const inRanges = isLarge && (await hasIndex(file));
   const range = new PDFDataRangeTransport(file.size, null);
-  const [worker, data] = await Promise.all([pdfWorker(), inRanges ? null : bytesOf(file)]);
+  const data = inRanges ? null : await bytesOf(file);
   const task = getDocument({
     ...(data ? { data } : { range, rangeChunkSize: RANGE_BYTES, disableAutoFetch: true }),
     password,
-    worker,
+    worker: PDFWorker.create({ port }),
     BinaryDataFactory: BundledAssets,
     useWorkerFetch: false,
     // The text view tells italics and code by their fonts' names.

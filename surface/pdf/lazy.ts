@@ -18,9 +18,9 @@ document.addEventListener('selectionchange', () =>
 );
 
 /** The paginator is handed in, since this folder is bundled apart and must not bring a second one. */
-export const pdfFormat = (openFlow: OpenFlow): Format => ({
+export const pdfFormat = (openFlow: OpenFlow, worker: Worker): Format => ({
   async inspect(file, password) {
-    const opened = await openDocument(file, password);
+    const opened = await openDocument(worker, file, password);
     return {
       async facts() {
         const { info, metadata } = await opened.getMetadata();
@@ -64,12 +64,14 @@ export const pdfFormat = (openFlow: OpenFlow): Format => ({
   },
 
   async withText(file, { password }, work) {
-    const book = await PdfBook.of(async (options) => openDocument(await file(), password, options));
+    const book = await PdfBook.of(async (options) => openDocument(worker, await file(), password, options));
     return work(book).finally(() => book.close());
   },
 
   async open(file, opening, host) {
-    const book = await PdfBook.of(async (options) => openDocument(await file(), opening.password, options));
+    const book = await PdfBook.of(async (options) =>
+      openDocument(worker, await file(), opening.password, options),
+    );
     return PdfView.open(book, opening, host, openFlow).catch((cause: unknown) => {
       book.close();
       throw explainFailure(cause);
