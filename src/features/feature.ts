@@ -1,3 +1,4 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
 import type { Store } from '@/data/store';
 import type { Routes, StackRoutes } from './routes';
@@ -30,5 +31,5 @@ export interface Feature {
   /** Its part of the Settings screen. */
   settings?(): ComponentType;
   /** A screen to open over the Library at a launch without a link. The first feature to name one wins. */
-  launchRoute?(store: Store): Promise<LaunchRoute | null>;
+  launchRoute?(store: Store, queries: QueryClient): Promise<LaunchRoute | null>;
 }

@@ -46,9 +46,11 @@ async function prepare(store: Store, rebuild: boolean): Promise<Running> {
   if (rebuild) await rebuildLibrary(store);
   const queries = new QueryClient();
   followStore(store, queries);
-  const routes = byLink ? [] : await Promise.all(LAUNCH_ORDER.map((feature) => feature.launchRoute?.(store)));
+  const routes = byLink
+    ? []
+    : await Promise.all(LAUNCH_ORDER.map((feature) => feature.launchRoute?.(store, queries)));
   const route = routes.find(Boolean) ?? null;
-  await loadHome(store, queries, !byLink && !route);
+  if (!byLink && !route) await loadHome(store, queries);
   return { store, queries, route };
 }
 

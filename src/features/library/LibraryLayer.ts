@@ -20,7 +20,7 @@ function useCardKeptCurrent(): void {
     const stop = store.subscribe(({ tables }) => {
       if (!tables.has('book')) return;
       clearTimeout(timer);
-      timer = setTimeout(() => loadHome(store, queries, true), CATCH_UP_MS);
+      timer = setTimeout(() => loadHome(store, queries), CATCH_UP_MS);
     });
     return () => {
       clearTimeout(timer);

@@ -96,7 +96,6 @@ export const getHome = query(
   },
 );
 
-/** Has the tab's content ready for its first render, if it is about to be `shown`. */
-export async function loadHome(store: Store, queries: QueryClient, shown: boolean): Promise<void> {
-  if (shown) await queries.prefetchQuery(liveOptions(store, getHome));
-}
+/** Has the tab's content ready for its first render. */
+export const loadHome = (store: Store, queries: QueryClient): Promise<void> =>
+  queries.prefetchQuery(liveOptions(store, getHome));
