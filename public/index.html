@@ -5,10 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#f7f2e8" />
     <title>Reading Focus Timer</title>
-    <script>
-      // SQLite loads while the app's own script does.
-      window.databaseWorker = new Worker('/sqlite/worker.js', { type: 'module' });
-    </script>
     <link rel="stylesheet" href="/fonts/fonts.css" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icons/icon.svg" />

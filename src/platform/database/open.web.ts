@@ -30,16 +30,7 @@ async function holdLock(options: OpenOptions): Promise<() => void> {
   throw new DatabaseUnavailableError('otherTab');
 }
 
-declare global {
-  /** The first one, which `index.html` starts. */
-  var databaseWorker: Worker | undefined;
-}
-
-function startWorker(): Worker {
-  const worker = globalThis.databaseWorker ?? new Worker('/sqlite/worker.js', { type: 'module' });
-  globalThis.databaseWorker = undefined;
-  return worker;
-}
+const startWorker = (): Worker => new Worker('/sqlite/worker.js', { type: 'module' });
 
 export const openDatabase: OpenDatabase = async (options) => {
   if (!isSecureContext) throw new DatabaseUnavailableError('insecure');
