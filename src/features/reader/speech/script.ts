@@ -9,11 +9,11 @@ export class Script {
 
   /**
    * `load` gives some sentences after a locator, or with null from the top of the screen, and none at the end. More are
-   * asked for until `ahead` of them are in hand.
+   * asked for until `reserve` of them are in hand.
    */
   constructor(
     private readonly load: (after: string | null) => Promise<Sentence[]>,
-    private ahead: number,
+    private reserve: number,
   ) {}
 
   /** Undefined while it has to be waited for, and past the book's end. */
@@ -41,7 +41,7 @@ export class Script {
   }
 
   loadAhead(): void {
-    if (this.ended || this.loading || this.sentences.length - this.index >= this.ahead) return;
+    if (this.ended || this.loading || this.sentences.length - this.index >= this.reserve) return;
     this.loadMore().then(
       () => this.loadAhead(),
       // A failure here shows when the voice gets there, and asks again.
@@ -51,7 +51,7 @@ export class Script {
 
   /** Stops loading ahead. */
   discard(): void {
-    this.ahead = 0;
+    this.reserve = 0;
   }
 
   private loadMore(): Promise<void> {
