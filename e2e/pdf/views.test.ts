@@ -196,6 +196,14 @@ it('selects from and to the nearest text, and over the foot of a page', async ()
   expect(locator).toMatch(/^pdf:3@[^;|]+\|4@[^;]+;[^;]+$/);
 });
 
+it('selects by keyboard on a page that has only just been turned to', async () => {
+  await surface.open(paper, { at: { page: 2 } });
+  await surface.call('focus');
+  await surface.turn();
+  await surface.page.keyboard.press('s');
+  expect(await selected('the')).toMatchObject({ page: 3, after: expect.stringMatching(/^ left delta/) });
+});
+
 it('gives each page its own shape, leaves a photograph alone in Night, and says what it cannot show', async () => {
   const mixed = await typeset([
     async ({ page, image }) => {
