@@ -8,6 +8,8 @@ const MAX_WAIT_MS = MINUTE_MS;
 
 const pending = new Map<NoticeKind, Notice[]>();
 const lastShown = new Map<NoticeKind, Notification>();
+/** A notice can be planned once more in the moment that it falls due. */
+const delivered = new Set<string>();
 /** Null in a tab that does not hold the library, which shows none. */
 let app: Parameters<Notifications['attach']>[0] | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -40,7 +42,11 @@ function show(kind: NoticeKind, { key, title, body, action, silent = false }: No
 function deliverDue(): void {
   const now = Date.now();
   for (const [kind, notices] of pending) {
-    notices.filter(({ at }) => at <= now && at > now - MAX_LATE_MS).forEach((notice) => show(kind, notice));
+    for (const notice of notices.filter(({ at }) => at <= now && at > now - MAX_LATE_MS)) {
+      const id = `${kind}:${notice.key}:${notice.at}`;
+      if (!delivered.has(id)) show(kind, notice);
+      delivered.add(id);
+    }
     pending.set(
       kind,
       notices.filter(({ at }) => at > now),
