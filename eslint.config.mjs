@@ -88,6 +88,8 @@ export default defineConfig([
   {
     files: TESTS,
     rules: {
+      // Finding a cycle means reading all that a file imports, and the source's own files are checked for them.
+      'import/no-cycle': 'off',
       'import/no-restricted-paths': 'off',
       'no-restricted-imports': 'off',
       'no-restricted-properties': 'off',

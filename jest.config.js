@@ -16,10 +16,16 @@ const project = (platform, other) => {
     testMatch: ['**/*.test.tsx'],
     testPathIgnorePatterns: [`\\.${other}\\.test\\.tsx$`],
     resolver: '<rootDir>/testing/phone/resolver.js',
-    transform: { ...preset.transform, [SCRIPTS]: babel, '\\.mjs$': babel },
+    transform: {
+      '/node_modules/(kysely|lucide-react-native|d3-\\w+|@zip.js)/':
+        '<rootDir>/testing/phone/plain-transform.js',
+      ...preset.transform,
+      [SCRIPTS]: babel,
+      '\\.mjs$': babel,
+    },
     // Most packages here ship only ES modules. These are large and need no transform.
     transformIgnorePatterns: [
-      '/node_modules/(@babel|react|react-reconciler|date-fns|valibot|i18next|pdf-lib)/',
+      '/node_modules/(@babel|@testing-library|react|react-reconciler|date-fns|valibot|i18next|lodash|pdf-lib)/',
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,

@@ -21,8 +21,8 @@ export default defineConfig({
   },
   test: {
     env: { CLASSICS_MIRROR: 'none', CATALOG_SOURCE: 'none' },
-    // Browser tests wait a good deal, so even two cores take two at a time.
-    maxWorkers: Math.max(2, availableParallelism() - 1),
+    // Browser tests wait a good deal, so even one core takes two at a time.
+    maxWorkers: Math.max(2, availableParallelism()),
     sequence: { sequencer: LongestFirst },
     projects: [
       {
@@ -39,6 +39,9 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['e2e/**/*.test.ts'],
+          // Each file has browsers of its own, so they can share one loaded Playwright.
+          isolate: false,
+          unstubEnvs: true,
           testTimeout: 120_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 20_000 } },

@@ -21,25 +21,14 @@ async function install(url) {
   return app;
 }
 
-it('starts and reads a PDF with its server gone', async () => {
-  const server = await startServer();
-  const app = await install(server.url);
-  server.stop();
-  await app.page.goto(`${server.url}/stats`);
-  await app.page.getByTestId('tab-library').click();
-  await importAndOpen(app.page, await makePdf());
-  await turn(app.page);
-  expect((await pagesShown(app.page)).first).toBe(2);
-});
-
-it('offers a new version, and keeps the book, its place and its note through it', async () => {
+it('keeps a book, its place and its note through a new version, and then reads a PDF with its server gone', async () => {
   const folder = scratchFolder();
   cpSync('dist', folder, { recursive: true });
   const server = await startServer({}, [process.execPath, join(folder, 'server.mjs')]);
   onTestFinished(() => (server.stop(), removeFolder(folder)));
   const { page } = await install(server.url);
-  await importAndOpen(page, await makePdf());
-  await annotate(page, 'Sheet 1 line 4', 'Kept', 'pdf');
+  await importAndOpen(page, makeEpub());
+  await annotate(page, 'Part 1 paragraph 1', 'Kept');
   await button(page, 'Done').click();
   await sheetsClosed(page);
   await turnTo(page, 3);
@@ -63,6 +52,14 @@ it('offers a new version, and keeps the book, its place and its note through it'
   await page.getByTestId('tab-library').click();
   await page.getByTestId('current-book').click();
   expect((await pagesShown(page)).first).toBe(3);
+
+  server.stop();
+  await expect.poll(() => fetch(server.url).catch(() => 'gone')).toBe('gone');
+  await page.goto(`${server.url}/stats`);
+  await page.getByTestId('tab-library').click();
+  await importAndOpen(page, await makePdf());
+  await turn(page);
+  expect((await pagesShown(page)).first).toBe(2);
 });
 
 it('can be installed, and opens a file that the file manager hands to it', async () => {
