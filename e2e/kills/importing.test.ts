@@ -20,5 +20,5 @@ it('comes back into a book when killed the moment that its page number shows', a
   const importing = importFiles(app.page, await bookTitled('Frozen', 'pdf'));
   await frozen;
   await Promise.all([app.kill(), Promise.allSettled([importing])]);
-  expect(await pagesShown(await app.launch())).toEqual({ first: 1, last: 1, total: 60 });
+  expect(await pagesShown(await app.launch())).toEqual({ first: 1, last: 1, total: 120 });
 });

@@ -11,10 +11,12 @@ import { annotate, leaveBook, sheetsClosed, turn } from '../support/reading';
 import { join, syncNow } from '../support/sync';
 
 const rclone = programPath('rclone');
+/** Except while importing, the reader goes on in the same book after a kill, this many times. */
+const KILLS_A_BOOK = 3;
 
 export const bookTitled = (title, format) =>
   format === 'pdf'
-    ? makePdf({ title, pages: 60 })
+    ? makePdf({ title, pages: 120 })
     : makeEpub({ title, chapters: Array.from({ length: 12 }, (_, index) => chapter(index + 1, 40)) });
 
 async function openTitled(page, title) {
@@ -47,41 +49,46 @@ export const survivesKills = (devices, name, kills) =>
           await importAndOpen(page, book);
           pages.set(title, 1);
         },
-        async turning({ page, title, book, arm }) {
-          await importAndOpen(page, book);
-          pages.set(title, 1);
+        async turning({ page, title, arm }) {
           for (arm(600); ;) await step(page, title);
         },
-        async highlighting({ page, title, book, arm }) {
-          await importAndOpen(page, book);
-          pages.set(title, 1);
-          for (; ; await step(page, title)) {
+        async highlighting({ page, title, round, arm }) {
+          for (;;) {
+            await step(page, title);
             // The first note is always finished, so that there is one to lose.
             if (notes.length > 0) arm(2000);
-            const note = `note-${notes.length}-of-${title}`;
+            const note = `note-${notes.length}-of-round-${round}.`;
             await annotate(page, `Sheet ${pages.get(title)} line 4`, note, 'pdf');
             await button(page, 'Done').click();
             await sheetsClosed(page);
             notes.push(note);
           }
         },
-        async syncing({ page, title, book, arm }) {
-          await importAndOpen(page, book);
-          await step(page, title);
-          await page.waitForRequest((request) => request.method() === 'PUT');
+        async syncing({ page, title, arm }) {
+          await Promise.all([
+            step(page, title),
+            page.waitForRequest((request) => request.method() === 'PUT'),
+          ]);
           arm(100);
         },
       };
 
+      const killsABook = name === 'importing' ? 1 : KILLS_A_BOOK;
       for (let round = 0; round < kills; round++) {
-        const title = `Book ${round}.`;
-        const book = await bookTitled(title, name === 'highlighting' || round % 2 === 0 ? 'pdf' : 'epub');
+        const number = Math.floor(round / killsABook);
+        const title = `Book ${number}.`;
+        const format = name === 'highlighting' || number % 2 === 0 ? 'pdf' : 'epub';
+        const book = round % killsABook === 0 && (await bookTitled(title, format));
+        if (book && name !== 'importing') {
+          await importAndOpen(app.page, book);
+          pages.set(title, 1);
+        }
         const { promise: due, resolve, reject } = Promise.withResolvers();
         let timer;
         const arm = (within) => resolve((timer ??= wait(within * random())));
         let killed = false;
         const failures = [];
-        const using = activities[name]({ page: app.page, title, book, arm }).catch(
+        const using = activities[name]({ page: app.page, title, book, round, arm }).catch(
           (error) => killed || reject(error, failures.push(error)),
         );
         await due;
@@ -97,7 +104,7 @@ export const survivesKills = (devices, name, kills) =>
           // A turn can be saved just before the footer shows it.
           expect(page - pages.get(title), `after a kill while ${name}`).toBeOneOf([0, 1]);
           pages.set(title, page);
-          await leaveBook(app.page);
+          if ((round + 1) % killsABook === 0 || round + 1 === kills) await leaveBook(app.page);
         } else await button(app.page, 'Back').click();
       }
 
