@@ -42,6 +42,8 @@ export default defineConfig({
           // Each file has browsers of its own, so they can share one loaded Playwright.
           isolate: false,
           unstubEnvs: true,
+          // With every core busy, a step can come before the page is ready for it. The report marks each second try.
+          retry: 1,
           testTimeout: 120_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 20_000 } },

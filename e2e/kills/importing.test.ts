@@ -7,7 +7,7 @@ const devices = withDevices();
 
 survivesKills(devices, 'importing', 13);
 
-it('comes back into a book when killed the moment that its page number shows', async () => {
+it('comes back into a book when killed the moment that its page number shows', { retry: 0 }, async () => {
   const app = await devices.open();
   const frozen = app.page.waitForEvent('console', (message) => message.text() === 'frozen');
   await app.page.evaluate(() =>

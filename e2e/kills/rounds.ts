@@ -28,7 +28,8 @@ async function openTitled(page, title) {
 export const survivesKills = (devices, name, kills) =>
   it.skipIf(!rclone)(
     `loses nothing acknowledged to ${kills} kills at random moments of ${name}`,
-    { timeout: kills * 20_000 },
+    // A loss may show in only one run of many, so it gets no second try.
+    { timeout: kills * 20_000, retry: 0 },
     async () => {
       const random = randomFrom(20_270_106);
       const dav = await startRclone(rclone, devices.server.url);

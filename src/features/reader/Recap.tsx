@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import { useEffect, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from '@/i18n';
 import { bookSurface } from '@/platform/surface';
 import { Banner, Text } from '@/ui';
@@ -9,7 +9,8 @@ import { useSurfaceEvent } from './use-surface-event';
 export function Recap({ lines, onDismiss }: { lines: string; onDismiss(): void }): ReactNode {
   const { t } = useTranslation();
   useSurfaceEvent('turnSkipped', onDismiss);
-  useEffect(() => {
+  // The surface has to know before the recap can be seen.
+  useLayoutEffect(() => {
     void bookSurface.call('skipNextTurn', true);
     return () => void bookSurface.call('skipNextTurn', false);
   }, []);
